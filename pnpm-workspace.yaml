@@ -1,0 +1,13 @@
+packages:
+  - apps/*
+  - packages/*
+  - e2e
+  - bench
+nodeLinker: hoisted
+allowBuilds:
+  "@parcel/watcher": false
+  "@swc/core": false
+  bun: true
+  esbuild: false
+  node: true
+  unrs-resolver: false
