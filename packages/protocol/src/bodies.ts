@@ -1,0 +1,83 @@
+import { z } from "zod";
+import { field } from "./encoding";
+import { LIMITS, RETENTION_MS } from "./limits";
+import type { Retention } from "./limits";
+
+/** Names a message, and says where in the log to find it. */
+export const messageRefSchema = z.object({ id: field.uuid, seq: field.count });
+
+const roomName = field.text(LIMITS.roomNameCharacters);
+export const nicknameSchema = field.text(LIMITS.nicknameCharacters);
+const retention = z.enum(Object.keys(RETENTION_MS) as Retention[]);
+const text = field.text(LIMITS.messageCharacters);
+const ice = z
+  .array(
+    z.object({
+      urls: z.array(field.text(256)).min(1).max(4),
+      username: field.text(256).optional(),
+      credential: field.text(256).optional(),
+    }),
+  )
+  .max(LIMITS.iceServers);
+
+const attachment = z.object({
+  blobId: field.id,
+  fileKey: field.bytes(32),
+  cipherHash: field.bytes(32),
+  mime: field.text(255),
+  size: field.count,
+  name: field.text(255),
+  width: field.count.optional(),
+  height: field.count.optional(),
+  thumbCipher: field.bytesUpTo(32 * 1024).optional(),
+});
+
+export const bodySchemas = {
+  content: z.discriminatedUnion("type", [
+    z.object({
+      type: z.literal("text"),
+      text,
+      replyTo: messageRefSchema.optional(),
+    }),
+    z.object({
+      type: z.enum(["file", "image"]),
+      attachment,
+      text: text.optional(),
+      replyTo: messageRefSchema.optional(),
+    }),
+    z.object({
+      type: z.literal("reaction"),
+      target: messageRefSchema,
+      emoji: z.string().max(64),
+      on: z.boolean(),
+    }),
+    z.object({
+      type: z.literal("delete"),
+      target: messageRefSchema,
+      /** The target's own salt, which proves whose id it is. */
+      salt: field.bytes(16),
+      sentAt: field.time,
+    }),
+  ]),
+  setting: z.discriminatedUnion("type", [
+    z.object({ type: z.literal("name"), value: roomName }),
+    z.object({ type: z.literal("nickname"), value: nicknameSchema }),
+    z.object({ type: z.literal("retention"), value: retention }),
+    z.object({ type: z.literal("ice"), value: ice }),
+  ]),
+  receipt: z.object({ type: z.literal("receipt"), readUpTo: messageRefSchema }),
+};
+
+export const detailsSchema = z.object({
+  name: roomName,
+  retention,
+  ice,
+  nicknames: z.record(field.id, nicknameSchema),
+});
+
+export type MessageRef = z.infer<typeof messageRefSchema>;
+export type ContentBody = z.infer<typeof bodySchemas.content>;
+export type SettingBody = z.infer<typeof bodySchemas.setting>;
+export type ReceiptBody = z.infer<typeof bodySchemas.receipt>;
+export type Body = ContentBody | SettingBody | ReceiptBody;
+export type Details = z.infer<typeof detailsSchema>;

@@ -1,0 +1,120 @@
+import { labelled, pack, pad, unpad, uuidFromHash } from "./encoding";
+import { hash, NONCE_BYTES, tryDecrypt } from "./primitives";
+import { isSignedBy, writeRecord } from "./records";
+import { Refusal } from "./refusals";
+import type { Body } from "./bodies";
+import type { Bytes } from "./encoding";
+import type { MemberKeys } from "./keys";
+import type { Primitives } from "./primitives";
+import type { Envelope, Signed } from "./records";
+
+export interface EpochKey {
+  number: number;
+  hash: string;
+  key: Bytes;
+}
+
+export const envelopeId = (
+  crypto: Primitives,
+  roomId: string,
+  senderId: string,
+  salt: Bytes,
+) => uuidFromHash(hash(crypto, "envelope-id", roomId, senderId, salt));
+
+const context = (
+  envelope: Pick<Envelope, "roomId" | "senderMemberId" | "id">,
+  epoch: EpochKey,
+) =>
+  labelled(
+    "envelope-body",
+    envelope.roomId,
+    epoch.hash,
+    envelope.senderMemberId,
+    envelope.id,
+  );
+
+function classOf({ type }: Body): Envelope["class"] {
+  if (type === "receipt") return "receipt";
+  return ["name", "nickname", "retention", "ice"].includes(type)
+    ? "setting"
+    : "content";
+}
+
+export interface Letter {
+  roomId: string;
+  sender: MemberKeys;
+  epoch: EpochKey;
+  salt: Bytes;
+  after: number;
+  sentAt: number;
+  expiresAt: number | null;
+  body: Body;
+}
+
+export function sealEnvelope(
+  crypto: Primitives,
+  { roomId, sender, epoch, salt, after, sentAt, expiresAt, body }: Letter,
+): Signed<"envelope"> {
+  const id = envelopeId(crypto, roomId, sender.id, salt);
+  const address = { id, roomId, senderMemberId: sender.id };
+  const kind = classOf(body);
+  const nonce = crypto.random(NONCE_BYTES);
+  const plain = pad(pack(body));
+  const fields: Envelope = {
+    ...address,
+    salt,
+    epoch: epoch.number,
+    class: kind,
+    // On a receipt it would tell the server how far its sender has read.
+    after: kind === "receipt" ? null : after,
+    sentAt,
+    expiresAt: kind === "content" ? expiresAt : null,
+    blobIds: "attachment" in body ? [body.attachment.blobId] : [],
+    replaces: body.type === "delete" ? body.target.id : null,
+    nonce,
+    ciphertext: crypto.encrypt(
+      epoch.key,
+      nonce,
+      context(address, epoch),
+      plain,
+    ),
+  };
+  return writeRecord("envelope", fields, sender);
+}
+
+/** Throws a `Refusal` unless the holder of `senderKey` wrote this envelope. */
+export async function checkEnvelope(
+  crypto: Primitives,
+  record: Signed<"envelope">,
+  senderKey: Bytes,
+): Promise<void> {
+  const { id, roomId, senderMemberId, salt, after, ...rest } = record.fields;
+  if (!(await isSignedBy(crypto, record, senderKey)))
+    throw new Refusal("bad-signature");
+  const usesContentFields =
+    rest.expiresAt !== null ||
+    rest.replaces !== null ||
+    rest.blobIds.length > 0;
+  if (
+    id !== envelopeId(crypto, roomId, senderMemberId, salt) ||
+    (after === null) !== (rest.class === "receipt") ||
+    (usesContentFields && rest.class !== "content")
+  )
+    throw new Refusal("malformed");
+}
+
+/** The body's bytes, or null if they were not sealed under this key. */
+export const openEnvelope = (
+  crypto: Primitives,
+  envelope: Envelope,
+  epoch: EpochKey,
+) =>
+  unpad(
+    tryDecrypt(
+      crypto,
+      epoch.key,
+      envelope.nonce,
+      context(envelope, epoch),
+      envelope.ciphertext,
+    ),
+  );

@@ -1,0 +1,165 @@
+import { areStrongKeys } from "./curves";
+import { equalBytes, toHex } from "./encoding";
+import { checkEpoch } from "./epochs";
+import { memberIdOf } from "./keys";
+import { LIMITS } from "./limits";
+import { isSignedBy, recordHash } from "./records";
+import { Refusal } from "./refusals";
+import { holdsLink } from "./succession";
+import type { Bytes } from "./encoding";
+import type { Primitives } from "./primitives";
+import type {
+  ControlRecord,
+  Epoch,
+  LiveInvite,
+  Member,
+  RoomKind,
+  Signed,
+  SuccessionLink,
+} from "./records";
+
+/** Who is in a room and who runs it. Server and client fold it alike. */
+export interface Governance {
+  roomId: string;
+  number: number;
+  hash: string;
+  kind: RoomKind;
+  foundingKey: Bytes;
+  succession: SuccessionLink[];
+  adminId: string;
+  members: Record<string, Member>;
+  invites: LiveInvite[];
+  /** Hashes of the joins, leaves and settings since the epoch. */
+  unsettled: string[];
+  /** Someone has left, or used a one-to-one's invite, since the epoch. */
+  rotationDue: boolean;
+}
+
+/** Throws a `Refusal` unless the record's own signatures and keys hold. */
+export async function checkControl(
+  crypto: Primitives,
+  record: ControlRecord,
+): Promise<void> {
+  if (record.type === "epoch") return checkEpoch(crypto, record);
+  const signers =
+    record.type === "join"
+      ? [record.fields.inviteKey, record.fields.signingKey]
+      : [record.fields.signingKey];
+  if (!(await isSignedBy(crypto, record, ...signers)))
+    throw new Refusal("bad-signature");
+  if (record.type === "join" && !(await areStrongKeys(crypto, record.fields)))
+    throw new Refusal("malformed");
+}
+
+function follows(room: Governance | null, epoch: Epoch): boolean {
+  if (!room) return epoch.number === 1 || epoch.wipe;
+  const adminLink = room.succession.at(-1);
+  const isNext =
+    epoch.number === room.number + 1 && epoch.previous === room.hash;
+  return (
+    (isNext || (epoch.wipe && epoch.number > room.number)) &&
+    epoch.kind === room.kind &&
+    adminLink !== undefined &&
+    holdsLink(epoch.succession, adminLink.signature)
+  );
+}
+
+export function afterEpoch(
+  crypto: Primitives,
+  record: Signed<"epoch">,
+): Governance {
+  const { roomId, number, kind, foundingKey, succession, roster, invites } =
+    record.fields;
+  return {
+    roomId,
+    number,
+    hash: recordHash(crypto, record),
+    kind,
+    foundingKey,
+    succession,
+    adminId: memberIdOf(crypto, succession.at(-1)?.adminKey ?? foundingKey),
+    members: Object.fromEntries(
+      roster.map(({ wrap: _wrap, ...member }) => [member.id, member]),
+    ),
+    invites: invites.map(({ wrap: _wrap, ...invite }) => invite),
+    unsettled: [],
+    rotationDue: false,
+  };
+}
+
+function afterJoin(
+  crypto: Primitives,
+  room: Governance,
+  record: Signed<"join">,
+): Governance {
+  const { epochHash, inviteKey, signingKey, exchangeKey, joinedAt } =
+    record.fields;
+  const id = memberIdOf(crypto, signingKey);
+  const hash = recordHash(crypto, record);
+  if (room.members[id] || room.unsettled.includes(hash)) return room;
+  if (epochHash !== room.hash) throw new Refusal("stale-epoch");
+  if (!isLiveInvite(room, inviteKey)) throw new Refusal("invite-ended");
+  if (Object.keys(room.members).length >= LIMITS.members)
+    throw new Refusal("room-full");
+  const stay = hash.slice(0, 32);
+  const isDirect = room.kind === "direct";
+  return {
+    ...withUnsettled(room, hash),
+    members: {
+      ...room.members,
+      [id]: { id, signingKey, exchangeKey, joinedAt, stay },
+    },
+    invites: isDirect ? [] : room.invites,
+    rotationDue: room.rotationDue || isDirect,
+  };
+}
+
+function afterLeave(
+  crypto: Primitives,
+  room: Governance,
+  record: Signed<"leave">,
+): Governance {
+  const id = memberIdOf(crypto, record.fields.signingKey);
+  const { [id]: leaver, ...members } = room.members;
+  if (leaver?.stay !== record.fields.stay) return room;
+  if (id === room.adminId && Object.keys(members).length > 0)
+    throw new Refusal("hand-over-first");
+  const hash = recordHash(crypto, record);
+  return { ...withUnsettled(room, hash), members, rotationDue: true };
+}
+
+/**
+ * The room after a checked record: the same object if the record changes
+ * nothing. Throws a `Refusal` if the record has no place here.
+ */
+export function advance(
+  crypto: Primitives,
+  room: Governance | null,
+  record: ControlRecord,
+): Governance {
+  if (room && room.roomId !== record.fields.roomId)
+    throw new Refusal("unknown-room");
+  if (record.type === "epoch") {
+    if (!follows(room, record.fields))
+      throw new Refusal(room ? "stale-epoch" : "unknown-room");
+    return afterEpoch(crypto, record);
+  }
+  if (!room) throw new Refusal("unknown-room");
+  return record.type === "join"
+    ? afterJoin(crypto, room, record)
+    : afterLeave(crypto, room, record);
+}
+
+export const withUnsettled = (room: Governance, hash: string): Governance => ({
+  ...room,
+  unsettled: [...room.unsettled, hash],
+});
+
+export const isLiveInvite = (room: Governance, inviteKey: Bytes) =>
+  room.invites.some((invite) => equalBytes(invite.key, inviteKey));
+
+/** Whether the admin had seen everything that happened since the last epoch. */
+export function accountsForAll(room: Governance, epoch: Epoch): boolean {
+  const accounted = new Set(epoch.accounts.map(toHex));
+  return room.unsettled.every((hash) => accounted.has(hash));
+}

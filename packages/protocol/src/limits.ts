@@ -1,0 +1,31 @@
+const DAY = 86_400_000;
+
+export const LIMITS = {
+  messageCharacters: 4000,
+  roomNameCharacters: 80,
+  nicknameCharacters: 40,
+  reactionsPerPerson: 6,
+  members: 1000,
+  liveInvites: 16,
+  admins: 256,
+  iceServers: 8,
+  /** Joins and settings that may wait for the admin's next epoch. */
+  unsettledRecords: 4096,
+  envelopeBytes: 64 * 1024 + 16,
+  backupBytes: 1024 * 1024 + 64,
+  frameBytes: 1024 * 1024,
+  frameEvents: 256,
+  nesting: 8,
+  pageRecords: 500,
+  requestSkewMs: 5 * 60_000,
+} as const;
+
+export const RETENTION_MS = {
+  off: null,
+  "1d": DAY,
+  "7d": 7 * DAY,
+  "30d": 30 * DAY,
+  "1y": 365 * DAY,
+} as const;
+
+export type Retention = keyof typeof RETENTION_MS;

@@ -1,0 +1,309 @@
+import { ed25519, ED25519_TORSION_SUBGROUP } from "@noble/curves/ed25519.js";
+import { bytesToNumberLE, numberToBytesLE } from "@noble/curves/utils.js";
+import * as fc from "fast-check";
+import { webPrimitives as crypto } from "./webPrimitives";
+import * as protocol from ".";
+
+const {
+  advance,
+  checkControl,
+  concatBytes,
+  fromHex,
+  pack,
+  readRecord,
+  writeEpoch,
+} = protocol;
+const details = { name: "Garden", retention: "off", ice: [], nicknames: {} };
+
+async function founded(kind = "group") {
+  const master = crypto.random(32);
+  const first = await protocol.foundRoom(
+    crypto,
+    master,
+    { kind, name: "Garden", nickname: "Ann" },
+    1,
+  );
+  const { roomId, invites } = first.fields;
+  const ann = await protocol.deriveMemberKeys(crypto, master, roomId);
+  const bo = await protocol.deriveMemberKeys(crypto, crypto.random(32), roomId);
+  const secret = protocol.deriveInviteSecret(
+    crypto,
+    master,
+    roomId,
+    invites[0].id,
+  );
+  const room = advance(crypto, null, first);
+  const epoch = {
+    number: 1,
+    hash: room.hash,
+    key: protocol.unwrapAsInvitee(crypto, first.fields, secret),
+  };
+  const joinAs = (keys) =>
+    protocol.writeJoin(crypto, keys, {
+      roomId,
+      epoch,
+      secret,
+      nickname: "Bo",
+      now: 2,
+    });
+  return { first, room, roomId, ann, bo, epoch, joinAs };
+}
+
+const next = ({ hash, members, unsettled, ...room }, signer, changes) =>
+  writeEpoch(
+    crypto,
+    {
+      ...room,
+      number: room.number + 1,
+      previous: hash,
+      roster: Object.values(members),
+      invites: [],
+      accounts: unsettled,
+      details,
+      wipe: false,
+      madeAt: 3,
+      ...changes,
+    },
+    signer,
+  );
+
+describe("signatures are strict whatever the platform accepts", () => {
+  const lenient = { ...crypto, verify: async () => true };
+  const keys = protocol.signingKeys(crypto.random(32));
+  const message = Uint8Array.of(1);
+  const signature = protocol.sign(keys, message);
+  const check = (key, sig) => protocol.verify(lenient, key, message, sig);
+
+  test.each([...ED25519_TORSION_SUBGROUP, `ee${"ff".repeat(30)}7f`])(
+    "the point %s",
+    async (hex) => {
+      expect(await check(keys.signingKey, signature)).toBe(true);
+      expect(await check(fromHex(hex), signature)).toBe(false);
+      expect(
+        await check(
+          keys.signingKey,
+          concatBytes(fromHex(hex), signature.subarray(32)),
+        ),
+      ).toBe(false);
+    },
+  );
+
+  test("a scalar past the group's order", async () => {
+    const s = bytesToNumberLE(signature.subarray(32)) + ed25519.Point.Fn.ORDER;
+    const stretched = concatBytes(
+      signature.subarray(0, 32),
+      numberToBytesLE(s, 32),
+    );
+    expect(await check(keys.signingKey, stretched)).toBe(false);
+  });
+});
+
+test("weak keys make a join invalid", async () => {
+  const { bo, joinAs } = await founded();
+  await checkControl(crypto, joinAs(bo));
+  for (const exchangeKey of [
+    new Uint8Array(32),
+    bo.exchangeKey.with(31, bo.exchangeKey[31] | 0x80),
+  ])
+    await expect(
+      checkControl(crypto, joinAs({ ...bo, exchangeKey })),
+    ).rejects.toThrow("malformed");
+  const mixed = ed25519.Point.fromBytes(bo.signingKey).add(
+    ed25519.Point.fromHex(ED25519_TORSION_SUBGROUP[1]),
+  );
+  expect(
+    await protocol.areStrongKeys(crypto, {
+      ...bo,
+      signingKey: mixed.toBytes(),
+    }),
+  ).toBe(false);
+});
+
+test("a replayed join or leave changes nothing, and a rejoin is a new stay", async () => {
+  const { room, roomId, bo, joinAs } = await founded();
+  const join = joinAs(bo);
+  const joined = advance(crypto, room, join);
+  expect(advance(crypto, joined, joinAs(bo))).toBe(joined);
+  const leave = protocol.writeLeave(bo, roomId, joined.members[bo.id].stay, 3);
+  const left = advance(crypto, joined, leave);
+  expect(left).toMatchObject({ rotationDue: true, members: room.members });
+  expect(advance(crypto, left, join)).toBe(left);
+  const back = advance(crypto, left, joinAs(bo));
+  expect(back.members[bo.id].stay).not.toBe(leave.fields.stay);
+  expect(advance(crypto, back, leave)).toBe(back);
+});
+
+test("a join is bound to its epoch, and to a room with space", async () => {
+  const { room, ann, bo, joinAs } = await founded();
+  const later = advance(crypto, room, await next(room, ann));
+  expect(() => advance(crypto, later, joinAs(bo))).toThrow("stale-epoch");
+  const members = Object.fromEntries(
+    Array.from({ length: 1000 }, (_, n) => [n, {}]),
+  );
+  expect(() => advance(crypto, { ...room, members }, joinAs(bo))).toThrow(
+    "room-full",
+  );
+});
+
+test("an epoch must follow the last one, unless it is a wipe", async () => {
+  const { room, ann } = await founded();
+  for (const changes of [
+    { number: 3 },
+    { previous: "0".repeat(64) },
+    { kind: "direct" },
+    { number: 1, wipe: true },
+  ]) {
+    const epoch = await next(room, ann, changes);
+    expect(() => advance(crypto, room, epoch)).toThrow("stale-epoch");
+  }
+  expect(
+    advance(crypto, room, await next(room, ann, { number: 9, wipe: true }))
+      .number,
+  ).toBe(9);
+});
+
+test("after a handover the former admin can neither sign nor fork", async () => {
+  const { room: alone, roomId, ann, bo, joinAs } = await founded();
+  const room = advance(crypto, alone, joinAs(bo));
+  const succession = protocol.nameAdmin(
+    roomId,
+    room.succession,
+    ann,
+    bo.signingKey,
+    3,
+  );
+  const handover = await next(room, ann, { succession });
+  await checkControl(crypto, handover);
+  const after = advance(crypto, room, handover);
+  await checkControl(crypto, await next(after, bo));
+  await expect(checkControl(crypto, await next(after, ann))).rejects.toThrow(
+    "bad-signature",
+  );
+  const fork = await next(after, ann, {
+    succession: room.succession,
+    wipe: true,
+  });
+  expect(() => advance(crypto, after, fork)).toThrow("stale-epoch");
+  const usurped = protocol.nameAdmin(
+    roomId,
+    room.succession,
+    bo,
+    bo.signingKey,
+    2,
+  );
+  await expect(
+    checkControl(crypto, await next(room, bo, { succession: usurped })),
+  ).rejects.toThrow("bad-signature");
+});
+
+test("a key that is not the committed one does not unwrap", async () => {
+  const { first, ann, epoch } = await founded();
+  expect(await protocol.unwrapAsMember(crypto, first.fields, ann)).toEqual(
+    epoch.key,
+  );
+  for (const changes of [{ commitment: crypto.random(32) }, { number: 2 }])
+    expect(
+      await protocol.unwrapAsMember(
+        crypto,
+        { ...first.fields, ...changes },
+        ann,
+      ),
+    ).toBeNull();
+});
+
+test("short texts, reactions and receipts are one size, and nobody can take another's id", async () => {
+  const { roomId, ann, bo, epoch } = await founded();
+  const letter = {
+    roomId,
+    sender: ann,
+    epoch,
+    salt: crypto.random(16),
+    after: 1,
+    sentAt: 1,
+    expiresAt: null,
+  };
+  const target = { id: roomId, seq: 2 ** 50 };
+  const [text, ...others] = [
+    { type: "text", text: "ok" },
+    { type: "reaction", target, emoji: "👩🏽‍❤️‍💋‍👨🏿", on: true },
+    { type: "receipt", readUpTo: target },
+  ].map((body) => protocol.sealEnvelope(crypto, { ...letter, body }).fields);
+  expect(others.map((it) => it.ciphertext.length)).toEqual([272, 272]);
+  expect([text.ciphertext.length, others[0].class, others[1].after]).toEqual([
+    272,
+    "content",
+    null,
+  ]);
+  const stolen = protocol.writeRecord(
+    "envelope",
+    { ...text, senderMemberId: bo.id },
+    bo,
+  );
+  await expect(
+    protocol.checkEnvelope(crypto, stolen, bo.signingKey),
+  ).rejects.toThrow("malformed");
+  expect(protocol.openEnvelope(crypto, stolen.fields, epoch)).toBeNull();
+});
+
+test("damaged bytes are refused, and never pass as a record", async () => {
+  const { first, bo, joinAs } = await founded();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(first.bytes, joinAs(bo).bytes),
+      fc.nat(),
+      fc.integer({ min: 1, max: 255 }),
+      async (bytes, place, flip) => {
+        const at = place % bytes.length;
+        const check = async (damaged) =>
+          checkControl(crypto, readRecord(damaged));
+        await expect(check(bytes.with(at, bytes[at] ^ flip))).rejects.toThrow(
+          protocol.Refusal,
+        );
+        await expect(check(bytes.subarray(0, at))).rejects.toThrow("malformed");
+      },
+    ),
+    { seed: 3, numRuns: 300 },
+  );
+});
+
+test("a frame past its limits of size, count or nesting is refused", () => {
+  const ping = pack({ type: "ping", ref: 1 });
+  const read = (frame) => () => protocol.readClientFrame(frame);
+  expect(read(concatBytes(ping, ping))()).toHaveLength(2);
+  expect(read(concatBytes(...Array(257).fill(ping)))).toThrow("too-large");
+  expect(read(new Uint8Array(2 ** 20 + 1))).toThrow("too-large");
+  expect(read(fromHex("dcffff".repeat(300_000)))).toThrow("malformed");
+  expect(read(fromHex("ddffffffff"))).toThrow("malformed");
+});
+
+test("merging backups is commutative, associative and idempotent", async () => {
+  const small = fc.nat(2);
+  const entry = fc.record({
+    server: fc.constantFrom("a", "b"),
+    standing: fc.record({ seq: small, step: small, joined: fc.boolean() }),
+    title: fc.record({ seq: small, text: fc.constantFrom("x", "y") }),
+  });
+  const backup = fc.record({
+    rooms: fc.dictionary(fc.constantFrom("r", "s"), entry),
+    settings: fc.dictionary(
+      fc.constant("theme"),
+      fc.record({ counter: small, value: fc.constantFrom("dark", "light") }),
+    ),
+  });
+  const merge = protocol.mergeBackups;
+  const standings = ({ rooms }) =>
+    Object.entries(rooms)
+      .map(([id, it]) => [id, it.server, it.standing])
+      .sort();
+  await fc.assert(
+    fc.property(backup, backup, backup, (x, y, z) => {
+      const [a, b, c] = [x, y, z].map((it) => merge(it, it));
+      expect(merge(a, b)).toEqual(merge(b, a));
+      expect(merge(a, a)).toEqual(a);
+      expect(standings(merge(merge(a, b), c))).toEqual(
+        standings(merge(a, merge(b, c))),
+      );
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+});

@@ -1,0 +1,35 @@
+export const REFUSALS = [
+  "malformed",
+  "too-large",
+  "bad-signature",
+  "unknown-room",
+  "not-member",
+  "not-yours",
+  "stale-epoch",
+  "unaccounted",
+  "invite-ended",
+  "room-full",
+  "hand-over-first",
+  "busy",
+  "storage",
+] as const;
+
+export type RefusalCode = (typeof REFUSALS)[number];
+
+/** A rule said no. Carries a code and never any of the refused bytes. */
+export class Refusal extends Error {
+  constructor(readonly code: RefusalCode) {
+    super(code);
+    this.name = "Refusal";
+  }
+}
+
+export function isRefusal(
+  error: unknown,
+  ...codes: RefusalCode[]
+): error is Refusal {
+  return (
+    error instanceof Refusal &&
+    (codes.length === 0 || codes.includes(error.code))
+  );
+}

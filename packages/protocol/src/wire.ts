@@ -1,0 +1,102 @@
+import { z } from "zod";
+import { field, labelled, parse } from "./encoding";
+import { LIMITS } from "./limits";
+import { endOfValue } from "./nesting";
+import { Refusal, REFUSALS } from "./refusals";
+import type { Bytes } from "./encoding";
+
+export const PROTOCOL_VERSION = 1;
+export const SOCKET_PATH = "/socket";
+
+const ref = field.count;
+const roomId = field.uuid;
+const record = field.bytesUpTo(LIMITS.frameBytes);
+const entry = z.object({ seq: field.count, record });
+const proof = {
+  roomId,
+  origin: z.string().max(300),
+  key: field.bytes(32),
+  signature: field.bytes(64),
+};
+const event = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
+  z.object({ type: z.literal(type), ...shape });
+
+export const clientEventSchema = z.discriminatedUnion("type", [
+  event("ping", { ref }),
+  event("subscribe", { ref, ...proof }),
+  event("unsubscribe", { ref, roomId }),
+  event("invite", { ref, ...proof }),
+  event("watch", { ref, roomId, on: z.boolean() }),
+  /** `repair` marks an epoch from the log that the server has lost. */
+  event("send", { ref, record, repair: z.boolean().optional() }),
+  event("page", {
+    ref,
+    roomId,
+    stream: z.enum(["control", "content"]),
+    /** Records with `after < seq <= through`, from the given end. */
+    after: field.count,
+    through: field.count,
+    from: z.enum(["oldest", "newest"]),
+    limit: z.int().min(1).max(LIMITS.pageRecords),
+  }),
+]);
+
+export const serverEventSchema = z.discriminatedUnion("type", [
+  event("hello", { challenge: field.bytes(32), time: field.time }),
+  event("pong", { ref, time: field.time }),
+  event("subscribed", {
+    ref,
+    head: field.count,
+    controlHead: field.count,
+    epoch: field.count,
+    unsettled: field.count,
+    receipts: z.array(entry),
+  }),
+  event("records", { ref, entries: z.array(entry), more: z.boolean() }),
+  event("ack", { ref, seq: field.count }),
+  event("refused", { ref: ref.nullable(), code: z.enum(REFUSALS) }),
+  event("message", { roomId, ...entry.shape }),
+  event("wipe", { roomId, ...entry.shape }),
+]);
+
+export type ClientEvent = z.infer<typeof clientEventSchema>;
+export type ServerEvent = z.infer<typeof serverEventSchema>;
+export type LogEntry = z.infer<typeof entry>;
+export type EventOf<T extends (ClientEvent | ServerEvent)["type"]> = Extract<
+  ClientEvent | ServerEvent,
+  { type: T }
+>;
+
+/** A frame is one or more events, back to back. Throws a `Refusal`. */
+export function splitFrame(frame: Bytes, most = Infinity): Bytes[] {
+  const events: Bytes[] = [];
+  for (let at = 0; at < frame.length;) {
+    if (events.length === most) throw new Refusal("too-large");
+    const start = at;
+    at = endOfValue(frame, start);
+    events.push(frame.subarray(start, at));
+  }
+  return events;
+}
+
+export function readClientFrame(frame: Bytes): ClientEvent[] {
+  if (frame.length > LIMITS.frameBytes) throw new Refusal("too-large");
+  if (frame.length === 0) throw new Refusal("malformed");
+  return splitFrame(frame, LIMITS.frameEvents).map((bytes) =>
+    parse(clientEventSchema, bytes),
+  );
+}
+
+/** The origin stops one server from passing a proof on to another. */
+export const socketStatement = (
+  purpose: "subscribe" | "invite",
+  challenge: Bytes,
+  origin: string,
+  room: string,
+) => labelled(purpose, challenge, origin, room);
+
+export const healthSchema = z.object({
+  service: z.literal("alcove"),
+  protocol: z.number(),
+  time: field.time,
+});
