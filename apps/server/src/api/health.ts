@@ -1,0 +1,12 @@
+import { PROTOCOL_VERSION } from "@alcove/protocol";
+import { Router } from "express";
+import type { Context } from "../context";
+
+export const healthRoutes = (context: Context) =>
+  Router().get("/health", (_, response) => {
+    response.json({
+      service: "alcove",
+      protocol: PROTOCOL_VERSION,
+      time: context.now(),
+    });
+  });

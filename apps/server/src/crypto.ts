@@ -1,0 +1,7 @@
+import { webPrimitives } from "@alcove/protocol/web";
+import type { Primitives } from "@alcove/protocol";
+
+export const crypto: Primitives = {
+  ...webPrimitives,
+  sha256: (data) => Bun.CryptoHasher.hash("sha256", data),
+};

@@ -1,0 +1,1 @@
+export { steps as m2027_01_06_07_20_00_rooms_and_backups } from "./2027_01_06_07_20_00_rooms_and_backups";

@@ -1,0 +1,95 @@
+import { LIMITS } from "@alcove/protocol";
+import type { Sql, Statement } from "../sql";
+import type { Bytes, EventOf, LogEntry } from "@alcove/protocol";
+
+export type RecordKind = "epoch" | "join" | "leave" | "setting" | "content";
+
+export interface RecordRow {
+  seq: number;
+  /** An envelope's own id; for other records, the hash of the body. */
+  id: string;
+  kind: RecordKind;
+  senderId: string | null;
+  expiresAt: number | null;
+  bytes: Bytes;
+}
+
+export type KnownRecord = Pick<RecordRow, "seq" | "kind" | "senderId">;
+
+const STREAMS = { control: "kind <> 'content'", content: "kind = 'content'" };
+
+export const recordsTable = (sql: Sql) => ({
+  async find(roomId: string, id: string): Promise<KnownRecord | undefined> {
+    const [row] = await sql.query<KnownRecord>(
+      `SELECT seq, kind, sender_id AS "senderId" FROM records
+       WHERE room_id = $1 AND id = $2`,
+      roomId,
+      id,
+    );
+    return row;
+  },
+
+  controlFrom: (roomId: string, first: number, last: number) =>
+    sql.query<LogEntry>(
+      `SELECT seq, bytes AS record FROM records
+       WHERE room_id = $1 AND seq >= $2 AND seq <= $3 AND ${STREAMS.control}
+       ORDER BY seq`,
+      roomId,
+      first,
+      last,
+    ),
+
+  /** Oldest first, and cut to about a frame's worth of bytes. */
+  async page(request: EventOf<"page">, now: number) {
+    const { roomId, stream, after, through, from, limit } = request;
+    const served = `FROM records
+      WHERE room_id = $1 AND seq > $2 AND seq <= $3 AND ${STREAMS[stream]}
+        AND bytes IS NOT NULL AND (expires_at IS NULL OR expires_at > $4)`;
+    const sizes = await sql.query<{ seq: number; size: number }>(
+      `SELECT seq, length(bytes) AS size ${served}
+       ORDER BY seq ${from === "newest" ? "DESC" : "ASC"} LIMIT $5`,
+      ...[roomId, after, through, now, limit + 1],
+    );
+    let room = LIMITS.frameBytes;
+    const seqs = sizes
+      .slice(0, limit)
+      .filter(({ size }, index) => (room -= size) >= 0 || index === 0)
+      .map(({ seq }) => seq);
+    if (seqs.length === 0) return { entries: [], more: false };
+    const entries = await sql.query<LogEntry>(
+      `SELECT seq, bytes AS record ${served} ORDER BY seq`,
+      ...[roomId, Math.min(...seqs) - 1, Math.max(...seqs), now],
+    );
+    return { entries, more: sizes.length > seqs.length };
+  },
+
+  insert: (roomId: string, row: RecordRow): Statement => [
+    `INSERT INTO records (room_id, seq, id, kind, sender_id, expires_at, bytes)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    ...[roomId, row.seq, row.id, row.kind, row.senderId, row.expiresAt],
+    row.bytes,
+  ],
+
+  /** The id stays, so that the envelope cannot be sent again. */
+  blank: (roomId: string, id: string): Statement => [
+    "UPDATE records SET bytes = NULL WHERE room_id = $1 AND id = $2",
+    roomId,
+    id,
+  ],
+
+  clear: (roomId: string): Statement => [
+    "DELETE FROM records WHERE room_id = $1",
+    roomId,
+  ],
+
+  async removeExpired(now: number, most: number): Promise<number> {
+    const rows = await sql.query(
+      `DELETE FROM records WHERE (room_id, seq) IN
+         (SELECT room_id, seq FROM records WHERE expires_at <= $1 LIMIT $2)
+       RETURNING seq`,
+      now,
+      most,
+    );
+    return rows.length;
+  },
+});

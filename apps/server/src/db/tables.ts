@@ -1,0 +1,15 @@
+import { backupsTable } from "./repositories/backups";
+import { receiptsTable } from "./repositories/receipts";
+import { recordsTable } from "./repositories/records";
+import { roomsTable } from "./repositories/rooms";
+import type { Sql } from "./sql";
+
+export const openTables = (sql: Sql) => ({
+  sql,
+  rooms: roomsTable(sql),
+  records: recordsTable(sql),
+  receipts: receiptsTable(sql),
+  backups: backupsTable(sql),
+});
+
+export type Tables = ReturnType<typeof openTables>;

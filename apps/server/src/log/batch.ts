@@ -1,0 +1,191 @@
+import {
+  accountsForAll,
+  advance,
+  LIMITS,
+  recordHash,
+  Refusal,
+  withUnsettled,
+} from "@alcove/protocol";
+import { crypto } from "../crypto";
+import type { KnownRecord, RecordRow } from "../db/repositories/records";
+import type { Statement } from "../db/sql";
+import type { Tables } from "../db/tables";
+import type { RoomState, RoomStates } from "./roomStates";
+import type {
+  ControlRecord,
+  Governance,
+  LogRecord,
+  Signed,
+} from "@alcove/protocol";
+
+export interface Admission {
+  seq: number;
+  /** False for a repeat, and for a record that changes nothing. */
+  isNew: boolean;
+  /** The members after this record, if it drops any. */
+  remaining?: Governance["members"];
+}
+
+export interface BatchRules {
+  /** Every new `seq` is above this, even in a database restored from a copy. */
+  seqFloor: number;
+  /** Epochs, by hash, that take no joins or settings while the admin signs again. */
+  held: { has(hash: string): boolean; set(hash: string, on: true): void };
+}
+
+/** Decides a group of records, and collects what one commit must write. */
+export class Batch {
+  readonly rooms = new Map<string, RoomState | null>();
+  erases = false;
+  private readonly writes: Statement[] = [];
+  private readonly added = new Map<string, KnownRecord>();
+
+  constructor(
+    private readonly tables: Tables,
+    private readonly states: RoomStates,
+    private readonly rules: BatchRules,
+  ) {}
+
+  /** Takes a record whose signatures were checked, or throws a `Refusal`. */
+  async admit(record: LogRecord, isRepair: boolean): Promise<Admission> {
+    const { roomId } = record.fields;
+    const room = this.rooms.has(roomId)
+      ? (this.rooms.get(roomId) ?? null)
+      : await this.states.load(roomId);
+    return record.type === "envelope"
+      ? this.admitEnvelope(room, record)
+      : this.admitControl(room, record, isRepair);
+  }
+
+  statements(): Statement[] {
+    const { rooms } = this.tables;
+    return [
+      ...this.writes,
+      ...Array.from(this.rooms, ([id, room]) =>
+        room ? rooms.save(id, room) : rooms.remove(id),
+      ),
+    ];
+  }
+
+  private async admitEnvelope(
+    room: RoomState | null,
+    record: Signed<"envelope">,
+  ): Promise<Admission> {
+    const { id, roomId, senderMemberId: senderId, ...envelope } = record.fields;
+    if (!room) throw new Refusal("unknown-room");
+    if (!room.governance.members[senderId]) throw new Refusal("not-member");
+    const earlier = await this.find(roomId, id);
+    if (earlier) return { seq: earlier.seq, isNew: false };
+    if (envelope.epoch !== room.governance.number)
+      throw new Refusal("stale-epoch");
+    const { bytes } = record;
+    const kind = envelope.class;
+    if (kind === "receipt") {
+      // Receipts need no order among themselves, so they use up no `seq`.
+      const entry = { seq: room.head, record: bytes };
+      this.writes.push(this.tables.receipts.replace(roomId, senderId, entry));
+      return { seq: room.head, isNew: true };
+    }
+    const seq = this.nextSeq(room);
+    if ((envelope.after ?? 0) >= seq) throw new Refusal("malformed");
+    let next = { ...room, head: seq };
+    if (kind === "setting") {
+      this.requireCalm(room.governance);
+      const hash = recordHash(crypto, record);
+      const governance = withUnsettled(room.governance, hash);
+      next = { ...next, controlHead: seq, governance };
+    }
+    if (envelope.replaces)
+      await this.blank(roomId, envelope.replaces, senderId);
+    const { expiresAt } = envelope;
+    this.append(roomId, next, { seq, id, kind, senderId, expiresAt, bytes });
+    return { seq, isNew: true };
+  }
+
+  private async admitControl(
+    room: RoomState | null,
+    record: ControlRecord,
+    isRepair: boolean,
+  ): Promise<Admission> {
+    const { roomId } = record.fields;
+    const id = recordHash(crypto, record);
+    const earlier = room && (await this.find(roomId, id));
+    if (earlier) return { seq: earlier.seq, isNew: false };
+    const before = room?.governance;
+    const governance = advance(crypto, before ?? null, record);
+    if (room && governance === before) return { seq: room.head, isNew: false };
+    if (before && record.type === "join") this.requireCalm(before);
+    if (before && record.type === "epoch" && !isRepair)
+      this.requireAccounts(before, record);
+
+    const seq = this.nextSeq(room);
+    const { members } = governance;
+    const isEmpty = Object.keys(members).length === 0;
+    const dropped = Object.keys(before?.members ?? {}).filter(
+      (memberId) => !members[memberId],
+    );
+    for (const memberId of dropped)
+      this.writes.push(this.tables.receipts.remove(roomId, memberId));
+    if (isEmpty || (record.type === "epoch" && record.fields.wipe))
+      this.clear(roomId);
+    if (isEmpty) this.rooms.set(roomId, null);
+    else {
+      const epochSeq = record.type === "epoch" || !room ? seq : room.epochSeq;
+      const { type: kind, bytes } = record;
+      this.append(
+        roomId,
+        { governance, head: seq, controlHead: seq, epochSeq },
+        { seq, id, kind, senderId: null, expiresAt: null, bytes },
+      );
+    }
+    return {
+      seq,
+      isNew: true,
+      remaining: dropped.length ? members : undefined,
+    };
+  }
+
+  private requireAccounts(room: Governance, epoch: Signed<"epoch">): void {
+    if (accountsForAll(room, epoch.fields)) return;
+    // What the admin lacks is already on its way down their subscription.
+    this.rules.held.set(room.hash, true);
+    throw new Refusal("unaccounted");
+  }
+
+  private requireCalm(room: Governance): void {
+    if (
+      this.rules.held.has(room.hash) ||
+      room.unsettled.length >= LIMITS.unsettledRecords
+    )
+      throw new Refusal("busy");
+  }
+
+  private async blank(roomId: string, id: string, senderId: string) {
+    const target = await this.find(roomId, id);
+    if (!target) return;
+    if (target.senderId !== senderId || target.kind !== "content")
+      throw new Refusal("not-yours");
+    this.writes.push(this.tables.records.blank(roomId, id));
+    this.erases = true;
+  }
+
+  private clear(roomId: string): void {
+    const { records, receipts } = this.tables;
+    this.writes.push(records.clear(roomId), receipts.clear(roomId));
+    this.erases = true;
+  }
+
+  private append(roomId: string, room: RoomState, row: RecordRow): void {
+    this.rooms.set(roomId, room);
+    this.added.set(roomId + row.id, row);
+    this.writes.push(this.tables.records.insert(roomId, row));
+  }
+
+  private nextSeq(room: RoomState | null): number {
+    return Math.max(room?.head ?? 0, this.rules.seqFloor) + 1;
+  }
+
+  private async find(roomId: string, id: string) {
+    return this.added.get(roomId + id) ?? this.tables.records.find(roomId, id);
+  }
+}

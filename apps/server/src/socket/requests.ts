@@ -1,0 +1,105 @@
+import {
+  isLiveInvite,
+  memberIdOf,
+  Refusal,
+  socketStatement,
+  verify,
+} from "@alcove/protocol";
+import { crypto } from "../crypto";
+import type { Context } from "../context";
+import type { Peer } from "./peer";
+import type { ClientEvent, EventOf, ServerEvent } from "@alcove/protocol";
+
+type Proof = EventOf<"subscribe" | "invite">;
+
+async function checkProof(context: Context, peer: Peer, proof: Proof) {
+  const { type, origin, roomId, key, signature } = proof;
+  const statement = socketStatement(type, peer.challenge, origin, roomId);
+  if (
+    !context.origins.includes(origin) ||
+    !(await verify(crypto, key, statement, signature))
+  )
+    throw new Refusal("bad-signature");
+  await context.log.states.load(roomId);
+}
+
+function currentRoom(context: Context, roomId: string) {
+  const room = context.log.states.peek(roomId);
+  if (!room) throw new Refusal("unknown-room");
+  return room;
+}
+
+async function subscribe(
+  context: Context,
+  peer: Peer,
+  proof: EventOf<"subscribe">,
+): Promise<ServerEvent> {
+  const { ref, roomId, key } = proof;
+  await checkProof(context, peer, proof);
+  // No await from here to the seat: every record after `head` arrives live.
+  const { head, controlHead, governance } = currentRoom(context, roomId);
+  const memberId = memberIdOf(crypto, key);
+  if (!governance.members[memberId]) throw new Refusal("not-member");
+  if (peer.isOpen)
+    context.hub.seat(roomId, {
+      listener: peer,
+      memberId,
+      key: Uint8Array.from(key),
+      watching: false,
+    });
+  return {
+    type: "subscribed",
+    ref,
+    head,
+    controlHead,
+    epoch: governance.number,
+    unsettled: governance.unsettled.length,
+    receipts: await context.tables.receipts.ofMember(roomId, memberId),
+  };
+}
+
+/** An invite's key gets the current epoch, which is all that joining needs. */
+async function showInvite(
+  context: Context,
+  peer: Peer,
+  proof: EventOf<"invite">,
+): Promise<ServerEvent> {
+  const { ref, roomId, key } = proof;
+  await checkProof(context, peer, proof);
+  const { governance, epochSeq } = currentRoom(context, roomId);
+  if (!isLiveInvite(governance, key)) throw new Refusal("invite-ended");
+  const { records } = context.tables;
+  const entries = await records.controlFrom(roomId, epochSeq, epochSeq);
+  return { type: "records", ref, entries, more: false };
+}
+
+/** Answers every event that writes nothing. Throws a `Refusal`. */
+export async function answer(
+  context: Context,
+  peer: Peer,
+  event: Exclude<ClientEvent, { type: "send" }>,
+): Promise<ServerEvent> {
+  const { ref } = event;
+  switch (event.type) {
+    case "ping":
+      return { type: "pong", ref, time: context.now() };
+    case "subscribe":
+      return subscribe(context, peer, event);
+    case "invite":
+      return showInvite(context, peer, event);
+    case "unsubscribe":
+      context.hub.unseat(event.roomId, peer);
+      return { type: "ack", ref, seq: 0 };
+    case "watch": {
+      peer.seatIn(event.roomId).watching = event.on;
+      const { receipts } = context.tables;
+      const entries = event.on ? await receipts.ofRoom(event.roomId) : [];
+      return { type: "records", ref, entries, more: false };
+    }
+    case "page": {
+      peer.seatIn(event.roomId);
+      const page = await context.tables.records.page(event, context.now());
+      return { type: "records", ref, ...page };
+    }
+  }
+}

@@ -1,0 +1,208 @@
+import { join } from "node:path";
+import * as protocol from "@alcove/protocol";
+import { Database } from "bun:sqlite";
+import { afterAll, beforeAll, beforeEach, expect, spyOn, test } from "bun:test";
+import { dial, foundedRoom, startScratchServer } from "../../test/harness";
+import { crypto } from "../crypto";
+
+let server, room, line, roomId;
+beforeAll(async () => (server = await startScratchServer()));
+afterAll(() => server.dispose());
+beforeEach(
+  async () => ({ line, roomId } = room = await foundedRoom(server.url)),
+);
+
+const text = (changes, sender = room.admin) =>
+  room.seal(sender, { type: "text", text: "hi" }, changes);
+const refused = (code) => ({ type: "refused", code });
+const page = (request, over = line) =>
+  over.ask({
+    type: "page",
+    roomId,
+    stream: "content",
+    after: 0,
+    through: 2 ** 53 - 1,
+    from: "oldest",
+    limit: 500,
+    ...request,
+  });
+const messagesOn = async (over) => {
+  await over.ask({ type: "ping" });
+  return over.heard.splice(0).map((event) => protocol.readRecord(event.record));
+};
+
+test("a record sent again gets its first ack, and is delivered once", async () => {
+  const bo = await room.member();
+  const record = text();
+  const [first, again] = await Promise.all([
+    line.send(record),
+    line.send(record),
+  ]);
+  expect(first.seq).toBeGreaterThan((Date.now() - 600_000) * 1000);
+  expect([again.seq, (await line.send(record)).seq]).toEqual([
+    first.seq,
+    first.seq,
+  ]);
+  expect(await messagesOn(bo.line)).toHaveLength(1);
+});
+
+test("one connection's records keep their order, and page from either end", async () => {
+  const seqs = (
+    await Promise.all(Array.from({ length: 50 }, () => text()).map(line.send))
+  ).map((ack) => ack.seq);
+  expect(seqs).toEqual(seqs.map((_, n) => seqs[0] + n));
+  const summary = ({ entries, more }) => [
+    entries.map((entry) => entry.seq),
+    more,
+  ];
+  expect(summary(await page({ limit: 20, after: seqs[4] }))).toEqual([
+    seqs.slice(5, 25),
+    true,
+  ]);
+  expect(summary(await page({ limit: 20, from: "newest" }))).toEqual([
+    seqs.slice(30),
+    true,
+  ]);
+  expect(summary(await page({ from: "newest", through: seqs[9] }))).toEqual([
+    seqs.slice(0, 10),
+    false,
+  ]);
+});
+
+test("a bad signature, a non-member and a stale epoch each get their refusal", async () => {
+  const { keys, line: outside } = await room.newcomer();
+  expect(
+    await line.send(text({}, { ...keys, id: room.admin.id })),
+  ).toMatchObject(refused("bad-signature"));
+  expect(await line.send(text({}, keys))).toMatchObject(refused("not-member"));
+  expect(await outside.send(text())).toMatchObject(refused("not-member"));
+  expect(
+    await outside.ask(outside.prove("subscribe", keys, roomId)),
+  ).toMatchObject(refused("not-member"));
+  expect(await page({}, outside)).toMatchObject(refused("not-member"));
+  expect(await line.send(await room.rotation())).toMatchObject({ type: "ack" });
+  expect(await line.send(text())).toMatchObject(refused("stale-epoch"));
+  expect((await page({})).entries).toEqual([]);
+});
+
+test("a proof made for another socket or another origin is refused", async () => {
+  const other = await dial(server.url);
+  for (const proof of [
+    line.prove("subscribe", room.admin, roomId),
+    other.prove("subscribe", room.admin, roomId, "https://elsewhere.example"),
+  ])
+    expect(await other.ask(proof)).toMatchObject(refused("bad-signature"));
+});
+
+test("an invite's key fetches the current epoch, and nothing else", async () => {
+  const guest = await dial(server.url);
+  const keys = protocol.deriveInviteKeys(crypto, room.secret, roomId);
+  expect(
+    (await guest.ask(guest.prove("invite", keys, roomId))).entries,
+  ).toHaveLength(1);
+  expect(await page({}, guest)).toMatchObject(refused("not-member"));
+  await line.send(await room.rotation());
+  expect(await guest.ask(guest.prove("invite", keys, roomId))).toMatchObject(
+    refused("invite-ended"),
+  );
+});
+
+test.each([
+  ["text", "hello", "malformed"],
+  ["noise", Uint8Array.of(0xc1, 1, 2), "malformed"],
+  [
+    "an unknown event",
+    protocol.pack({ type: "shutdown", ref: 1 }),
+    "malformed",
+  ],
+  ["too many bytes", new Uint8Array(2 ** 20 + 1), "too-large"],
+])(
+  "a frame of %s is refused, and the socket goes on",
+  async (_, frame, code) => {
+    line.socket.send(frame);
+    expect(await line.hear((event) => event.type === "refused")).toMatchObject(
+      refused(code),
+    );
+    expect(await line.send(text())).toMatchObject({ type: "ack" });
+  },
+);
+
+test("a frame far past the limit ends that socket only", async () => {
+  const rude = await dial(server.url);
+  rude.socket.send(new Uint8Array(3 * 2 ** 20));
+  expect([1006, 1009]).toContain(await rude.closed);
+  expect(await line.send(text())).toMatchObject({ type: "ack" });
+});
+
+test("an epoch must account for every join, and new joins wait while it is signed again", async () => {
+  const [bo, late] = [await room.member(), await room.newcomer()];
+  expect(await line.send(await room.rotation())).toMatchObject(
+    refused("unaccounted"),
+  );
+  expect(await late.line.send(late.join)).toMatchObject(refused("busy"));
+  const dropsBo = await room.rotation([protocol.recordHash(crypto, bo.join)]);
+  const { seq } = await line.send(dropsBo);
+  const epoch = { number: 2, hash: "", key: crypto.random(32) };
+  expect(await line.send(text({ epoch }))).toMatchObject({ seq: seq + 1 });
+  expect((await messagesOn(bo.line)).map((record) => record.type)).toEqual([
+    "epoch",
+  ]);
+  expect(await page({}, bo.line)).toMatchObject(refused("not-member"));
+});
+
+test("only its sender can delete an envelope, whose id then stays taken", async () => {
+  const bo = await room.member();
+  const record = text();
+  const { id, salt } = record.fields;
+  const { seq } = await line.send(record);
+  const deletion = { type: "delete", target: { id, seq }, salt, sentAt: 1 };
+  expect(await bo.line.send(room.seal(bo.keys, deletion))).toMatchObject(
+    refused("not-yours"),
+  );
+  await line.send(room.seal(room.admin, deletion));
+  expect(await line.send(record)).toMatchObject({ seq });
+  expect((await page({})).entries.map((entry) => entry.seq)).toEqual([seq + 1]);
+});
+
+test("an expired row is never served, even before the purge", async () => {
+  await line.send(text({ expiresAt: Date.now() - 1 }));
+  const { seq } = await line.send(text({ expiresAt: Date.now() + 60_000 }));
+  expect((await page({})).entries.map((entry) => entry.seq)).toEqual([seq]);
+});
+
+test("receipts go only to devices that show the room and to the reader's own", async () => {
+  const [bo, cy] = [await room.member(), await room.member()];
+  const twin = await dial(server.url);
+  await twin.ask(twin.prove("subscribe", room.admin, roomId));
+  await bo.line.ask({ type: "watch", roomId, on: true });
+  await messagesOn(bo.line);
+  for (const seq of [1, 2])
+    await line.send(
+      room.seal(room.admin, { type: "receipt", readUpTo: { id: roomId, seq } }),
+    );
+  const counts = await Promise.all([bo.line, twin, cy.line].map(messagesOn));
+  expect(counts.map((records) => records.length)).toEqual([2, 2, 0]);
+  expect(
+    (await cy.line.ask({ type: "watch", roomId, on: true })).entries,
+  ).toHaveLength(1);
+});
+
+test("a write that fails is neither acked nor delivered, and logs no id", async () => {
+  const bo = await room.member();
+  const logged = spyOn(console, "error").mockImplementation(() => {});
+  const database = new Database(join(server.dataDir, "alcove.db"));
+  database.run(
+    "CREATE TRIGGER broken BEFORE UPDATE ON rooms BEGIN SELECT RAISE(FAIL, 'no'); END",
+  );
+  const record = text();
+  expect(await line.send(record)).toMatchObject(refused("storage"));
+  expect(await messagesOn(bo.line)).toEqual([]);
+  expect(logged.mock.calls).toEqual([
+    ["Writing to the database failed: SQLITE_CONSTRAINT_TRIGGER"],
+  ]);
+  logged.mockRestore();
+  database.run("DROP TRIGGER broken");
+  database.close();
+  expect((await page({})).entries).toEqual([]);
+  expect(await line.send(record)).toMatchObject({ type: "ack" });
+});

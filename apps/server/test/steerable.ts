@@ -1,0 +1,25 @@
+// The real server, with a clock that a test moves by writing an offset to stdin.
+import { join } from "node:path";
+import { listWebFiles } from "../src/api/webApp";
+import { startServer } from "../src/server";
+
+const [port, dataDir = "", offset] = process.argv.slice(2);
+let offsetMs = Number(offset);
+
+const server = await startServer({
+  port: Number(port),
+  host: "127.0.0.1",
+  dataDir,
+  webFiles: listWebFiles(join(import.meta.dir, "../../app/dist")),
+  now: () => Date.now() + offsetMs,
+});
+console.log(server.url);
+
+for await (const line of console) {
+  if (!line) continue;
+  offsetMs = Number(line);
+  await server.purge();
+  console.log("moved");
+}
+await server.stop();
+process.exit();
