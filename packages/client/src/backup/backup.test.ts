@@ -1,0 +1,299 @@
+import { Device, TestServer, until, World } from "@alcove/testkit";
+import * as fc from "fast-check";
+
+let world;
+beforeEach(async () => (world = await new World().start()));
+afterEach(() => world.dispose());
+
+const roomIds = (device) => device.view.rooms.map((room) => room.id).sort();
+const storedBackups = () => world.server.rows("SELECT * FROM backups");
+const sees = (device, roomId, texts) =>
+  until(async () => expect(await device.texts(roomId)).toEqual(texts));
+
+/** Fails or delays a device's backup requests as `fault` says. */
+function meddle(device, fault) {
+  const { interceptors } = device.ports.http;
+  interceptors.request.use(async (request) => {
+    if (request.url.startsWith("/backup")) await fault("before", request);
+    return request;
+  });
+  interceptors.response.use(async (response) => {
+    if (!response.config.url.startsWith("/backup")) return response;
+    return { ...response, ...(await fault("after", response.config)) };
+  });
+}
+
+test("a stale backup restores through three rotations, with all history and admin rights", async () => {
+  const {
+    roomId,
+    people: [ann, bo],
+  } = await world.group("Ann", "Bo");
+  await ann.messenger.setPreference("theme", "sepia");
+  await ann.backedUp();
+  ann.messenger.keeper.stop();
+  const stale = storedBackups();
+  const said = [];
+  for (const change of ["revokeInvite", "makeInvite", "revokeInvite"]) {
+    await ann.say(roomId, said[said.push(`before ${said.length}`) - 1]);
+    await ann.in(roomId)[change]();
+    await bo.say(roomId, said[said.push(`after ${said.length}`) - 1]);
+  }
+  await ann.account.close();
+  expect(storedBackups()).toContainEqual(stale[0]);
+
+  const restored = await world.person(ann.words);
+  expect(restored.view.rooms).toMatchObject([{ id: roomId, title: "Garden" }]);
+  expect(restored.view.preferences.theme).toBe("sepia");
+  await sees(restored, roomId, said);
+  expect(restored.info(roomId)).toMatchObject({
+    isAdmin: true,
+    myNickname: "Ann",
+  });
+  expect(
+    (await restored.messages(roomId)).map((row) => row.author).slice(0, 2),
+  ).toEqual([null, "Bo"]);
+  await restored.in(roomId).removeMember((await bo.room(roomId).state()).me.id);
+  await until(() => bo.listing(roomId).refusal === "not-member");
+});
+
+test("a joiner's phrase recovers what their invite opened, newest first", async () => {
+  const {
+    roomId,
+    people: [ann, cy],
+  } = await world.group("Ann", "Cy");
+  const said = Array.from({ length: 45 }, (_, n) => `message ${n}`);
+  for (const text of said) await ann.in(roomId).sendText(text);
+  await ann.settled(roomId);
+  await ann.in(roomId).handOver((await cy.room(roomId).state()).me.id);
+  await until(() => cy.info(roomId).isAdmin);
+  await cy.backedUp();
+  const restored = await world.person(cy.words);
+  await sees(restored, roomId, said);
+  const pages = restored.wire.sent.filter(
+    (event) => event.stream === "content",
+  );
+  expect(pages.map((page) => page.from)).toEqual(["newest", "newest"]);
+  await restored.in(roomId).makeInvite();
+});
+
+test("two devices on one phrase show each other's messages as mine, and follow joins and leaves", async () => {
+  const {
+    roomId,
+    people: [ann, bo],
+  } = await world.group("Ann", "Bo");
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  await twin.settled(roomId);
+  await twin.say(roomId, "from the twin");
+  await until(async () =>
+    expect(await bo.messages(roomId)).toMatchObject([
+      { author: null, tick: "sent" },
+    ]),
+  );
+  expect(bo.listing(roomId).unread).toBe(0);
+  const otherId = await twin.create("Other", "Bo");
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await bo.backedUp();
+  await until(() => expect(roomIds(bo)).toEqual([otherId]));
+  await until(() => ann.info(roomId).members.length === 1);
+  expect(roomIds(await world.person(bo.words))).toEqual([otherId]);
+});
+
+test("with no backup, a dead link gives a member their place back, and nobody else", async () => {
+  const ann = await world.person();
+  const roomId = await ann.create("Garden", "Ann");
+  const dead = ann.invite(roomId);
+  await ann.say(roomId, "hello");
+  await ann.in(roomId).revokeInvite();
+  await ann.account.close();
+  world.server.rows("DELETE FROM backups");
+
+  const restored = await world.person(ann.words);
+  const { membership } = restored.messenger;
+  await expect(membership.preview(dead)).rejects.toThrow("invite-ended");
+  expect(restored.wire.sent.map((event) => event.type)).not.toContain(
+    "subscribe",
+  );
+  await membership.reclaim(dead);
+  await sees(restored, roomId, ["hello"]);
+  expect(restored.info(roomId).isAdmin).toBe(true);
+  const stranger = await world.person();
+  await expect(stranger.messenger.membership.reclaim(dead)).rejects.toThrow(
+    "not-member",
+  );
+  expect(stranger.view.rooms).toEqual([]);
+});
+
+test.each([
+  ["a timeout", "unreachable", () => Promise.reject(new Error("timeout"))],
+  ["a 401", "refused", () => ({ status: 401 })],
+  ["a 403", "refused", () => ({ status: 403 })],
+  ["a 500", "server-failed", () => ({ status: 500, data: new ArrayBuffer(0) })],
+  [
+    "a document that won't open",
+    "backup-unreadable",
+    () => ({ data: new ArrayBuffer(99) }),
+  ],
+])(
+  "%s is an error, and nothing is written over the backup",
+  async (_, code, fault) => {
+    const ann = await world.person();
+    await ann.create("Garden", "Ann");
+    await ann.backedUp();
+    await ann.account.close();
+    const before = storedBackups();
+    const other = world.adopt();
+    meddle(other, (when) => when === "after" && fault());
+    await expect(other.setUp(ann.words)).rejects.toThrow(code);
+    await other.account.install(
+      await other.account.examine(ann.words),
+      "123456",
+      world.server.url,
+    );
+    await other.messenger.keeper.sync();
+    expect(other.view.backup).toEqual({ state: "failed", problem: code });
+    expect(storedBackups()).toEqual(before);
+  },
+);
+
+test("a failed upload shows, and is retried after a restart", async () => {
+  const ann = await world.person();
+  let isBroken = true;
+  meddle(ann, (when, { method }) => {
+    if (isBroken && when === "before" && method === "put")
+      throw new Error("reset");
+  });
+  const roomId = await ann.create("Garden", "Ann");
+  await until(() => ann.view.backup.state === "failed");
+  await ann.relaunch();
+  isBroken = false;
+  await ann.restart();
+  await until(() => ann.view.backup.state === "current");
+  expect(roomIds(await world.person(ann.words))).toEqual([roomId]);
+});
+
+test("a restore does not send under an epoch older than its backup knows", async () => {
+  const ann = await world.person();
+  const roomId = await ann.create("Garden", "Ann");
+  await ann.in(roomId).revokeInvite();
+  await until(
+    () => ann.messenger.keeper.backup.rooms[roomId].anchor.number === 2,
+  );
+  await ann.backedUp();
+  const restored = world.adopt();
+  restored.wire.incoming = (event) => [
+    event.type === "records"
+      ? { ...event, entries: event.entries.slice(0, 1) }
+      : event,
+  ];
+  await restored.setUp(ann.words);
+  await restored.settled(roomId);
+  await restored.in(roomId).sendText("not under the old key");
+  await restored.room(roomId).session.courier.run();
+  expect(restored.wire.sent.map((event) => event.type)).not.toContain("send");
+});
+
+test("changing the server keeps rooms where they are, moves the backup, and other devices follow", async () => {
+  const second = await new TestServer().start();
+  try {
+    const ann = await world.person();
+    const oldId = await ann.create("Old", "Ann");
+    await ann.backedUp();
+    const twin = await world.person(ann.words);
+    await ann.messenger.changeServer(second.url);
+    const newId = await ann.create("New", "Ann");
+    await ann.backedUp();
+    await twin.backedUp();
+    await until(() => twin.view.rooms.length === 2);
+    expect(twin.view.preferences.server).toBe(second.url);
+    expect([oldId, newId].map((id) => twin.listing(id).server)).toEqual([
+      world.server.url,
+      second.url,
+    ]);
+    const restored = await world.adopt(new Device(second.url)).setUp(ann.words);
+    expect(roomIds(restored)).toEqual([oldId, newId].sort());
+
+    const bo = await world.person();
+    expect(bo.messenger.membership.leadsToNewServer(ann.invite(newId))).toBe(
+      true,
+    );
+    await bo.join(ann.invite(newId), "Bo");
+    await bo.say(newId, "across servers");
+    await sees(twin, newId, ["across servers"]);
+    const moved = { ...ann.invite(newId), server: world.server.url };
+    expect(bo.messenger.membership.serverOf(moved)).toBe(second.url);
+  } finally {
+    await second.dispose();
+  }
+});
+
+test("two devices joining and leaving, with failed and racing uploads, never lose a room or revive one", async () => {
+  const host = await world.person();
+  const step = fc.record({
+    device: fc.nat(1),
+    room: fc.nat(2),
+    joins: fc.boolean(),
+    syncs: fc.boolean(),
+  });
+  const faults = fc.array(
+    fc.constantFrom("fine", "fine", "before", "after", "slow"),
+    { minLength: 40, maxLength: 40 },
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(step, { minLength: 8, maxLength: 14 }),
+      faults,
+      async (steps, plan) => {
+        const rooms = [];
+        for (const name of "abc") rooms.push(await host.create(name, "Host"));
+        const first = await world.person();
+        const devices = [first, await world.person(first.words)];
+        let turn = 0;
+        let isStormy = true;
+        for (const device of devices)
+          meddle(device, async (when) => {
+            const fault = isStormy && plan[turn++ % plan.length];
+            if (fault === when) throw new Error("lost");
+            if (fault === "slow")
+              await new Promise((resolve) => setTimeout(resolve, 30));
+          });
+        const isMember = (id) => host.info(id).members.length === 2;
+
+        for (const { device: which, room, joins, syncs } of steps) {
+          const [device, id] = [devices[which], rooms[room]];
+          const { membership, keeper, rooms: held } = device.messenger;
+          if (syncs) await keeper.sync();
+          await until(() => held.get(id)?.session?.phase !== "syncing");
+          if (joins) {
+            await until(() => !host.info(id).isKeyChangePending);
+            await host.in(id).makeInvite();
+            await until(() => isMember(id) || !membership.isMember(id));
+            await membership.join(host.invite(id), "Guest");
+            await until(() => isMember(id));
+          } else if (isMember(id) && membership.isMember(id)) {
+            await membership.leave(id);
+            await until(
+              () =>
+                !isMember(id) &&
+                device.messenger.device.value.farewells.length === 0,
+            );
+          }
+        }
+
+        isStormy = false;
+        for (const device of [...devices, ...devices]) await device.backedUp();
+        for (const device of [...devices, await world.person(first.words)]) {
+          await until(() =>
+            expect(roomIds(device)).toEqual(rooms.filter(isMember).sort()),
+          );
+          await until(() =>
+            device.view.rooms.every((listing) => !listing.refusal),
+          );
+          await device.account.close();
+        }
+      },
+    ),
+    { seed: 2027, numRuns: 8, endOnFailure: true },
+  );
+});

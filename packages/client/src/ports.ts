@@ -1,0 +1,75 @@
+import type { Bytes, Primitives } from "@alcove/protocol";
+import type { AxiosInstance } from "axios";
+
+export interface DiskChange {
+  shelf: string;
+  name: string;
+  /** Null removes the value. */
+  value: Bytes | null;
+}
+
+/** Holds sealed bytes on named shelves. Calls take effect in order. */
+export interface Disk {
+  read(shelf: string, name: string): Promise<Bytes | undefined>;
+  /** All or nothing. With `erase`, replaced values should leave no copy. */
+  write(changes: DiskChange[], erase: boolean): Promise<void>;
+  destroy(shelf: string): Promise<void>;
+  destroyAll(): Promise<void>;
+}
+
+/** Small values under a key that never leaves the device. */
+export interface SecretStore {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface Biometrics {
+  isAvailable(): Promise<boolean>;
+  /** Prompts, and says whether the owner is present. */
+  confirm(): Promise<boolean>;
+  keep(value: string): Promise<void>;
+  /** Prompts. Null if enrolment has changed; rejects if the user declines. */
+  fetch(): Promise<string | null>;
+  forget(): Promise<void>;
+}
+
+export interface Socket {
+  send(frame: Bytes): void;
+  close(): void;
+}
+
+export interface SocketHandlers {
+  frame(frame: Bytes): void;
+  closed(): void;
+}
+
+export interface Clock {
+  /** The device's date, which its user can change. */
+  now(): number;
+  /** Milliseconds that only ever grow, within one run of the app. */
+  elapsed(): number;
+}
+
+export const DEFAULT_PACE = {
+  heartbeatMs: 10_000,
+  firstRetryMs: 250,
+  longestRetryMs: 15_000,
+  requestTimeoutMs: 10_000,
+  receiptBatchMs: 700,
+  backupBatchMs: 3000,
+  backupPollMs: 30_000,
+};
+
+export interface Ports {
+  crypto: Primitives;
+  disk: Disk;
+  secrets: SecretStore;
+  biometrics: Biometrics;
+  http: AxiosInstance;
+  openSocket(url: string, handlers: SocketHandlers): Socket;
+  clock: Clock;
+  pace: typeof DEFAULT_PACE;
+  /** Takes failures that no caller is waiting for. */
+  report(error: unknown): void;
+}

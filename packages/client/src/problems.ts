@@ -1,0 +1,36 @@
+import { isRefusal } from "@alcove/protocol";
+import type { RefusalCode } from "@alcove/protocol";
+
+type ClientCode =
+  | "unreachable"
+  | "not-alcove"
+  | "refused"
+  | "server-failed"
+  | "false-answer"
+  | "backup-unreadable"
+  | "device-storage"
+  | "bad-pin"
+  | "wrong-pin"
+  | "must-wait"
+  | "biometrics-changed"
+  | "blank"
+  | "too-long"
+  | "not-an-emoji"
+  | "too-many-reactions"
+  | "not-admin"
+  | "already-paired"
+  | "read-only"
+  | "message-gone";
+
+export type ProblemCode = ClientCode | RefusalCode;
+
+export class Problem extends Error {
+  constructor(readonly code: ClientCode) {
+    super(code);
+    this.name = "Problem";
+  }
+}
+
+/** The code of an expected failure, or null for a fault in the program. */
+export const problemCode = (error: unknown): ProblemCode | null =>
+  error instanceof Problem || isRefusal(error) ? error.code : null;

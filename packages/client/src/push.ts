@@ -1,0 +1,25 @@
+/** Wakes the app for news. It never carries content, a room or a name. */
+export interface PushGateway {
+  register(token: string): Promise<void>;
+  /** Returns the way to stop listening. */
+  onWake(handler: () => void): () => void;
+}
+
+/** Needs no vendor, and so wakes the app only while it is running. */
+export class LocalPushGateway implements PushGateway {
+  private token: string | null = null;
+  private readonly handlers = new Set<() => void>();
+
+  async register(token: string): Promise<void> {
+    this.token = token;
+  }
+
+  onWake(handler: () => void): () => void {
+    this.handlers.add(handler);
+    return () => this.handlers.delete(handler);
+  }
+
+  wake(): void {
+    if (this.token !== null) for (const handler of this.handlers) handler();
+  }
+}

@@ -1,0 +1,194 @@
+import { outranks } from "@alcove/protocol";
+import { SeenIds } from "./seen";
+import type { Cell, Shelf } from "../store/shelf";
+import type { StoredEntry, StoredMessage, Vote } from "./model";
+import type { LogEntry, MessageRef } from "@alcove/protocol";
+
+/** A page is a fixed span of `seq`, so arrival order cannot change the layout. */
+const PAGE_SPAN = 64;
+const pageOf = (seq: number) => Math.floor(seq / PAGE_SPAN);
+const keyOf = ({ seq, id }: MessageRef) => `${seq} ${id}`;
+
+interface Page {
+  entries: StoredEntry[];
+  /** By target. They can arrive before it, and then carry their own deadline. */
+  reactions: Record<string, { deadline: number | null; votes: Vote[] }>;
+}
+
+interface Directory {
+  /** The pages that hold entries, ascending. */
+  pages: number[];
+  /** The earliest deadline of each page that has one. */
+  deadlines: Record<number, number>;
+}
+
+export interface Held<E = StoredEntry> {
+  entry: E;
+  votes: Vote[];
+}
+
+function firstIndexFrom(sorted: number[], value: number): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sorted[middle] ?? Infinity) < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const earliest = (deadlines: (number | null)[]) =>
+  deadlines.reduce(
+    (a, b) => (a === null || (b !== null && b < a) ? b : a),
+    null,
+  );
+
+/** A room's messages, lines and reactions on the device. */
+export class History {
+  readonly seen: SeenIds;
+  /** Set when content was removed, so that the next save leaves no copy. */
+  hasErased = false;
+
+  constructor(readonly shelf: Shelf) {
+    this.seen = new SeenIds(shelf);
+  }
+
+  async message(ref: MessageRef): Promise<Held<StoredMessage> | undefined> {
+    const page = (await this.page(pageOf(ref.seq))).value;
+    const entry = page.entries.find(
+      ({ seq, id }) => seq === ref.seq && id === ref.id,
+    );
+    return entry?.kind === "message" ? held(page, entry) : undefined;
+  }
+
+  /** Adds the entry, or replaces the one with its `seq` and id. */
+  async put(entry: StoredEntry): Promise<void> {
+    const number = pageOf(entry.seq);
+    const page = (await this.page(number)).edit();
+    const { entries } = page;
+    const rank = [entry.seq, entry.id];
+    let at = entries.length;
+    for (let it; (it = entries[at - 1]) && !outranks(rank, [it.seq, it.id]);)
+      at--;
+    const isThere =
+      entries[at]?.seq === entry.seq && entries[at]?.id === entry.id;
+    entries.splice(at, isThere ? 1 : 0, entry);
+    if (entries.length === 1 && !isThere) {
+      const { pages } = (await this.directory()).edit();
+      pages.splice(firstIndexFrom(pages, number), 0, number);
+    }
+    if (entry.kind !== "message") return;
+    if (entry.body.type === "deleted") {
+      delete page.reactions[keyOf(entry)];
+      this.hasErased ||= isThere;
+    }
+    await this.noteDeadline(number, entry.deadline);
+  }
+
+  async vote(target: MessageRef, vote: Vote, deadline: number | null) {
+    const number = pageOf(target.seq);
+    const { reactions } = (await this.page(number)).edit();
+    const { votes } = (reactions[keyOf(target)] ??= { deadline, votes: [] });
+    const earlier = votes.find(
+      (it) => it.memberId === vote.memberId && it.emoji === vote.emoji,
+    );
+    if (!earlier) votes.push(vote);
+    else if (outranks(vote.rank, earlier.rank)) Object.assign(earlier, vote);
+    await this.noteDeadline(number, deadline);
+  }
+
+  /** Visits entries with `low <= seq <= high` until `visit` returns false. */
+  async walk(
+    direction: "older" | "newer",
+    low: number,
+    high: number,
+    visit: (item: Held) => boolean,
+  ): Promise<void> {
+    const { pages } = (await this.directory()).value;
+    const first = firstIndexFrom(pages, pageOf(low));
+    const last = firstIndexFrom(pages, pageOf(high) + 1) - 1;
+    const isOlder = direction === "older";
+    for (let step = 0; step <= last - first; step++) {
+      const number = pages[isOlder ? last - step : first + step] ?? 0;
+      const page = (await this.page(number)).value;
+      for (const entry of isOlder ? [...page.entries].reverse() : page.entries)
+        if (entry.seq >= low && entry.seq <= high && !visit(held(page, entry)))
+          return;
+    }
+  }
+
+  async nextDeadline(): Promise<number | null> {
+    return earliest(Object.values((await this.directory()).value.deadlines));
+  }
+
+  /** Erases what is past its deadline, and returns the messages among it. */
+  async expire(now: number): Promise<StoredMessage[]> {
+    const directory = (await this.directory()).edit();
+    const expired: StoredMessage[] = [];
+    for (const [name, due] of Object.entries(directory.deadlines)) {
+      if (due > now) continue;
+      const number = Number(name);
+      const cell = await this.page(number);
+      const page = cell.edit();
+      const next = dropExpired(page, now, expired);
+      if (next === null) delete directory.deadlines[number];
+      else directory.deadlines[number] = next;
+      if (page.entries.length > 0) continue;
+      const at = firstIndexFrom(directory.pages, number);
+      if (directory.pages[at] === number) directory.pages.splice(at, 1);
+      if (Object.keys(page.reactions).length === 0) cell.remove();
+    }
+    this.hasErased = true;
+    return expired;
+  }
+
+  /** The signed records that govern the room, in the order they were taken. */
+  control(index: number): Promise<Cell<LogEntry | null>> {
+    return this.shelf.cell<LogEntry | null>(`control/${index}`, () => null);
+  }
+
+  private async noteDeadline(page: number, deadline: number | null) {
+    if (deadline === null) return;
+    const directory = await this.directory();
+    if (deadline < (directory.value.deadlines[page] ?? Infinity))
+      directory.edit().deadlines[page] = deadline;
+  }
+
+  private page(number: number): Promise<Cell<Page>> {
+    return this.shelf.cell<Page>(`page/${number}`, () => ({
+      entries: [],
+      reactions: {},
+    }));
+  }
+
+  private directory(): Promise<Cell<Directory>> {
+    return this.shelf.cell<Directory>("directory", () => ({
+      pages: [],
+      deadlines: {},
+    }));
+  }
+}
+
+const held = <E extends StoredEntry>(page: Page, entry: E): Held<E> => ({
+  entry,
+  votes: page.reactions[keyOf(entry)]?.votes ?? [],
+});
+
+/** Returns the earliest deadline that is left on the page. */
+function dropExpired(page: Page, now: number, expired: StoredMessage[]) {
+  const left: (number | null)[] = [];
+  page.entries = page.entries.filter((entry) => {
+    if (entry.kind !== "message") return true;
+    if ((entry.deadline ?? Infinity) > now) return left.push(entry.deadline);
+    delete page.reactions[keyOf(entry)];
+    expired.push(entry);
+    return false;
+  });
+  const present = new Set(page.entries.map(keyOf));
+  for (const [target, { deadline }] of Object.entries(page.reactions)) {
+    if (present.has(target)) continue;
+    if ((deadline ?? Infinity) > now) left.push(deadline);
+    else delete page.reactions[target];
+  }
+  return earliest(left);
+}

@@ -1,0 +1,241 @@
+import { isRefusal, writeJoin } from "@alcove/protocol";
+import { problemCode } from "../problems";
+import { Alarm, coalesce, retryDelay } from "../scheduling";
+import { keptRecords } from "./control";
+import { Courier } from "./courier";
+import { takeEntries } from "./intake";
+import { openInvite } from "./invitation";
+import { firstReadableEpoch } from "./ledger";
+import type { Link } from "../net/link";
+import type { Entrance } from "./model";
+import type { Room } from "./room";
+import type { RoomState } from "./state";
+import type { EventOf, LogEntry, RefusalCode } from "@alcove/protocol";
+
+const FIRST_PAGE = 20;
+const PAGE = 500;
+const MOST_JOIN_TRIES = 8;
+const PASSING: RefusalCode[] = ["busy", "storage", "stale-epoch"];
+
+type PageRequest = Omit<EventOf<"page">, "type" | "ref" | "roomId">;
+
+/** One room on one link: gets in, catches up, then follows the live log. */
+export class RoomSession {
+  phase: "syncing" | "live" | "ended" = "syncing";
+  readonly courier: Courier;
+  private inbox: LogEntry[] = [];
+  private readonly retry: Alarm;
+
+  constructor(
+    private readonly room: Room,
+    readonly link: Link,
+    private readonly failures = 0,
+  ) {
+    this.courier = new Courier(room, this);
+    this.retry = new Alarm(room.ports, () => room.connect(link, failures + 1));
+    this.establish().catch((error: unknown) => this.fail(error));
+  }
+
+  get isLive(): boolean {
+    return this.phase === "live" && !this.link.isClosed;
+  }
+
+  deliver(entry: LogEntry): void {
+    if (this.phase !== "ended" && this.inbox.push(entry) === 1 && this.isLive)
+      this.drain().catch((error: unknown) => this.fail(error));
+  }
+
+  /** Applies what has arrived live, with `then` in the same write. */
+  drain(then?: (state: RoomState) => Promise<void> | void): Promise<void> {
+    return this.room.transact(async (state) => {
+      const { cursor, unread } = state.summary.value;
+      // A receipt carries the `seq` of the record before it, so it may tie.
+      const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
+      await takeEntries(state, entries);
+      const last = entries.at(-1)?.seq ?? 0;
+      if (last > cursor) state.summary.edit().cursor = last;
+      if (state.summary.value.unread > unread) this.room.host.announce();
+      await then?.(state);
+    });
+  }
+
+  /** Fetches the next page of history behind what the device holds. */
+  readonly fetchOlder = coalesce(() => this.backfill(PAGE));
+
+  async fetchOne(seq: number): Promise<void> {
+    const range = { after: seq - 1, through: seq, limit: 1 };
+    const page = await this.page({
+      stream: "content",
+      from: "oldest",
+      ...range,
+    });
+    await this.room.transact((state) => takeEntries(state, page.entries));
+  }
+
+  fail(error: unknown): void {
+    if (this.phase === "ended") return;
+    this.phase = "ended";
+    const code = problemCode(error);
+    if (!code) this.room.ports.report(error);
+    if (isRefusal(error) && !PASSING.includes(error.code))
+      return void this.room.refuse(error.code).catch(this.room.ports.report);
+    this.room.redraw();
+    if (!this.link.isClosed)
+      this.retry.within(retryDelay(this.room.ports, this.failures));
+  }
+
+  end(): void {
+    this.phase = "ended";
+    this.retry.stop();
+    this.courier.stop();
+  }
+
+  private async establish(): Promise<void> {
+    const { room } = this;
+    const state = await room.state();
+    const { entrance } = state.summary.value;
+    const { head, controlHead, receipts } = await this.enter(state, entrance);
+    await this.catchUp(
+      "control",
+      state.summary.value.controlCursor,
+      controlHead,
+    );
+    await room.transact(async () => {
+      if (state.summary.value.cursor === 0)
+        Object.assign(state.summary.edit(), { cursor: head, backfill: head });
+      const { receipt } = state.summary.value;
+      if (receipt && !receipt.isOwed && receipts.length === 0)
+        state.summary.edit().receipt = { ...receipt, isOwed: true };
+      await takeEntries(state, receipts);
+    });
+    await this.catchUp("content", state.summary.value.cursor, head);
+    if (state.summary.value.backfill === head) await this.backfill(FIRST_PAGE);
+    if (entrance) await room.host.confirmJoined(head);
+    if (this.phase === "ended") return;
+    this.phase = "live";
+    await this.drain(() => {
+      const summary = state.summary.value;
+      if (summary.entrance || summary.refusal)
+        Object.assign(state.summary.edit(), { entrance: null, refusal: null });
+    });
+  }
+
+  private async enter(state: RoomState, entrance: Entrance | null) {
+    const { link } = this;
+    const subscribe = () =>
+      link.ask(link.prove("subscribe", state.me, state.id));
+    const known = state.ledger.value.governance;
+    if (entrance?.by === "founding")
+      await link.ask({ type: "send", record: entrance.record });
+    try {
+      const answer = await subscribe();
+      const isBehind =
+        known &&
+        (answer.epoch < known.number ||
+          (answer.epoch === known.number &&
+            answer.unsettled < known.unsettled.length));
+      if (!isBehind) return answer;
+      await this.repair(answer.epoch);
+    } catch (error) {
+      if (!isRefusal(error, "not-member")) throw error;
+      if (entrance?.by === "invite") await this.join(state, entrance);
+      else if (known?.members[state.me.id]) await this.repair(0);
+      else throw error;
+    }
+    return subscribe();
+  }
+
+  private async join(
+    { id: roomId, me, ports, serverNow }: RoomState,
+    { secret, nickname }: Extract<Entrance, { by: "invite" }>,
+  ): Promise<void> {
+    for (let tries = 1; ; tries++) {
+      const { epoch } = await openInvite(ports.crypto, this.link, {
+        roomId,
+        secret,
+      });
+      const arrival = { roomId, epoch, secret, nickname, now: serverNow() };
+      const { bytes } = writeJoin(ports.crypto, me, arrival);
+      try {
+        await this.link.ask({ type: "send", record: bytes });
+        return;
+      } catch (error) {
+        if (!isRefusal(error, "stale-epoch") || tries === MOST_JOIN_TRIES)
+          throw error;
+      }
+    }
+  }
+
+  /** Gives a server that was restored from an old copy the records it lacks. */
+  private async repair(fromEpoch: number): Promise<void> {
+    const kept = await this.room.transact(keptRecords);
+    let epoch = 0;
+    for (const { record } of kept) {
+      if (record.type === "epoch") epoch = record.fields.number;
+      if (epoch < fromEpoch || record.type === "envelope") continue;
+      await this.link
+        .ask({ type: "send", record: record.bytes, repair: true })
+        .catch((error: unknown) => {
+          if (!isRefusal(error)) throw error;
+        });
+    }
+  }
+
+  private async catchUp(
+    stream: PageRequest["stream"],
+    start: number,
+    through: number,
+  ): Promise<void> {
+    const fetch = (after: number) =>
+      after < through
+        ? this.page({ stream, after, through, from: "oldest", limit: PAGE })
+        : null;
+    for (let next = fetch(start); next && this.phase !== "ended";) {
+      const { entries, more } = await next;
+      const reached = (more && entries.at(-1)?.seq) || through;
+      // The next page travels while this one is verified.
+      next = fetch(reached);
+      next?.catch(() => undefined);
+      await this.room.transact(async (state) => {
+        await takeEntries(state, entries);
+        if (stream === "content" && reached > state.summary.value.cursor)
+          state.summary.edit().cursor = reached;
+      });
+    }
+  }
+
+  private async backfill(limit: number): Promise<void> {
+    const state = await this.room.state();
+    const through = state.summary.value.backfill;
+    const after = firstReadableEpoch(state.ledger.value)?.seq ?? through;
+    const { entries, more } =
+      after < through
+        ? await this.page({
+            stream: "content",
+            after,
+            through,
+            from: "newest",
+            limit,
+          })
+        : { entries: [], more: false };
+    await this.room.transact(async () => {
+      // A wipe may have come in between.
+      if (through === 0 || state.summary.value.backfill !== through) return;
+      await takeEntries(state, entries);
+      state.summary.edit().backfill =
+        more && entries[0] ? entries[0].seq - 1 : 0;
+    });
+  }
+
+  private async page(request: PageRequest) {
+    const { entries, more } = await this.link.ask({
+      type: "page",
+      roomId: this.room.id,
+      ...request,
+    });
+    const asked = entries.filter(
+      ({ seq }) => seq > request.after && seq <= request.through,
+    );
+    return { entries: asked.sort((a, b) => a.seq - b.seq), more };
+  }
+}

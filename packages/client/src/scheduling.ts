@@ -1,0 +1,60 @@
+import type { Ports } from "./ports";
+
+/** Runs tasks one at a time, in the order they came. */
+export function createLane() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <T>(task: () => Promise<T>): Promise<T> => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/** Calls made while a run is waiting to start share that run. */
+export function coalesce(task: () => Promise<void>): () => Promise<void> {
+  const lane = createLane();
+  let waiting: Promise<void> | undefined;
+  return () =>
+    (waiting ??= lane(() => {
+      waiting = undefined;
+      return task();
+    }));
+}
+
+/** Rings once, at the earliest time asked for. */
+export class Alarm {
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private dueAt = Infinity;
+  private isStopped = false;
+
+  constructor(
+    private readonly ports: Pick<Ports, "clock">,
+    private readonly ring: () => void,
+  ) {}
+
+  within(delayMs: number): void {
+    const dueAt = this.ports.clock.elapsed() + delayMs;
+    if (this.isStopped || dueAt >= this.dueAt) return;
+    this.cancel();
+    this.dueAt = dueAt;
+    this.timer = setTimeout(() => {
+      this.dueAt = Infinity;
+      this.ring();
+    }, delayMs);
+  }
+
+  cancel(): void {
+    clearTimeout(this.timer);
+    this.dueAt = Infinity;
+  }
+
+  stop(): void {
+    this.cancel();
+    this.isStopped = true;
+  }
+}
+
+/** Doubles with each failure, with jitter so that devices do not stampede. */
+export const retryDelay = ({ pace }: Pick<Ports, "pace">, failures: number) =>
+  Math.min(pace.firstRetryMs * 2 ** failures, pace.longestRetryMs) *
+  (0.5 + Math.random() / 2);

@@ -1,0 +1,135 @@
+import {
+  hash,
+  labelled,
+  pack,
+  seal,
+  shortHash,
+  unpack,
+  unseal,
+} from "@alcove/protocol";
+import { Problem } from "../problems";
+import type { DiskChange, Ports } from "../ports";
+import type { Bytes } from "@alcove/protocol";
+
+export const HOME_SHELF = "home";
+const STORE_VERSION = 1;
+
+type StorePorts = Pick<Ports, "crypto" | "disk">;
+
+export interface ShelfKey {
+  id: string;
+  key: Bytes;
+}
+
+/** One stored value. Whatever is changed through `edit` or `set` gets saved. */
+export class Cell<T> {
+  isRemoved = false;
+
+  constructor(
+    readonly diskName: string,
+    public value: T,
+    private readonly changed: Set<Cell<unknown>>,
+  ) {}
+
+  get isChanged(): boolean {
+    return this.changed.has(this);
+  }
+
+  edit(): T {
+    this.isRemoved = false;
+    this.changed.add(this);
+    return this.value;
+  }
+
+  set(value: T): void {
+    this.value = value;
+    this.edit();
+  }
+
+  remove(): void {
+    this.edit();
+    this.isRemoved = true;
+  }
+}
+
+/** Sealed values under blinded names, cached once they have been read. */
+export class Shelf {
+  readonly changed = new Set<Cell<unknown>>();
+  private readonly cells = new Map<string, Cell<unknown>>();
+
+  constructor(
+    private readonly ports: StorePorts,
+    readonly address: ShelfKey,
+  ) {}
+
+  async cell<T>(name: string, empty: () => T): Promise<Cell<T>> {
+    const cell = this.cells.get(name) ?? (await this.load(name, empty));
+    return cell as Cell<T>;
+  }
+
+  /** Frees the memory of all but the most recently loaded cells. */
+  shrink(keep: number): void {
+    for (const [name, cell] of this.cells) {
+      if (this.cells.size <= keep) return;
+      if (!cell.isChanged) this.cells.delete(name);
+    }
+  }
+
+  sealed({ diskName, value, isRemoved }: Cell<unknown>): DiskChange {
+    const { id, key } = this.address;
+    return {
+      shelf: id,
+      name: diskName,
+      value: isRemoved
+        ? null
+        : seal(
+            this.ports.crypto,
+            key,
+            labelled("stored-value", diskName),
+            pack([STORE_VERSION, value]),
+          ),
+    };
+  }
+
+  private async load<T>(name: string, empty: () => T): Promise<Cell<unknown>> {
+    const { crypto, disk } = this.ports;
+    const { id, key } = this.address;
+    const diskName = shortHash(hash(crypto, "stored-name", key, name));
+    const stored = await disk.read(id, diskName);
+    let value: T;
+    if (stored) {
+      const context = labelled("stored-value", diskName);
+      const plain = unseal(crypto, key, context, stored);
+      const opened = plain && unpack<[number, T]>(plain);
+      if (opened?.[0] !== STORE_VERSION) throw new Problem("device-storage");
+      value = opened[1];
+    } else value = empty();
+    const cell =
+      this.cells.get(name) ?? new Cell(diskName, value, this.changed);
+    this.cells.set(name, cell);
+    return cell;
+  }
+}
+
+/** One atomic write. What fails stays marked, and goes with the next save. */
+export async function save(
+  { disk }: StorePorts,
+  shelves: Shelf[],
+  { erase = false, also = [] }: { erase?: boolean; also?: DiskChange[] } = {},
+): Promise<void> {
+  const taken = shelves.flatMap((shelf) =>
+    Array.from(shelf.changed, (cell) => ({ shelf, cell })),
+  );
+  const changes = [
+    ...taken.map(({ shelf, cell }) => shelf.sealed(cell)),
+    ...also,
+  ];
+  if (changes.length === 0) return;
+  for (const shelf of shelves) shelf.changed.clear();
+  try {
+    await disk.write(changes, erase);
+  } catch {
+    for (const { shelf, cell } of taken) shelf.changed.add(cell);
+    throw new Problem("device-storage");
+  }
+}

@@ -1,0 +1,63 @@
+import { firstReadableEpoch } from "../room/ledger";
+import { excerptOf } from "../room/preview";
+import { isPastExpiry } from "../room/state";
+import type { StoredMessage } from "../room/model";
+import type { Names } from "../room/names";
+import type { RoomState } from "../room/state";
+import type { Quote } from "./rows";
+import type { MessageRef } from "@alcove/protocol";
+
+/** My own message that the outbox holds, as the timeline would store it. */
+export function queuedMessages({ outbox, me }: RoomState) {
+  return outbox.value.flatMap(({ id, salt, body, queuedAt, ...entry }) => {
+    if (entry.isCancelled || "target" in body || "value" in body) return [];
+    const message: StoredMessage = {
+      kind: "message",
+      seq: 0,
+      id,
+      senderId: me.id,
+      salt,
+      sentAt: queuedAt,
+      expiresAt: null,
+      deadline: null,
+      body,
+    };
+    return { message, failure: entry.failure };
+  });
+}
+
+export const queuedDelete = ({ outbox }: RoomState, id: string) =>
+  outbox.value.find(
+    ({ body }) => body.type === "delete" && body.target.id === id,
+  );
+
+/** Drawn from this device's own copy of the original, never from the reply. */
+export async function resolveQuote(
+  state: RoomState,
+  names: Names,
+  { id, seq }: MessageRef,
+): Promise<Quote> {
+  const ref = { id, seq };
+  const original =
+    seq === 0
+      ? queuedMessages(state).find(({ message }) => message.id === id)?.message
+      : (await state.history.message(ref))?.entry;
+  if (!original) {
+    const first = firstReadableEpoch(state.ledger.value);
+    if (seq > 0 && first && seq < first.seq)
+      return { ref, state: first.isWipe ? "gone" : "before-invite" };
+    const isComing = seq > 0 && seq <= state.summary.value.backfill;
+    return { ref, state: isComing ? "loading" : "gone" };
+  }
+  const { body, senderId } = original;
+  if (isPastExpiry(state, original.expiresAt)) return { ref, state: "gone" };
+  if (body.type === "deleted" || queuedDelete(state, id)?.failure === null)
+    return { ref, state: "deleted" };
+  return {
+    ref,
+    state: "shown",
+    author: senderId === state.me.id ? null : (names[senderId] ?? ""),
+    type: body.type,
+    excerpt: excerptOf(body),
+  };
+}

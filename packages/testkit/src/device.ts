@@ -1,0 +1,209 @@
+import { rmSync } from "node:fs";
+import {
+  Account,
+  Conversation,
+  DEFAULT_PACE,
+  RoomActions,
+  standardPorts,
+} from "@alcove/client";
+import { scratchFolder } from "./files";
+import { FileStorage } from "./fileStorage";
+import { nodePrimitives } from "./nodePrimitives";
+import { until } from "./until";
+import { Wire } from "./wire";
+import type { Ports } from "@alcove/client";
+import type { Invite, RoomKind } from "@alcove/protocol";
+
+export const PIN = "314159";
+
+const QUICK_PACE = {
+  ...DEFAULT_PACE,
+  heartbeatMs: 2000,
+  firstRetryMs: 20,
+  longestRetryMs: 200,
+  receiptBatchMs: 30,
+  backupBatchMs: 30,
+};
+
+const unavailable = () => Promise.reject(new Error("No biometrics here."));
+
+/** The real client on a disk of its own, with a clock and a wire to meddle with. */
+export class Device {
+  readonly storage: FileStorage;
+  readonly ports: Ports;
+  /** Failures that the client had nobody to tell. */
+  readonly reported: unknown[] = [];
+  account: Account;
+  words: string[] = [];
+  dateOffsetMs = 0;
+  elapsedOffsetMs = 0;
+
+  constructor(
+    readonly server: string,
+    readonly wire = new Wire(),
+    readonly folder = scratchFolder(),
+  ) {
+    this.storage = new FileStorage(folder);
+    this.ports = {
+      ...standardPorts(),
+      crypto: nodePrimitives,
+      disk: this.storage,
+      secrets: this.storage.secrets,
+      biometrics: {
+        isAvailable: async () => false,
+        confirm: unavailable,
+        keep: unavailable,
+        fetch: unavailable,
+        forget: async () => {},
+      },
+      openSocket: wire.openSocket,
+      clock: {
+        now: () => Date.now() + this.dateOffsetMs,
+        elapsed: () => performance.now() + this.elapsedOffsetMs,
+      },
+      pace: { ...QUICK_PACE },
+      report: (error) => this.reported.push(error),
+    };
+    this.ports.http.interceptors.request.use((request) => {
+      if (wire.isOffline) throw new Error("Offline.");
+      return request;
+    });
+    this.account = new Account(this.ports);
+  }
+
+  get messenger() {
+    const { messenger } = this.account.store.getState();
+    if (!messenger) throw new Error("The device is not unlocked.");
+    return messenger;
+  }
+
+  get view() {
+    return this.messenger.store.getState();
+  }
+
+  /** A new identity, or a restore of the one that `words` spell. */
+  async setUp(words?: string[]): Promise<this> {
+    const { account, server } = this;
+    await account.load();
+    this.words = words ?? account.newPhrase();
+    const identity = await account.examine(this.words);
+    const backup = words && (await account.findBackup(identity, server));
+    await account.install(identity, PIN, server, backup);
+    return this;
+  }
+
+  async relaunch(): Promise<void> {
+    await this.account.close();
+    this.account = new Account(this.ports);
+    await this.account.load();
+  }
+
+  async restart(): Promise<void> {
+    await this.relaunch();
+    await this.account.unlock(PIN);
+  }
+
+  setOffline(isOffline: boolean): void {
+    this.wire.isOffline = isOffline;
+    if (isOffline) this.wire.cut();
+    else this.messenger.wake();
+  }
+
+  room(id: string) {
+    const room = this.messenger.rooms.get(id);
+    if (!room) throw new Error("The device has no such room.");
+    return room;
+  }
+
+  in(id: string) {
+    return new RoomActions(this.room(id));
+  }
+
+  info(id: string) {
+    return this.room(id).info.getState();
+  }
+
+  listing(id: string) {
+    return this.view.rooms.find((room) => room.id === id);
+  }
+
+  async create(name: string, nickname: string, kind: RoomKind = "group") {
+    const id = await this.messenger.membership.create({ kind, name, nickname });
+    await this.settled(id);
+    return id;
+  }
+
+  invite(roomId: string): Invite {
+    const secret = this.info(roomId)?.invite?.secret;
+    if (!secret) throw new Error("The room has no live invite.");
+    return { server: this.room(roomId).server, roomId, secret };
+  }
+
+  async join(invite: Invite, nickname: string): Promise<void> {
+    await this.settled(await this.messenger.membership.join(invite, nickname));
+  }
+
+  /** Waits until the room is live, with all history in and nothing left to send. */
+  settled(id: string, timeoutMs?: number): Promise<void> {
+    return until(async () => {
+      const room = this.messenger.rooms.get(id);
+      const isQuiet = await room?.transact(
+        ({ outbox, summary }) =>
+          outbox.value.length + summary.value.backfill === 0 &&
+          !summary.value.entrance,
+        "quietly",
+      );
+      return Boolean(isQuiet && room?.session?.isLive);
+    }, timeoutMs);
+  }
+
+  async backedUp(): Promise<void> {
+    const { keeper } = this.messenger;
+    await until(() =>
+      keeper.sync().then(() => keeper.status.state === "current"),
+    );
+  }
+
+  async open(id: string): Promise<Conversation> {
+    const conversation = new Conversation(this.room(id));
+    await conversation.open();
+    await until(() => conversation.store.getState().isReady);
+    return conversation;
+  }
+
+  /** The newest rows, as a screen would get them. */
+  async rows(id: string) {
+    const conversation = await this.open(id);
+    await conversation.jumpTo(null);
+    while (conversation.store.getState().hasOlder)
+      await conversation.loadOlder();
+    conversation.close();
+    return conversation.store.getState().rows;
+  }
+
+  async messages(id: string) {
+    return (await this.rows(id)).filter((row) => row.kind === "message");
+  }
+
+  async texts(id: string): Promise<string[]> {
+    return (await this.messages(id)).map((row) => row.text || `<${row.type}>`);
+  }
+
+  /** Sends a text, waits for the ack, and returns where it landed. */
+  async say(roomId: string, text: string) {
+    const id = await this.in(roomId).sendText(text);
+    await this.settled(roomId);
+    const state = await this.room(roomId).state();
+    let seq = 0;
+    await state.history.walk("older", 0, Infinity, ({ entry }) => {
+      if (entry.id === id) seq = entry.seq;
+      return seq === 0;
+    });
+    return { id, seq };
+  }
+
+  async dispose(): Promise<void> {
+    await this.account.close();
+    rmSync(this.folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,43 @@
+import { pack, readClientFrame, readRecord } from "@alcove/protocol";
+import type { Ports } from "@alcove/client";
+import type { ClientEvent, LogEntry, ServerEvent } from "@alcove/protocol";
+
+/** An in-memory socket for one room: it acks whatever it is sent. */
+export function echoSocket() {
+  const control: LogEntry[] = [];
+  const acked: string[] = [];
+  let head = 0;
+
+  function answer(event: ClientEvent): ServerEvent {
+    const { ref } = event;
+    if (event.type === "ping") return { type: "pong", ref, time: Date.now() };
+    if (event.type === "subscribe") {
+      const position = { head, controlHead: 1, epoch: 1, unsettled: 0 };
+      return { type: "subscribed", ref, ...position, receipts: [] };
+    }
+    if (event.type !== "send") {
+      const isControl = event.type === "page" && event.stream === "control";
+      return {
+        type: "records",
+        ref,
+        entries: isControl ? control : [],
+        more: false,
+      };
+    }
+    const record = readRecord(event.record);
+    if (record.type === "envelope") acked.push(record.fields.id);
+    else control.push({ seq: head + 1, record: event.record });
+    return { type: "ack", ref, seq: ++head };
+  }
+
+  const openSocket: Ports["openSocket"] = (_, handlers) => {
+    const emit = (event: ServerEvent) =>
+      setTimeout(() => handlers.frame(pack(event)));
+    emit({ type: "hello", challenge: new Uint8Array(32), time: Date.now() });
+    return {
+      send: (frame) => readClientFrame(frame).map(answer).forEach(emit),
+      close() {},
+    };
+  };
+  return { openSocket, acked };
+}

@@ -1,0 +1,51 @@
+import { Device } from "./device";
+import { TestServer } from "./testServer";
+
+/** A server and the devices around it, cleaned up together. */
+export class World {
+  readonly server = new TestServer();
+  private readonly devices: Device[] = [];
+
+  async start(): Promise<this> {
+    await this.server.start();
+    return this;
+  }
+
+  adopt(device = new Device(this.server.url)): Device {
+    this.devices.push(device);
+    return device;
+  }
+
+  person(words?: string[]): Promise<Device> {
+    return this.adopt().setUp(words);
+  }
+
+  /** A group of new people. The first is its admin. */
+  async group(...nicknames: [string, ...string[]]) {
+    const [first, ...others] = nicknames;
+    const admin = await this.person();
+    const roomId = await admin.create("Garden", first);
+    const people = [admin];
+    for (const nickname of others) {
+      const member = await this.person();
+      await member.join(admin.invite(roomId), nickname);
+      people.push(member);
+    }
+    for (const person of people)
+      await person
+        .room(roomId)
+        .until(
+          ({ ledger }) =>
+            Object.keys(ledger.value.people).length === people.length,
+        );
+    return { roomId, people };
+  }
+
+  /** Throws if any device had a failure that it could only report. */
+  async dispose(): Promise<void> {
+    const reported = this.devices.flatMap((device) => device.reported);
+    await Promise.all(this.devices.map((device) => device.dispose()));
+    await this.server.dispose();
+    if (reported.length > 0) throw reported[0];
+  }
+}
