@@ -11,3 +11,5 @@ allowBuilds:
   esbuild: false
   node: true
   unrs-resolver: false
+patchedDependencies:
+  react-native-argon2: patches/react-native-argon2.patch

@@ -51,16 +51,16 @@ export interface Letter {
   body: Body;
 }
 
-export function sealEnvelope(
+export function envelopeFields(
   crypto: Primitives,
   { roomId, sender, epoch, salt, after, sentAt, expiresAt, body }: Letter,
-): Signed<"envelope"> {
+): Envelope {
   const id = envelopeId(crypto, roomId, sender.id, salt);
   const address = { id, roomId, senderMemberId: sender.id };
   const kind = classOf(body);
   const nonce = crypto.random(NONCE_BYTES);
   const plain = pad(pack(body));
-  const fields: Envelope = {
+  return {
     ...address,
     salt,
     epoch: epoch.number,
@@ -79,8 +79,10 @@ export function sealEnvelope(
       plain,
     ),
   };
-  return writeRecord("envelope", fields, sender);
 }
+
+export const sealEnvelope = (crypto: Primitives, letter: Letter) =>
+  writeRecord("envelope", envelopeFields(crypto, letter), letter.sender);
 
 /** Throws a `Refusal` unless the holder of `senderKey` wrote this envelope. */
 export async function checkEnvelope(

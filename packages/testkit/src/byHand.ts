@@ -1,29 +1,46 @@
-import { sealEnvelope } from "@alcove/protocol";
+import { createPrivateKey, sign } from "node:crypto";
+import { envelopeFields, labelled, pack, sealEnvelope } from "@alcove/protocol";
+import { nodePrimitives } from "./nodePrimitives";
 import type { Device } from "./device";
-import type { Body, Bytes, Letter } from "@alcove/protocol";
+import type {
+  Body,
+  Bytes,
+  Letter,
+  MessageRef,
+  SigningKeys,
+} from "@alcove/protocol";
 
-/** Seals as a member whose app follows no rules would. */
-export async function sealByHand(
+async function letterFrom(
   device: Device,
   roomId: string,
   body: unknown,
-  changes: Partial<Letter> = {},
-) {
+): Promise<Letter> {
   const { me, ledger, summary, serverNow } = await device.room(roomId).state();
   const { number = 0, hash = "", key } = ledger.value.epochs.at(-1) ?? {};
   if (!key) throw new Error("The device has no key for the current epoch.");
-  return sealEnvelope(device.ports.crypto, {
+  return {
     roomId,
     sender: me,
     epoch: { number, hash, key },
-    salt: device.ports.crypto.random(16),
+    salt: nodePrimitives.random(16),
     after: summary.value.cursor,
     sentAt: serverNow(),
     expiresAt: null,
     body: body as Body,
+  };
+}
+
+/** Seals as a member whose app follows no rules would. */
+export const sealByHand = async (
+  device: Device,
+  roomId: string,
+  body: unknown,
+  changes: Partial<Letter> = {},
+) =>
+  sealEnvelope(nodePrimitives, {
+    ...(await letterFrom(device, roomId, body)),
     ...changes,
   });
-}
 
 export async function sendByHand(
   device: Device,
@@ -33,4 +50,57 @@ export async function sendByHand(
   const link = device.room(roomId).session?.link;
   if (!link) throw new Error("The device is not connected.");
   return (await link.ask({ type: "send", record })).seq;
+}
+
+/** Writes real envelopes many times sooner, by signing with OpenSSL. */
+export function quickSealer({ signingSecret, signingKey }: SigningKeys) {
+  const [d, x] = [signingSecret, signingKey].map((bytes) =>
+    Buffer.from(bytes).toString("base64url"),
+  );
+  const key = createPrivateKey({
+    format: "jwk",
+    key: { kty: "OKP", crv: "Ed25519", d, x },
+  });
+  return (letter: Omit<Letter, "salt">) => {
+    const fields = envelopeFields(nodePrimitives, {
+      ...letter,
+      salt: nodePrimitives.random(16),
+    });
+    const body = pack(fields);
+    return {
+      id: fields.id,
+      bytes: pack([
+        1,
+        "envelope",
+        body,
+        [sign(null, labelled("envelope", body), key)],
+      ]),
+    };
+  };
+}
+
+/** Fills a room with texts. The sending device itself does not store them. */
+export async function flood(
+  device: Device,
+  roomId: string,
+  count: number,
+  text = (index: number) => `message ${index}`,
+): Promise<MessageRef[]> {
+  const letter = await letterFrom(device, roomId, null);
+  const seal = quickSealer(letter.sender);
+  const refs: MessageRef[] = [];
+  while (refs.length < count) {
+    const batch = Array.from(
+      { length: Math.min(500, count - refs.length) },
+      async (_, index) => {
+        const { id, bytes } = seal({
+          ...letter,
+          body: { type: "text", text: text(refs.length + index) },
+        });
+        return { id, seq: await sendByHand(device, roomId, bytes) };
+      },
+    );
+    refs.push(...(await Promise.all(batch)));
+  }
+  return refs;
 }

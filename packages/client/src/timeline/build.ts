@@ -30,8 +30,7 @@ function tickFor(readers: Reader[]): Tick {
 
 function startRow(state: RoomState): Row[] {
   const key = "start";
-  if (state.summary.value.backfill > 0)
-    return [{ kind: "start", key, cause: "loading" }];
+
   const first = firstReadableEpoch(state.ledger.value);
   if (!first || first.isWipe) return [];
   const joinedAt = state.ledger.value.people[state.me.id]?.stays[0]?.from;
@@ -57,7 +56,12 @@ export async function buildRows(
     // Rows are in `seq` order, so a sender's odd clock must not repeat a day.
     if (sentAt < day + 22 * 3_600_000) return;
     const at = startOfDay(sentAt).getTime();
-    if (at > day) rows.push({ kind: "day", key: `day/${(day = at)}`, at });
+    if (at <= day) return;
+    day = at;
+    // The list holds on to its first row when older ones load above, and a
+    // header there would slide away from the messages under it.
+    if (reachesStart || rows.length > 0)
+      rows.push({ kind: "day", key: `day/${at}`, at });
   }
 
   function addLine({ id, seq, senderId, sentAt, event }: StoredLine): void {

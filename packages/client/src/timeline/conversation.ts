@@ -20,6 +20,8 @@ export interface ConversationView {
   rows: Row[];
   hasOlder: boolean;
   hasNewer: boolean;
+  /** Older history is still on its way from the server. */
+  isBackfilling: boolean;
   /** Grows when the rows are replaced, and the list must start afresh. */
   generation: number;
   /** The row to start at; null for the end. */
@@ -41,6 +43,7 @@ export class Conversation {
     rows: [],
     hasOlder: false,
     hasNewer: false,
+    isBackfilling: false,
     generation: 0,
     startKey: null,
     savedText: "",
@@ -73,6 +76,7 @@ export class Conversation {
 
   loadOlder(): Promise<void> {
     return this.move(async (state) => {
+      if (!this.store.getState().hasOlder) return;
       this.focus = this.low;
       this.low = await this.reach(state, "older", this.low - 1);
     });
@@ -168,7 +172,7 @@ export class Conversation {
     const floor = state.summary.value.backfill + 1;
     const isOlder = direction === "older";
     let count = 0;
-    let bound = isOlder ? floor : Infinity;
+    let bound = isOlder ? 0 : Infinity;
     const [low, high] = isOlder
       ? [floor, seq]
       : [Math.max(seq, floor), Infinity];
@@ -207,7 +211,7 @@ export class Conversation {
           return !hasNewer && held.push(item) > 0;
         },
       );
-    this.low = hasOlder ? (held[0]?.entry.seq ?? this.low) : floor;
+    if (hasOlder) this.low = held[0]?.entry.seq ?? this.low;
     this.high = hasNewer ? (held.at(-1)?.entry.seq ?? this.high) : Infinity;
     return { held, hasOlder, hasNewer };
   }
@@ -234,7 +238,7 @@ export class Conversation {
     const isDividerHere = !hasOlder || this.low <= (this.unreadAfter ?? 0);
     const built = await buildRows(state, names, {
       held,
-      reachesStart: !hasOlder,
+      reachesStart: !hasOlder && backfill === 0,
       reachesEnd: !hasNewer,
       unreadAfter: isDividerHere ? this.unreadAfter : null,
     });
@@ -248,6 +252,7 @@ export class Conversation {
       rows: reuseRows(view.rows, built),
       hasOlder,
       hasNewer,
+      isBackfilling: backfill > 0,
       replyTo: deepEqual(replyTo, view.replyTo) ? view.replyTo : replyTo,
       ...(!view.isReady && { savedText: draft.text }),
       ...(start !== undefined && {

@@ -48,12 +48,9 @@ export interface LineRow {
   event: RoomEvent;
 }
 
-export type Beginning =
-  { cause: "founded" | "invited"; at: number } | { cause: "loading" };
-
 export type Row =
   | MessageRow
   | LineRow
   | { kind: "day"; key: string; at: number }
   | { kind: "unread"; key: string }
-  | ({ kind: "start"; key: string } & Beginning);
+  | { kind: "start"; key: string; cause: "founded" | "invited"; at: number };

@@ -1,0 +1,61 @@
+import type { ExpoConfig } from "expo/config";
+
+const ID = "org.alcove.app";
+
+const config: ExpoConfig = {
+  name: "Alcove",
+  slug: "alcove",
+  version: "0.1.0",
+  scheme: "alcove",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  updates: { enabled: false },
+  ios: { bundleIdentifier: ID, supportsTablet: true },
+  android: {
+    package: ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      backgroundColor: "#000000",
+    },
+    permissions: ["POST_NOTIFICATIONS"],
+    // Libraries and Expo's template ask for these. Alcove uses none of them.
+    blockedPermissions: [
+      "ACCESS_NOTIFICATION_POLICY",
+      "CAMERA",
+      "DETECT_SCREEN_CAPTURE",
+      "READ_EXTERNAL_STORAGE",
+      "READ_MEDIA_IMAGES",
+      "RECEIVE_BOOT_COMPLETED",
+      "SCHEDULE_EXACT_ALARM",
+      "SYSTEM_ALERT_WINDOW",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: "single" },
+  plugins: [
+    ["expo-router", { sitemap: false, asyncRoutes: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 160,
+        backgroundColor: "#e2e8f0",
+        dark: { image: "./assets/mark.png", backgroundColor: "#0f172a" },
+      },
+    ],
+    [
+      "expo-secure-store",
+      { faceIDPermission: "Alcove uses Face ID to unlock." },
+    ],
+    [
+      "expo-local-authentication",
+      { faceIDPermission: "Alcove uses Face ID to unlock." },
+    ],
+    ["react-native-quick-crypto", { sodiumEnabled: true }],
+    "./plugins/withoutIosBackup",
+  ],
+};
+
+export default config;

@@ -1,0 +1,2 @@
+export { MainShell as default } from "../../lib/screens/MainShell";
+export const unstable_settings = { anchor: "index" };

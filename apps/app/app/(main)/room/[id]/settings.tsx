@@ -1,0 +1,1 @@
+export { RoomSettings as default } from "../../../../lib/screens/settings/RoomSettings";

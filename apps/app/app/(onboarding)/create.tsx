@@ -1,0 +1,1 @@
+export { CreateIdentity as default } from "../../lib/screens/onboarding/CreateIdentity";

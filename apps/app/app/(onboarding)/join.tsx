@@ -1,0 +1,1 @@
+export { InviteLanding as default } from "../../lib/screens/onboarding/InviteLanding";

@@ -1,0 +1,1 @@
+export { divertInvite as redirectSystemPath } from "../lib/state/pendingInvite";

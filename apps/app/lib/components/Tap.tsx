@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { Animated, Pressable } from "react-native";
+import { mayAnimate, springTo } from "../theme";
+import type { ReactNode } from "react";
+import type { PressableProps, StyleProp, ViewStyle } from "react-native";
+
+const SpringyPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface TapProps extends Omit<PressableProps, "style" | "children"> {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  /** For rows and cards, which would move too far at the usual scale. */
+  isLarge?: boolean;
+  children?: ReactNode;
+}
+
+/** Everything that can be pressed is this, so that it has a label and answers the touch. */
+export function Tap({ label, style, isLarge, disabled, ...props }: TapProps) {
+  const [scale] = useState(() => new Animated.Value(1));
+  const [isPressed, setIsPressed] = useState(false);
+  function press(isDown: boolean) {
+    setIsPressed(isDown);
+    if (mayAnimate()) springTo(scale, isDown ? (isLarge ? 0.99 : 0.96) : 1);
+  }
+  const opacity = disabled ? 0.5 : isPressed ? 0.75 : 1;
+  return (
+    <SpringyPressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPressIn={() => press(true)}
+      onPressOut={() => press(false)}
+      {...props}
+      style={[style, { opacity, transform: [{ scale }] }]}
+    />
+  );
+}

@@ -1,0 +1,183 @@
+import { useEffect, useState } from "react";
+import {
+  Animated,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../components/Button";
+import { Column, Line } from "../components/layout";
+import { Text } from "../components/Text";
+import {
+  radius,
+  size,
+  space,
+  springTo,
+  themedStyles,
+  useIsWide,
+  width,
+} from "../theme";
+import { useCloseDialog } from "./DialogHost";
+import type { ReactNode } from "react";
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+interface FrameProps {
+  /** Rises from the bottom on a phone. */
+  isSheet?: boolean;
+  /** On a wide screen, opens beside this point. */
+  anchor?: Point;
+  /** A tap outside would lose what was typed. */
+  isSticky?: boolean;
+  children: ReactNode;
+}
+
+export function Frame({ isSheet, anchor, isSticky, children }: FrameProps) {
+  const styles = useStyles();
+  const close = useCloseDialog();
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [arrival] = useState(() => new Animated.Value(0));
+  useEffect(() => springTo(arrival, 1), [arrival]);
+
+  const rises = isSheet && !isWide;
+  const point = isWide ? anchor : undefined;
+  const translateY = arrival.interpolate({
+    inputRange: [0, 1],
+    outputRange: [rises ? 240 : space.md, 0],
+  });
+  const beside = point && {
+    left: Math.min(point.x, window.width - width.popover - space.lg),
+    ...(point.y < window.height / 2
+      ? { top: point.y }
+      : { bottom: window.height - point.y }),
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, !point && styles.scrim]}
+    >
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={isSticky ? undefined : close}
+      />
+      <View
+        style={[
+          styles.stage,
+          rises ? styles.low : styles.middle,
+          { paddingTop: top + space.xl },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            rises ? [styles.sheet, { paddingBottom: bottom }] : styles.window,
+            beside && [styles.popover, beside],
+            { transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function TitleBar({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <Line style={styles.titleBar}>
+      <Text
+        variant="strong"
+        role="heading"
+        aria-level={2}
+        centred
+        numberOfLines={2}
+        style={styles.fill}
+      >
+        {title}
+      </Text>
+      <IconButton
+        icon="close"
+        label="Close"
+        tone="secondary"
+        onPress={useCloseDialog()}
+      />
+    </Line>
+  );
+}
+
+interface DialogProps extends Omit<FrameProps, "anchor"> {
+  title: string;
+  /** Pinned below the content. */
+  actions?: ReactNode;
+}
+
+export function Dialog({ title, actions, children, ...frame }: DialogProps) {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <TitleBar title={title} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {actions && (
+        <Column gap="sm" style={styles.actions}>
+          {actions}
+        </Column>
+      )}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: palette.scrim },
+  stage: { flex: 1, alignItems: "center", pointerEvents: "box-none" },
+  low: { justifyContent: "flex-end" },
+  middle: {
+    justifyContent: "center",
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xl,
+  },
+  panel: {
+    width: "100%",
+    flexShrink: 1,
+    overflow: "hidden",
+    backgroundColor: palette.page,
+  },
+  window: {
+    maxWidth: width.form,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  popover: {
+    position: "absolute",
+    width: width.popover,
+    borderColor: palette.border,
+    boxShadow: `0 8px 32px -8px ${palette.scrim}`,
+  },
+  titleBar: {
+    minHeight: size.floating,
+    paddingLeft: size.touch + space.xs,
+    paddingRight: space.xs,
+  },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  actions: { padding: space.lg, paddingTop: 0 },
+}));

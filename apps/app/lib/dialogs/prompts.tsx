@@ -1,0 +1,108 @@
+import { useState } from "react";
+import { Button } from "../components/Button";
+import { Field } from "../components/Field";
+import { ErrorText, Line } from "../components/layout";
+import { Text } from "../components/Text";
+import { useTask } from "../state/useTask";
+import { PROBLEMS } from "../wording";
+import { Dialog } from "./Dialog";
+import { useCloseDialog } from "./DialogHost";
+import { openDialog } from "./stack";
+import type { InputProps } from "../components/Field";
+
+interface Question {
+  title: string;
+  message: string;
+  action: string;
+  isDanger?: boolean;
+  /** The dialog waits for it, and shows its failure. */
+  onConfirm(): Promise<unknown> | unknown;
+}
+
+const half = { flex: 1 };
+
+function Confirmation({
+  title,
+  message,
+  action,
+  isDanger,
+  onConfirm,
+}: Question) {
+  const close = useCloseDialog();
+  const task = useTask();
+  const accept = () =>
+    task.run(async () => {
+      await onConfirm();
+      close();
+    });
+  return (
+    <Dialog
+      title={title}
+      actions={
+        <Line gap="md">
+          <Button kind="outline" label="Cancel" onPress={close} style={half} />
+          <Button
+            kind={isDanger ? "danger" : "primary"}
+            label={action}
+            isBusy={task.isBusy}
+            onPress={accept}
+            style={half}
+          />
+        </Line>
+      }
+    >
+      <Text variant="small" tone="secondary" centred>
+        {message}
+      </Text>
+      <ErrorText centred>{task.error}</ErrorText>
+    </Dialog>
+  );
+}
+
+export const askToConfirm = (question: Question) =>
+  openDialog(<Confirmation {...question} />);
+
+interface TextQuestion {
+  title: string;
+  initial: string;
+  action?: string;
+  field: InputProps & { hint?: string };
+  onSubmit(text: string): Promise<unknown> | unknown;
+}
+
+function TextPrompt({
+  title,
+  initial,
+  action = "Save",
+  field,
+  onSubmit,
+}: TextQuestion) {
+  const close = useCloseDialog();
+  const task = useTask();
+  const [text, setText] = useState(initial);
+  const submit = () =>
+    task.run(async () => {
+      await onSubmit(text);
+      close();
+    });
+  const label = task.error === PROBLEMS.unreachable ? "Retry" : action;
+  return (
+    <Dialog
+      title={title}
+      isSticky={text !== initial}
+      actions={<Button label={label} isBusy={task.isBusy} onPress={submit} />}
+    >
+      <Field
+        autoFocus
+        {...field}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        error={task.error}
+      />
+    </Dialog>
+  );
+}
+
+export const askForText = (question: TextQuestion) =>
+  openDialog(<TextPrompt {...question} />);

@@ -1,0 +1,30 @@
+import { create } from "zustand";
+import type { ReactNode } from "react";
+
+export interface OpenDialog {
+  id: number;
+  content: ReactNode;
+  close(): void;
+}
+
+export const useDialogs = create<{ stack: OpenDialog[] }>(() => ({
+  stack: [],
+}));
+
+let lastId = 0;
+
+/** `onClosed` runs when the user or the dialog closes it, but not when the app locks. */
+export function openDialog(content: ReactNode, onClosed?: () => void): void {
+  const id = ++lastId;
+  function close(): void {
+    const { stack } = useDialogs.getState();
+    if (!stack.some((dialog) => dialog.id === id)) return;
+    useDialogs.setState({ stack: stack.filter((dialog) => dialog.id !== id) });
+    onClosed?.();
+  }
+  useDialogs.setState(({ stack }) => ({
+    stack: [...stack, { id, content, close }],
+  }));
+}
+
+export const closeAllDialogs = () => useDialogs.setState({ stack: [] });

@@ -1,0 +1,66 @@
+import { pack, unpack } from "@alcove/protocol";
+import { createMMKV, deleteMMKV } from "react-native-mmkv";
+import type { Disk, DiskChange } from "@alcove/client";
+import type { Bytes } from "@alcove/protocol";
+import type { MMKV } from "react-native-mmkv";
+
+const JOURNAL = "journal";
+const INDEX = "shelves";
+const PENDING = "pending";
+
+const exact = (bytes: Bytes) => new Uint8Array(bytes).buffer;
+
+/** An MMKV instance for each shelf, opened when it is first used. */
+export function openDisk(): Disk {
+  const instances = new Map<string, MMKV>();
+  function open(id: string): MMKV {
+    const instance = instances.get(id) ?? createMMKV({ id });
+    instances.set(id, instance);
+    return instance;
+  }
+
+  /** MMKV has no transactions, so a write is journalled, and finished later if cut short. */
+  function finishPending(): void {
+    const pending = open(JOURNAL).getBuffer(PENDING);
+    if (pending)
+      apply(...unpack<[DiskChange[], boolean]>(new Uint8Array(pending)));
+  }
+
+  function apply(changes: DiskChange[], erase: boolean): void {
+    const shelves = new Set(changes.map((change) => change.shelf));
+    for (const shelf of shelves)
+      if (!open(INDEX).contains(shelf)) open(INDEX).set(shelf, true);
+    for (const { shelf, name, value } of changes)
+      if (value) open(shelf).set(name, exact(value));
+      else open(shelf).remove(name);
+    open(JOURNAL).remove(PENDING);
+    // `remove` and `set` only append. `trim` writes the file out afresh.
+    if (erase) for (const id of [...shelves, JOURNAL]) open(id).trim();
+  }
+
+  function destroy(shelf: string): void {
+    instances.delete(shelf);
+    deleteMMKV(shelf);
+    open(INDEX).remove(shelf);
+  }
+
+  return {
+    async read(shelf, name) {
+      finishPending();
+      const value = open(INDEX).contains(shelf)
+        ? open(shelf).getBuffer(name)
+        : undefined;
+      return value && new Uint8Array(value);
+    },
+    async write(changes, erase) {
+      finishPending();
+      open(JOURNAL).set(PENDING, exact(pack([changes, erase])));
+      apply(changes, erase);
+    },
+    destroy: async (shelf) => destroy(shelf),
+    async destroyAll() {
+      open(JOURNAL).clearAll();
+      for (const shelf of open(INDEX).getAllKeys()) destroy(shelf);
+    },
+  };
+}

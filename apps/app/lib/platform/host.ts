@@ -1,0 +1,45 @@
+import * as SplashScreen from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Share } from "react-native";
+import type { Palette } from "../theme/palettes";
+
+void SplashScreen.preventAutoHideAsync();
+
+export interface Tenancy {
+  /** Another window holds the store. */
+  waiting(): void;
+  /** Another window wants it; resolve once nothing more will be written. */
+  evicted(): Promise<void>;
+}
+
+/** What differs between a phone and a browser, outside storage and crypto. */
+export interface Host {
+  isBrowser: boolean;
+  /** A mouse and a keyboard, rather than a finger. */
+  isDesktop: boolean;
+  defaultServer: string;
+  /** Resolves when this is the only window that uses the store. */
+  claimStore(tenancy: Tenancy): Promise<void>;
+  takeOverStore(): void;
+  ready(): void;
+  /** Asks the system not to clear the app's data when space runs low. */
+  keepStorage(): void;
+  watchNetwork(changed: (isOnline: boolean) => void): void;
+  paint(palette: Palette, isChosen: boolean): void;
+  share: ((text: string) => Promise<unknown>) | null;
+}
+
+// A phone runs one copy of the app, keeps its data, and learns of the network
+// from the socket.
+export const host: Host = {
+  isBrowser: false,
+  isDesktop: false,
+  defaultServer: process.env.EXPO_PUBLIC_SERVER_URL ?? "",
+  claimStore: async () => {},
+  takeOverStore() {},
+  ready: () => SplashScreen.hide(),
+  keepStorage() {},
+  watchNetwork() {},
+  paint: ({ page }) => void setBackgroundColorAsync(page),
+  share: (message) => Share.share({ message }),
+};

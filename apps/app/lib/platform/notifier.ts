@@ -1,0 +1,26 @@
+import notifee, { AuthorizationStatus } from "react-native-notify-kit";
+
+export const notifier = {
+  async askPermission(): Promise<boolean> {
+    const { authorizationStatus } = await notifee.requestPermission();
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  },
+
+  /** One id, so that a new notification replaces the last. */
+  async show(title: string, body: string): Promise<void> {
+    const channelId = await notifee.createChannel({
+      id: "messages",
+      name: "Messages",
+    });
+    await notifee.displayNotification({
+      id: "news",
+      title,
+      body,
+      android: {
+        channelId,
+        onlyAlertOnce: true,
+        pressAction: { id: "default" },
+      },
+    });
+  },
+};

@@ -1,0 +1,1 @@
+export { webPrimitives as primitives } from "@alcove/protocol/web";

@@ -1,0 +1,44 @@
+import { database } from "./database.web";
+import type { Biometrics, SecretStore } from "@alcove/client";
+
+/** Each value is under a WebCrypto key that scripts can use and cannot export. */
+export const secrets: SecretStore = {
+  async get(name) {
+    const stored = await (await database()).get("secrets", name);
+    if (!stored) return null;
+    const { key, iv, cipher } = stored;
+    return new TextDecoder().decode(
+      await crypto.subtle.decrypt({ name: "AES-GCM", iv }, key, cipher),
+    );
+  },
+  async set(name, value) {
+    const key = await crypto.subtle.generateKey(
+      { name: "AES-GCM", length: 256 },
+      false,
+      ["encrypt", "decrypt"],
+    );
+    const iv = crypto.getRandomValues(new Uint8Array(12));
+    const cipher = await crypto.subtle.encrypt(
+      { name: "AES-GCM", iv },
+      key,
+      new TextEncoder().encode(value),
+    );
+    const transaction = (await database()).transaction("secrets", "readwrite", {
+      durability: "strict",
+    });
+    await Promise.all([
+      transaction.store.put({ key, iv, cipher }, name),
+      transaction.done,
+    ]);
+  },
+  remove: async (name) => (await database()).delete("secrets", name),
+};
+
+/** A browser has no store that only a fingerprint opens, so the PIN is the one way. */
+export const biometrics: Biometrics = {
+  isAvailable: async () => false,
+  confirm: async () => false,
+  keep: () => Promise.reject(new Error("A browser has no biometric store.")),
+  fetch: async () => null,
+  forget: async () => {},
+};

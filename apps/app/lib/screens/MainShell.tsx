@@ -1,0 +1,68 @@
+import { Redirect, Stack } from "expo-router";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { openDialog } from "../dialogs/stack";
+import { useAccount } from "../state/account";
+import { dropInvite, usePendingInvite } from "../state/pendingInvite";
+import { themedStyles, useIsWide, width } from "../theme";
+import { Lock } from "./onboarding/Lock";
+import { JoinDialog } from "./rooms/JoinDialog";
+import { RoomList } from "./rooms/RoomList";
+import type { ReactNode } from "react";
+
+// Behind the lock the navigator keeps its place, and holds no screen at all.
+function WhileOpen({ children }: { children: ReactNode }) {
+  return useAccount((view) => view.phase) === "open" ? children : null;
+}
+
+const gate = ({ children }: { children: ReactNode }) => (
+  <WhileOpen>{children}</WhileOpen>
+);
+
+export function MainShell() {
+  const styles = useStyles();
+  const phase = useAccount((view) => view.phase);
+  const link = usePendingInvite((state) => state.link);
+  const isWide = useIsWide();
+  const isOpen = phase === "open";
+
+  useEffect(() => {
+    if (isOpen && link) openDialog(<JoinDialog link={link} />, dropInvite);
+  }, [isOpen, link]);
+
+  if (phase === "empty") return <Redirect href="/welcome" />;
+  if (phase === "orphaned") return <Redirect href="/restore" />;
+  return (
+    <View style={styles.shell}>
+      {isOpen && isWide && (
+        <View style={styles.sidebar}>
+          <RoomList isSidebar />
+        </View>
+      )}
+      <View style={styles.content}>
+        <Stack
+          screenLayout={gate}
+          screenOptions={{
+            headerShown: false,
+            animation: isWide ? "none" : "default",
+          }}
+        />
+      </View>
+      {!isOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <Lock />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  shell: { flex: 1, flexDirection: "row" },
+  sidebar: {
+    width: width.sidebar,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,162 @@
+import { problemCode } from "@alcove/client";
+import { hostOf, isolate, readInvite } from "@alcove/protocol";
+import { getStringAsync } from "expo-clipboard";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Button } from "../../components/Button";
+import { Field, VERBATIM } from "../../components/Field";
+import { Avatar, Column, ErrorText, Line } from "../../components/layout";
+import { Text } from "../../components/Text";
+import { Dialog } from "../../dialogs/Dialog";
+import { useCloseDialog } from "../../dialogs/DialogHost";
+import { useMessenger } from "../../state/account";
+import { useTask } from "../../state/useTask";
+import { Complaint, INVITE_PROBLEMS, PROBLEMS } from "../../wording";
+import { NICKNAME_FIELD, nicknameProblem, offerNickname } from "./nameFields";
+import { openRoom } from "./navigation";
+import type { InvitePreview } from "@alcove/client";
+import type { Invite } from "@alcove/protocol";
+
+type Stage =
+  | { at: "link" }
+  | { at: "new-server" | "ended"; invite: Invite }
+  | { at: "name"; invite: Invite; preview: InvitePreview };
+
+export function JoinDialog({ link = "" }: { link?: string }) {
+  const { membership } = useMessenger();
+  const close = useCloseDialog();
+  const task = useTask();
+  const [text, setText] = useState(link);
+  const [nickname, setNickname] = useState(offerNickname);
+  const [stage, setStage] = useState<Stage>({ at: "link" });
+
+  function arrive(roomId: string) {
+    close();
+    openRoom(roomId);
+  }
+
+  async function look(invite: Invite) {
+    try {
+      setStage({
+        at: "name",
+        invite,
+        preview: await membership.preview(invite),
+      });
+    } catch (error) {
+      if (problemCode(error) !== "invite-ended") throw error;
+      setStage({ at: "ended", invite });
+    }
+  }
+
+  async function read(typed: string) {
+    const invite = readInvite(typed);
+    if (!invite.ok) throw new Complaint(INVITE_PROBLEMS[invite.reason]);
+    if (membership.isMember(invite.roomId)) arrive(invite.roomId);
+    else if (membership.leadsToNewServer(invite))
+      setStage({ at: "new-server", invite });
+    else await look(invite);
+  }
+
+  const readOpenedLink = useEffectEvent(
+    () => void (link && task.run(() => read(link))),
+  );
+  useEffect(() => readOpenedLink(), []);
+
+  const action = (
+    label: string,
+    act: () => Promise<unknown>,
+    kind?: "outline",
+  ) => (
+    <Button
+      kind={kind}
+      label={task.error === PROBLEMS.unreachable ? "Retry" : label}
+      isBusy={task.isBusy}
+      onPress={() => task.run(act)}
+    />
+  );
+
+  if (stage.at === "link") {
+    const paste = async () => {
+      const pasted = await getStringAsync();
+      setText(pasted);
+      await read(pasted);
+    };
+    return (
+      <Dialog
+        title="Join from link"
+        isSticky={text !== ""}
+        actions={action("Continue", () => read(text))}
+      >
+        <Field
+          {...VERBATIM}
+          label="Invite link"
+          placeholder="alcove://join#…"
+          autoFocus={!link}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => task.run(() => read(text))}
+          error={task.error}
+        />
+        <Button
+          kind="outline"
+          icon="clipboard-outline"
+          label="Paste"
+          onPress={() => task.run(paste)}
+        />
+      </Dialog>
+    );
+  }
+
+  const { invite } = stage;
+  const server = hostOf(membership.serverOf(invite));
+  if (stage.at !== "name") {
+    const isEnded = stage.at === "ended";
+    const reclaim = async () => arrive(await membership.reclaim(invite));
+    return (
+      <Dialog
+        title={isEnded ? "This link has ended" : "Connect to a new server?"}
+        actions={
+          isEnded
+            ? action("I was in this room before", reclaim, "outline")
+            : action("Connect", () => look(invite))
+        }
+      >
+        <Text variant="small" tone="secondary" centred>
+          {isEnded
+            ? PROBLEMS["invite-ended"]
+            : `This room is on ${server}, which you haven't used before. It will see your network address, and none of your messages.`}
+        </Text>
+        <ErrorText centred>{task.error}</ErrorText>
+      </Dialog>
+    );
+  }
+
+  const { kind, name, inviter } = stage.preview;
+  async function join() {
+    const problem = nicknameProblem(nickname);
+    if (problem) throw new Complaint(problem);
+    arrive(await membership.join(invite, nickname));
+  }
+  return (
+    <Dialog title="Join this room?" isSticky actions={action("Join", join)}>
+      <Line gap="md">
+        <Avatar name={name || inviter} />
+        <Column grows>
+          <Text variant="strong">
+            {kind === "direct" ? `One-to-one with ${isolate(inviter)}` : name}
+          </Text>
+          <Text variant="note" tone="secondary">
+            Invited by {isolate(inviter)} · {server}
+          </Text>
+        </Column>
+      </Line>
+      <Field
+        {...NICKNAME_FIELD}
+        autoFocus
+        value={nickname}
+        onChangeText={setNickname}
+        onSubmitEditing={() => task.run(join)}
+        error={task.error}
+      />
+    </Dialog>
+  );
+}

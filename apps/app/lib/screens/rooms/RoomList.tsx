@@ -1,0 +1,155 @@
+import { FlashList } from "@shopify/flash-list";
+import { usePathname } from "expo-router";
+import { Button, IconButton } from "../../components/Button";
+import { Banner, Column, EmptyState } from "../../components/layout";
+import { Header, Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { openDialog } from "../../dialogs/stack";
+import { host } from "../../platform/host";
+import { useMessengerView } from "../../state/account";
+import { useDevice } from "../../state/device";
+import { radius, size, space, themedStyles } from "../../theme";
+import { JoinDialog } from "./JoinDialog";
+import { openFromList } from "./navigation";
+import { NewRoomDialog, NewSheet } from "./NewRoom";
+import { RoomRow } from "./RoomRow";
+
+export function NoRooms() {
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="No rooms yet"
+      detail="Start one and invite people, or join with a link that someone sent you."
+    >
+      <Button
+        isPill
+        label="Create room"
+        onPress={() => openDialog(<NewRoomDialog kind="group" />)}
+      />
+      <Button
+        isPill
+        kind="outline"
+        label="Paste invite"
+        onPress={() => openDialog(<JoinDialog />)}
+      />
+    </EmptyState>
+  );
+}
+
+function Notices() {
+  const { rooms, reach, backup } = useMessengerView((view) => view);
+  const knowsOfScreenshots = useDevice((state) => state.knowsOfScreenshots);
+  const isOffline = Object.values(reach).every((state) => state === "offline");
+  const restored = rooms.filter((room) => !room.isRestoring).length;
+  return (
+    <Column gap="sm" style={useStyles().notices}>
+      {isOffline && (
+        <Banner
+          isWarning
+          icon="cloud-offline-outline"
+          text="Offline. Trying to reconnect…"
+        />
+      )}
+      {!isOffline && backup.state === "failed" && (
+        <Banner
+          isWarning
+          icon="cloud-upload-outline"
+          text="Your backup isn't up to date. Settings says why."
+        />
+      )}
+      {restored < rooms.length && (
+        <Banner
+          icon="cloud-download-outline"
+          text={`Restoring history: ${restored} of ${rooms.length} rooms done`}
+        />
+      )}
+      {host.isBrowser && !knowsOfScreenshots && (
+        <Banner
+          icon="eye-outline"
+          text="Browsers can't block screenshots. The phone app does."
+        >
+          <IconButton
+            icon="close"
+            tone="ink"
+            label="Dismiss"
+            onPress={() => useDevice.setState({ knowsOfScreenshots: true })}
+            style={{ marginRight: -space.md }}
+          />
+        </Banner>
+      )}
+    </Column>
+  );
+}
+
+export function RoomList({ isSidebar }: { isSidebar?: boolean }) {
+  const styles = useStyles();
+  const rooms = useMessengerView((view) => view.rooms);
+  const path = usePathname();
+  return (
+    <Screen role={isSidebar ? "navigation" : "main"}>
+      <Header title="Alcove">
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => openFromList("/settings")}
+        />
+      </Header>
+      <Notices />
+      <Column grows>
+        {rooms.length > 0 ? (
+          <FlashList
+            data={rooms}
+            extraData={path}
+            keyExtractor={(room) => room.id}
+            renderItem={({ item }) => (
+              <RoomRow
+                room={item}
+                isOpen={Boolean(isSidebar) && path.includes(item.id)}
+              />
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+          />
+        ) : isSidebar ? (
+          <Text variant="small" tone="secondary" centred style={styles.hint}>
+            Your rooms will be listed here.
+          </Text>
+        ) : (
+          <NoRooms />
+        )}
+        <Column style={styles.floating}>
+          <IconButton
+            icon="add"
+            tone="ink"
+            label="New room"
+            onPress={() => openDialog(<NewSheet />)}
+            style={styles.plus}
+          />
+        </Column>
+      </Column>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  notices: { paddingHorizontal: space.md, paddingTop: space.sm },
+  list: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: size.floating + space.xxl,
+  },
+  hint: { padding: space.xl },
+  floating: {
+    position: "absolute",
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: palette.page,
+    boxShadow: `0 4px 16px -4px ${palette.scrim}`,
+  },
+  plus: {
+    width: size.floating,
+    height: size.floating,
+    backgroundColor: palette.wash,
+  },
+}));

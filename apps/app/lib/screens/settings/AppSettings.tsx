@@ -1,0 +1,166 @@
+import { hostOf } from "@alcove/protocol";
+import { Button } from "../../components/Button";
+import { Card, ErrorText } from "../../components/layout";
+import { toast, toastFailure } from "../../components/overlays";
+import { Choices, LinkRow, SwitchRow } from "../../components/rows";
+import { goBack, Header, Screen, Scroller } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { Dialog } from "../../dialogs/Dialog";
+import { askForText } from "../../dialogs/prompts";
+import { openDialog } from "../../dialogs/stack";
+import { notifier } from "../../platform/notifier";
+import { useMessenger, useMessengerView } from "../../state/account";
+import { useDevice } from "../../state/device";
+import { useTask } from "../../state/useTask";
+import { THEME_NAMES, useIsWide, width } from "../../theme";
+import { Complaint, count, moment, PROBLEMS } from "../../wording";
+import { SERVER_FIELD, serverIn } from "../onboarding/server";
+import { SecurityCard } from "./SecurityCard";
+
+const THEMES = THEME_NAMES.map((name): [string, string] => [
+  name,
+  name.charAt(0).toUpperCase() + name.slice(1),
+]);
+
+function ServerCard() {
+  const messenger = useMessenger();
+  const server = useMessengerView((view) => view.preferences.server);
+  const backup = useMessengerView((view) => view.backup);
+  const task = useTask();
+  const change = () =>
+    askForText({
+      title: "Server URL",
+      initial: server,
+      action: "Test and save",
+      field: {
+        ...SERVER_FIELD,
+        hint: "Your backup moves there. Write the new address down with your phrase.",
+      },
+      async onSubmit(text) {
+        await messenger.changeServer(serverIn(text));
+        toast("Server saved");
+      },
+    });
+  return (
+    <Card
+      title="Server and backup"
+      description="New rooms and your encrypted backup go here. Each room you're in stays on its own server."
+    >
+      <LinkRow
+        icon="server-outline"
+        label="Server URL"
+        caption={hostOf(server)}
+        onPress={change}
+      />
+      {backup.state === "failed" ? (
+        <>
+          <ErrorText>{`Backup failed: ${PROBLEMS[backup.problem]}`}</ErrorText>
+          <Button
+            kind="outline"
+            label="Retry backup"
+            isBusy={task.isBusy}
+            onPress={() => task.run(messenger.keeper.sync)}
+          />
+        </>
+      ) : (
+        <Text role="status" variant="small" tone="secondary">
+          {backup.state === "current" ? "Backup is up to date" : "Backing up…"}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+async function setNotifications(on: boolean) {
+  if (on && !(await notifier.askPermission()))
+    throw new Complaint(
+      "Notifications are blocked for Alcove. Allow them in the system's or browser's settings.",
+    );
+  useDevice.setState({ notifications: on });
+}
+
+function CrashLogs() {
+  const crashes = useDevice((state) => state.crashes);
+  return (
+    <Dialog
+      title="Crash logs"
+      actions={
+        crashes.length > 0 && (
+          <Button
+            kind="outline"
+            label="Clear logs"
+            onPress={() => useDevice.setState({ crashes: [] })}
+          />
+        )
+      }
+    >
+      <Text variant="small" tone="secondary" centred>
+        {crashes.length > 0
+          ? "They stay on this device, and hold places in the code only."
+          : "Nothing has crashed."}
+      </Text>
+      {crashes.map(({ at, kind, frames }, index) => (
+        <Card key={index} title={kind} description={moment(at)}>
+          <Text variant="caption" selectable>
+            {frames.join("\n")}
+          </Text>
+        </Card>
+      ))}
+    </Dialog>
+  );
+}
+
+export function AppSettings() {
+  const messenger = useMessenger();
+  const { theme, receipts } = useMessengerView((view) => view.preferences);
+  const { notifications, crashes } = useDevice();
+  return (
+    <Screen>
+      <Header
+        title="Settings"
+        onBack={useIsWide() ? undefined : () => goBack()}
+      />
+      <Scroller maxWidth={width.settings}>
+        <Card title="Theme">
+          <Choices
+            label="Theme"
+            options={THEMES}
+            value={theme}
+            onChange={(name) =>
+              messenger.setPreference("theme", name).catch(toastFailure)
+            }
+          />
+        </Card>
+        <SecurityCard />
+        <Card>
+          <SwitchRow
+            label="Read receipts"
+            caption="When off, nobody sees what you've read, and you don't see what they have."
+            isOn={receipts}
+            onChange={(on) =>
+              messenger.setPreference("receipts", on).catch(toastFailure)
+            }
+          />
+          <SwitchRow
+            label="Notifications"
+            caption="They arrive only while the app is running, and never show a message, room or name."
+            isOn={notifications}
+            onChange={(on) => setNotifications(on).catch(toastFailure)}
+          />
+        </Card>
+        <ServerCard />
+        <Card
+          title="About"
+          description="Alcove is open source, with no ads, analytics or tracking."
+        >
+          <LinkRow
+            icon="bug-outline"
+            label="Crash logs"
+            caption={`${count(crashes.length, "log")} on this device`}
+            onPress={() => openDialog(<CrashLogs />)}
+          />
+        </Card>
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { notes } from "../platform/notes";
+
+export interface Crash {
+  at: number;
+  kind: string;
+  frames: string[];
+}
+
+interface DeviceNotes {
+  /** A copy of the identity's theme, for the screens before unlocking. */
+  theme: string;
+  notifications: boolean;
+  knowsOfScreenshots: boolean;
+  crashes: Crash[];
+}
+
+export const useDevice = create(
+  persist(
+    (): DeviceNotes => ({
+      theme: "system",
+      notifications: false,
+      knowsOfScreenshots: false,
+      crashes: [],
+    }),
+    { name: "device", version: 1, storage: createJSONStorage(() => notes) },
+  ),
+);

@@ -1,0 +1,33 @@
+html {
+  color-scheme: light dark;
+  background: light-dark(#e2e8f0, #0f172a);
+}
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #80808066 transparent;
+  -webkit-tap-highlight-color: transparent;
+}
+:focus-visible {
+  outline: 2px solid var(--action, #4f46e5);
+  outline-offset: 1px;
+}
+input:focus-visible,
+textarea:focus-visible,
+[role="dialog"]:focus-visible {
+  outline: none;
+}
+textarea {
+  field-sizing: content;
+}
