@@ -7,7 +7,8 @@ import type { PressableProps, StyleProp, ViewStyle } from "react-native";
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
 export interface TapProps extends Omit<PressableProps, "style" | "children"> {
-  label: string;
+  /** Null only where the text inside is all that should be read out. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
   /** For rows and cards, which would move too far at the usual scale. */
   isLarge?: boolean;
@@ -26,7 +27,7 @@ export function Tap({ label, style, isLarge, disabled, ...props }: TapProps) {
   return (
     <SpringyPressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={disabled}
       onPressIn={() => press(true)}
       onPressOut={() => press(false)}

@@ -70,7 +70,7 @@ export function Avatar({ name }: { name: string }) {
 
 export function Badge({ count }: { count: number }) {
   return (
-    <View style={useStyles().badge}>
+    <View role="img" aria-label={`${count} unread`} style={useStyles().badge}>
       <Text variant="tag" style={{ color: usePalette().page }}>
         {count > 999 ? "999+" : count}
       </Text>

@@ -6,6 +6,9 @@ import { Tap } from "./Tap";
 import { Text } from "./Text";
 import type { IconName } from "./Icon";
 
+const spoken = (label: string, caption?: string) =>
+  caption ? `${label}, ${caption}` : label;
+
 interface RowProps {
   icon: IconName;
   label: string;
@@ -29,7 +32,7 @@ export function LinkRow({
   const tone = isDanger ? "danger" : isWashed ? "ink" : "text";
   return (
     <Tap
-      label={label}
+      label={spoken(label, caption)}
       isLarge
       onPress={onPress}
       style={[
@@ -74,7 +77,7 @@ export function SwitchRow({
   const styles = useStyles();
   return (
     <Tap
-      label={label}
+      label={spoken(label, caption)}
       role="switch"
       aria-checked={isOn}
       disabled={disabled}

@@ -1,3 +1,4 @@
+import { useDialogs } from "../dialogs/stack";
 import { recordCrash } from "../state/crashLog";
 import { holdInvite } from "../state/pendingInvite";
 
@@ -13,3 +14,16 @@ takeInviteFromAddress();
 addEventListener("popstate", takeInviteFromAddress);
 addEventListener("error", ({ error }) => error && recordCrash(error));
 addEventListener("unhandledrejection", ({ reason }) => recordCrash(reason));
+
+// Lifting the finger after a long press would click whatever that press opened.
+let dialogsAtTouch = 0;
+const countDialogs = () => useDialogs.getState().stack.length;
+addEventListener("touchstart", () => (dialogsAtTouch = countDialogs()), true);
+addEventListener(
+  "touchend",
+  (event) =>
+    event.cancelable &&
+    countDialogs() > dialogsAtTouch &&
+    event.preventDefault(),
+  { capture: true, passive: false },
+);

@@ -1,4 +1,4 @@
-import { Redirect, Stack } from "expo-router";
+import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { openDialog } from "../dialogs/stack";
@@ -24,14 +24,13 @@ export function MainShell() {
   const phase = useAccount((view) => view.phase);
   const link = usePendingInvite((state) => state.link);
   const isWide = useIsWide();
+
   const isOpen = phase === "open";
 
   useEffect(() => {
     if (isOpen && link) openDialog(<JoinDialog link={link} />, dropInvite);
   }, [isOpen, link]);
 
-  if (phase === "empty") return <Redirect href="/welcome" />;
-  if (phase === "orphaned") return <Redirect href="/restore" />;
   return (
     <View style={styles.shell}>
       {isOpen && isWide && (
@@ -48,7 +47,7 @@ export function MainShell() {
           }}
         />
       </View>
-      {!isOpen && (
+      {phase === "locked" && (
         <View style={StyleSheet.absoluteFill}>
           <Lock />
         </View>

@@ -34,10 +34,37 @@ export function Themed({ children }: { children: ReactNode }) {
   );
 }
 
+/** A screen that the phase rules out is dropped from history, and cannot be linked to. */
+function Routes() {
+  const phase = useAccount((view) => view.phase);
+  const entrance =
+    phase === "empty"
+      ? "(onboarding)/welcome"
+      : phase === "orphaned"
+        ? "(onboarding)/restore"
+        : "(main)";
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={entrance === "(main)"} redirectTo={entrance}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === "empty"} redirectTo={entrance}>
+        <Stack.Screen name="(onboarding)/welcome" />
+        <Stack.Screen name="(onboarding)/create" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase !== "open"} redirectTo={entrance}>
+        <Stack.Screen name="(onboarding)/join" />
+      </Stack.Protected>
+      <Stack.Protected guard={entrance !== "(main)"} redirectTo={entrance}>
+        <Stack.Screen name="(onboarding)/restore" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
 function Stage() {
   const stage = useLifecycle((state) => state.stage);
-  if (stage === "running")
-    return <Stack screenOptions={{ headerShown: false }} />;
+  if (stage === "running") return <Routes />;
   if (stage === "starting") return null;
   return (
     <Screen>

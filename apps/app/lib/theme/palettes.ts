@@ -71,6 +71,7 @@ export const PALETTES = {
     wash: "#38bdf826",
     glow: "#38bdf80a",
     ink: "#93c5fd",
+    secondary: "#a8b5c7",
     action: "#38bdf8",
   },
   sepia: {

@@ -1,7 +1,7 @@
 import { envelopeId, RETENTION_MS, sealEnvelope } from "@alcove/protocol";
 import { keyOfEpoch } from "./ledger";
 import { noteActivity } from "./state";
-import type { OutboxEntry } from "./model";
+import type { OutboxEntry, StoredMessage } from "./model";
 import type { RoomState } from "./state";
 import type {
   Body,
@@ -145,3 +145,34 @@ export async function sealNext(
   }
   return record;
 }
+
+/** My own message that the outbox holds, as the timeline would store it. */
+export function queuedMessages({ outbox, me }: RoomState) {
+  return outbox.value.flatMap(({ id, salt, body, queuedAt, ...entry }) => {
+    if (entry.isCancelled || "target" in body || "value" in body) return [];
+    const message: StoredMessage = {
+      kind: "message",
+      seq: 0,
+      id,
+      senderId: me.id,
+      salt,
+      sentAt: queuedAt,
+      expiresAt: null,
+      deadline: null,
+      body,
+    };
+    return { message, failure: entry.failure };
+  });
+}
+
+export const queuedDelete = ({ outbox }: RoomState, id: string) =>
+  outbox.value.find(
+    ({ body }) => body.type === "delete" && body.target.id === id,
+  );
+
+/** My own delete shows at once, before the server has it. */
+export const shownBody = (
+  room: RoomState,
+  { id, body }: StoredMessage,
+): StoredMessage["body"] =>
+  queuedDelete(room, id)?.failure === null ? { type: "deleted" } : body;

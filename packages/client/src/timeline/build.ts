@@ -1,8 +1,9 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { firstReadableEpoch } from "../room/ledger";
+import { queuedDelete, queuedMessages, shownBody } from "../room/outbox";
 import { isPastExpiry } from "../room/state";
 import { chipsFor } from "./chips";
-import { queuedDelete, queuedMessages, resolveQuote } from "./quotes";
+import { resolveQuote } from "./quotes";
 import { audienceOf } from "./readers";
 import type { ProblemCode } from "../problems";
 import type { Held } from "../room/history";
@@ -84,8 +85,7 @@ export async function buildRows(
     const { id, seq, senderId, sentAt, expiresAt } = entry;
     const isMine = senderId === state.me.id;
     const deletion = isMine ? queuedDelete(state, id) : undefined;
-    const body =
-      deletion?.failure === null ? ({ type: "deleted" } as const) : entry.body;
+    const body = shownBody(state, entry);
     const isDeleted = body.type === "deleted";
     openDay(sentAt);
     if (seq > dividerAfter && !isMine && !isDeleted) {

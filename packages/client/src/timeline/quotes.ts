@@ -1,35 +1,11 @@
 import { firstReadableEpoch } from "../room/ledger";
+import { queuedMessages, shownBody } from "../room/outbox";
 import { excerptOf } from "../room/preview";
 import { isPastExpiry } from "../room/state";
-import type { StoredMessage } from "../room/model";
 import type { Names } from "../room/names";
 import type { RoomState } from "../room/state";
 import type { Quote } from "./rows";
 import type { MessageRef } from "@alcove/protocol";
-
-/** My own message that the outbox holds, as the timeline would store it. */
-export function queuedMessages({ outbox, me }: RoomState) {
-  return outbox.value.flatMap(({ id, salt, body, queuedAt, ...entry }) => {
-    if (entry.isCancelled || "target" in body || "value" in body) return [];
-    const message: StoredMessage = {
-      kind: "message",
-      seq: 0,
-      id,
-      senderId: me.id,
-      salt,
-      sentAt: queuedAt,
-      expiresAt: null,
-      deadline: null,
-      body,
-    };
-    return { message, failure: entry.failure };
-  });
-}
-
-export const queuedDelete = ({ outbox }: RoomState, id: string) =>
-  outbox.value.find(
-    ({ body }) => body.type === "delete" && body.target.id === id,
-  );
 
 /** Drawn from this device's own copy of the original, never from the reply. */
 export async function resolveQuote(
@@ -49,10 +25,10 @@ export async function resolveQuote(
     const isComing = seq > 0 && seq <= state.summary.value.backfill;
     return { ref, state: isComing ? "loading" : "gone" };
   }
-  const { body, senderId } = original;
+  const { senderId } = original;
+  const body = shownBody(state, original);
   if (isPastExpiry(state, original.expiresAt)) return { ref, state: "gone" };
-  if (body.type === "deleted" || queuedDelete(state, id)?.failure === null)
-    return { ref, state: "deleted" };
+  if (body.type === "deleted") return { ref, state: "deleted" };
   return {
     ref,
     state: "shown",

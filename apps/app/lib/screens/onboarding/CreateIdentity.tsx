@@ -1,11 +1,10 @@
 import { PHRASE_WORDS } from "@alcove/protocol";
-import { Redirect } from "expo-router";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Field } from "../../components/Field";
 import { Banner, Card } from "../../components/layout";
 import { goBack } from "../../components/Screen";
-import { account, useAccount } from "../../state/account";
+import { account } from "../../state/account";
 import { useTask } from "../../state/useTask";
 import { ConfirmWords } from "./ConfirmWords";
 import { PhraseCard } from "./PhraseCard";
@@ -58,7 +57,6 @@ function ChooseServer({
 }
 
 export function CreateIdentity() {
-  const phase = useAccount((view) => view.phase);
   const [words] = useState(() => account.newPhrase());
   const [asked] = useState(threePlaces);
   const [server, setServer] = useState(suggestedServer);
@@ -67,7 +65,6 @@ export function CreateIdentity() {
   );
   const showWords = () => setStep("words");
 
-  if (phase !== "empty") return <Redirect href="/" />;
   if (step === "server")
     return (
       <ChooseServer

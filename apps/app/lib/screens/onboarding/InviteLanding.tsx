@@ -1,6 +1,6 @@
 import { hostOf, readInvite, writeInvite } from "@alcove/protocol";
 import { openURL } from "expo-linking";
-import { Redirect, router } from "expo-router";
+import { router } from "expo-router";
 import { Button } from "../../components/Button";
 import { toastFailure } from "../../components/overlays";
 import { Text } from "../../components/Text";
@@ -15,7 +15,7 @@ export function InviteLanding() {
   const reading = readInvite(
     usePendingInvite((state) => state.link) ?? "alcove://join",
   );
-  if (phase === "open") return <Redirect href="/" />;
+
   if (!reading.ok) {
     const leave = () => {
       dropInvite();

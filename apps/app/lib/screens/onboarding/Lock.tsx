@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Button } from "../../components/Button";
 import { Column, ErrorText } from "../../components/layout";
 import { Mark } from "../../components/Mark";
@@ -10,8 +9,10 @@ import { account, useAccount } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useTask } from "../../state/useTask";
 import { size, width } from "../../theme";
+import { Restore } from "./Restore";
 
 export function Lock() {
+  const [hasForgotten, setHasForgotten] = useState(false);
   const biometricEnabled = useAccount((view) => view.biometricEnabled);
   const isActive = useLifecycle((state) => state.isActive);
   const task = useTask();
@@ -28,6 +29,7 @@ export function Lock() {
     if (isActive) promptOnce();
   }, [isActive]);
 
+  if (hasForgotten) return <Restore onBack={() => setHasForgotten(false)} />;
   return (
     <Screen>
       <Scroller maxWidth={width.form} isCentred>
@@ -50,7 +52,7 @@ export function Lock() {
         <Button
           kind="quiet"
           label="Forgot PIN"
-          onPress={() => router.push("/restore")}
+          onPress={() => setHasForgotten(true)}
         />
       </Scroller>
     </Screen>

@@ -1,5 +1,5 @@
 import { readWords } from "@alcove/protocol";
-import { Redirect, router } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Field } from "../../components/Field";
@@ -42,7 +42,7 @@ export function InvalidPhrase({ problem }: { problem: PhraseProblem | null }) {
   );
 }
 
-export function Restore() {
+export function Restore({ onBack = () => goBack("/welcome") }) {
   const phase = useAccount((view) => view.phase);
   const phrase = usePhraseFields();
   const task = useTask();
@@ -83,7 +83,6 @@ export function Restore() {
       else setWithoutBackup({ plan: { identity, server, backup }, typed });
     });
 
-  if (phase === "open") return <Redirect href="/" />;
   if (plan)
     return (
       <PinSetup
@@ -101,7 +100,7 @@ export function Restore() {
       icon="refresh-outline"
       title="Restore"
       detail="Type your 24 words, or paste them all into any field."
-      onBack={phase === "orphaned" ? undefined : () => goBack()}
+      onBack={phase === "orphaned" ? undefined : onBack}
       footer={
         <>
           <Suggestions phrase={phrase} />
@@ -164,7 +163,8 @@ const offerFreshStart = () =>
     action: "Erase",
     isDanger: true,
     async onConfirm() {
+      const isOwnRoute = account.store.getState().phase === "orphaned";
       await account.erase();
-      router.replace("/welcome");
+      if (isOwnRoute) router.replace("/welcome");
     },
   });

@@ -1,11 +1,10 @@
-import { Redirect, router, useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { Button } from "../../components/Button";
 import { Column } from "../../components/layout";
 import { Mark } from "../../components/Mark";
 import { Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { useAccount } from "../../state/account";
 import { usePendingInvite } from "../../state/pendingInvite";
 import { NIGHT, PaletteContext, space, useIsWide, width } from "../../theme";
 import type { ReactNode } from "react";
@@ -55,9 +54,8 @@ export function Doorway({ title, detail, children }: Props) {
 }
 
 export function Welcome() {
-  const phase = useAccount((view) => view.phase);
   const isInvited = usePendingInvite((state) => state.link !== null);
-  if (phase !== "empty") return <Redirect href="/" />;
+
   return (
     <Doorway
       title="Welcome to Alcove"

@@ -88,7 +88,7 @@ export function Bubble({
         (quote.state === "shown" ? (
           <Tap
             isLarge
-            label={`Go to the original: ${quoteText(quote)}`}
+            label={`Go to the original. ${who(quote.author)}: ${quoteText(quote)}`}
             onPress={() => chat.followQuote(quote.ref, row.ref)}
             onLongPress={onLongPress}
           >

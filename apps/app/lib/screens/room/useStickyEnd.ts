@@ -3,8 +3,8 @@ import { useLifecycle } from "../../state/lifecycle";
 import { useChat } from "./chat";
 import type { Row } from "@alcove/client";
 import type { FlashListRef } from "@shopify/flash-list";
-import type { RefObject } from "react";
-import type { NativeScrollEvent } from "react-native";
+import type { ComponentRef, RefObject } from "react";
+import type { NativeScrollEvent, ScrollView } from "react-native";
 
 const SLACK = 24;
 
@@ -22,7 +22,11 @@ export function useStickyEnd(
     let last = { offset: 0, height: 0 };
     const hasNewer = () => conversation.store.getState().hasNewer;
     const toEnd = () =>
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      (
+        list.current?.getNativeScrollRef() as ComponentRef<
+          typeof ScrollView
+        > | null
+      )?.scrollToEnd({ animated: false });
     return {
       follow() {
         // What arrives in the background must wait below, to be read on return.

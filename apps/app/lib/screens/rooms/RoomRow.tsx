@@ -41,9 +41,7 @@ export const RoomRow = memo(function RoomRow({
   return (
     <Tap
       isLarge
-      label={[title, room.unread > 0 && `${room.unread} unread`, preview]
-        .filter(Boolean)
-        .join(", ")}
+      label={null}
       testID="room-row"
       onPress={() => isOpen || openRoom(room.id)}
       style={[styles.row, isOpen && styles.open]}

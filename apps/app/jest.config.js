@@ -1,0 +1,36 @@
+const UNCOMPILED =
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble|@scure|@shopify/flash-list|emoji-regex";
+
+const standIn = (name) => `<rootDir>/test/standIns/${name}.ts`;
+
+const under = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  transform: {
+    // Babel's React Native preset makes big-number code crawl.
+    "node_modules/(@noble|@scure|emoji-regex)/.*\\.m?js$": [
+      "@swc/jest",
+      { jsc: { target: "es2023" } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  // Each of these needs a phone. Its stand-in follows the library's source.
+  moduleNameMapper: {
+    "^react-native-quick-crypto$": standIn("quickCrypto"),
+    "^react-native-argon2$": standIn("argon2"),
+    "^react-native-mmkv$": standIn("mmkv"),
+    "^react-native-notify-kit$": standIn("notifyKit"),
+    "^expo-crypto$": standIn("expoCrypto"),
+    "^expo-(secure-store|local-authentication)$": standIn("keychain"),
+    "^expo-screen-capture$": standIn("screenCapture"),
+    "^react-native-(reanimated|worklets)$": standIn("absent"),
+    "^axios$": require.resolve("axios"),
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [under("ios"), under("android")],
+};

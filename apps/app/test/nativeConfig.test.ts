@@ -1,0 +1,85 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { join } from "node:path";
+import { REPOSITORY, scratchFolder } from "@alcove/testkit";
+import { Platform } from "react-native";
+
+const project = scratchFolder();
+const generated = (path) =>
+  readFileSync(join(project, Platform.OS, path), "utf8");
+
+// Writes the native project's text files from Expo's template. It builds nothing.
+beforeAll(() => {
+  for (const name of ["app.config.ts", "package.json", "assets", "plugins"])
+    cpSync(join(__dirname, "..", name), join(project, name), {
+      recursive: true,
+    });
+  symlinkSync(join(REPOSITORY, "node_modules"), join(project, "node_modules"));
+  const template = join(REPOSITORY, "node_modules/expo/template.tgz");
+  execFileSync(
+    "expo",
+    [
+      "prebuild",
+      "--no-install",
+      "--platform",
+      Platform.OS,
+      "--template",
+      template,
+    ],
+    {
+      cwd: project,
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        CI: "1",
+      },
+      stdio: "pipe",
+    },
+  );
+});
+afterAll(() => rmSync(project, { recursive: true }));
+
+if (Platform.OS === "android")
+  test("the manifest asks only for what is used, keeps data out of backups, and has the scheme", () => {
+    const manifest = generated("app/src/main/AndroidManifest.xml");
+    const asked = [
+      ...manifest.matchAll(
+        /<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g,
+      ),
+    ];
+    expect(
+      asked
+        .flatMap(([, name, rest]) => (rest.includes('"remove"') ? [] : name))
+        .sort(),
+    ).toEqual([
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+    ]);
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain(
+      'android:dataExtractionRules="@xml/secure_store_data_extraction_rules"',
+    );
+    expect(manifest).toContain('android:scheme="alcove"');
+    expect(generated("gradle.properties")).toContain("sodiumEnabled=true");
+  });
+else
+  test("Info.plist asks only for what is used and has the scheme, and data stays out of backups", () => {
+    const plist = generated("Alcove/Info.plist");
+    expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
+      "NSFaceIDUsageDescription",
+    ]);
+    expect(plist).toMatch(
+      /CFBundleURLSchemes<\/key>\s*<array>\s*<string>alcove</,
+    );
+    expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+    expect(generated("Alcove/Alcove.entitlements")).not.toContain(
+      "aps-environment",
+    );
+    expect(generated("Alcove/AppDelegate.swift")).toContain(
+      "isExcludedFromBackup = true",
+    );
+    expect(generated("Podfile")).toContain("SODIUM_ENABLED");
+  });

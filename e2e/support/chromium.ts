@@ -1,0 +1,30 @@
+import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
+import { chromium } from "@playwright/test";
+import which from "which";
+
+/** A Chromium on PATH, or else Playwright's own, which is installed if need be. */
+function findChromium(): string {
+  for (const name of ["chromium", "chromium-browser", "google-chrome"]) {
+    const path = which.sync(name, { nothrow: true });
+    if (path) return path;
+  }
+  if (!existsSync(chromium.executablePath()))
+    execFileSync(
+      "playwright",
+      ["install", "--with-deps", "--no-shell", "chromium"],
+      { stdio: "inherit" },
+    );
+  return chromium.executablePath();
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-sync",
+  ],
+};
