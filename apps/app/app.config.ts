@@ -2,6 +2,8 @@ import type { ExpoConfig } from "expo/config";
 
 const ID = "org.alcove.app";
 
+const MICROPHONE = "Alcove uses the microphone in voice rooms.";
+
 const config: ExpoConfig = {
   name: "Alcove",
   slug: "alcove",
@@ -10,7 +12,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   updates: { enabled: false },
-  ios: { bundleIdentifier: ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: ID,
+    supportsTablet: true,
+    infoPlist: { UIBackgroundModes: ["audio"] },
+  },
   android: {
     package: ID,
     allowBackup: false,
@@ -18,7 +24,12 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/mark.png",
       backgroundColor: "#000000",
     },
-    permissions: ["POST_NOTIFICATIONS"],
+    permissions: [
+      "POST_NOTIFICATIONS",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_MICROPHONE",
+      "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+    ],
     // Libraries and Expo's template ask for these. Alcove uses none of them.
     blockedPermissions: [
       "ACCESS_NOTIFICATION_POLICY",
@@ -54,7 +65,29 @@ const config: ExpoConfig = {
       { faceIDPermission: "Alcove uses Face ID to unlock." },
     ],
     ["react-native-quick-crypto", { sodiumEnabled: true }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Alcove sends the photos that you choose.",
+        cameraPermission: false,
+        microphonePermission: MICROPHONE,
+      },
+    ],
+    [
+      "react-native-notify-kit",
+      {
+        android: {
+          foregroundService: { types: ["microphone", "mediaPlayback"] },
+        },
+      },
+    ],
     "./plugins/withoutIosBackup",
+    // Plugins apply last to first, so this follows the one that asks for the camera.
+    "./plugins/withoutCamera",
+    [
+      "@config-plugins/react-native-webrtc",
+      { microphonePermission: MICROPHONE },
+    ],
   ],
 };
 

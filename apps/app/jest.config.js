@@ -24,6 +24,11 @@ const under = (platform) => ({
     "^react-native-notify-kit$": standIn("notifyKit"),
     "^expo-crypto$": standIn("expoCrypto"),
     "^expo-(secure-store|local-authentication)$": standIn("keychain"),
+    "^expo-file-system$": standIn("fileSystem"),
+    "^expo-(document-picker|image-picker|image-manipulator|sharing)$":
+      standIn("pickers"),
+    "^react-native-webrtc$": standIn("webrtc"),
+    "^react-native-incall-manager$": standIn("inCallManager"),
     "^expo-screen-capture$": standIn("screenCapture"),
     "^react-native-(reanimated|worklets)$": standIn("absent"),
     "^axios$": require.resolve("axios"),

@@ -42,6 +42,22 @@ export const PROBLEMS: Record<ProblemCode, string> = {
   "already-paired": "A one-to-one admits one other person, and this one has.",
   "read-only": "This room is read-only.",
   "message-gone": "That message is no longer here.",
+  "file-too-large": "File too large (max 100 MB)",
+  "file-damaged":
+    "This file was changed or cut short on the way, so none of it was opened.",
+  "file-gone": "This file is no longer there.",
+  cancelled: "Cancelled",
+  "unknown-blob": "The server no longer has the uploaded file.",
+  "voice-full": `Voice room full (${LIMITS.voiceSeats}/${LIMITS.voiceSeats})`,
+  "token-needed":
+    "This server needs a token to create rooms. Get it from the host.",
+  "too-many-rooms":
+    "Too many rooms were created from your network today. Alcove will try again when it next connects.",
+  "room-storage-full":
+    "This room has used all its storage on the server. Delete some files, or wipe its history.",
+  "server-full": "The server has no storage left. Tell its host.",
+  "slow-down":
+    "The server has asked Alcove to slow down. It will go on shortly.",
   malformed: "The server couldn't read the request.",
   "too-large": "That's more than the server accepts.",
   "bad-signature":
@@ -186,4 +202,11 @@ export function countdown(seconds: number): string {
   return minutes < 120
     ? `${minutes} min`
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+export function fileSize(bytes: number): string {
+  if (bytes < 1024) return count(bytes, "byte");
+  const [amount, unit] =
+    bytes < 1024 ** 2 ? [bytes / 1024, "KB"] : [bytes / 1024 ** 2, "MB"];
+  return `${amount.toFixed(amount < 10 ? 1 : 0)} ${unit}`;
 }

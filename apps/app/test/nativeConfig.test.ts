@@ -53,11 +53,22 @@ if (Platform.OS === "android")
         .flatMap(([, name, rest]) => (rest.includes('"remove"') ? [] : name))
         .sort(),
     ).toEqual([
+      "ACCESS_NETWORK_STATE",
+      "BLUETOOTH",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+      "FOREGROUND_SERVICE_MICROPHONE",
       "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
       "POST_NOTIFICATIONS",
+      "RECORD_AUDIO",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
+      "WAKE_LOCK",
     ]);
+    expect(manifest).toContain(
+      'android:foregroundServiceType="microphone|mediaPlayback"',
+    );
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain(
       'android:dataExtractionRules="@xml/secure_store_data_extraction_rules"',
@@ -70,7 +81,12 @@ else
     const plist = generated("Alcove/Info.plist");
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
       "NSFaceIDUsageDescription",
+      "NSMicrophoneUsageDescription",
+      "NSPhotoLibraryUsageDescription",
     ]);
+    expect(plist).toMatch(
+      /UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/,
+    );
     expect(plist).toMatch(
       /CFBundleURLSchemes<\/key>\s*<array>\s*<string>alcove</,
     );

@@ -1,13 +1,22 @@
+import type { BlobStore } from "./blobs/store";
 import type { Tables } from "./db/tables";
+import type { Guard } from "./limits/guard";
 import type { Hub } from "./log/hub";
 import type { RoomLog } from "./log/roomLog";
+import type { Calls } from "./voice/calls";
 
 /** What every route and socket shares. */
 export interface Context {
   tables: Tables;
+  blobs: BlobStore;
+  guard: Guard;
   hub: Hub;
   log: RoomLog;
+  calls: Calls;
   /** From the configuration, never from a request's headers. */
   origins: string[];
+  stunPort: number | null;
+  /** Whether `X-Forwarded-For` from this address is believed. */
+  trustsProxy(address: string, hop: number): boolean;
   now(): number;
 }

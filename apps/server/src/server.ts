@@ -1,25 +1,39 @@
 import { once } from "node:events";
-import { mkdirSync } from "node:fs";
 import { createServer } from "node:http";
-import { join } from "node:path";
+import { createServer as createTlsServer } from "node:https";
+import proxyAddress from "proxy-addr";
 import { createHttpApp } from "./api/app";
+import { openBackend } from "./backend";
 import { migrate } from "./db/migrate";
-import { openSqlite } from "./db/sqlite";
 import { openTables } from "./db/tables";
+import { Guard } from "./limits/guard";
+import { DEFAULT_LIMITS } from "./limits/settings";
 import { Hub } from "./log/hub";
 import { PURGE_EVERY_MS, purgeExpired } from "./log/purge";
 import { RoomLog } from "./log/roomLog";
 import { reportFailure } from "./report";
 import { openGateway } from "./socket/gateway";
+import { Calls } from "./voice/calls";
+import { startStun } from "./voice/stun";
 import type { WebFiles } from "./api/webApp";
+import type { BackendOptions } from "./backend";
 import type { Context } from "./context";
+import type { Limits } from "./limits/settings";
 import type { AddressInfo } from "node:net";
 
-export interface ServerOptions {
+const DRAIN_MS = 10_000;
+
+export interface ServerOptions extends BackendOptions {
   port: number;
   host: string;
-  dataDir: string;
   publicUrls?: string[];
+  tls?: { cert: string; key: string };
+  trustedProxies?: string[];
+  /** The same number as `port` unless given; null turns STUN off. */
+  stunPort?: number | null;
+  stunHost?: string;
+  creationToken?: string;
+  limits?: Partial<Limits>;
   webFiles?: WebFiles;
   now?: () => number;
 }
@@ -33,30 +47,51 @@ export interface RunningServer {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const { port, host, dataDir, publicUrls = [], now = Date.now } = options;
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const sql = openSqlite(join(dataDir, "alcove.db"));
-  await migrate(sql);
-  const tables = openTables(sql);
+  const { port, host, tls, publicUrls = [], now = Date.now } = options;
+  const backend = await openBackend(options);
+  await migrate(backend.sql);
+  const tables = openTables(backend.sql);
+  const guard = new Guard(
+    tables,
+    backend.counters,
+    { ...DEFAULT_LIMITS, ...options.limits },
+    options.creationToken,
+  );
+  const stores = { tables, guard, blobs: backend.blobs, now };
   const hub = new Hub();
-  const log = new RoomLog(tables, hub, now());
-  const context: Context = { tables, hub, log, now, origins: [...publicUrls] };
+  const log = new RoomLog(stores, hub);
+  const context: Context = {
+    ...stores,
+    hub,
+    log,
+    calls: new Calls(backend.seats, hub),
+    origins: [...publicUrls],
+    stunPort: null,
+    trustsProxy: proxyAddress.compile(options.trustedProxies ?? []),
+  };
 
-  const http = createServer(createHttpApp(context, options.webFiles ?? {}));
+  const app = createHttpApp(context, options.webFiles ?? {});
+  const http = tls ? createTlsServer(tls, app) : createServer(app);
+  // A 100 MB upload on a slow line takes longer than Node's five minutes.
+  http.requestTimeout = 0;
   await once(http.listen(port, host), "listening");
   const bound = (http.address() as AddressInfo).port;
-  context.origins.push(
-    ...["localhost", "127.0.0.1", "[::1]"].map(
-      (name) => new URL(`http://${name}:${bound}`).origin,
-    ),
-  );
+  for (const name of ["localhost", "127.0.0.1", "[::1]"])
+    context.origins.push(
+      new URL(`${tls ? "https" : "http"}://${name}:${bound}`).origin,
+    );
+  const stun =
+    options.stunPort === null
+      ? null
+      : await startStun(options.stunPort ?? bound, options.stunHost ?? host);
+  context.stunPort = stun?.port ?? null;
   const closeGateway = openGateway(context, http);
 
   const stopping = new AbortController();
   let purging = Promise.resolve();
   const purge = () =>
     (purging = purging
-      .then(() => purgeExpired(tables, now(), stopping.signal))
+      .then(() => purgeExpired(stores, stopping.signal))
       .catch((error: unknown) => reportFailure("Purging", error)));
   void purge();
   const hourly = setInterval(purge, PURGE_EVERY_MS);
@@ -64,15 +99,19 @@ export async function startServer(
   return {
     url: context.origins[0] ?? "",
     purge,
+    /** Acks what it has taken, lets uploads finish for a while, then closes. */
     async stop() {
       stopping.abort();
       clearInterval(hourly);
+      stun?.stop();
       http.close();
-      await log.idle();
-      closeGateway();
+      await closeGateway();
+      const deadline = performance.now() + DRAIN_MS;
+      while (guard.uploads.total > 0 && performance.now() < deadline)
+        await Bun.sleep(20);
       http.closeAllConnections();
       await Promise.all([log.idle(), purging]);
-      await sql.close();
+      await backend.close();
     },
   };
 }

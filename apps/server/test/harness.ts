@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import * as protocol from "@alcove/protocol";
@@ -26,13 +26,18 @@ export async function startScratchServer(options: Partial<ServerOptions> = {}) {
     await server.stop();
     rmSync(dataDir, { recursive: true });
   }
-  return { ...server, dataDir, dispose };
+  const holdsBlob = async (id: string) =>
+    existsSync(join(dataDir, "blobs", id));
+  return { ...server, urls: [server.url], dataDir, holdsBlob, dispose };
 }
 
 /** A bare socket that sends whatever a test tells it to. */
-export async function dial(url: string) {
+export async function dial(url: string, address?: string) {
   const socket = new WebSocket(
     url.replace("http", "ws") + protocol.SOCKET_PATH,
+    (address
+      ? { headers: { "X-Forwarded-For": address } }
+      : undefined) as never,
   );
   socket.binaryType = "arraybuffer";
   const heard: ServerEvent[] = [];
@@ -64,9 +69,8 @@ export async function dial(url: string) {
     socket.send(Uint8Array.from(protocol.pack({ ...event, ref })));
     return hear((it) => "ref" in it && it.ref === ref);
   }
-  const { challenge } = (await hear(
-    (it) => it.type === "hello",
-  )) as EventOf<"hello">;
+  const greeting = await hear(() => true);
+  const { challenge } = greeting as EventOf<"hello">;
   function prove(
     type: "subscribe" | "invite",
     keys: protocol.SigningKeys,
@@ -81,11 +85,11 @@ export async function dial(url: string) {
   }
   const send = ({ bytes }: { bytes: Bytes }) =>
     ask({ type: "send", record: bytes });
-  return { socket, heard, closed, hear, ask, prove, send };
+  return { greeting, socket, heard, closed, hear, ask, prove, send };
 }
 
 /** A room whose admin is subscribed, with ways to make each kind of record. */
-export async function foundedRoom(url: string) {
+export async function foundedRoom(url: string, address?: string) {
   const master = crypto.random(32);
   const first = await protocol.foundRoom(
     crypto,
@@ -105,8 +109,8 @@ export async function foundedRoom(url: string) {
   const key =
     protocol.unwrapAsInvitee(crypto, first.fields, secret) ?? new Uint8Array();
   const epoch = { number: 1, hash: governance.hash, key };
-  const line = await dial(url);
-  await line.send(first);
+  const line = await dial(url, address);
+  const founding = await line.send(first);
   await line.ask(line.prove("subscribe", admin, roomId));
 
   const seal = (
@@ -118,7 +122,7 @@ export async function foundedRoom(url: string) {
       ...{ roomId, sender, epoch, body, salt: crypto.random(16) },
       ...{ after: 0, sentAt: 1, expiresAt: null, ...changes },
     });
-  async function newcomer() {
+  async function newcomer(at = url) {
     const keys = await protocol.deriveMemberKeys(
       crypto,
       crypto.random(32),
@@ -131,10 +135,10 @@ export async function foundedRoom(url: string) {
       nickname: "Bo",
       now: 1,
     });
-    return { keys, join, line: await dial(url) };
+    return { keys, join, line: await dial(at) };
   }
-  async function member() {
-    const it = await newcomer();
+  async function member(at = url) {
+    const it = await newcomer(at);
     await it.line.send(it.join);
     await it.line.ask(it.line.prove("subscribe", it.keys, roomId));
     return it;
@@ -150,5 +154,74 @@ export async function foundedRoom(url: string) {
       },
       admin,
     );
-  return { roomId, admin, secret, line, seal, newcomer, member, rotation };
+  function request(
+    keys: protocol.SigningKeys,
+    path: string,
+    body?: Bytes,
+    at = url,
+  ) {
+    const method = body ? "POST" : "GET";
+    const call = {
+      method,
+      origin: at,
+      path,
+      bodyHash: crypto.sha256(body ?? new Uint8Array()),
+    };
+    return {
+      url: at + path,
+      method,
+      headers: { Authorization: protocol.authorize(keys, call, Date.now()) },
+    };
+  }
+  const uploadPath = (bytes: Bytes) =>
+    `/blobs?room=${roomId}&sha256=${protocol.toHex(crypto.sha256(bytes))}`;
+  function upload(keys: protocol.SigningKeys, bytes: Bytes, sent = bytes) {
+    const { url: address, ...init } = request(keys, uploadPath(bytes), bytes);
+    return fetch(address, { ...init, body: Uint8Array.from(sent) });
+  }
+  function download(keys: protocol.SigningKeys, blobId: string, at = url) {
+    const { url: address, ...init } = request(
+      keys,
+      `/blobs/${blobId}`,
+      undefined,
+      at,
+    );
+    return fetch(address, init);
+  }
+  const attach = (
+    sender: MemberKeys,
+    blobId: string,
+    changes?: Partial<Letter>,
+  ) =>
+    seal(
+      sender,
+      {
+        type: "file",
+        attachment: {
+          blobId,
+          fileKey: key,
+          cipherHash: key,
+          mime: "",
+          size: 1,
+          name: "",
+        },
+      },
+      changes,
+    );
+  return {
+    founding,
+    request,
+    uploadPath,
+    upload,
+    download,
+    attach,
+    roomId,
+    admin,
+    secret,
+    line,
+    seal,
+    newcomer,
+    member,
+    rotation,
+  };
 }

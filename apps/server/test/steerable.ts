@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { listWebFiles } from "../src/api/webApp";
 import { startServer } from "../src/server";
 
-const [port, dataDir = "", offset] = process.argv.slice(2);
+const [port, dataDir = "", offset, options = "{}"] = process.argv.slice(2);
 let offsetMs = Number(offset);
 
 const server = await startServer({
@@ -11,6 +11,9 @@ const server = await startServer({
   host: "127.0.0.1",
   dataDir,
   webFiles: listWebFiles(join(import.meta.dir, "../../app/dist")),
+  ...(JSON.parse(options, (_, value: unknown) =>
+    value === "unlimited" ? Infinity : value,
+  ) as object),
   now: () => Date.now() + offsetMs,
 });
 console.log(server.url);

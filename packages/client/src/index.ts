@@ -22,3 +22,6 @@ export type { Chip } from "./timeline/chips";
 export type { ConversationView } from "./timeline/conversation";
 export type * from "./timeline/rows";
 export type { OpenVault } from "./vault/vault";
+export { fileNameOf } from "./files/naming";
+export type { Outgoing, StagedFile } from "./files/attachments";
+export type { CallView, Participant } from "./voice/voice";

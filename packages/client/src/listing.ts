@@ -16,11 +16,19 @@ export interface RoomListing {
   activityAt: number;
   /** Why the room is read-only. */
   refusal: ProblemCode | null;
+  /** How many people are in voice. */
+  callers: number;
   isEntering: boolean;
   isRestoring: boolean;
 }
 
-export function listingOf({ id, server, summary, host }: Room): RoomListing {
+export function listingOf({
+  id,
+  server,
+  summary,
+  host,
+  session,
+}: Room): RoomListing {
   const { kind, title, preview, unread, activityAt, refusal, ...progress } =
     summary.value;
   const isEntering = progress.entrance !== null;
@@ -33,6 +41,7 @@ export function listingOf({ id, server, summary, host }: Room): RoomListing {
     unread,
     activityAt,
     refusal,
+    callers: session?.isLive ? session.callers.length : 0,
     isEntering,
     isRestoring:
       !refusal &&

@@ -1,8 +1,8 @@
-import { deriveBackupKeys } from "@alcove/protocol";
+import { deriveBackupKeys, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { BackupKeeper, keptBackupCell } from "./backup/keeper";
-import { roomReceiptsSetting } from "./backup/preferences";
+import { roomReceiptsSetting, tokenSetting } from "./backup/preferences";
 import { listingOf } from "./listing";
 import { Membership } from "./membership";
 import { Servers } from "./net/servers";
@@ -11,6 +11,7 @@ import { Room } from "./room/room";
 import { summaryCell } from "./room/state";
 import { Alarm, coalesce, createLane } from "./scheduling";
 import { HOME_SHELF, save, Shelf } from "./store/shelf";
+import { Voice } from "./voice/voice";
 import type { BackupStatus, KeptBackup } from "./backup/keeper";
 import type { Preferences } from "./backup/preferences";
 import type { RoomListing } from "./listing";
@@ -51,6 +52,7 @@ export class Messenger {
   readonly master: Bytes;
   readonly rooms = new Map<string, Room>();
   readonly membership = new Membership(this);
+  readonly voice = new Voice(this);
   readonly push = new LocalPushGateway();
   readonly servers: Servers;
   readonly keeper: BackupKeeper;
@@ -103,9 +105,9 @@ export class Messenger {
     );
     this.servers = new Servers(ports, {
       opened: (server, link) => this.opened(server, link),
-      entry: (server, roomId, entry) => {
-        const room = this.rooms.get(roomId);
-        if (room?.server === server) room.session?.deliver(entry);
+      news: (server, news) => {
+        const room = this.rooms.get(news.roomId);
+        if (room?.server === server) room.session?.hear(news);
       },
       changed: () => {
         this.publisher.within(0);
@@ -128,6 +130,25 @@ export class Messenger {
 
   setRoomReceipts(roomId: string, on: boolean): Promise<void> {
     return this.keeper.setSetting(roomReceiptsSetting(roomId), on);
+  }
+
+  /** Keeps the host's token, and tries again to found the room that needed it. */
+  async offerToken(room: Room, token: string): Promise<void> {
+    await this.keeper.setSetting(tokenSetting(room.server), token.trim());
+    await this.servers.visit(room.server, async (link) => {
+      await room.transact(
+        ({ summary }) => void (summary.edit().refusal = null),
+      );
+      room.connect(link);
+      await Promise.race([
+        room.until(
+          ({ summary: { value } }) => !value.entrance || !!value.refusal,
+        ),
+        link.ended,
+      ]);
+    });
+    const { refusal } = room.summary.value;
+    if (refusal) throw new Refusal(refusal);
   }
 
   /** New rooms and the backup go there from now on. Other rooms stay put. */
@@ -178,6 +199,7 @@ export class Messenger {
 
   async close(): Promise<void> {
     this.isClosed = true;
+    this.voice.leave();
     for (const part of [this.keeper, this.publisher, this.expiry]) part.stop();
     this.servers.each((connection) => connection.stop());
     await this.roster(() =>
@@ -202,7 +224,8 @@ export class Messenger {
       for (const room of rooms) {
         const entry = backup.rooms[room.id];
         // A join that is under way decides for itself.
-        if (!entry?.standing.joined && !room.summary.value.entrance)
+        const { entrance, refusal } = room.summary.value;
+        if (!entry?.standing.joined && (!entrance || refusal))
           await this.drop(room);
         else this.follow(room, before);
       }
@@ -228,6 +251,7 @@ export class Messenger {
     // My other device may have got in, after this one was turned away.
     const mayBeBack =
       room.summary.value.refusal &&
+      room.session?.phase !== "syncing" &&
       !deepEqual(standing, before?.rooms[room.id]?.standing);
     if (link && (room.session?.link !== link || mayBeBack)) room.connect(link);
     if (backup !== before) room.adoptBackup().catch(this.ports.report);
@@ -252,6 +276,8 @@ export class Messenger {
         sharesReceipts: () =>
           keeper.preferences.receipts &&
           keeper.backup.settings[roomReceiptsSetting(id)]?.value !== false,
+        creationToken: () =>
+          keeper.backup.settings[tokenSetting(server)]?.value,
         rest: () => servers.rest(server),
         isAttended: () => this.isAttended,
         changed: () => this.publisher.within(0),
@@ -269,6 +295,7 @@ export class Messenger {
 
   private async drop(room: Room): Promise<void> {
     this.rooms.delete(room.id);
+    if (this.voice.call?.room === room) this.voice.leave();
     room.session?.link
       .ask({ type: "unsubscribe", roomId: room.id })
       .catch(() => undefined);

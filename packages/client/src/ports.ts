@@ -44,6 +44,63 @@ export interface SocketHandlers {
   closed(): void;
 }
 
+export interface Source {
+  size: number;
+  read(start: number, length: number): Promise<Bytes>;
+  close(): void;
+}
+
+export interface Sink {
+  write(bytes: Bytes): Promise<unknown>;
+  close(): Promise<unknown>;
+  /** Leaves nothing behind. */
+  abort(): Promise<unknown>;
+}
+
+export interface FilePlace {
+  folder: string;
+  name: string;
+}
+
+export interface Transfer {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress(bytes: number): void;
+}
+
+export interface HttpAnswer {
+  status: number;
+  body: Bytes;
+}
+
+/** Holds encrypted attachments, and moves them without loading them whole. */
+export interface Files {
+  create(place: FilePlace): Promise<Sink>;
+  open(place: FilePlace): Promise<Source | null>;
+  list(folder: string): Promise<string[]>;
+  remove(place: FilePlace): Promise<void>;
+  removeAll(): Promise<void>;
+  upload(place: FilePlace, transfer: Transfer): Promise<HttpAnswer>;
+  /** Resolves with the HTTP status. Only a 200 leaves a file. */
+  download(place: FilePlace, transfer: Transfer): Promise<number>;
+}
+
+export type AudioOutput = "speaker" | "earpiece";
+
+/** WebRTC, in the shape that browsers and react-native-webrtc share. */
+export interface Audio {
+  /** Null if the microphone is denied or absent. */
+  openMicrophone(): Promise<MediaStream | null>;
+  createConnection(configuration: RTCConfiguration): RTCPeerConnection;
+  /** Returns the way to stop it. */
+  play(track: MediaStreamTrack): () => void;
+  /** Keeps the call going in the background. Returns the way to end that. */
+  begin(hasMicrophone: boolean): Promise<() => void>;
+  /** Null where the output cannot be chosen. */
+  route: ((output: AudioOutput) => void) | null;
+}
+
 export interface Clock {
   /** The device's date, which its user can change. */
   now(): number;
@@ -59,6 +116,7 @@ export const DEFAULT_PACE = {
   receiptBatchMs: 700,
   backupBatchMs: 3000,
   backupPollMs: 30_000,
+  voiceRetryMs: 7000,
 };
 
 export interface Ports {
@@ -66,6 +124,8 @@ export interface Ports {
   disk: Disk;
   secrets: SecretStore;
   biometrics: Biometrics;
+  files: Files;
+  audio: Audio;
   http: AxiosInstance;
   openSocket(url: string, handlers: SocketHandlers): Socket;
   clock: Clock;

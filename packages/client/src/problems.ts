@@ -20,7 +20,11 @@ type ClientCode =
   | "not-admin"
   | "already-paired"
   | "read-only"
-  | "message-gone";
+  | "message-gone"
+  | "file-too-large"
+  | "file-damaged"
+  | "file-gone"
+  | "cancelled";
 
 export type ProblemCode = ClientCode | RefusalCode;
 

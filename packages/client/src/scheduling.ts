@@ -1,3 +1,4 @@
+import { isRefusal } from "@alcove/protocol";
 import type { Ports } from "./ports";
 
 /** Runs tasks one at a time, in the order they came. */
@@ -54,7 +55,24 @@ export class Alarm {
   }
 }
 
+const LONGEST_WAIT_MS = 86_400_000;
+
+/** How long the server has asked us to wait, if it has. */
+export const waitAsked = (error: unknown) =>
+  isRefusal(error) ? Math.min(error.retryAfterMs ?? 0, LONGEST_WAIT_MS) : 0;
+
 /** Doubles with each failure, with jitter so that devices do not stampede. */
 export const retryDelay = ({ pace }: Pick<Ports, "pace">, failures: number) =>
   Math.min(pace.firstRetryMs * 2 ** failures, pace.longestRetryMs) *
   (0.5 + Math.random() / 2);
+
+/** Waits for `ms`, or until `cutShort` resolves. */
+export function pause(ms: number, cutShort: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    void cutShort.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { field } from "./encoding";
+import { iceServerSchema } from "./ice";
 import { LIMITS, RETENTION_MS } from "./limits";
 import type { Retention } from "./limits";
 
@@ -10,22 +11,14 @@ const roomName = field.text(LIMITS.roomNameCharacters);
 export const nicknameSchema = field.text(LIMITS.nicknameCharacters);
 const retention = z.enum(Object.keys(RETENTION_MS) as Retention[]);
 const text = field.text(LIMITS.messageCharacters);
-const ice = z
-  .array(
-    z.object({
-      urls: z.array(field.text(256)).min(1).max(4),
-      username: field.text(256).optional(),
-      credential: field.text(256).optional(),
-    }),
-  )
-  .max(LIMITS.iceServers);
+const ice = z.array(iceServerSchema).max(LIMITS.iceServers);
 
 const attachment = z.object({
   blobId: field.id,
   fileKey: field.bytes(32),
   cipherHash: field.bytes(32),
   mime: field.text(255),
-  size: field.count,
+  size: field.count.max(LIMITS.fileBytes),
   name: field.text(255),
   width: field.count.optional(),
   height: field.count.optional(),
@@ -80,4 +73,5 @@ export type ContentBody = z.infer<typeof bodySchemas.content>;
 export type SettingBody = z.infer<typeof bodySchemas.setting>;
 export type ReceiptBody = z.infer<typeof bodySchemas.receipt>;
 export type Body = ContentBody | SettingBody | ReceiptBody;
+export type Attachment = z.infer<typeof attachment>;
 export type Details = z.infer<typeof detailsSchema>;

@@ -11,6 +11,7 @@ export interface Primitives {
   random(length: number): Bytes;
   seedEntropy(): Bytes;
   sha256(data: Bytes): Bytes;
+  sha256Stream(): { update(data: Bytes): unknown; digest(): Bytes };
   /** SHA-256, from the library that the phone uses for the backup's id. */
   backupDigest(data: Bytes): Promise<Bytes>;
   /** HKDF-SHA-256 with no salt and 32 bytes of output. */

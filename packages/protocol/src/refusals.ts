@@ -10,6 +10,13 @@ export const REFUSALS = [
   "invite-ended",
   "room-full",
   "hand-over-first",
+  "unknown-blob",
+  "voice-full",
+  "token-needed",
+  "too-many-rooms",
+  "room-storage-full",
+  "server-full",
+  "slow-down",
   "busy",
   "storage",
 ] as const;
@@ -18,7 +25,10 @@ export type RefusalCode = (typeof REFUSALS)[number];
 
 /** A rule said no. Carries a code and never any of the refused bytes. */
 export class Refusal extends Error {
-  constructor(readonly code: RefusalCode) {
+  constructor(
+    readonly code: RefusalCode,
+    readonly retryAfterMs?: number,
+  ) {
     super(code);
     this.name = "Refusal";
   }

@@ -24,6 +24,7 @@ export const webPrimitives: Primitives = {
   random: randomBytes,
   seedEntropy: () => randomBytes(32),
   sha256,
+  sha256Stream: () => sha256.create(),
   backupDigest: async (data) => sha256(data),
   hkdf: (key, info) => hkdf(sha256, key, undefined, info, 32),
   encrypt: (key, nonce, context, plain) =>

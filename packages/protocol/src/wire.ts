@@ -3,6 +3,7 @@ import { field, labelled, parse } from "./encoding";
 import { LIMITS } from "./limits";
 import { endOfValue } from "./nesting";
 import { Refusal, REFUSALS } from "./refusals";
+import { callerSchema } from "./signals";
 import type { Bytes } from "./encoding";
 
 export const PROTOCOL_VERSION = 1;
@@ -11,6 +12,7 @@ export const SOCKET_PATH = "/socket";
 const ref = field.count;
 const roomId = field.uuid;
 const record = field.bytesUpTo(LIMITS.frameBytes);
+const signal = field.bytesUpTo(LIMITS.signalBytes + 128);
 const entry = z.object({ seq: field.count, record });
 const proof = {
   roomId,
@@ -28,7 +30,20 @@ export const clientEventSchema = z.discriminatedUnion("type", [
   event("invite", { ref, ...proof }),
   event("watch", { ref, roomId, on: z.boolean() }),
   /** `repair` marks an epoch from the log that the server has lost. */
-  event("send", { ref, record, repair: z.boolean().optional() }),
+  event("send", {
+    ref,
+    record,
+    repair: z.boolean().optional(),
+    token: z.string().max(256).optional(),
+  }),
+  /** Takes a seat, or gives it up. `isResuming` never unseats a newer device. */
+  event("voice", {
+    ref,
+    roomId,
+    callId: field.id.nullable(),
+    isResuming: z.boolean(),
+  }),
+  event("signal", { ref, roomId, to: field.id, sealed: signal }),
   event("page", {
     ref,
     roomId,
@@ -54,13 +69,24 @@ export const serverEventSchema = z.discriminatedUnion("type", [
   }),
   event("records", { ref, entries: z.array(entry), more: z.boolean() }),
   event("ack", { ref, seq: field.count }),
-  event("refused", { ref: ref.nullable(), code: z.enum(REFUSALS) }),
+  event("refused", {
+    ref: ref.nullable(),
+    code: z.enum(REFUSALS),
+    retryAfterMs: field.count.optional(),
+  }),
+  event("presence", {
+    roomId,
+    callers: z.array(callerSchema).max(LIMITS.voiceSeats),
+  }),
+  event("signal", { roomId, from: field.id, sealed: signal }),
   event("message", { roomId, ...entry.shape }),
   event("wipe", { roomId, ...entry.shape }),
 ]);
 
 export type ClientEvent = z.infer<typeof clientEventSchema>;
 export type ServerEvent = z.infer<typeof serverEventSchema>;
+/** What the server says of a room without being asked. */
+export type RoomNews = Extract<ServerEvent, { roomId: string }>;
 export type LogEntry = z.infer<typeof entry>;
 export type EventOf<T extends (ClientEvent | ServerEvent)["type"]> = Extract<
   ClientEvent | ServerEvent,
@@ -98,5 +124,7 @@ export const socketStatement = (
 export const healthSchema = z.object({
   service: z.literal("alcove"),
   protocol: z.number(),
+  /** The UDP port on which this server answers STUN. */
+  stunPort: z.int().min(1).max(65_535).nullish(),
   time: field.time,
 });

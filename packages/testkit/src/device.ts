@@ -1,4 +1,5 @@
 import { rmSync } from "node:fs";
+import { join } from "node:path";
 import {
   Account,
   Conversation,
@@ -8,6 +9,7 @@ import {
 } from "@alcove/client";
 import { scratchFolder } from "./files";
 import { FileStorage } from "./fileStorage";
+import { folderFiles } from "./folderFiles";
 import { nodePrimitives } from "./nodePrimitives";
 import { until } from "./until";
 import { Wire } from "./wire";
@@ -25,7 +27,8 @@ const QUICK_PACE = {
   backupBatchMs: 30,
 };
 
-const unavailable = () => Promise.reject(new Error("No biometrics here."));
+const unavailable = () =>
+  Promise.reject(new Error("Only a phone or a browser has this."));
 
 /** The real client on a disk of its own, with a clock and a wire to meddle with. */
 export class Device {
@@ -55,6 +58,17 @@ export class Device {
         keep: unavailable,
         fetch: unavailable,
         forget: async () => {},
+      },
+      files: folderFiles(join(folder, "files")),
+      // Node has no WebRTC. Voice is tested in browsers.
+      audio: {
+        openMicrophone: unavailable,
+        createConnection: () => {
+          throw new Error("No WebRTC here.");
+        },
+        play: () => () => {},
+        begin: async () => () => {},
+        route: null,
       },
       openSocket: wire.openSocket,
       clock: {

@@ -8,3 +8,4 @@ export * from "./testServer";
 export * from "./until";
 export * from "./wire";
 export * from "./world";
+export * from "./folderFiles";

@@ -1,10 +1,11 @@
-import { argon2Sync } from "node:crypto";
+import { argon2Sync, createHash } from "node:crypto";
 import { webPrimitives } from "@alcove/protocol/web";
 import type { Primitives } from "@alcove/protocol";
 
-/** The browser's primitives, with Node's Argon2: the same bytes, sooner. */
+/** The browser's primitives, with Node's Argon2 and file hashing: the same bytes, sooner. */
 export const nodePrimitives: Primitives = {
   ...webPrimitives,
+  sha256Stream: () => createHash("sha256"),
   argon2id: async (message, nonce, { memoryKiB, iterations }) =>
     new Uint8Array(
       argon2Sync("argon2id", {

@@ -7,6 +7,19 @@ import { bytesUnder, DatabaseSync, REPOSITORY, scratchFolder } from "./files";
 import type { ChildProcessWithoutNullStreams } from "node:child_process";
 import type { Interface } from "node:readline";
 
+/** For tests and benchmarks that send, from one address, what many people would. */
+export const NO_RATE_LIMITS = {
+  limits: Object.fromEntries(
+    [
+      "maxEventsPerMinute",
+      "maxRequestsPerMinute",
+      "maxSocketsPerAddress",
+      "maxRoomsPerDay",
+      "maxBackupsPerDay",
+    ].map((name) => [name, "unlimited"]),
+  ),
+};
+
 /** The real server in a process of its own, on loopback. */
 export class TestServer {
   url = "";
@@ -15,7 +28,15 @@ export class TestServer {
   private offsetMs = 0;
   private running?: { child: ChildProcessWithoutNullStreams; lines: Interface };
 
-  constructor(readonly dataDir = scratchFolder()) {}
+  /** `options` are the server's own. A limit of "unlimited" lifts it. */
+  constructor(
+    public options: object = {},
+    readonly dataDir = scratchFolder(),
+  ) {}
+
+  get pid(): number | undefined {
+    return this.running?.child.pid;
+  }
 
   /** A restart keeps the port and the data. */
   async start(): Promise<this> {
@@ -24,6 +45,7 @@ export class TestServer {
       this.url ? new URL(this.url).port : "0",
       this.dataDir,
       String(this.offsetMs),
+      JSON.stringify(this.options),
     ]);
     for (const stream of [child.stdout, child.stderr])
       stream.on("data", (chunk: Buffer) => (this.log += chunk.toString()));

@@ -3,8 +3,9 @@ import { TestServer } from "./testServer";
 
 /** A server and the devices around it, cleaned up together. */
 export class World {
-  readonly server = new TestServer();
   private readonly devices: Device[] = [];
+
+  constructor(readonly server = new TestServer()) {}
 
   async start(): Promise<this> {
     await this.server.start();

@@ -23,6 +23,13 @@ export const primitives: Primitives = {
   random: (length) => plain(randomBytes(length)),
   seedEntropy: () => getRandomValues(new Uint8Array(32)),
   sha256: (data) => plain(createHash("sha256").update(data).digest()),
+  sha256Stream() {
+    const hasher = createHash("sha256");
+    return {
+      update: (data) => hasher.update(data),
+      digest: () => plain(hasher.digest()),
+    };
+  },
   backupDigest: async (data) =>
     new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, plain(data))),
   // RFC 5869, section 2.2: no salt means a salt of zeros.

@@ -1,7 +1,9 @@
 import { Account, problemCode, standardPorts } from "@alcove/client";
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
+import { audio } from "../platform/audio";
 import { openDisk } from "../platform/disk";
+import { files } from "../platform/files";
 import { primitives } from "../platform/primitives";
 import { biometrics, secrets } from "../platform/secrets";
 import { recordCrash } from "./crashLog";
@@ -11,6 +13,8 @@ export const account = new Account({
   ...standardPorts(),
   crypto: primitives,
   disk: openDisk(),
+  files,
+  audio,
   secrets,
   biometrics,
   report(error) {

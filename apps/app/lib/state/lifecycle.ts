@@ -6,6 +6,7 @@ import { blockCapture } from "../platform/capture";
 import { loadFonts } from "../platform/fonts";
 import { host } from "../platform/host";
 import { notifier } from "../platform/notifier";
+import { plaintext } from "../platform/plaintext";
 import { FONT_FILES } from "../theme/fontFiles";
 import { account } from "./account";
 import { recordCrash } from "./crashLog";
@@ -61,6 +62,7 @@ export async function startApp(): Promise<void> {
       waiting: () => useLifecycle.setState({ stage: "elsewhere" }),
       evicted: () => account.close(),
     });
+    plaintext.sweep();
     await Promise.all([account.load(), recallInvite()]);
     followAppState(AppState.currentState as AppStateStatus);
     AppState.addEventListener("change", followAppState);

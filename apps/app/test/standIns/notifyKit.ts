@@ -5,7 +5,14 @@ export const AuthorizationStatus = {
   PROVISIONAL: 2,
 };
 
+export const AndroidForegroundServiceType = {
+  FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: 2,
+  FOREGROUND_SERVICE_TYPE_MICROPHONE: 128,
+};
+
 export default {
+  registerForegroundService: jest.fn(),
+  stopForegroundService: jest.fn(async () => {}),
   requestPermission: jest.fn(async () => ({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,
   })),

@@ -1,7 +1,9 @@
 import cors from "cors";
 import express from "express";
 import { backupRoutes } from "./backups";
+import { blobRoutes } from "./blobs";
 import { healthRoutes } from "./health";
+import { requestLimit } from "./requestLimit";
 import { roomRoutes } from "./rooms";
 import { answerRefusal } from "./signed";
 import { webAppRoutes } from "./webApp";
@@ -11,6 +13,7 @@ import type { WebFiles } from "./webApp";
 export const createHttpApp = (context: Context, webFiles: WebFiles) =>
   express()
     .disable("x-powered-by")
+    .set("trust proxy", context.trustsProxy)
     .use((_, response, next) => {
       response.set({
         "Cache-Control": "no-store",
@@ -22,7 +25,13 @@ export const createHttpApp = (context: Context, webFiles: WebFiles) =>
     })
     // Requests carry signatures and no cookies, so any origin may make them.
     .use(cors({ maxAge: 600 }))
-    .use(healthRoutes(context), backupRoutes(context), roomRoutes(context))
+    .use(requestLimit(context))
+    .use(
+      healthRoutes(context),
+      backupRoutes(context),
+      roomRoutes(context),
+      blobRoutes(context),
+    )
     .use(webAppRoutes(webFiles))
     .use((_, response) => void response.status(404).end())
     .use(answerRefusal);

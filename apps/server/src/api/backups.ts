@@ -31,6 +31,14 @@ export function backupRoutes(context: Context) {
     .put("/backup/:backupId", rawBody, async (request, response) => {
       const id = await ownId(request);
       const { cipher, replaces } = parse(backupUploadSchema, bodyOf(request));
+      const before = (await backups.find(id))?.length;
+      if (before === undefined) await context.guard.newBackup(request.ip ?? "");
+      if (cipher.length > (before ?? 0))
+        await context.guard.storage.take(
+          -Infinity,
+          cipher.length - (before ?? 0),
+          before !== undefined,
+        );
       const cipherHash = toHex(crypto.sha256(cipher));
       // To the day only, so that it matches no join.
       const updatedAt = Math.floor(context.now() / DAY_MS) * DAY_MS;

@@ -7,6 +7,7 @@ export const healthRoutes = (context: Context) =>
     response.json({
       service: "alcove",
       protocol: PROTOCOL_VERSION,
+      stunPort: context.stunPort,
       time: context.now(),
     });
   });

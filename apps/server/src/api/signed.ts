@@ -1,7 +1,14 @@
-import { authenticate, isRefusal, LIMITS, Refusal } from "@alcove/protocol";
+import {
+  authenticate,
+  isRefusal,
+  LIMITS,
+  memberIdOf,
+  Refusal,
+} from "@alcove/protocol";
 import express from "express";
 import { crypto } from "../crypto";
 import { reportFailure } from "../report";
+import { currentRoom } from "../socket/requests";
 import type { Context } from "../context";
 import type { Bytes, RefusalCode } from "@alcove/protocol";
 import type { ErrorRequestHandler, Request } from "express";
@@ -32,6 +39,18 @@ export async function signerOf(
   return key;
 }
 
+/** The member whose key this is. Throws a `Refusal` for anyone else. */
+export async function memberOf(
+  context: Context,
+  roomId: string,
+  key: Bytes,
+): Promise<string> {
+  const memberId = memberIdOf(crypto, key);
+  const { governance } = await currentRoom(context, roomId);
+  if (!governance.members[memberId]) throw new Refusal("not-member");
+  return memberId;
+}
+
 const STATUS: Partial<Record<RefusalCode, number>> = {
   malformed: 400,
   "bad-signature": 401,
@@ -39,7 +58,11 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   "not-yours": 403,
   "unknown-room": 404,
   "too-large": 413,
+  "unknown-blob": 404,
   busy: 429,
+  "slow-down": 429,
+  "room-storage-full": 507,
+  "server-full": 507,
   storage: 507,
 };
 
@@ -60,5 +83,9 @@ export const answerRefusal: ErrorRequestHandler = (
 ) => {
   const code = codeOf(error);
   if (response.headersSent) response.destroy();
-  else response.status(STATUS[code] ?? 409).json({ code });
+  else
+    response.status(STATUS[code] ?? 409).json({
+      code,
+      retryAfterMs: isRefusal(error) ? error.retryAfterMs : undefined,
+    });
 };

@@ -20,16 +20,22 @@ const LOOPBACK = ["localhost", "127.0.0.1"].flatMap((host) => [
   `ws://${host}:*`,
 ]);
 
-// The hash is that of an empty <style>, which react-native-web fills by script.
+const INLINE_STYLES = [
+  // An empty <style>, which react-native-web fills by script.
+  "47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU=",
+  // expo-image's fixed sheet. The browser tests fail if an upgrade changes it.
+  "Rpmxwltlfme8WzVMuwiKY7VgrlVoM5dc8GMiTqaLo3M=",
+].map((hash) => `'sha256-${hash}'`);
+
 const POLICY = [
   "default-src 'none'",
   "script-src 'self'",
-  "style-src 'self' 'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='",
+  `style-src 'self' ${INLINE_STYLES.join(" ")}`,
   "font-src 'self'",
-  "img-src 'self' blob:",
+  "img-src 'self' blob: data:",
   "manifest-src 'self'",
   // An invite may lead to a room on another server.
-  `connect-src 'self' https: wss: ${LOOPBACK.join(" ")}`,
+  `connect-src 'self' blob: https: wss: ${LOOPBACK.join(" ")}`,
   "base-uri 'none'",
   "form-action 'none'",
   "frame-ancestors 'none'",

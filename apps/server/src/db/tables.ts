@@ -1,4 +1,5 @@
 import { backupsTable } from "./repositories/backups";
+import { blobsTable } from "./repositories/blobs";
 import { receiptsTable } from "./repositories/receipts";
 import { recordsTable } from "./repositories/records";
 import { roomsTable } from "./repositories/rooms";
@@ -9,6 +10,7 @@ export const openTables = (sql: Sql) => ({
   rooms: roomsTable(sql),
   records: recordsTable(sql),
   receipts: receiptsTable(sql),
+  blobs: blobsTable(sql),
   backups: backupsTable(sql),
 });
 

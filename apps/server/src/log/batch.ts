@@ -10,6 +10,7 @@ import { crypto } from "../crypto";
 import type { KnownRecord, RecordRow } from "../db/repositories/records";
 import type { Statement } from "../db/sql";
 import type { Tables } from "../db/tables";
+import type { Stores } from "./purge";
 import type { RoomState, RoomStates } from "./roomStates";
 import type {
   ControlRecord,
@@ -26,6 +27,13 @@ export interface Admission {
   remaining?: Governance["members"];
 }
 
+export interface Offer {
+  record: LogRecord;
+  isRepair?: boolean;
+  /** Throws a `Refusal` unless this sender may found a room. */
+  mayFound?(): Promise<void>;
+}
+
 export interface BatchRules {
   /** Every new `seq` is above this, even in a database restored from a copy. */
   seqFloor: number;
@@ -37,34 +45,51 @@ export interface BatchRules {
 export class Batch {
   readonly rooms = new Map<string, RoomState | null>();
   erases = false;
+  private readonly tables: Tables;
+  /** What each room weighed before this batch. */
+  private readonly weights = new Map<string, number>();
+  private readonly moved = new Set<string>();
+  private readonly claimed = new Set<string>();
   private readonly writes: Statement[] = [];
   private readonly added = new Map<string, KnownRecord>();
 
   constructor(
-    private readonly tables: Tables,
+    private readonly stores: Stores,
     private readonly states: RoomStates,
     private readonly rules: BatchRules,
-  ) {}
+  ) {
+    this.tables = stores.tables;
+  }
 
   /** Takes a record whose signatures were checked, or throws a `Refusal`. */
-  async admit(record: LogRecord, isRepair: boolean): Promise<Admission> {
+  async admit(offer: Offer): Promise<Admission> {
+    const { record } = offer;
     const { roomId } = record.fields;
-    const room = this.rooms.has(roomId)
-      ? (this.rooms.get(roomId) ?? null)
-      : await this.states.load(roomId);
+    if (!this.rooms.has(roomId)) {
+      const stored = await this.states.load(roomId);
+      this.rooms.set(roomId, stored);
+      this.weights.set(roomId, stored?.usedBytes ?? 0);
+    }
+    const room = this.rooms.get(roomId) ?? null;
     return record.type === "envelope"
       ? this.admitEnvelope(room, record)
-      : this.admitControl(room, record, isRepair);
+      : this.admitControl(room, record, offer);
   }
 
   statements(): Statement[] {
-    const { rooms } = this.tables;
-    return [
-      ...this.writes,
-      ...Array.from(this.rooms, ([id, room]) =>
-        room ? rooms.save(id, room) : rooms.remove(id),
-      ),
-    ];
+    const positions = Array.from(this.moved).flatMap((id) => {
+      const room = this.rooms.get(id);
+      return room
+        ? [
+            this.tables.rooms.save(
+              id,
+              room,
+              room.usedBytes - (this.weights.get(id) ?? 0),
+            ),
+          ]
+        : [];
+    });
+    return [...this.writes, ...positions];
   }
 
   private async admitEnvelope(
@@ -95,9 +120,32 @@ export class Batch {
       const governance = withUnsettled(room.governance, hash);
       next = { ...next, controlHead: seq, governance };
     }
-    if (envelope.replaces)
-      await this.blank(roomId, envelope.replaces, senderId);
-    const { expiresAt } = envelope;
+    const { expiresAt, replaces, blobIds } = envelope;
+    const target = replaces ? await this.find(roomId, replaces) : undefined;
+    if (target && (target.senderId !== senderId || target.kind !== "content"))
+      throw new Refusal("not-yours");
+    for (const blobId of blobIds)
+      await this.requireUnclaimed(blobId, roomId, senderId);
+    await this.stores.guard.storage.take(
+      room.usedBytes,
+      bytes.length,
+      target !== undefined,
+    );
+
+    const { records, blobs } = this.tables;
+    if (replaces && target) {
+      this.writes.push(
+        records.blank(roomId, replaces),
+        blobs.condemnEnvelope(roomId, replaces),
+      );
+      this.added.set(roomId + replaces, { ...target, size: 0 });
+      next.usedBytes -= target.size;
+      this.erases = true;
+    }
+    for (const blobId of blobIds) {
+      this.claimed.add(blobId);
+      this.writes.push(blobs.claim(blobId, id, expiresAt));
+    }
     this.append(roomId, next, { seq, id, kind, senderId, expiresAt, bytes });
     return { seq, isNew: true };
   }
@@ -105,7 +153,7 @@ export class Batch {
   private async admitControl(
     room: RoomState | null,
     record: ControlRecord,
-    isRepair: boolean,
+    { isRepair, mayFound }: Offer,
   ): Promise<Admission> {
     const { roomId } = record.fields;
     const id = recordHash(crypto, record);
@@ -117,6 +165,14 @@ export class Batch {
     if (before && record.type === "join") this.requireCalm(before);
     if (before && record.type === "epoch" && !isRepair)
       this.requireAccounts(before, record);
+    const isWipe = record.type === "epoch" && record.fields.wipe;
+    if (!room) await mayFound?.();
+    if (!room || (!isWipe && record.type !== "leave"))
+      await this.stores.guard.storage.take(
+        room?.usedBytes ?? 0,
+        record.bytes.length,
+        room !== null,
+      );
 
     const seq = this.nextSeq(room);
     const { members } = governance;
@@ -126,15 +182,20 @@ export class Batch {
     );
     for (const memberId of dropped)
       this.writes.push(this.tables.receipts.remove(roomId, memberId));
-    if (isEmpty || (record.type === "epoch" && record.fields.wipe))
-      this.clear(roomId);
+    if (isEmpty || isWipe) this.clear(roomId);
     if (isEmpty) this.rooms.set(roomId, null);
     else {
       const epochSeq = record.type === "epoch" || !room ? seq : room.epochSeq;
       const { type: kind, bytes } = record;
       this.append(
         roomId,
-        { governance, head: seq, controlHead: seq, epochSeq },
+        {
+          governance,
+          head: seq,
+          controlHead: seq,
+          epochSeq,
+          usedBytes: isWipe ? 0 : (room?.usedBytes ?? 0),
+        },
         { seq, id, kind, senderId: null, expiresAt: null, bytes },
       );
     }
@@ -160,24 +221,35 @@ export class Batch {
       throw new Refusal("busy");
   }
 
-  private async blank(roomId: string, id: string, senderId: string) {
-    const target = await this.find(roomId, id);
-    if (!target) return;
-    if (target.senderId !== senderId || target.kind !== "content")
-      throw new Refusal("not-yours");
-    this.writes.push(this.tables.records.blank(roomId, id));
-    this.erases = true;
+  /** A blob is claimed once, by its uploader, in its own room. */
+  private async requireUnclaimed(id: string, roomId: string, senderId: string) {
+    const blob = await this.tables.blobs.findLive(id, this.stores.now());
+    if (
+      blob?.roomId !== roomId ||
+      blob.uploaderId !== senderId ||
+      blob.envelopeId ||
+      this.claimed.has(id)
+    )
+      throw new Refusal("unknown-blob");
   }
 
   private clear(roomId: string): void {
-    const { records, receipts } = this.tables;
-    this.writes.push(records.clear(roomId), receipts.clear(roomId));
+    const { rooms, records, receipts, blobs } = this.tables;
+    this.writes.push(
+      rooms.remove(roomId),
+      records.clear(roomId),
+      receipts.clear(roomId),
+      blobs.condemnRoom(roomId),
+    );
+    this.weights.set(roomId, 0);
     this.erases = true;
   }
 
   private append(roomId: string, room: RoomState, row: RecordRow): void {
-    this.rooms.set(roomId, room);
-    this.added.set(roomId + row.id, row);
+    const size = row.bytes.length;
+    this.rooms.set(roomId, { ...room, usedBytes: room.usedBytes + size });
+    this.moved.add(roomId);
+    this.added.set(roomId + row.id, { ...row, size });
     this.writes.push(this.tables.records.insert(roomId, row));
   }
 

@@ -1,6 +1,6 @@
 import { pack } from "@alcove/protocol";
 import type { Admission } from "./batch";
-import type { Bytes, LogRecord, ServerEvent } from "@alcove/protocol";
+import type { Bytes, LogRecord, RoomNews, ServerEvent } from "@alcove/protocol";
 
 export interface Listener {
   readonly seats: Map<string, Seat>;
@@ -14,11 +14,27 @@ export interface Seat {
   key: Bytes;
   /** The room is on this device's screen, so it wants everyone's receipts. */
   watching: boolean;
+  /** Set while this connection holds the member's voice seat. */
+  callId: string | null;
 }
 
 /** Delivers committed records to the connections of this process. */
 export class Hub {
   private readonly rooms = new Map<string, Set<Seat>>();
+
+  onUnseated: (roomId: string, seat: Seat) => void = () => {};
+
+  seatsIn(roomId: string): Iterable<Seat> {
+    return this.rooms.get(roomId) ?? [];
+  }
+
+  /** News that is not in the log: for the whole room, or for one member who is in voice. */
+  tell(news: RoomNews, callerId?: string): void {
+    const event = pack(news);
+    for (const seat of this.seatsIn(news.roomId))
+      if (!callerId || (seat.memberId === callerId && seat.callId))
+        seat.listener.push(event);
+  }
 
   seat(roomId: string, seat: Seat): void {
     this.unseat(roomId, seat.listener);
@@ -33,6 +49,7 @@ export class Hub {
     listener.seats.delete(roomId);
     seats.delete(seat);
     if (seats.size === 0) this.rooms.delete(roomId);
+    this.onUnseated(roomId, seat);
   }
 
   publish(record: LogRecord, admission: Admission, author?: Listener): void {
@@ -44,7 +61,7 @@ export class Hub {
       seq: admission.seq,
       record: record.bytes,
     } satisfies ServerEvent);
-    for (const seat of this.rooms.get(roomId) ?? []) {
+    for (const seat of this.seatsIn(roomId)) {
       if (wants(seat, record, author)) seat.listener.push(event);
       // The record that puts a member out is the last one they get.
       if (admission.remaining && !admission.remaining[seat.memberId])

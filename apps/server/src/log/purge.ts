@@ -1,18 +1,38 @@
-import type { Tables } from "../db/tables";
+import type { Context } from "../context";
 
 export const PURGE_EVERY_MS = 3_600_000;
 const ROWS_AT_ONCE = 250;
 
+export type Stores = Pick<Context, "tables" | "blobs" | "guard" | "now">;
+
+/** Removes the blobs that are due, and what erased rows left in the database's files. */
+export async function collect({
+  tables,
+  blobs,
+  guard,
+  now,
+}: Stores): Promise<void> {
+  for (
+    let due;
+    (due = await tables.blobs.expired(now(), ROWS_AT_ONCE)).length > 0;
+  ) {
+    await Promise.all(due.map(({ id }) => blobs.remove(id)));
+    await tables.sql.commit(due.flatMap(tables.blobs.remove));
+  }
+  guard.storage.recount();
+  await tables.sql.scrub();
+}
+
 /** Works in small steps, so that delivery goes on between them. */
 export async function purgeExpired(
-  tables: Tables,
-  now: number,
+  stores: Stores,
   signal: AbortSignal,
 ): Promise<void> {
+  const { records } = stores.tables;
   while (
     !signal.aborted &&
-    (await tables.records.removeExpired(now, ROWS_AT_ONCE)) > 0
+    (await records.removeExpired(stores.now(), ROWS_AT_ONCE)) > 0
   )
     await Bun.sleep(1);
-  await tables.sql.scrub();
+  await collect(stores);
 }

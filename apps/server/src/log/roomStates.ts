@@ -15,7 +15,7 @@ export interface RoomState extends RoomPosition {
   governance: Governance;
 }
 
-/** Each room as last committed, folded from its log when first needed. */
+/** Each room as last committed. Its governance is folded from the log only when that has moved. */
 export class RoomStates {
   private readonly cache = new LRUCache<string, RoomState>({
     maxSize: 200_000,
@@ -26,26 +26,31 @@ export class RoomStates {
   constructor(private readonly tables: Tables) {}
 
   async load(roomId: string): Promise<RoomState | null> {
-    const cached = this.cache.get(roomId);
-    if (cached) return cached;
-    const loaded = await this.fold(roomId);
-    // A commit that finished meanwhile knows better.
-    if (!this.cache.has(roomId)) this.set(roomId, loaded);
-    return this.peek(roomId);
-  }
-
-  peek(roomId: string): RoomState | null {
-    return this.cache.get(roomId) ?? null;
-  }
-
-  set(roomId: string, state: RoomState | null): void {
-    if (state) this.cache.set(roomId, state);
-    else this.cache.delete(roomId);
-  }
-
-  private async fold(roomId: string): Promise<RoomState | null> {
     const position = await this.tables.rooms.find(roomId);
     if (!position) return null;
+    const cached = this.cache.get(roomId);
+    if (cached?.controlHead === position.controlHead)
+      return { ...position, governance: cached.governance };
+    const folded = await this.fold(roomId, position);
+    // A wipe in between has taken the records that were to be read.
+    if (!folded)
+      return (await this.tables.rooms.find(roomId))?.head === position.head
+        ? null
+        : this.load(roomId);
+    this.remember(roomId, folded);
+    return folded;
+  }
+
+  remember(roomId: string, state: RoomState | null): void {
+    if (!state) this.cache.delete(roomId);
+    else if (this.cache.peek(roomId)?.governance !== state.governance)
+      this.cache.set(roomId, state);
+  }
+
+  private async fold(
+    roomId: string,
+    position: RoomPosition,
+  ): Promise<RoomState | null> {
     const [epoch, ...since] = (
       await this.tables.records.controlFrom(
         roomId,

@@ -1,32 +1,59 @@
-import { LIMITS, SOCKET_PATH } from "@alcove/protocol";
+import { LIMITS, pack, SOCKET_PATH } from "@alcove/protocol";
+import proxyAddress from "proxy-addr";
 import { WebSocketServer } from "ws";
 import { Peer } from "./peer";
 import type { Context } from "../context";
+import type { Refusal, ServerEvent } from "@alcove/protocol";
 import type { Server } from "node:http";
 import type { WebSocket } from "ws";
 
 const HEARTBEAT_MS = 20_000;
 
 /** Accepts sockets, and ends those that stop answering. Returns its stop. */
-export function openGateway(context: Context, server: Server): () => void {
+export function openGateway(
+  context: Context,
+  server: Server,
+): () => Promise<void> {
   const sockets = new WebSocketServer({
     server,
     path: SOCKET_PATH,
     // Room for a typed refusal; past this the socket closes with code 1009.
     maxPayload: 2 * LIMITS.frameBytes,
   });
+  const peers = new Set<Peer>();
+  let isDraining = false;
   const silent = new Set<WebSocket>();
 
   sockets.on("error", () => undefined);
-  sockets.on("connection", (socket) => {
-    const peer = new Peer(context, socket);
-    socket.on("message", (data, isBinary) =>
-      peer.receive(isBinary ? (data as Buffer) : new Uint8Array()),
-    );
-    socket.on("pong", () => silent.delete(socket));
+  sockets.on("connection", (socket, request) => {
     socket.on("error", () => socket.terminate());
+    const address = proxyAddress(request, context.trustsProxy);
+    let slot: Disposable;
+    try {
+      slot = context.guard.sockets.enter(address);
+    } catch (error) {
+      const { code, retryAfterMs } = error as Refusal;
+      socket.send(
+        pack({
+          type: "refused",
+          ref: null,
+          code,
+          retryAfterMs,
+        } satisfies ServerEvent),
+      );
+      return socket.close(1013);
+    }
+    const peer = new Peer(context, socket, address);
+    peers.add(peer);
+    socket.on("message", (data, isBinary) => {
+      if (!isDraining)
+        peer.receive(isBinary ? (data as Buffer) : new Uint8Array());
+    });
+    socket.on("pong", () => silent.delete(socket));
     socket.on("close", () => {
+      slot[Symbol.dispose]();
       silent.delete(socket);
+      peers.delete(peer);
       peer.closed();
     });
   });
@@ -40,8 +67,11 @@ export function openGateway(context: Context, server: Server): () => void {
     }
   }, HEARTBEAT_MS);
 
-  return () => {
+  return async () => {
+    isDraining = true;
     clearInterval(heartbeat);
+    await Promise.all(Array.from(peers, (peer) => peer.settled()));
+    await context.log.idle();
     for (const socket of sockets.clients) socket.close(1001);
     sockets.close();
   };

@@ -8,6 +8,7 @@ import {
   Refusal,
 } from "@alcove/protocol";
 import { crypto } from "../crypto";
+import { MB } from "../limits/settings";
 import { reportFailure } from "../report";
 import { answer } from "./requests";
 import type { Context } from "../context";
@@ -22,7 +23,8 @@ import type {
 import type { WebSocket } from "ws";
 
 const MOST_PENDING_EVENTS = 4096;
-const MOST_UNREAD_BYTES = 16 * 1024 * 1024;
+/** A frame costs one event, and one more for each of these. */
+const BYTES_PER_EVENT = 16 * 1024;
 
 /** One connection. Its events take effect in the order they were sent. */
 export class Peer implements Listener {
@@ -36,6 +38,7 @@ export class Peer implements Listener {
   constructor(
     private readonly context: Context,
     private readonly socket: WebSocket,
+    private readonly address: string,
   ) {
     this.send({
       type: "hello",
@@ -45,11 +48,23 @@ export class Peer implements Listener {
   }
 
   receive(frame: Bytes): void {
+    let events: ClientEvent[] = [];
     try {
-      for (const event of readClientFrame(frame)) this.take(event);
+      events = readClientFrame(frame);
     } catch (error) {
       this.refuse(null, error);
     }
+    const cost =
+      Math.max(1, events.length) + Math.floor(frame.length / BYTES_PER_EVENT);
+    const allowed = this.context.guard.events(this.address, cost);
+    // Someone who sends only noise cannot be told to wait, so is hung up on.
+    allowed.catch(() => events.length === 0 && this.socket.terminate());
+    for (const event of events) this.take(event, allowed);
+  }
+
+  /** Resolves once every event taken so far has been answered or handed to the log. */
+  settled(): Promise<void> {
+    return this.turn;
   }
 
   push(event: Bytes): void {
@@ -68,14 +83,20 @@ export class Peer implements Listener {
       this.context.hub.unseat(roomId, this);
   }
 
-  private take(event: ClientEvent): void {
+  private take(event: ClientEvent, allowed: Promise<void>): void {
     if (this.pending >= MOST_PENDING_EVENTS)
       return this.refuse(event.ref, new Refusal("busy"));
     this.pending++;
     const act =
       event.type === "send"
-        ? this.prepareSend(event)
-        : async () => this.send(await answer(this.context, this, event));
+        ? this.prepareSend(event, allowed)
+        : async () => {
+            // A heartbeat must get through, or the wait would look like a dead line.
+            await (event.type === "ping"
+              ? allowed.catch(() => undefined)
+              : allowed);
+            this.send(await answer(this.context, this, event));
+          };
     this.turn = this.turn
       .then(act)
       .catch((error: unknown) => this.refuse(event.ref, error))
@@ -83,13 +104,17 @@ export class Peer implements Listener {
   }
 
   /** Verifying starts at once, off this thread; the write waits for its turn. */
-  private prepareSend({ ref, record: bytes, repair }: EventOf<"send">) {
-    const checking = this.check(bytes);
+  private prepareSend(
+    { ref, record: bytes, repair, token }: EventOf<"send">,
+    allowed: Promise<void>,
+  ) {
+    const checking = allowed.then(() => this.check(bytes));
     checking.catch(() => undefined);
     return async () =>
       this.context.log.submit({
         record: await checking,
         isRepair: repair,
+        mayFound: () => this.context.guard.newRoom(this.address, token),
         author: this,
         settle: (outcome) =>
           outcome instanceof Refusal
@@ -112,11 +137,13 @@ export class Peer implements Listener {
 
   private refuse(ref: number | null, error: unknown): void {
     if (!isRefusal(error)) reportFailure("A socket request", error);
-    const code = isRefusal(error) ? error.code : "storage";
-    this.send({ type: "refused", ref, code });
+    const { code, retryAfterMs } = isRefusal(error)
+      ? error
+      : new Refusal("storage");
+    this.send({ type: "refused", ref, code, retryAfterMs });
   }
 
-  private send(event: ServerEvent): void {
+  send(event: ServerEvent): void {
     this.push(pack(event));
   }
 
@@ -125,7 +152,8 @@ export class Peer implements Listener {
     this.outgoing = [];
     if (!this.isOpen) return;
     // A reader this far behind catches up from the log when it reconnects.
-    if (this.socket.bufferedAmount > MOST_UNREAD_BYTES) this.socket.terminate();
+    if (this.socket.bufferedAmount > this.context.guard.limits.maxUnreadMb * MB)
+      this.socket.terminate();
     else this.socket.send(frame);
   }
 }

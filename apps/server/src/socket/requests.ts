@@ -20,11 +20,10 @@ async function checkProof(context: Context, peer: Peer, proof: Proof) {
     !(await verify(crypto, key, statement, signature))
   )
     throw new Refusal("bad-signature");
-  await context.log.states.load(roomId);
 }
 
-function currentRoom(context: Context, roomId: string) {
-  const room = context.log.states.peek(roomId);
+export async function currentRoom(context: Context, roomId: string) {
+  const room = await context.log.states.load(roomId);
   if (!room) throw new Refusal("unknown-room");
   return room;
 }
@@ -36,17 +35,25 @@ async function subscribe(
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
   await checkProof(context, peer, proof);
-  // No await from here to the seat: every record after `head` arrives live.
-  const { head, controlHead, governance } = currentRoom(context, roomId);
   const memberId = memberIdOf(crypto, key);
-  if (!governance.members[memberId]) throw new Refusal("not-member");
-  if (peer.isOpen)
-    context.hub.seat(roomId, {
-      listener: peer,
-      memberId,
-      key: Uint8Array.from(key),
-      watching: false,
-    });
+  // Every record after `head` then arrives live.
+  const { head, controlHead, governance } = await context.log.between(
+    async () => {
+      const room = await currentRoom(context, roomId);
+      if (!room.governance.members[memberId]) throw new Refusal("not-member");
+      const seat = {
+        listener: peer,
+        memberId,
+        key: Uint8Array.from(key),
+        watching: false,
+        callId: null,
+      };
+      if (peer.isOpen) context.hub.seat(roomId, seat);
+      return room;
+    },
+  );
+  const presence = await context.calls.presence(roomId);
+  if (presence.callers.length > 0) peer.send(presence);
   return {
     type: "subscribed",
     ref,
@@ -66,7 +73,7 @@ async function showInvite(
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
   await checkProof(context, peer, proof);
-  const { governance, epochSeq } = currentRoom(context, roomId);
+  const { governance, epochSeq } = await currentRoom(context, roomId);
   if (!isLiveInvite(governance, key)) throw new Refusal("invite-ended");
   const { records } = context.tables;
   const entries = await records.controlFrom(roomId, epochSeq, epochSeq);
@@ -96,6 +103,22 @@ export async function answer(
       const entries = event.on ? await receipts.ofRoom(event.roomId) : [];
       return { type: "records", ref, entries, more: false };
     }
+    case "voice": {
+      const { roomId, callId, isResuming } = event;
+      const seat = peer.seatIn(roomId);
+      await (callId
+        ? context.calls.enter(roomId, seat, callId, isResuming)
+        : context.calls.leave(roomId, seat));
+      return { type: "ack", ref, seq: 0 };
+    }
+    case "signal":
+      context.calls.signal(
+        event.roomId,
+        peer.seatIn(event.roomId),
+        event.to,
+        event.sealed,
+      );
+      return { type: "ack", ref, seq: 0 };
     case "page": {
       peer.seatIn(event.roomId);
       const page = await context.tables.records.page(event, context.now());

@@ -1,7 +1,7 @@
 import { emptyBackup, mergeBackups } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { Problem, problemCode } from "../problems";
-import { Alarm, coalesce, retryDelay } from "../scheduling";
+import { Alarm, coalesce, retryDelay, waitAsked } from "../scheduling";
 import { save } from "../store/shelf";
 import { readPreferences } from "./preferences";
 import { fetchBackup, putBackup } from "./remote";
@@ -123,7 +123,9 @@ export class BackupKeeper {
     } catch (error) {
       if (!problemCode(error)) this.ports.report(error);
       this.failure = problemCode(error) ?? "server-failed";
-      this.alarm.within(retryDelay(this.ports, this.failures++));
+      this.alarm.within(
+        waitAsked(error) || retryDelay(this.ports, this.failures++),
+      );
     }
     if (!this.isStopped) this.host.changed();
   });

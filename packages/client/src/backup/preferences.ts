@@ -1,3 +1,4 @@
+import { iceServerSchema } from "@alcove/protocol";
 import { z } from "zod";
 import type { Backup } from "@alcove/protocol";
 
@@ -6,6 +7,7 @@ const preferencesSchema = z.object({
   server: z.string().catch(""),
   theme: z.string().catch("system"),
   receipts: z.boolean().catch(true),
+  ice: z.array(iceServerSchema).catch([]),
   skinTone: z.int().min(0).max(5).catch(0),
 });
 
@@ -23,3 +25,5 @@ export const readPreferences = ({ settings }: Backup): Preferences =>
   );
 
 export const roomReceiptsSetting = (roomId: string) => `receipts/${roomId}`;
+
+export const tokenSetting = (server: string) => `token/${server}`;

@@ -2,20 +2,22 @@ import { Problem } from "../problems";
 import { Alarm, retryDelay } from "../scheduling";
 import { Link } from "./link";
 import type { Ports } from "../ports";
-import type { LogEntry } from "@alcove/protocol";
+import type { RoomNews } from "@alcove/protocol";
 
-export type Reach = "connecting" | "online" | "offline";
+export type Reach = "connecting" | "online" | "offline" | "waiting";
 
 export interface ConnectionEvents {
   opened(link: Link): void;
-  entry(roomId: string, entry: LogEntry): void;
+  news(news: RoomNews): void;
   /** The reach or the server's time is new. */
   changed(): void;
 }
 
 /** Keeps one link to one server open, and knows that server's time. */
 export class Connection {
-  reach: Reach = "connecting";
+  private state: Reach = "connecting";
+  private waitsUntil = 0;
+  private readonly waitEnds: Alarm;
   /** Set only while the server has greeted us. */
   link: Link | null = null;
   private dialling: Link | null = null;
@@ -31,7 +33,12 @@ export class Connection {
     private readonly events: ConnectionEvents,
   ) {
     this.redial = new Alarm(ports, () => this.dial());
+    this.waitEnds = new Alarm(ports, events.changed);
     this.dial();
+  }
+
+  get reach(): Reach {
+    return this.waitMs() > 0 ? "waiting" : this.state;
   }
 
   /** The server's time, if it has told us in this run. */
@@ -59,7 +66,7 @@ export class Connection {
   wake(): void {
     this.failures = 0;
     if (this.link) this.link.ping();
-    else this.dial();
+    else if (this.waitMs() === 0) this.dial();
   }
 
   drop(): void {
@@ -69,7 +76,12 @@ export class Connection {
   stop(): void {
     this.isStopped = true;
     this.redial.stop();
+    this.waitEnds.stop();
     this.drop();
+  }
+
+  private waitMs(): number {
+    return Math.max(0, this.waitsUntil - this.ports.clock.elapsed());
   }
 
   private dial(): void {
@@ -81,7 +93,12 @@ export class Connection {
         this.offsetMs = time - this.ports.clock.now();
         if (this.link) this.events.changed();
       },
-      entry: this.events.entry,
+      news: this.events.news,
+      waiting: (ms) => {
+        this.waitsUntil = this.ports.clock.elapsed() + ms;
+        this.waitEnds.within(ms + 20);
+        this.events.changed();
+      },
       opened: () => {
         this.become(link);
         this.events.opened(link);
@@ -92,7 +109,9 @@ export class Connection {
         if (this.link && lasted > this.ports.pace.heartbeatMs)
           this.failures = 0;
         this.dialling = null;
-        this.redial.within(retryDelay(this.ports, this.failures++));
+        this.redial.within(
+          this.waitMs() + retryDelay(this.ports, this.failures++),
+        );
         this.become(null);
       },
     });
@@ -101,7 +120,7 @@ export class Connection {
 
   private become(link: Link | null): void {
     this.link = link;
-    this.reach = link ? "online" : "offline";
+    this.state = link ? "online" : "offline";
     for (const resolve of this.waiting.splice(0)) resolve(link);
     this.events.changed();
   }

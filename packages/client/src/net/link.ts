@@ -1,5 +1,6 @@
 import {
   concatBytes,
+  isRefusal,
   LIMITS,
   pack,
   Refusal,
@@ -11,12 +12,13 @@ import {
   tryParse,
 } from "@alcove/protocol";
 import { Problem } from "../problems";
+import { pause, waitAsked } from "../scheduling";
 import type { Ports, Socket } from "../ports";
 import type {
   Bytes,
   ClientEvent,
   EventOf,
-  LogEntry,
+  RoomNews,
   ServerEvent,
   SigningKeys,
 } from "@alcove/protocol";
@@ -29,6 +31,8 @@ const REPLIES = {
   watch: "records",
   page: "records",
   send: "ack",
+  voice: "ack",
+  signal: "ack",
 } as const satisfies Record<ClientEvent["type"], ServerEvent["type"]>;
 
 type WithoutRef<E> = E extends unknown ? Omit<E, "ref"> : never;
@@ -44,9 +48,14 @@ interface Pending {
 export interface LinkEvents {
   opened(): void;
   time(serverTime: number): void;
-  entry(roomId: string, entry: LogEntry): void;
+  news(news: RoomNews): void;
+  /** The server has asked for a pause. */
+  waiting(ms: number): void;
   closed(): void;
 }
+
+const refusalIn = ({ code, retryAfterMs }: EventOf<"refused">) =>
+  new Refusal(code, retryAfterMs);
 
 /** One socket, from its opening to its end. It is never reused. */
 export class Link {
@@ -77,8 +86,19 @@ export class Link {
     this.heartbeat = setInterval(() => this.pulse(), ports.pace.heartbeatMs);
   }
 
-  /** Rejects with the server's `Refusal`, or as unreachable. */
-  ask<Q extends Question>(question: Q) {
+  /** Waits when told to. Rejects with any other `Refusal`, or as unreachable. */
+  async ask<Q extends Question>(question: Q) {
+    for (;;) {
+      try {
+        return await this.askOnce(question);
+      } catch (error) {
+        if (!isRefusal(error, "slow-down")) throw error;
+        await pause(waitAsked(error) || 1000, this.ended);
+      }
+    }
+  }
+
+  private askOnce<Q extends Question>(question: Q) {
     return new Promise<ServerEvent>((resolve, reject) => {
       if (this.isClosed) return reject(new Problem("unreachable"));
       const ref = ++this.lastRef;
@@ -161,16 +181,18 @@ export class Link {
       this.challenge = event.challenge;
       this.events.opened();
     } else if ("ref" in event) this.settle(event);
-    else this.events.entry(event.roomId, event);
+    else this.events.news(event);
   }
 
   private settle(event: Extract<ServerEvent, { ref: unknown }>): void {
+    if (event.type === "refused" && event.code === "slow-down")
+      this.events.waiting(waitAsked(refusalIn(event)));
     const pending = this.pending.get(event.ref ?? 0);
     if (!pending) return;
     this.pending.delete(event.ref ?? 0);
     if (event.type !== "pong") this.answeredAt = this.beat;
     if (event.type === pending.expects) pending.resolve(event);
-    else if (event.type === "refused") pending.reject(new Refusal(event.code));
+    else if (event.type === "refused") pending.reject(refusalIn(event));
     else pending.reject(new Problem("false-answer"));
   }
 }

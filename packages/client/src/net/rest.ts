@@ -1,15 +1,10 @@
 import { authorize, healthSchema, Refusal, REFUSALS } from "@alcove/protocol";
 import { Problem } from "../problems";
-import type { Ports } from "../ports";
+import type { HttpAnswer, Ports } from "../ports";
 import type { Bytes, SigningKeys } from "@alcove/protocol";
 import type { AxiosRequestConfig } from "axios";
 
-export interface RestAnswer {
-  status: number;
-  body: Bytes;
-}
-
-function readJson(body: Bytes): unknown {
+export function readJson(body: Bytes): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(body));
   } catch {
@@ -18,11 +13,16 @@ function readJson(body: Bytes): unknown {
 }
 
 /** The error that an unwanted answer stands for. */
-export function failureOf({ status, body }: RestAnswer): Error {
+export function failureOf({ status, body }: HttpAnswer): Error {
   if (status === 401 || status === 403) return new Problem("refused");
-  const { code } = Object(readJson(body)) as { code?: unknown };
+  const { code, retryAfterMs } = Object(readJson(body)) as Record<
+    string,
+    unknown
+  >;
   const known = REFUSALS.find((refusal) => refusal === code);
-  return known ? new Refusal(known) : new Problem("server-failed");
+  return known
+    ? new Refusal(known, Number(retryAfterMs) || undefined)
+    : new Problem("server-failed");
 }
 
 /** The HTTP side of one server. */
@@ -47,25 +47,36 @@ export class Rest {
     return Math.round(this.ports.clock.now() + (this.offsetMs ?? 0));
   }
 
+  /** For a transfer that the files port carries out. */
+  async prepare(
+    keys: SigningKeys,
+    method: string,
+    path: string,
+    bodyHash: Bytes,
+  ) {
+    await this.health();
+    return {
+      url: this.server + path,
+      headers: this.headers(keys, method, path, bodyHash),
+    };
+  }
+
   async signed(
     keys: SigningKeys,
     method: string,
     path: string,
     body: Bytes = new Uint8Array(),
-  ): Promise<RestAnswer> {
+  ): Promise<HttpAnswer> {
     const knewTime = this.offsetMs !== null;
     if (!knewTime) await this.health();
     const bodyHash = this.ports.crypto.sha256(body);
-    const call = { method, origin: this.server, path, bodyHash };
+
     const answer = await this.exchange({
       method,
       url: path,
       // axios would send the whole buffer behind a view.
       data: body.length > 0 ? new Uint8Array(body).buffer : undefined,
-      headers: {
-        Authorization: authorize(keys, call, this.now()),
-        "Content-Type": "application/octet-stream",
-      },
+      headers: this.headers(keys, method, path, bodyHash),
     });
     if (answer.status !== 401 || !knewTime) return answer;
     // The device's clock may have been changed since we learnt the server's.
@@ -73,7 +84,20 @@ export class Rest {
     return this.signed(keys, method, path, body);
   }
 
-  private async exchange(request: AxiosRequestConfig): Promise<RestAnswer> {
+  private headers(
+    keys: SigningKeys,
+    method: string,
+    path: string,
+    bodyHash: Bytes,
+  ) {
+    const call = { method, origin: this.server, path, bodyHash };
+    return {
+      Authorization: authorize(keys, call, this.now()),
+      "Content-Type": "application/octet-stream",
+    };
+  }
+
+  private async exchange(request: AxiosRequestConfig): Promise<HttpAnswer> {
     try {
       const { status, data } = await this.ports.http.request<ArrayBuffer>({
         ...request,

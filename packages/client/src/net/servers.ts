@@ -3,11 +3,11 @@ import { Rest } from "./rest";
 import type { Ports } from "../ports";
 import type { Reach } from "./connection";
 import type { Link } from "./link";
-import type { LogEntry } from "@alcove/protocol";
+import type { RoomNews } from "@alcove/protocol";
 
 export interface ServersEvents {
   opened(server: string, link: Link): void;
-  entry(server: string, roomId: string, entry: LogEntry): void;
+  news(server: string, news: RoomNews): void;
   changed(): void;
 }
 
@@ -73,7 +73,7 @@ export class Servers {
       this.connections.get(server) ??
       new Connection(this.ports, server, {
         opened: (link) => this.events.opened(server, link),
-        entry: (roomId, entry) => this.events.entry(server, roomId, entry),
+        news: (news) => this.events.news(server, news),
         changed: this.events.changed,
       });
     this.connections.set(server, connection);

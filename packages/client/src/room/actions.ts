@@ -11,6 +11,8 @@ import { Problem } from "../problems";
 import { effectiveVotes } from "../timeline/chips";
 import { cancelEntry, dropEntries, enqueue } from "./outbox";
 import { emptyDraft } from "./state";
+import type { StagedFile } from "../files/attachments";
+import type { MessageBody } from "./model";
 import type { Room } from "./room";
 import type { RoomState } from "./state";
 import type { Aim } from "./steward";
@@ -47,16 +49,38 @@ export class RoomActions {
   constructor(private readonly room: Room) {}
 
   async sendText(typed: string, replyTo?: MessageRef | null): Promise<string> {
-    const text = checked(typed.trim(), LIMITS.messageCharacters);
+    return this.send(
+      { type: "text", text: checked(typed.trim(), LIMITS.messageCharacters) },
+      replyTo,
+    );
+  }
+
+  /** `staged` comes from `room.attachments.stage`. */
+  async sendFile(
+    staged: StagedFile,
+    typed = "",
+    replyTo?: MessageRef | null,
+  ): Promise<string> {
+    const text = isBlank(typed)
+      ? undefined
+      : checked(typed.trim(), LIMITS.messageCharacters);
+    const id = await this.send(
+      { type: staged.type, attachment: { ...staged.attachment }, text },
+      replyTo,
+    );
+    this.room.attachments.release(staged);
+    return id;
+  }
+
+  private async send(
+    body: MessageBody,
+    replyTo?: MessageRef | null,
+  ): Promise<string> {
     let id: string | undefined;
     try {
       return await this.write(async (state) => {
         const quoted = replyTo && (await locate(state, replyTo));
-        id = enqueue(state, {
-          type: "text",
-          text,
-          ...(quoted && { replyTo: quoted }),
-        });
+        id = enqueue(state, { ...body, ...(quoted && { replyTo: quoted }) });
         state.draft.set(emptyDraft());
         return id;
       });

@@ -6,7 +6,7 @@ import {
 } from "@alcove/protocol";
 import { firstReadableEpoch } from "./ledger";
 import { isUnread } from "./reading";
-import { believableTime, noteActivity } from "./state";
+import { believableTime, discardFileOf, noteActivity } from "./state";
 import type { StoredMessage, Vote } from "./model";
 import type { RoomState } from "./state";
 import type {
@@ -30,6 +30,8 @@ function deadlineOf(room: RoomState, { sentAt, expiresAt }: Envelope) {
 async function store(room: RoomState, message: StoredMessage): Promise<void> {
   const earlier = (await room.history.message(message))?.entry;
   if (earlier?.body.type === "deleted") return;
+  if (earlier && message.body.type === "deleted")
+    discardFileOf(room, earlier.body);
   await room.history.put({
     ...message,
     deadline: earlier ? earlier.deadline : message.deadline,
@@ -127,6 +129,7 @@ export async function sweep(room: RoomState): Promise<void> {
   const expired = await room.history.expire(now);
   const summary = room.summary.edit();
   summary.unread -= expired.filter((entry) => isUnread(room, entry)).length;
+  for (const { body } of expired) discardFileOf(room, body);
   summary.nextDeadline = await room.history.nextDeadline();
   if (!expired.some(({ id }) => id === summary.latest?.id)) return;
   summary.latest = null;

@@ -1,8 +1,9 @@
 import { isRefusal } from "@alcove/protocol";
+import { attachmentIn } from "../files/naming";
 import { failureOf } from "../net/rest";
 import { Alarm, coalesce, retryDelay } from "../scheduling";
 import { takeEntries, takeEnvelope } from "./intake";
-import { sealNext, sealNow, settleOutbox } from "./outbox";
+import { nextInLine, sealNext, sealNow, settleOutbox } from "./outbox";
 import { needsRotation, nextEpoch } from "./steward";
 import type { Room } from "./room";
 import type { RoomSession } from "./session";
@@ -16,6 +17,7 @@ export class Courier {
   private isWatching = false;
   private isPaused = false;
   private refusals = 0;
+  private lostBlobs = 0;
   private receiptDueAt = 0;
   private readonly resume: Alarm;
   private readonly receiptAlarm: Alarm;
@@ -93,7 +95,11 @@ export class Courier {
     )
       return false;
     const record = await this.room.transact(sealNext, "quietly");
-    if (!record) return false;
+    if (!record) {
+      const waiting = nextInLine(state);
+      if (waiting) this.room.attachments.upload(waiting, this.session.link);
+      return false;
+    }
     const { fields } = record;
     const outcome = await this.transmit(state, record);
     await this.session.drain(async () => {
@@ -108,7 +114,15 @@ export class Courier {
       const hasRotated = state.ledger.value.governance?.number !== fields.epoch;
       if (hasRotated || this.mayRetry(outcome)) return;
       const entry = state.outbox.edit().find(({ id }) => id === fields.id);
-      if (entry) entry.failure = outcome.code;
+      const attachment = entry && attachmentIn(entry.body);
+      // The blob waited too long to be claimed, so it is uploaded again.
+      if (
+        attachment &&
+        outcome.code === "unknown-blob" &&
+        ++this.lostBlobs <= MOST_REFUSALS
+      )
+        attachment.blobId = "";
+      else if (entry) entry.failure = outcome.code;
     });
     return true;
   }

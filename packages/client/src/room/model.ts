@@ -97,6 +97,8 @@ export interface Summary {
   history: ShelfKey;
   /** Shelves of wiped history that have yet to be destroyed. */
   discarded: string[];
+  /** The same for the files of erased messages. */
+  discardedFiles: string[];
   entrance: Entrance | null;
   /** Why the room is read-only. */
   refusal: RefusalCode | null;

@@ -1,6 +1,7 @@
 import { envelopeId, RETENTION_MS, sealEnvelope } from "@alcove/protocol";
+import { attachmentIn } from "../files/naming";
 import { keyOfEpoch } from "./ledger";
-import { noteActivity } from "./state";
+import { discardFileOf, noteActivity } from "./state";
 import type { OutboxEntry, StoredMessage } from "./model";
 import type { RoomState } from "./state";
 import type {
@@ -62,6 +63,7 @@ export function settleOutbox(
 export function cancelEntry(room: RoomState, entry: OutboxEntry): void {
   const { id } = entry;
   room.outbox.edit();
+  discardFileOf(room, entry.body);
   Object.assign(entry, { isCancelled: true, body: { type: "text", text: "" } });
   dropEntries(
     room,
@@ -119,16 +121,21 @@ export function sealNow(
   );
 }
 
+/** What is to go next. A failed entry, and whatever refers to it, holds nothing up. */
+export const nextInLine = ({ outbox }: RoomState) =>
+  outbox.value.find(
+    (entry) =>
+      !entry.failure && !entry.isCancelled && referenceIn(entry)?.seq !== 0,
+  );
+
 /** Seals the first entry that can go, under the key of this moment. */
 export async function sealNext(
   room: RoomState,
 ): Promise<Signed<"envelope"> | null> {
   // We are caught up, so a cancelled entry that is still here never landed.
   dropEntries(room, (entry) => entry.isCancelled);
-  const entry = room.outbox.value.find(
-    (queued) => !queued.failure && referenceIn(queued)?.seq !== 0,
-  );
-  if (!entry) return null;
+  const entry = nextInLine(room);
+  if (!entry || attachmentIn(entry.body)?.blobId === "") return null;
   let expiresAt: number | null | undefined;
   if ("target" in entry.body) {
     const target = (await room.history.message(entry.body.target))?.entry;

@@ -1,4 +1,4 @@
-import { tameLine } from "@alcove/protocol";
+import { safeFileName, tameLine } from "@alcove/protocol";
 import { queuedMessages, shownBody } from "./outbox";
 import type { Preview, StoredMessage } from "./model";
 import type { Names } from "./names";
@@ -7,7 +7,9 @@ import type { RoomState } from "./state";
 const EXCERPT_CHARACTERS = 140;
 
 export function excerptOf(body: StoredMessage["body"]): string {
-  const text = ("text" in body && body.text) || "";
+  const text =
+    ("text" in body && body.text) ||
+    (body.type === "file" ? safeFileName(body.attachment.name) : "");
   const line = tameLine(text.slice(0, 4 * EXCERPT_CHARACTERS));
   return Array.from(line).slice(0, EXCERPT_CHARACTERS).join("");
 }

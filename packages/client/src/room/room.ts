@@ -1,5 +1,6 @@
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
+import { Attachments } from "../files/attachments";
 import { Problem } from "../problems";
 import { createLane } from "../scheduling";
 import { save } from "../store/shelf";
@@ -18,13 +19,14 @@ import type { RoomInfo } from "./info";
 import type { Summary } from "./model";
 import type { Names } from "./names";
 import type { RoomState, Surroundings } from "./state";
-import type { RefusalCode, RoomEntry } from "@alcove/protocol";
+import type { Bytes, RefusalCode, RoomEntry } from "@alcove/protocol";
 
 /** Every bucket of seen ids, and the pages around the reader. */
 const CACHED_CELLS = 400;
 
 export interface RoomHost extends Surroundings {
   rest(): Rest;
+  creationToken(): unknown;
   /** The app is in front and unlocked. */
   isAttended(): boolean;
   changed(): void;
@@ -44,6 +46,9 @@ export class Room {
   readonly observers = new Set<Observer>();
   /** Why each of the admin's aims was given up. */
   readonly abandoned = new Map<string, Error>();
+  readonly attachments = new Attachments(this);
+  /** Set while this device is in the room's call. */
+  onSignal: ((from: string, sealed: Bytes) => void) | null = null;
   session: RoomSession | null = null;
   names: Names = {};
   viewers = 0;
@@ -130,14 +135,23 @@ export class Room {
   async refuse(code: RefusalCode): Promise<void> {
     if (this.isClosed) return;
     await this.transact(({ summary }) => {
-      Object.assign(summary.edit(), { refusal: code, entrance: null });
+      // A room that the server would not found is offered to it again later.
+      const { entrance } = summary.value;
+      Object.assign(summary.edit(), {
+        refusal: code,
+        entrance: entrance?.by === "founding" ? entrance : null,
+      });
     });
   }
 
   /** With receipts off, the marker reaches my other devices by the backup. */
   async adoptBackup(): Promise<void> {
     const read = this.host.backupEntry()?.read;
-    if (read && read.seq > (this.summary.value.read?.seq ?? 0))
+    if (
+      read &&
+      !this.isClosed &&
+      read.seq > (this.summary.value.read?.seq ?? 0)
+    )
       await this.transact((state) => moveMarker(state, read));
     this.poke();
   }
@@ -157,6 +171,7 @@ export class Room {
     await save(this.ports, [this.home], { erase: true });
     for (const id of [history.id, ...discarded])
       await this.ports.disk.destroy(id);
+    await this.attachments.keepOnly([]);
   }
 
   private async derive(state: RoomState): Promise<void> {
@@ -177,14 +192,19 @@ export class Room {
       summary.edit().preview = preview;
   }
 
-  private async save({ summary, history }: RoomState): Promise<void> {
+  private async save({ summary, history, outbox }: RoomState): Promise<void> {
     // The summary holds the history's key, so it is never saved after it.
     if (history.shelf.changed.size > 0) summary.edit();
     const erase = history.hasErased;
     await save(this.ports, [this.home, history.shelf], { erase });
     history.hasErased = false;
     history.shelf.shrink(CACHED_CELLS);
+    for (const name of summary.value.discardedFiles)
+      await this.attachments.discard(name);
+    if (summary.value.discardedFiles.length > 0)
+      summary.edit().discardedFiles = [];
     if (summary.value.discarded.length === 0) return;
+    await this.attachments.keepOnly(outbox.value.map(({ body }) => body));
     for (const id of summary.value.discarded) await this.ports.disk.destroy(id);
     summary.edit().discarded = [];
   }

@@ -10,7 +10,13 @@ import type { Link } from "../net/link";
 import type { Entrance } from "./model";
 import type { Room } from "./room";
 import type { RoomState } from "./state";
-import type { EventOf, LogEntry, RefusalCode } from "@alcove/protocol";
+import type {
+  Caller,
+  EventOf,
+  LogEntry,
+  RefusalCode,
+  RoomNews,
+} from "@alcove/protocol";
 
 const FIRST_PAGE = 20;
 const PAGE = 500;
@@ -22,6 +28,8 @@ type PageRequest = Omit<EventOf<"page">, "type" | "ref" | "roomId">;
 /** One room on one link: gets in, catches up, then follows the live log. */
 export class RoomSession {
   phase: "syncing" | "live" | "ended" = "syncing";
+  /** Who the server says is in voice. */
+  callers: Caller[] = [];
   readonly courier: Courier;
   private inbox: LogEntry[] = [];
   private readonly retry: Alarm;
@@ -40,9 +48,13 @@ export class RoomSession {
     return this.phase === "live" && !this.link.isClosed;
   }
 
-  deliver(entry: LogEntry): void {
-    if (this.phase !== "ended" && this.inbox.push(entry) === 1 && this.isLive)
-      this.drain().catch((error: unknown) => this.fail(error));
+  hear(news: RoomNews): void {
+    if (this.phase === "ended") return;
+    if (news.type === "signal")
+      return this.room.onSignal?.(news.from, news.sealed);
+    if (news.type === "presence") this.callers = news.callers;
+    else if (this.inbox.push(news) > 1) return;
+    if (this.isLive) this.drain().catch((error: unknown) => this.fail(error));
   }
 
   /** Applies what has arrived live, with `then` in the same write. */
@@ -125,8 +137,10 @@ export class RoomSession {
     const subscribe = () =>
       link.ask(link.prove("subscribe", state.me, state.id));
     const known = state.ledger.value.governance;
+    const token =
+      String(this.room.host.creationToken() ?? "").slice(0, 256) || undefined;
     if (entrance?.by === "founding")
-      await link.ask({ type: "send", record: entrance.record });
+      await link.ask({ type: "send", record: entrance.record, token });
     try {
       const answer = await subscribe();
       const isBehind =

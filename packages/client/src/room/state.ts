@@ -1,4 +1,5 @@
 import { deriveMemberKeys, toHex } from "@alcove/protocol";
+import { attachmentIn, fileNameOf } from "../files/naming";
 import { Shelf } from "../store/shelf";
 import { History } from "./history";
 import { emptyLedger } from "./ledger";
@@ -55,6 +56,7 @@ export const summaryCell = (ports: Ports, home: Shelf, roomId: string) =>
   home.cell<Summary>(`${roomId}/summary`, () => ({
     ...noHistory(ports),
     discarded: [],
+    discardedFiles: [],
     entrance: null,
     refusal: null,
     title: null,
@@ -88,6 +90,13 @@ export async function loadRoomState(
   const history = new History(new Shelf(ports, summary.value.history));
   const cells = { summary, ledger, outbox, markers, draft, agenda };
   return { ...around, id, me, history, ...cells };
+}
+
+/** The file of an erased message goes once that erasure is saved. */
+export function discardFileOf(room: RoomState, body: object): void {
+  const attachment = attachmentIn(body);
+  if (attachment)
+    room.summary.edit().discardedFiles.push(fileNameOf(attachment));
 }
 
 export function noteActivity(room: RoomState, at: number): void {

@@ -1,4 +1,5 @@
 import { startOfDay } from "date-fns/startOfDay";
+import { attachmentIn } from "../files/naming";
 import { firstReadableEpoch } from "../room/ledger";
 import { queuedDelete, queuedMessages, shownBody } from "../room/outbox";
 import { isPastExpiry } from "../room/state";
@@ -108,6 +109,7 @@ export async function buildRows(
       expiresAt,
       type: body.type,
       text: ("text" in body && body.text) || "",
+      attachment: attachmentIn(body),
       quote:
         "replyTo" in body && body.replyTo
           ? await resolveQuote(state, names, body.replyTo)

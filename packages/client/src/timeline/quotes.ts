@@ -1,3 +1,4 @@
+import { attachmentIn } from "../files/naming";
 import { firstReadableEpoch } from "../room/ledger";
 import { queuedMessages, shownBody } from "../room/outbox";
 import { excerptOf } from "../room/preview";
@@ -35,5 +36,6 @@ export async function resolveQuote(
     author: senderId === state.me.id ? null : (names[senderId] ?? ""),
     type: body.type,
     excerpt: excerptOf(body),
+    attachment: attachmentIn(body),
   };
 }

@@ -1,7 +1,7 @@
 import type { ProblemCode } from "../problems";
 import type { RoomEvent, StoredMessage } from "../room/model";
 import type { Chip } from "./chips";
-import type { MessageRef } from "@alcove/protocol";
+import type { Attachment, MessageRef } from "@alcove/protocol";
 
 export type Tick =
   "queued" | "failed" | "sent" | "read-by-some" | "read-by-all";
@@ -13,6 +13,7 @@ export type Quote = { ref: MessageRef } & (
       author: string | null;
       type: StoredMessage["body"]["type"];
       excerpt: string;
+      attachment: Attachment | null;
     }
   | { state: "loading" | "deleted" | "before-invite" | "gone" }
 );
@@ -30,6 +31,7 @@ export interface MessageRow {
   type: StoredMessage["body"]["type"];
   /** As it was written. Screens draw it through `tameText`. */
   text: string;
+  attachment: Attachment | null;
   quote: Quote | null;
   chips: Chip[];
   /** On my own messages only. */

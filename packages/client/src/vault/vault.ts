@@ -132,6 +132,7 @@ export class Vault {
     await biometrics.forget();
     await secrets.remove(SECRET_NAME);
     await disk.destroyAll();
+    await this.ports.files.removeAll();
   }
 
   private open(vaultKey: Bytes | null): OpenVault | null {

@@ -7,6 +7,7 @@ import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
 import { radius, size, space, themedStyles } from "../../theme";
 import { STAND_INS, timeOfDay, who } from "../../wording";
+import { AttachmentBlock, QuotedThumbnail } from "../files/AttachmentBlock";
 import { useChat } from "./chat";
 import { MessageText } from "./MessageText";
 import type { IconName } from "../../components/Icon";
@@ -44,22 +45,27 @@ export function QuoteBlock({
   const styles = useStyles();
   const isShown = quote.state === "shown";
   return (
-    <View testID="quote" style={styles.quote}>
-      {isShown && (
-        <Text variant="tag" tone="ink" numberOfLines={1}>
-          {lead}
-          {lead && quote.author === null ? "yourself" : who(quote.author)}
-        </Text>
+    <Line testID="quote" gap="sm" style={styles.quote}>
+      {isShown && quote.attachment && (
+        <QuotedThumbnail attachment={quote.attachment} />
       )}
-      <Text
-        variant="note"
-        tone={isOnWash ? "ink" : "secondary"}
-        numberOfLines={lead ? 1 : 2}
-        style={!isShown && styles.absent}
-      >
-        {quoteText(quote)}
-      </Text>
-    </View>
+      <View style={styles.quoted}>
+        {isShown && (
+          <Text variant="tag" tone="ink" numberOfLines={1}>
+            {lead}
+            {lead && quote.author === null ? "yourself" : who(quote.author)}
+          </Text>
+        )}
+        <Text
+          variant="note"
+          tone={isOnWash ? "ink" : "secondary"}
+          numberOfLines={lead ? 1 : 2}
+          style={!isShown && styles.absent}
+        >
+          {quoteText(quote)}
+        </Text>
+      </View>
+    </Line>
   );
 }
 
@@ -97,6 +103,13 @@ export function Bubble({
         ) : (
           <QuoteBlock quote={quote} isOnWash={isMine} />
         ))}
+      {row.attachment && (
+        <AttachmentBlock
+          row={row}
+          attachment={row.attachment}
+          onLongPress={onLongPress}
+        />
+      )}
       <View style={styles.content}>
         {isAbsent ? (
           <Text
@@ -107,12 +120,14 @@ export function Bubble({
             {STAND_INS[row.type]}
           </Text>
         ) : (
-          <MessageText
-            text={row.text}
-            tone={isMine ? "ink" : "text"}
-            isJumbo={!quote && reactionKey(row.text) !== null}
-            style={styles.text}
-          />
+          row.text !== "" && (
+            <MessageText
+              text={row.text}
+              tone={isMine ? "ink" : "text"}
+              isJumbo={!quote && reactionKey(row.text) !== null}
+              style={styles.text}
+            />
+          )
         )}
         <Line gap="xs" style={styles.facts}>
           {row.expiresAt !== null && (
@@ -169,6 +184,7 @@ const useStyles = themedStyles((palette) => ({
   },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
   facts: { marginBottom: 1 },
+  quoted: { flexShrink: 1 },
   absent: { fontStyle: "italic" },
   quote: {
     paddingLeft: space.sm,

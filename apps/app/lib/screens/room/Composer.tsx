@@ -9,12 +9,16 @@ import { Column, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
+import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { account } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { radius, size, space, themedStyles, width } from "../../theme";
+import { FileLabel } from "../files/AttachmentBlock";
+import { AttachSheet } from "../files/AttachSheet";
 import { QuoteBlock } from "./Bubble";
 import { useChat } from "./chat";
+import type { StagedFile } from "@alcove/client";
 import type { TextInputProps } from "react-native";
 
 const DRAFT_DELAY_MS = 250;
@@ -51,18 +55,34 @@ export function Composer() {
   const [text, setText] = useDraft();
   const length = text.length < COUNT_FROM ? 0 : countCharacters(text.trim());
   const isTooLong = length > LIMITS.messageCharacters;
-  const maySend = !isTooLong && !isBlank(text);
+  const [staged, setStaged] = useState<StagedFile | null>(null);
+  const maySend = !isTooLong && (staged !== null || !isBlank(text));
+  useEffect(
+    () => () =>
+      void (
+        staged &&
+        chat.room.attachments.unstage(staged).catch(account.ports.report)
+      ),
+    [chat, staged],
+  );
+  const isSendingFile = useRef(false);
 
   async function send() {
-    if (!maySend) return;
+    if (!maySend || isSendingFile.current) return;
+    isSendingFile.current = staged !== null;
     setText("");
     chat.composer.current?.focus();
     try {
-      await chat.actions.sendText(text, replyTo?.ref);
+      await (staged
+        ? chat.actions.sendFile(staged, text, replyTo?.ref)
+        : chat.actions.sendText(text, replyTo?.ref));
+      setStaged(null);
       await chat.goToLatest();
     } catch (error) {
       setText((typedSince) => text + typedSince);
       toastFailure(error);
+    } finally {
+      isSendingFile.current = false;
     }
   }
 
@@ -90,6 +110,19 @@ export function Composer() {
           />
         </Line>
       )}
+      {staged && (
+        <Line style={styles.target}>
+          <Column grows>
+            <FileLabel attachment={staged.attachment} />
+          </Column>
+          <IconButton
+            icon="close"
+            tone="secondary"
+            label="Remove attachment"
+            onPress={() => setStaged(null)}
+          />
+        </Line>
+      )}
       {length >= COUNT_FROM && (
         <Text
           variant="caption"
@@ -103,6 +136,15 @@ export function Composer() {
         </Text>
       )}
       <Line style={styles.line}>
+        <IconButton
+          icon="attach"
+          tone="secondary"
+          label="Attach"
+          onPress={() =>
+            openDialog(<AttachSheet room={chat.room} onStaged={setStaged} />)
+          }
+          style={styles.attach}
+        />
         <Input
           ref={chat.composer}
           label="Message"
@@ -140,6 +182,7 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: space.md,
   },
   target: { paddingLeft: space.xs },
+  attach: { marginLeft: -space.sm },
   counter: { textAlign: "right" },
   line: { alignItems: "flex-end" },
   field: {

@@ -12,6 +12,8 @@ import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { space, themedStyles, useIsWide, width } from "../../theme";
 import { count, PROBLEMS, RETENTION_LABELS, roomTitle } from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
+import { RefusalNotice } from "../rooms/RefusalNotice";
+import { CallBar } from "../voice/CallBar";
 import { Chat, ChatContext, useChat } from "./chat";
 import { Composer } from "./Composer";
 import { Timeline } from "./Timeline";
@@ -22,6 +24,7 @@ function RoomHeader({ room }: { room: Room }) {
   const isWide = useIsWide();
   const facts = info && [
     info.kind === "group" ? count(info.members.length, "member") : "One-to-one",
+    ...(listing?.callers ? [`${listing.callers} in voice`] : []),
     ...(info.retention === "off"
       ? []
       : [`disappears after ${RETENTION_LABELS[info.retention]}`]),
@@ -39,6 +42,18 @@ function RoomHeader({ room }: { room: Room }) {
           onPress={() => openDialog(<InviteSheet room={room} />)}
         />
       )}
+      {listing && !listing.refusal && (
+        <IconButton
+          icon={listing.callers > 0 ? "headset" : "headset-outline"}
+          tone={listing.callers > 0 ? "action" : "text"}
+          label={
+            listing.callers > 0
+              ? `Voice room, ${listing.callers} in voice`
+              : "Voice room"
+          }
+          onPress={() => router.push(`/room/${room.id}/voice`)}
+        />
+      )}
       <IconButton
         icon="options-outline"
         label="Room settings"
@@ -48,25 +63,40 @@ function RoomHeader({ room }: { room: Room }) {
   );
 }
 
+function Footer({ isReady }: { isReady: boolean }) {
+  const styles = useStyles();
+  const { room } = useChat();
+  const refused = useMessengerView((view) =>
+    view.rooms.find(({ id, refusal }) => id === room.id && refusal),
+  );
+  if (!refused) return isReady && <Composer />;
+  return (
+    <Column style={styles.notice}>
+      <RefusalNotice room={room} listing={refused} />
+    </Column>
+  );
+}
+
 function Body() {
   const styles = useStyles();
   const { room, conversation } = useChat();
   const isReady = useStore(conversation.store, (view) => view.isReady);
   const generation = useStore(conversation.store, (view) => view.generation);
-  const isOffline = useMessengerView(
-    (view) => view.reach[room.server] === "offline",
-  );
-  const refusal = useMessengerView(
-    (view) => view.rooms.find(({ id }) => id === room.id)?.refusal,
-  );
+  const reach = useMessengerView((view) => view.reach[room.server]);
+  const isWide = useIsWide();
   return (
     <>
-      {isOffline && (
+      {!isWide && <CallBar />}
+      {(reach === "offline" || reach === "waiting") && (
         <Column style={styles.notice}>
           <Banner
             isWarning
             icon="cloud-offline-outline"
-            text="Offline. Messages will send when you reconnect."
+            text={
+              reach === "waiting"
+                ? PROBLEMS["slow-down"]
+                : "Offline. Messages will send when you reconnect."
+            }
           />
         </Column>
       )}
@@ -77,16 +107,7 @@ function Body() {
           <Waiting label="Opening the room…" />
         )}
       </Column>
-      {refusal ? (
-        <Column style={styles.notice}>
-          <Banner
-            icon="lock-closed-outline"
-            text={`${PROBLEMS[refusal]} What is on this device stays, read-only.`}
-          />
-        </Column>
-      ) : (
-        isReady && <Composer />
-      )}
+      <Footer isReady={isReady} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { host } from "../../platform/host";
 import { useRoom } from "../../state/useRoom";
 import { useTask } from "../../state/useTask";
 import { moment } from "../../wording";
+import { RefusalNotice } from "./RefusalNotice";
 import type { Room } from "@alcove/client";
 import type { Invite } from "@alcove/protocol";
 
@@ -67,7 +68,7 @@ function LinkCard({
 }
 
 export function InviteSheet({ room }: { room: Room }) {
-  const { info, actions } = useRoom(room);
+  const { info, listing, actions } = useRoom(room);
   const task = useTask();
   const live = info?.invite;
 
@@ -93,6 +94,8 @@ export function InviteSheet({ room }: { room: Room }) {
               ? "The link has been used. A one-to-one admits nobody else."
               : "This room has no live link. A new one opens only what is sent from now on."}
           </Text>
+        ) : listing?.refusal ? (
+          <RefusalNotice room={room} listing={listing} />
         ) : (
           <Waiting label="The link appears once the server has the room…" />
         )}

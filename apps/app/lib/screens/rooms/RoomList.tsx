@@ -9,6 +9,8 @@ import { host } from "../../platform/host";
 import { useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
 import { radius, size, space, themedStyles } from "../../theme";
+import { PROBLEMS } from "../../wording";
+import { CallBar } from "../voice/CallBar";
 import { JoinDialog } from "./JoinDialog";
 import { openFromList } from "./navigation";
 import { NewRoomDialog, NewSheet } from "./NewRoom";
@@ -48,6 +50,13 @@ function Notices() {
           isWarning
           icon="cloud-offline-outline"
           text="Offline. Trying to reconnect…"
+        />
+      )}
+      {Object.values(reach).includes("waiting") && (
+        <Banner
+          isWarning
+          icon="hourglass-outline"
+          text={PROBLEMS["slow-down"]}
         />
       )}
       {!isOffline && backup.state === "failed" && (
@@ -94,6 +103,7 @@ export function RoomList({ isSidebar }: { isSidebar?: boolean }) {
           onPress={() => openFromList("/settings")}
         />
       </Header>
+      <CallBar />
       <Notices />
       <Column grows>
         {rooms.length > 0 ? (

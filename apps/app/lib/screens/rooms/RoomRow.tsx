@@ -1,9 +1,10 @@
 import { isolate } from "@alcove/protocol";
 import { memo } from "react";
+import { Icon } from "../../components/Icon";
 import { Avatar, Badge, Column, Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
-import { radius, space, themedStyles } from "../../theme";
+import { radius, size, space, themedStyles } from "../../theme";
 import { roomTitle, shortTime, STAND_INS, who } from "../../wording";
 import { openRoom } from "./navigation";
 import type { RoomListing } from "@alcove/client";
@@ -15,7 +16,7 @@ function previewOf({
   isEntering,
   isRestoring,
 }: RoomListing): string {
-  if (refusal) return "Read-only";
+  if (refusal) return isEntering ? "Not created yet" : "Read-only";
   if (!preview) {
     if (isEntering) return "Waiting for the server…";
     return isRestoring ? "Restoring…" : "No messages yet";
@@ -72,6 +73,14 @@ export const RoomRow = memo(function RoomRow({
           >
             {preview}
           </Text>
+          {room.callers > 0 && (
+            <Line role="img" aria-label={`${room.callers} in voice`} gap="xs">
+              <Icon name="headset" size={size.smallIcon} tone="ink" />
+              <Text variant="tag" tone="ink">
+                {room.callers}
+              </Text>
+            </Line>
+          )}
           {room.unread > 0 && <Badge count={room.unread} />}
         </Line>
       </Column>

@@ -15,6 +15,8 @@ import { useTask } from "../../state/useTask";
 import { THEME_NAMES, useIsWide, width } from "../../theme";
 import { Complaint, count, moment, PROBLEMS } from "../../wording";
 import { SERVER_FIELD, serverIn } from "../onboarding/server";
+import { CallBar } from "../voice/CallBar";
+import { IceServersCard } from "./IceCards";
 import { SecurityCard } from "./SecurityCard";
 
 const THEMES = THEME_NAMES.map((name): [string, string] => [
@@ -114,12 +116,11 @@ export function AppSettings() {
   const messenger = useMessenger();
   const { theme, receipts } = useMessengerView((view) => view.preferences);
   const { notifications, crashes } = useDevice();
+  const isWide = useIsWide();
   return (
     <Screen>
-      <Header
-        title="Settings"
-        onBack={useIsWide() ? undefined : () => goBack()}
-      />
+      <Header title="Settings" onBack={isWide ? undefined : () => goBack()} />
+      {!isWide && <CallBar />}
       <Scroller maxWidth={width.settings}>
         <Card title="Theme">
           <Choices
@@ -149,6 +150,7 @@ export function AppSettings() {
           />
         </Card>
         <ServerCard />
+        <IceServersCard />
         <Card
           title="About"
           description="Alcove is open source, with no ads, analytics or tracking."

@@ -22,6 +22,7 @@ import {
   nicknameProblem,
   roomNameProblem,
 } from "../rooms/nameFields";
+import { SharedIceCard } from "./IceCards";
 import { MembersCard } from "./MembersCard";
 import type { Room, RoomActions, RoomInfo } from "@alcove/client";
 import type { Retention } from "@alcove/protocol";
@@ -185,6 +186,7 @@ function Sections({ room }: { room: Room }) {
       )}
       {props && <RetentionCard {...props} />}
       {props && <ReceiptsCard room={room} />}
+      {props && <SharedIceCard shared={props.info.ice} actions={actions} />}
       <Card>
         {mayManage && (
           <LinkRow

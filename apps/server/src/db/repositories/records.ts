@@ -14,14 +14,16 @@ export interface RecordRow {
   bytes: Bytes;
 }
 
-export type KnownRecord = Pick<RecordRow, "seq" | "kind" | "senderId">;
+export type KnownRecord = Pick<RecordRow, "seq" | "kind" | "senderId"> & {
+  size: number;
+};
 
 const STREAMS = { control: "kind <> 'content'", content: "kind = 'content'" };
 
 export const recordsTable = (sql: Sql) => ({
   async find(roomId: string, id: string): Promise<KnownRecord | undefined> {
     const [row] = await sql.query<KnownRecord>(
-      `SELECT seq, kind, sender_id AS "senderId" FROM records
+      `SELECT seq, kind, sender_id AS "senderId", COALESCE(length(bytes), 0) AS size FROM records
        WHERE room_id = $1 AND id = $2`,
       roomId,
       id,
@@ -82,14 +84,30 @@ export const recordsTable = (sql: Sql) => ({
     roomId,
   ],
 
+  /** Returns how many rooms it touched. */
   async removeExpired(now: number, most: number): Promise<number> {
-    const rows = await sql.query(
-      `DELETE FROM records WHERE (room_id, seq) IN
-         (SELECT room_id, seq FROM records WHERE expires_at <= $1 LIMIT $2)
-       RETURNING seq`,
+    const rooms = await sql.query<{
+      roomId: string;
+      first: number;
+      last: number;
+    }>(
+      `SELECT room_id AS "roomId", MIN(seq) AS first, MAX(seq) AS last
+       FROM (SELECT room_id, seq FROM records WHERE expires_at <= $1 ORDER BY expires_at LIMIT $2) AS due
+       GROUP BY room_id ORDER BY room_id`,
       now,
       most,
     );
-    return rows.length;
+    const due =
+      "FROM records WHERE room_id = $1 AND seq >= $2 AND seq <= $3 AND expires_at <= $4";
+    await sql.commit(
+      rooms.flatMap(({ roomId, first, last }): Statement[] => [
+        [
+          `UPDATE rooms SET used_bytes = used_bytes - (SELECT COALESCE(SUM(length(bytes)), 0) ${due}) WHERE id = $1`,
+          ...[roomId, first, last, now],
+        ],
+        [`DELETE ${due}`, roomId, first, last, now],
+      ]),
+    );
+    return rooms.length;
   },
 });

@@ -4,25 +4,39 @@ export interface RoomPosition {
   head: number;
   controlHead: number;
   epochSeq: number;
+  usedBytes: number;
 }
 
 export const roomsTable = (sql: Sql) => ({
   async find(id: string): Promise<RoomPosition | undefined> {
     const [row] = await sql.query<RoomPosition>(
-      `SELECT head, control_head AS "controlHead", epoch_seq AS "epochSeq"
+      `SELECT head, control_head AS "controlHead", epoch_seq AS "epochSeq", used_bytes AS "usedBytes"
        FROM rooms WHERE id = $1`,
       id,
     );
     return row;
   },
 
-  save: (id: string, room: RoomPosition): Statement => [
-    `INSERT INTO rooms (id, head, control_head, epoch_seq) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (id) DO UPDATE SET head = $2, control_head = $3, epoch_seq = $4`,
+  /** Backups count too: they are the only other thing that grows. */
+  async totalBytes(): Promise<number> {
+    const [row] = await sql.query<{ bytes: number }>(
+      `SELECT CAST((SELECT COALESCE(SUM(used_bytes), 0) FROM rooms)
+         + (SELECT COALESCE(SUM(length(cipher)), 0) FROM backups) AS BIGINT) AS bytes`,
+    );
+    return row?.bytes ?? 0;
+  },
+
+  save: (id: string, room: RoomPosition, addedBytes: number): Statement => [
+    `INSERT INTO rooms (id, head, control_head, epoch_seq, used_bytes) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (id) DO UPDATE
+     SET head = $2, control_head = $3, epoch_seq = $4, used_bytes = rooms.used_bytes + $5`,
+    ...[id, room.head, room.controlHead, room.epochSeq, addedBytes],
+  ],
+
+  addBytes: (id: string, bytes: number): Statement => [
+    "UPDATE rooms SET used_bytes = used_bytes + $1 WHERE id = $2",
+    bytes,
     id,
-    room.head,
-    room.controlHead,
-    room.epochSeq,
   ],
 
   remove: (id: string): Statement => ["DELETE FROM rooms WHERE id = $1", id],

@@ -1,0 +1,227 @@
+import { LIMITS } from "@alcove/protocol";
+import { openSettings } from "expo-linking";
+import { Redirect, router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { Banner, EmptyState, ErrorText, Line } from "../../components/layout";
+import { goBack, Header, Screen, Scroller } from "../../components/Screen";
+import { Tap } from "../../components/Tap";
+import { Text } from "../../components/Text";
+import { host } from "../../platform/host";
+import { useMessenger } from "../../state/account";
+import { useRoom, useRouteRoom } from "../../state/useRoom";
+import { useTask } from "../../state/useTask";
+import { radius, size, space, themedStyles, width } from "../../theme";
+import { PROBLEMS, roomTitle } from "../../wording";
+import { ParticipantTile } from "./ParticipantTile";
+import type { IconName } from "../../components/Icon";
+import type { Room } from "@alcove/client";
+
+const ADDRESSES =
+  "Audio is end-to-end encrypted. People in a call can see each other's network address.";
+const ENDINGS = {
+  ...PROBLEMS,
+  elsewhere: "You joined this call on another device.",
+};
+
+interface ControlProps {
+  icon: IconName;
+  label: string;
+  isOn?: boolean;
+  isDanger?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+function Control({ icon, isOn, isDanger, ...tap }: ControlProps) {
+  const styles = useStyles();
+  const tone = isDanger ? "onDanger" : isOn ? "onAction" : "ink";
+  return (
+    <Tap
+      {...tap}
+      {...(isOn !== undefined && { role: "switch", "aria-checked": isOn })}
+      style={styles.control}
+    >
+      <Line style={[styles.disc, isOn && styles.on, isDanger && styles.danger]}>
+        <Icon name={icon} tone={tone} />
+      </Line>
+      <Text variant="caption">{tap.label}</Text>
+    </Tap>
+  );
+}
+
+function InCall() {
+  const styles = useStyles();
+  const { voice, ports } = useMessenger();
+  const { participants, isMuted, isSoundOff, isListenOnly, output } = useStore(
+    voice.store,
+  );
+  const isEarpiece = output === "earpiece";
+  return (
+    <>
+      <Scroller maxWidth={width.settings}>
+        {participants.some(({ connection }) => connection === "failed") && (
+          <Banner
+            isWarning
+            icon="warning-outline"
+            text="Couldn't connect: add a TURN server"
+          />
+        )}
+        {participants.some(({ connection }) => connection === "failed") && (
+          <Button
+            kind="outline"
+            label="Open ICE servers"
+            onPress={() => router.push("/settings")}
+          />
+        )}
+        {isListenOnly && (
+          <Banner
+            icon="ear-outline"
+            text="You're listening only. Nobody can hear you."
+          />
+        )}
+        <Line role="list" aria-label="In the call" gap="md" style={styles.grid}>
+          {participants.map((participant) => (
+            <ParticipantTile key={participant.id} participant={participant} />
+          ))}
+        </Line>
+        <Text variant="caption" tone="secondary" centred>
+          {ADDRESSES}
+        </Text>
+      </Scroller>
+      <Line gap="sm" style={styles.controls}>
+        <Control
+          icon={isMuted ? "mic-off" : "mic-outline"}
+          label="Mute"
+          isOn={isMuted}
+          disabled={isListenOnly}
+          onPress={() => voice.setMuted(!isMuted)}
+        />
+        <Control
+          icon={isSoundOff ? "volume-mute" : "volume-mute-outline"}
+          label="Sound off"
+          isOn={isSoundOff}
+          onPress={() => voice.setSoundOff(!isSoundOff)}
+        />
+        {ports.audio.route && (
+          <Control
+            icon={isEarpiece ? "volume-high-outline" : "ear-outline"}
+            label={isEarpiece ? "Speaker" : "Earpiece"}
+            onPress={() => voice.setOutput(isEarpiece ? "speaker" : "earpiece")}
+          />
+        )}
+        <Control
+          isDanger
+          icon="exit-outline"
+          label="Leave"
+          onPress={() => voice.leave()}
+        />
+      </Line>
+    </>
+  );
+}
+
+function Lobby({ room, callers }: { room: Room; callers: number }) {
+  const { voice } = useMessenger();
+  const ended = useStore(voice.store, (view) =>
+    view.ended?.roomId === room.id ? view.ended.cause : null,
+  );
+  const task = useTask();
+  const [isDenied, setIsDenied] = useState(false);
+  const join = (isListenOnly: boolean) =>
+    task.run(async () =>
+      setIsDenied(!(await voice.join(room, { isListenOnly }))),
+    );
+  const howToAllow = host.isBrowser
+    ? "Allow it for this site from the icon in the address bar, or just listen."
+    : "Allow it in the system's settings, or just listen.";
+  return (
+    <Scroller maxWidth={width.form}>
+      <EmptyState
+        icon={isDenied ? "mic-off-outline" : "headset-outline"}
+        title={
+          isDenied
+            ? "The microphone is off limits"
+            : callers === 0
+              ? "Nobody is in voice"
+              : `${callers} of ${LIMITS.voiceSeats} in voice`
+        }
+        detail={isDenied ? howToAllow : ADDRESSES}
+      >
+        <Button
+          isPill
+          label="Join"
+          isBusy={task.isBusy}
+          onPress={() => join(false)}
+        />
+        {isDenied && (
+          <Button
+            isPill
+            kind="outline"
+            label="Join listen-only"
+            onPress={() => join(true)}
+          />
+        )}
+        {isDenied && !host.isBrowser && (
+          <Button
+            kind="quiet"
+            role="link"
+            label="Open system settings"
+            onPress={() => openSettings()}
+          />
+        )}
+        <ErrorText centred>{task.error ?? (ended && ENDINGS[ended])}</ErrorText>
+      </EmptyState>
+    </Scroller>
+  );
+}
+
+function VoiceRoom({ room }: { room: Room }) {
+  const { listing } = useRoom(room);
+  const isInCall = useStore(
+    useMessenger().voice.store,
+    (view) => view.roomId === room.id,
+  );
+  return (
+    <Screen>
+      <Header
+        title="Voice room"
+        subtitle={listing && roomTitle(listing)}
+        onBack={() => goBack(`/room/${room.id}`)}
+      />
+      {isInCall ? (
+        <InCall />
+      ) : (
+        <Lobby room={room} callers={listing?.callers ?? 0} />
+      )}
+    </Screen>
+  );
+}
+
+export function VoiceScreen() {
+  const room = useRouteRoom();
+  return room ? <VoiceRoom room={room} /> : <Redirect href="/" />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  grid: { flexWrap: "wrap", alignItems: "stretch" },
+  controls: {
+    justifyContent: "center",
+    padding: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+  },
+  control: { width: 72, alignItems: "center", gap: space.xs },
+  disc: {
+    width: size.floating,
+    height: size.floating,
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: palette.wash,
+  },
+  on: { backgroundColor: palette.action },
+  danger: { backgroundColor: palette.danger },
+}));

@@ -1,0 +1,5 @@
+export default {
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+};

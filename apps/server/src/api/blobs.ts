@@ -1,0 +1,105 @@
+import { pipeline } from "node:stream/promises";
+import {
+  equalBytes,
+  field,
+  fromHex,
+  LARGEST_BLOB,
+  Refusal,
+  toHex,
+} from "@alcove/protocol";
+import { Router } from "express";
+import { z } from "zod";
+import { crypto } from "../crypto";
+import { collect } from "../log/purge";
+import { memberOf, signerOf } from "./signed";
+import type { Context } from "../context";
+import type { Bytes } from "@alcove/protocol";
+
+const UNCLAIMED_MS = 86_400_000;
+const STALL_MS = 60_000;
+
+// The hash is declared, so that the signature is checked before a byte is taken.
+const uploadSchema = z.object({
+  room: field.uuid,
+  sha256: field.hash,
+  size: z.coerce.number().int().positive(),
+});
+
+async function* verified(
+  body: AsyncIterable<Bytes>,
+  size: number,
+  sha256: Bytes,
+) {
+  const hasher = crypto.sha256Stream();
+  let left = size;
+  for await (const piece of body) {
+    if ((left -= piece.length) < 0) throw new Refusal("too-large");
+    hasher.update(piece);
+    yield piece;
+  }
+  if (left > 0 || !equalBytes(hasher.digest(), sha256))
+    throw new Refusal("malformed");
+}
+
+export function blobRoutes(context: Context) {
+  const { tables, blobs, guard } = context;
+  return Router()
+    .post("/blobs", async (request, response) => {
+      const upload = uploadSchema.safeParse({
+        ...request.query,
+        size: request.get("content-length"),
+      });
+      if (!upload.success) throw new Refusal("malformed");
+      const { room: roomId, size } = upload.data;
+      const sha256 = fromHex(upload.data.sha256);
+      if (size > LARGEST_BLOB) throw new Refusal("too-large");
+      const uploaderId = await memberOf(
+        context,
+        roomId,
+        await signerOf(context, request, sha256),
+      );
+
+      using _slot = guard.uploads.enter(request.ip ?? "");
+      await guard.storage.take(
+        (await tables.rooms.find(roomId))?.usedBytes ?? 0,
+        size,
+      );
+      const id = toHex(crypto.random(16));
+      // The row comes first, so that no file is ever without one.
+      await tables.sql.commit([
+        tables.rooms.addBytes(roomId, size),
+        tables.blobs.insert(
+          { id, roomId, uploaderId, size },
+          context.now() + UNCLAIMED_MS,
+        ),
+      ]);
+      try {
+        request.setTimeout(STALL_MS, () => request.destroy());
+        await blobs.put(id, verified(request, size, sha256));
+        if (!(await tables.blobs.findLive(id, context.now())))
+          throw new Refusal("unknown-blob");
+      } catch (error) {
+        await blobs.remove(id);
+        await tables.sql.commit([tables.blobs.condemn(id)]);
+        await collect(context);
+        if (request.readableAborted && !(error instanceof Refusal)) return;
+        throw error;
+      }
+      response.status(201).json({ blobId: id });
+    })
+    .get("/blobs/:id", async (request, response) => {
+      const key = await signerOf(context, request);
+      const blob = await tables.blobs.findLive(
+        request.params.id,
+        context.now(),
+      );
+      if (!blob) throw new Refusal("unknown-blob");
+      await memberOf(context, blob.roomId, key);
+      response
+        .type("application/octet-stream")
+        .set("Content-Length", String(blob.size));
+      await pipeline(blobs.get(blob.id), response).catch(() =>
+        response.destroy(),
+      );
+    });
+}

@@ -1,0 +1,31 @@
+import { Command } from "commander";
+import { version } from "../../package.json";
+import { backup } from "./backup";
+import { dataDirOption, startOptions } from "./options";
+import { start } from "./start";
+import { status } from "./status";
+import type { WebFiles } from "../api/webApp";
+import type { StartFlags } from "./start";
+
+export async function runCommandLine(webFiles: WebFiles): Promise<void> {
+  const program = new Command("alcove-server").version(version);
+  const starting = program
+    .command("start")
+    .description("run the server and its web app")
+    .action((flags: StartFlags) => start(flags, webFiles));
+  for (const option of startOptions()) starting.addOption(option);
+  program
+    .command("status")
+    .description("say whether it is running, and what it holds")
+    .addOption(dataDirOption())
+    .action(status);
+  program
+    .command("backup")
+    .description("take a consistent copy, also while the server runs")
+    .argument("<folder>", "a new folder for the copy")
+    .addOption(dataDirOption())
+    .action(backup);
+  await program
+    .parseAsync()
+    .catch((error: Error) => program.error(`error: ${error.message}`));
+}

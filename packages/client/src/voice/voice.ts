@@ -1,0 +1,193 @@
+import { LIMITS, Refusal } from "@alcove/protocol";
+import { deepEqual } from "fast-equals";
+import { createStore } from "zustand/vanilla";
+import { Problem } from "../problems";
+import { Call } from "./call";
+import { orderIceServers } from "./iceServers";
+import type { Messenger } from "../messenger";
+import type { AudioOutput } from "../ports";
+import type { Room } from "../room/room";
+import type { CallEnd } from "./call";
+
+const LEVELS_EVERY_MS = 250;
+const SPEAKING_LEVEL = 0.02;
+/** Keeps a ring from flickering between words. */
+const SPEAKING_HOLD_MS = 700;
+
+export interface Participant {
+  id: string;
+  /** Null for this identity. */
+  name: string | null;
+  isMuted: boolean;
+  isSpeaking: boolean;
+  connection: "connecting" | "connected" | "failed";
+}
+
+export interface CallView {
+  /** The room whose call this device is in. */
+  roomId: string | null;
+  participants: Participant[];
+  isListenOnly: boolean;
+  isMuted: boolean;
+  isSoundOff: boolean;
+  output: AudioOutput;
+  /** Why the last call ended, unless the user left it. */
+  ended: { roomId: string; cause: CallEnd } | null;
+}
+
+const IDLE: CallView = {
+  roomId: null,
+  participants: [],
+  isListenOnly: false,
+  isMuted: false,
+  isSoundOff: false,
+  output: "speaker",
+  ended: null,
+};
+
+/** The one call that this device can be in, and its controls. */
+export class Voice {
+  readonly store = createStore<CallView>(() => IDLE);
+  call: Call | null = null;
+  private attempt = 0;
+  private cleanups: (() => void)[] = [];
+  private readonly spokeAt = new Map<string, number>();
+
+  constructor(private readonly messenger: Messenger) {}
+
+  /** Resolves with false, and joins nothing, if the microphone is wanted and denied. */
+  async join(room: Room, { isListenOnly = false } = {}): Promise<boolean> {
+    const { ports, keeper } = this.messenger;
+    const state = await room.state();
+    const others =
+      room.session?.callers.filter(
+        ({ memberId }) => memberId !== state.me.id,
+      ) ?? [];
+    if (!room.session?.isLive) throw new Problem("unreachable");
+    if (others.length >= LIMITS.voiceSeats) throw new Refusal("voice-full");
+    this.leave();
+    const attempt = this.attempt;
+    const { stunPort } = await room.host.rest().health();
+    const microphone = isListenOnly ? null : await ports.audio.openMicrophone();
+    if (!microphone && !isListenOnly) return false;
+    if (attempt !== this.attempt) {
+      for (const track of microphone?.getTracks() ?? []) track.stop();
+      return true;
+    }
+
+    const call = (this.call = new Call(room, state, microphone, {
+      iceServers: () =>
+        orderIceServers(
+          keeper.preferences.ice,
+          state.ledger.value.settings.ice,
+          room.server,
+          stunPort,
+        ),
+      isMuted: () => this.store.getState().isMuted,
+      isSoundOff: () => this.store.getState().isSoundOff,
+      changed: () => this.publish(),
+      ended: (cause) => {
+        this.leave();
+        this.store.setState({ ended: { roomId: room.id, cause } });
+      },
+    }));
+    this.store.setState({ isListenOnly, isMuted: isListenOnly });
+    try {
+      await call.takeSeat(room.session);
+      const end = await ports.audio.begin(!isListenOnly);
+      if (this.call !== call) end();
+      else this.keepUp(call, end);
+    } catch (error) {
+      if (this.call === call) this.leave();
+      throw error;
+    }
+    return true;
+  }
+
+  leave(): void {
+    this.attempt++;
+    this.call?.close();
+    this.call = null;
+    for (const cleanup of this.cleanups.splice(0)) cleanup();
+    this.spokeAt.clear();
+    this.store.setState(IDLE);
+  }
+
+  setMuted(isMuted: boolean): void {
+    const microphone = this.call?.microphone;
+    if (!microphone) return;
+    for (const track of microphone.getAudioTracks()) track.enabled = !isMuted;
+    this.store.setState({ isMuted });
+    for (const peer of this.call?.peers.values() ?? []) peer.announce();
+    this.publish();
+  }
+
+  setSoundOff(isSoundOff: boolean): void {
+    this.store.setState({ isSoundOff });
+    for (const peer of this.call?.peers.values() ?? []) peer.applySound();
+  }
+
+  setOutput(output: AudioOutput): void {
+    this.messenger.ports.audio.route?.(output);
+    this.store.setState({ output });
+  }
+
+  private keepUp(call: Call, end: () => void): void {
+    const listening = setInterval(
+      () => void this.listen(call),
+      LEVELS_EVERY_MS,
+    );
+    this.cleanups.push(
+      end,
+      () => clearInterval(listening),
+      this.messenger.store.subscribe(call.update),
+    );
+    this.setOutput("speaker");
+  }
+
+  private async listen(call: Call): Promise<void> {
+    const now = this.messenger.ports.clock.elapsed();
+    const measure = Array.from(call.peers, async ([memberId, peer]) => {
+      const { theirs, ours } = await peer.levels();
+      if (theirs > SPEAKING_LEVEL) this.spokeAt.set(memberId, now);
+      if (ours > SPEAKING_LEVEL) this.spokeAt.set(call.me.memberId, now);
+    });
+    await Promise.allSettled(measure);
+    this.publish();
+  }
+
+  private publish(): void {
+    const { call } = this;
+    if (!call) return;
+    const now = this.messenger.ports.clock.elapsed();
+    const describe = (id: string, isMuted: boolean) => ({
+      id,
+      isMuted,
+      isSpeaking:
+        !isMuted &&
+        now - (this.spokeAt.get(id) ?? -Infinity) < SPEAKING_HOLD_MS,
+    });
+    const view = this.store.getState();
+    const participants: Participant[] = [
+      {
+        ...describe(call.me.memberId, view.isMuted),
+        name: null,
+        connection: "connected",
+      },
+      ...Array.from(call.peers, ([id, peer]): Participant => {
+        const connection = peer.isConnected
+          ? "connected"
+          : peer.hasFailed
+            ? "failed"
+            : "connecting";
+        return {
+          ...describe(id, peer.isMuted),
+          name: call.room.names[id] ?? "",
+          connection,
+        };
+      }),
+    ];
+    if (!deepEqual(participants, view.participants))
+      this.store.setState({ roomId: call.room.id, participants });
+  }
+}
