@@ -1,8 +1,16 @@
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import { readRecord } from "@alcove/protocol";
 import { TestServer } from "@alcove/testkit";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { PHONE } from "./support/person";
 
+const NOTE = {
+  name: "note.txt",
+  mimeType: "text/plain",
+  buffer: Buffer.from("a note"),
+};
+const blobs = (world) => readdirSync(join(world.server.dataDir, "blobs"));
 const DAY = 86_400_000;
 const LONG = "a long message ".repeat(200).trim();
 const ciphertexts = (world) =>
@@ -27,6 +35,8 @@ test("check 9: with retention at 1 day, a message disappears everywhere after 24
   await bo.press("Back");
   await ann.sees("Bo set new messages to disappear after 1 day");
   await ann.say(LONG);
+  await ann.sendFile("File", NOTE);
+  await expect.poll(() => blobs(world)).toHaveLength(1);
   for (const person of [bo, cy])
     await expect(person.message(LONG)).toBeVisible();
   const [, brief] = ciphertexts(world);
@@ -55,6 +65,7 @@ test("check 9: with retention at 1 day, a message disappears everywhere after 24
   }
   expect(await cy.page.evaluate(() => window.wasDrawn)).toBe(false);
   expect(ciphertexts(world)).toHaveLength(1);
+  expect([blobs(world), await ann.storedFiles()]).toEqual([[], []]);
   expect(world.server.files().includes(brief.subarray(0, 64))).toBe(false);
 });
 
@@ -65,6 +76,15 @@ test("check 10: a wipe empties the room on both devices and on the server", asyn
   const [ann, bo] = (await gather(["Bo", PHONE])).people;
   await ann.say("one");
   await bo.say("two");
+  await bo.sendFile("File", NOTE);
+  await ann.press(/^note.txt/);
+  await Promise.all([ann.page.waitForEvent("download"), ann.press("Save")]);
+  await ann.press("Close");
+  expect(
+    [blobs(world), await ann.storedFiles(), await bo.storedFiles()].map(
+      (list) => list.length,
+    ),
+  ).toEqual([1, 1, 1]);
   await expect(ann.message("one").getByLabel("Read by all")).toBeVisible();
   const wiped = ciphertexts(world);
   const shelves = await Promise.all(
@@ -101,7 +121,14 @@ test("check 10: a wipe empties the room on both devices and on the server", asyn
   expect(wiped.map((bytes) => world.server.files().includes(bytes))).toEqual([
     false,
     false,
+    false,
   ]);
+  expect([
+    blobs(world),
+    world.server.rows("SELECT id FROM blobs"),
+    await ann.storedFiles(),
+    await bo.storedFiles(),
+  ]).toEqual([[], [], [], []]);
   await bo.say("afresh");
   await ann.seesTexts(["afresh"]);
 });

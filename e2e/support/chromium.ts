@@ -26,5 +26,7 @@ export const launchOptions = {
     "--disable-gpu",
     "--disable-quic",
     "--disable-sync",
+    "--allow-loopback-in-peer-connection",
+    "--use-fake-device-for-media-stream",
   ],
 };

@@ -1,6 +1,7 @@
 import { World } from "@alcove/testkit";
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
+import { watchCalls } from "./calls";
 import { DESKTOP, Person } from "./person";
 import type { BrowserContext, BrowserContextOptions } from "@playwright/test";
 
@@ -36,8 +37,11 @@ export const test = base.extend<Fixtures>({
           ? options
           : await browser.newContext({ locale: "en-GB", ...options });
       contexts.push(context);
-      context.on("request", (request) =>
-        contacted.add(new URL(request.url()).origin),
+      context.on(
+        "request",
+        (request) =>
+          request.url().startsWith("data:") ||
+          contacted.add(new URL(request.url()).origin),
       );
       context.on("weberror", (error) =>
         faults.push(String(error.error().stack)),
@@ -46,6 +50,7 @@ export const test = base.extend<Fixtures>({
         if (message.text().includes("Content Security Policy"))
           faults.push(message.text());
       });
+      await context.addInitScript(watchCalls);
       const page = await context.newPage();
       page.on("websocket", (socket) =>
         contacted.add(new URL(socket.url().replace("ws", "http")).origin),

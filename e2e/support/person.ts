@@ -1,6 +1,6 @@
 import { PIN } from "@alcove/testkit";
 import { expect } from "@playwright/test";
-import type { Locator, Page } from "@playwright/test";
+import type { FileChooser, Locator, Page } from "@playwright/test";
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -179,6 +179,41 @@ export class Person {
     await this.field("Message").fill(text);
     await this.press("Send");
     await expect(this.message(text).last()).toBeVisible();
+  }
+
+  /** Picks a file through the Attach sheet. It is sent with the next Send. */
+  async attach(
+    via: "Photo" | "File",
+    file: Parameters<FileChooser["setFiles"]>[0],
+  ): Promise<void> {
+    await this.press("Attach");
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.press(via),
+    ]);
+    await chooser.setFiles(file);
+  }
+
+  async sendFile(...picked: Parameters<Person["attach"]>): Promise<void> {
+    await this.attach(...picked);
+    await expect(this.button("Remove attachment")).toBeVisible({
+      timeout: 60_000,
+    });
+    await this.press("Send");
+    await expect(this.button("Remove attachment")).toBeHidden();
+  }
+
+  /** The sizes of the attachments in the origin's file system. */
+  storedFiles(): Promise<number[]> {
+    return this.page.evaluate(async () => {
+      const sizes: number[] = [];
+      const folders = [await navigator.storage.getDirectory()];
+      for (const folder of folders)
+        for await (const entry of folder.values())
+          if (entry.kind === "directory") folders.push(entry);
+          else sizes.push((await entry.getFile()).size);
+      return sizes;
+    });
   }
 
   /** With a mouse. */
