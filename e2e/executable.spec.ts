@@ -8,14 +8,14 @@ import {
   scratchFolder,
   until,
 } from "@alcove/testkit";
-import { expect, test } from "./support/fixtures";
-import { DESKTOP, Person } from "./support/person";
 import {
   EXECUTABLE,
   freePort,
   makeCertificate,
   serve,
-} from "./support/programs";
+} from "@alcove/testkit/programs";
+import { expect, test } from "./support/fixtures";
+import { DESKTOP, Person } from "./support/person";
 
 let folder, program;
 test.beforeEach(() =>

@@ -3,6 +3,12 @@ import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { REPOSITORY, scratchFolder } from "@alcove/testkit";
 import {
+  EXECUTABLE,
+  freePort,
+  makeCertificate,
+  serve,
+} from "@alcove/testkit/programs";
+import {
   addTurnServer,
   expectToHear,
   heardBy,
@@ -10,12 +16,6 @@ import {
 } from "../support/calls";
 import { expect, test } from "../support/fixtures";
 import { DESKTOP, Person } from "../support/person";
-import {
-  EXECUTABLE,
-  freePort,
-  makeCertificate,
-  serve,
-} from "../support/programs";
 
 let folder, running;
 test.beforeEach(() => ([folder, running] = [scratchFolder(), []]));

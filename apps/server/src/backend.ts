@@ -1,12 +1,16 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { folderStore } from "./blobs/store";
+import { openPostgres } from "./cluster/postgres";
+import { openRedis } from "./cluster/redis";
+import { openBucket } from "./cluster/s3";
 import { openSqlite } from "./db/sqlite";
 import { memoryCounters } from "./limits/counters";
 import { memorySeats } from "./voice/seats";
 import type { BlobStore } from "./blobs/store";
 import type { Sql } from "./db/sql";
 import type { Counters } from "./limits/counters";
+import type { Relay } from "./log/relay";
 import type { VoiceSeats } from "./voice/seats";
 
 export const DATABASE_FILE = "alcove.db";
@@ -14,6 +18,10 @@ export const BLOBS_FOLDER = "blobs";
 
 export interface BackendOptions {
   dataDir: string;
+  /** With these three, any number of processes share one set of data. */
+  databaseUrl?: string;
+  redisUrl?: string;
+  s3Url?: string;
 }
 
 /** Everything that the server keeps, or shares with others like it. */
@@ -22,12 +30,38 @@ export interface Backend {
   blobs: BlobStore;
   counters: Counters;
   seats: VoiceSeats;
+  relay?: Relay;
   close(): Promise<void>;
 }
 
+/** Names the part and the cause, and never the address, which holds a password. */
+const reaching = <T>(part: string, attempt: Promise<T>) =>
+  attempt.catch((cause: { code?: string }) =>
+    Promise.reject(
+      new Error(`Cannot reach ${part} (${cause.code ?? "no answer"}).`),
+    ),
+  );
+
 export async function openBackend({
   dataDir,
+  databaseUrl,
+  redisUrl,
+  s3Url,
 }: BackendOptions): Promise<Backend> {
+  if (databaseUrl && redisUrl && s3Url) {
+    const shared = openPostgres(databaseUrl);
+    await reaching("PostgreSQL", shared.query("SELECT 1"));
+    const blobs = await reaching("the S3 bucket", openBucket(s3Url));
+    const redis = await reaching("Valkey or Redis", openRedis(redisUrl));
+    return {
+      ...redis,
+      sql: shared,
+      blobs,
+      close: () => shared.close().finally(redis.close),
+    };
+  }
+  if (databaseUrl || redisUrl || s3Url)
+    throw new Error("--database-url, --redis-url and --s3-url go together.");
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const sql = openSqlite(join(dataDir, DATABASE_FILE));
   return {

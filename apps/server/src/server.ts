@@ -8,6 +8,7 @@ import { migrate } from "./db/migrate";
 import { openTables } from "./db/tables";
 import { Guard } from "./limits/guard";
 import { DEFAULT_LIMITS } from "./limits/settings";
+import { followOthers } from "./log/follower";
 import { Hub } from "./log/hub";
 import { PURGE_EVERY_MS, purgeExpired } from "./log/purge";
 import { RoomLog } from "./log/roomLog";
@@ -58,8 +59,9 @@ export async function startServer(
     options.creationToken,
   );
   const stores = { tables, guard, blobs: backend.blobs, now };
-  const hub = new Hub();
+  const hub = new Hub(backend.relay);
   const log = new RoomLog(stores, hub);
+
   const context: Context = {
     ...stores,
     hub,
@@ -70,6 +72,8 @@ export async function startServer(
     trustsProxy: proxyAddress.compile(options.trustedProxies ?? []),
   };
 
+  const stopFollowing =
+    backend.relay && (await followOthers(backend.relay, context));
   const app = createHttpApp(context, options.webFiles ?? {});
   const http = tls ? createTlsServer(tls, app) : createServer(app);
   // A 100 MB upload on a slow line takes longer than Node's five minutes.
@@ -110,6 +114,7 @@ export async function startServer(
       while (guard.uploads.total > 0 && performance.now() < deadline)
         await Bun.sleep(20);
       http.closeAllConnections();
+      stopFollowing?.();
       await Promise.all([log.idle(), purging]);
       await backend.close();
     },

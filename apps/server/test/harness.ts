@@ -1,9 +1,12 @@
-import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { buffer } from "node:stream/consumers";
 import * as protocol from "@alcove/protocol";
+import { openBackend } from "../src/backend";
 import { crypto } from "../src/crypto";
 import { startServer } from "../src/server";
+import type { BackendOptions } from "../src/backend";
 import type { ServerOptions } from "../src/server";
 import type {
   Body,
@@ -14,22 +17,55 @@ import type {
   ServerEvent,
 } from "@alcove/protocol";
 
-export async function startScratchServer(options: Partial<ServerOptions> = {}) {
+/** Set by `test:cluster`, which runs the same tests on two servers that share everything. */
+const CLUSTER = JSON.parse(
+  process.env.ALCOVE_TEST_CLUSTER ?? "null",
+) as Required<Omit<BackendOptions, "dataDir">> | null;
+
+async function emptyCluster({
+  databaseUrl,
+  redisUrl,
+}: NonNullable<typeof CLUSTER>) {
+  await using postgres = new Bun.SQL(databaseUrl);
+  await postgres
+    .unsafe("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+    .simple();
+  const redis = new Bun.RedisClient(redisUrl);
+  await redis.send("FLUSHALL", []).finally(() => redis.close());
+}
+
+export async function startScratchServer(changes: Partial<ServerOptions> = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "alcove-"));
-  const server = await startServer({
+  const options = {
     port: 0,
     host: "127.0.0.1",
     dataDir,
-    ...options,
-  });
+    ...CLUSTER,
+    ...changes,
+  };
+  if (CLUSTER) await emptyCluster(CLUSTER);
+  const server = await startServer(options);
+  const servers = [server, ...(CLUSTER ? [await startServer(options)] : [])];
+  const { sql, blobs, close } = await openBackend(options);
+  otherServer = servers[1]?.url;
   async function dispose() {
-    await server.stop();
+    await Promise.all([...servers.map((it) => it.stop()), close()]);
     rmSync(dataDir, { recursive: true });
   }
-  const holdsBlob = async (id: string) =>
-    existsSync(join(dataDir, "blobs", id));
-  return { ...server, urls: [server.url], dataDir, holdsBlob, dispose };
+  const holdsBlob = (id: string) =>
+    buffer(blobs.get(id)).then(Boolean, () => false);
+  return {
+    ...server,
+    urls: servers.map(({ url }) => url),
+    dataDir,
+    sql,
+    holdsBlob,
+    dispose,
+  };
 }
+
+/** Where members other than the admin connect, if there is a second server. */
+let otherServer: string | undefined;
 
 /** A bare socket that sends whatever a test tells it to. */
 export async function dial(url: string, address?: string) {
@@ -122,7 +158,7 @@ export async function foundedRoom(url: string, address?: string) {
       ...{ roomId, sender, epoch, body, salt: crypto.random(16) },
       ...{ after: 0, sentAt: 1, expiresAt: null, ...changes },
     });
-  async function newcomer(at = url) {
+  async function newcomer(at = otherServer ?? url) {
     const keys = await protocol.deriveMemberKeys(
       crypto,
       crypto.random(32),
@@ -137,7 +173,7 @@ export async function foundedRoom(url: string, address?: string) {
     });
     return { keys, join, line: await dial(at) };
   }
-  async function member(at = url) {
+  async function member(at = otherServer ?? url) {
     const it = await newcomer(at);
     await it.line.send(it.join);
     await it.line.ask(it.line.prove("subscribe", it.keys, roomId));

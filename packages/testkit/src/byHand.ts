@@ -61,10 +61,10 @@ export function quickSealer({ signingSecret, signingKey }: SigningKeys) {
     format: "jwk",
     key: { kty: "OKP", crv: "Ed25519", d, x },
   });
-  return (letter: Omit<Letter, "salt">) => {
+  return (letter: Omit<Letter, "salt">, salt = nodePrimitives.random(16)) => {
     const fields = envelopeFields(nodePrimitives, {
       ...letter,
-      salt: nodePrimitives.random(16),
+      salt,
     });
     const body = pack(fields);
     return {

@@ -1,7 +1,6 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { authorize, deriveBackupKeys, pack } from "@alcove/protocol";
-import { Database } from "bun:sqlite";
 import { afterAll, beforeAll, expect, test } from "bun:test";
 import { startScratchServer } from "../../test/harness";
 import { crypto } from "../crypto";
@@ -58,11 +57,9 @@ test("a backup is replaced only by someone who has seen it, and is dated to the 
   expect(await put(second, crypto.sha256(second))).toBe(412);
   expect(await put(second, crypto.sha256(first))).toBe(204);
   expect(await (await request(keys, "GET")).bytes()).toEqual(second);
-  const database = new Database(join(server.dataDir, "alcove.db"));
   expect(
-    database.query("SELECT updated_at % 86400000 AS rest FROM backups").all(),
+    await server.sql.query("SELECT updated_at % 86400000 AS rest FROM backups"),
   ).toEqual([{ rest: 0 }]);
-  database.close();
 });
 
 test("a request is bound to its key, method, origin, body and time", async () => {

@@ -64,6 +64,12 @@ function setting(flags: string, description: string): Option {
 export const dataDirOption = () =>
   setting("--data-dir <folder>", "where the data is kept").default("data");
 
+export const clusterOptions = () => [
+  setting("--database-url <url>", "postgres://user:password@host/database"),
+  setting("--redis-url <url>", "redis://host:port, for Valkey or Redis"),
+  setting("--s3-url <url>", "https://key:secret@host/bucket?region=name"),
+];
+
 export const startOptions = () => [
   setting("--port <number>", "port to listen on")
     .argParser(readPort)
@@ -76,6 +82,7 @@ export const startOptions = () => [
     "the https address that clients use",
   ).argParser(listOf(readPublicUrl)),
   dataDirOption(),
+  ...clusterOptions(),
   setting("--tls-cert <file>", "certificate chain, in PEM"),
   setting("--tls-key <file>", "its private key, in PEM"),
   setting(

@@ -1,7 +1,8 @@
 import { Command } from "commander";
 import { version } from "../../package.json";
 import { backup } from "./backup";
-import { dataDirOption, startOptions } from "./options";
+import { importFolder } from "./importFolder";
+import { clusterOptions, dataDirOption, startOptions } from "./options";
 import { start } from "./start";
 import { status } from "./status";
 import type { WebFiles } from "../api/webApp";
@@ -25,6 +26,12 @@ export async function runCommandLine(webFiles: WebFiles): Promise<void> {
     .argument("<folder>", "a new folder for the copy")
     .addOption(dataDirOption())
     .action(backup);
+  const importing = program
+    .command("import")
+    .description("copy a data folder into PostgreSQL and S3")
+    .action(importFolder);
+  for (const option of [dataDirOption(), ...clusterOptions()])
+    importing.addOption(option);
   await program
     .parseAsync()
     .catch((error: Error) => program.error(`error: ${error.message}`));

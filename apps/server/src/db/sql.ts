@@ -7,6 +7,11 @@ export interface Sql {
   query<Row>(...statement: Statement): Promise<Row[]>;
   /** All or nothing, and on disk when it resolves. */
   commit(statements: Statement[]): Promise<void>;
+  /** Commits what `decide` returns, while no other process does so under one of `names`. */
+  commitAlone(
+    names: string[],
+    decide: () => Promise<Statement[]>,
+  ): Promise<void>;
   /** Removes what deleted rows left behind in the database's files. */
   scrub(): Promise<void>;
   close(): Promise<void>;

@@ -24,6 +24,8 @@ export function openSqlite(path: string): Sql {
     query: async <Row>(text: string, ...values: SqlValue[]) =>
       prepare(text).all(...values) as Row[],
     commit: async (statements) => runAll.immediate(statements),
+    // One process owns the file.
+    commitAlone: async (_, decide) => runAll.immediate(await decide()),
     async scrub() {
       database.run("PRAGMA wal_checkpoint(TRUNCATE)");
     },

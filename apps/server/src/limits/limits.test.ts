@@ -183,7 +183,7 @@ test("a slow reader is dropped, and the others go on", async () => {
       socket.on("error", () => client.destroy());
   }).listen(0, "127.0.0.1");
   await once(relay, "listening");
-  const { keys } = await room.member();
+  const { keys } = await room.member(server.url);
   const slow = await dial(`http://127.0.0.1:${relay.address().port}`);
   await slow.ask(slow.prove("subscribe", keys, room.roomId, server.url));
   upstream.pause();

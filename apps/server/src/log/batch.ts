@@ -23,8 +23,6 @@ export interface Admission {
   seq: number;
   /** False for a repeat, and for a record that changes nothing. */
   isNew: boolean;
-  /** The members after this record, if it drops any. */
-  remaining?: Governance["members"];
 }
 
 export interface Offer {
@@ -37,8 +35,9 @@ export interface Offer {
 export interface BatchRules {
   /** Every new `seq` is above this, even in a database restored from a copy. */
   seqFloor: number;
-  /** Epochs, by hash, that take no joins or settings while the admin signs again. */
-  held: { has(hash: string): boolean; set(hash: string, on: true): void };
+  /** A held epoch takes no joins or settings, while the admin signs again. */
+  isHeld(epochHash: string): boolean;
+  hold(epochHash: string): void;
 }
 
 /** Decides a group of records, and collects what one commit must write. */
@@ -51,7 +50,7 @@ export class Batch {
   private readonly moved = new Set<string>();
   private readonly claimed = new Set<string>();
   private readonly writes: Statement[] = [];
-  private readonly added = new Map<string, KnownRecord>();
+  private readonly known = new Map<string, KnownRecord | undefined>();
 
   constructor(
     private readonly stores: Stores,
@@ -61,16 +60,29 @@ export class Batch {
     this.tables = stores.tables;
   }
 
+  /** Reads, side by side, what deciding these records needs. */
+  async prepare(offers: Offer[]): Promise<void> {
+    const records = offers.map(({ record }) => record);
+    const rooms = Array.from(
+      new Set(records.map(({ fields }) => fields.roomId)),
+      async (id) => {
+        const stored = await this.states.load(id);
+        this.rooms.set(id, stored);
+        this.weights.set(id, stored?.usedBytes ?? 0);
+      },
+    );
+    const repeats = records.map(async (record) => {
+      if (record.type !== "envelope") return;
+      const { roomId, id } = record.fields;
+      this.known.set(roomId + id, await this.tables.records.find(roomId, id));
+    });
+    await Promise.all([...rooms, ...repeats]);
+  }
+
   /** Takes a record whose signatures were checked, or throws a `Refusal`. */
   async admit(offer: Offer): Promise<Admission> {
     const { record } = offer;
-    const { roomId } = record.fields;
-    if (!this.rooms.has(roomId)) {
-      const stored = await this.states.load(roomId);
-      this.rooms.set(roomId, stored);
-      this.weights.set(roomId, stored?.usedBytes ?? 0);
-    }
-    const room = this.rooms.get(roomId) ?? null;
+    const room = this.rooms.get(record.fields.roomId) ?? null;
     return record.type === "envelope"
       ? this.admitEnvelope(room, record)
       : this.admitControl(room, record, offer);
@@ -138,7 +150,7 @@ export class Batch {
         records.blank(roomId, replaces),
         blobs.condemnEnvelope(roomId, replaces),
       );
-      this.added.set(roomId + replaces, { ...target, size: 0 });
+      this.known.set(roomId + replaces, { ...target, size: 0 });
       next.usedBytes -= target.size;
       this.erases = true;
     }
@@ -199,23 +211,19 @@ export class Batch {
         { seq, id, kind, senderId: null, expiresAt: null, bytes },
       );
     }
-    return {
-      seq,
-      isNew: true,
-      remaining: dropped.length ? members : undefined,
-    };
+    return { seq, isNew: true };
   }
 
   private requireAccounts(room: Governance, epoch: Signed<"epoch">): void {
     if (accountsForAll(room, epoch.fields)) return;
     // What the admin lacks is already on its way down their subscription.
-    this.rules.held.set(room.hash, true);
+    this.rules.hold(room.hash);
     throw new Refusal("unaccounted");
   }
 
   private requireCalm(room: Governance): void {
     if (
-      this.rules.held.has(room.hash) ||
+      this.rules.isHeld(room.hash) ||
       room.unsettled.length >= LIMITS.unsettledRecords
     )
       throw new Refusal("busy");
@@ -249,7 +257,7 @@ export class Batch {
     const size = row.bytes.length;
     this.rooms.set(roomId, { ...room, usedBytes: room.usedBytes + size });
     this.moved.add(roomId);
-    this.added.set(roomId + row.id, { ...row, size });
+    this.known.set(roomId + row.id, { ...row, size });
     this.writes.push(this.tables.records.insert(roomId, row));
   }
 
@@ -258,6 +266,8 @@ export class Batch {
   }
 
   private async find(roomId: string, id: string) {
-    return this.added.get(roomId + id) ?? this.tables.records.find(roomId, id);
+    return this.known.has(roomId + id)
+      ? this.known.get(roomId + id)
+      : this.tables.records.find(roomId, id);
   }
 }

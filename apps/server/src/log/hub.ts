@@ -1,5 +1,6 @@
-import { pack } from "@alcove/protocol";
-import type { Admission } from "./batch";
+import { memberIdOf, pack } from "@alcove/protocol";
+import { crypto } from "../crypto";
+import type { Relay } from "./relay";
 import type { Bytes, LogRecord, RoomNews, ServerEvent } from "@alcove/protocol";
 
 export interface Listener {
@@ -14,32 +15,29 @@ export interface Seat {
   key: Bytes;
   /** The room is on this device's screen, so it wants everyone's receipts. */
   watching: boolean;
-  /** Set while this connection holds the member's voice seat. */
-  callId: string | null;
+  /** Set once this connection has taken the member's voice seat. */
+  call: { callId: string; holder: string } | null;
 }
 
-/** Delivers committed records to the connections of this process. */
+/** Delivers to the connections of this process. */
 export class Hub {
+  /** How far each room that has a seat here has been delivered. */
+  readonly positions = new Map<string, number>();
+  onUnseated: (roomId: string, seat: Seat) => void = () => {};
   private readonly rooms = new Map<string, Set<Seat>>();
 
-  onUnseated: (roomId: string, seat: Seat) => void = () => {};
+  constructor(readonly relay?: Relay) {}
 
   seatsIn(roomId: string): Iterable<Seat> {
     return this.rooms.get(roomId) ?? [];
   }
 
-  /** News that is not in the log: for the whole room, or for one member who is in voice. */
-  tell(news: RoomNews, callerId?: string): void {
-    const event = pack(news);
-    for (const seat of this.seatsIn(news.roomId))
-      if (!callerId || (seat.memberId === callerId && seat.callId))
-        seat.listener.push(event);
-  }
-
-  seat(roomId: string, seat: Seat): void {
+  /** The room must have been delivered up to `head`. */
+  seat(roomId: string, seat: Seat, head: number): void {
     this.unseat(roomId, seat.listener);
     seat.listener.seats.set(roomId, seat);
     this.rooms.set(roomId, (this.rooms.get(roomId) ?? new Set()).add(seat));
+    this.positions.set(roomId, head);
   }
 
   unseat(roomId: string, listener: Listener): void {
@@ -48,26 +46,52 @@ export class Hub {
     if (!seat || !seats) return;
     listener.seats.delete(roomId);
     seats.delete(seat);
-    if (seats.size === 0) this.rooms.delete(roomId);
+    if (seats.size === 0) {
+      this.rooms.delete(roomId);
+      this.positions.delete(roomId);
+    }
     this.onUnseated(roomId, seat);
   }
 
-  publish(record: LogRecord, admission: Admission, author?: Listener): void {
+  /** News that is not in the log: for the whole room, or for one member who is in voice. */
+  tell(news: RoomNews, callerId?: string): void {
+    const event = pack(news);
+    for (const seat of this.seatsIn(news.roomId))
+      if (!callerId || (seat.memberId === callerId && seat.call))
+        seat.listener.push(event);
+  }
+
+  publish(record: LogRecord, seq: number, author?: Listener): void {
     const { roomId } = record.fields;
+    const seats = this.rooms.get(roomId);
+    if (!seats) return;
+    this.positions.set(roomId, seq);
     const isWipe = record.type === "epoch" && record.fields.wipe;
     const event = pack({
       type: isWipe ? "wipe" : "message",
       roomId,
-      seq: admission.seq,
+      seq,
       record: record.bytes,
     } satisfies ServerEvent);
-    for (const seat of this.seatsIn(roomId)) {
+    const putsOut = exitsOf(record);
+    for (const seat of seats) {
       if (wants(seat, record, author)) seat.listener.push(event);
       // The record that puts a member out is the last one they get.
-      if (admission.remaining && !admission.remaining[seat.memberId])
-        this.unseat(roomId, seat.listener);
+      if (putsOut?.(seat.memberId)) this.unseat(roomId, seat.listener);
     }
   }
+}
+
+function exitsOf(
+  record: LogRecord,
+): ((memberId: string) => boolean) | undefined {
+  if (record.type === "leave") {
+    const leaver = memberIdOf(crypto, record.fields.signingKey);
+    return (memberId) => memberId === leaver;
+  }
+  if (record.type !== "epoch") return undefined;
+  const roster = new Set(record.fields.roster.map(({ id }) => id));
+  return (memberId) => !roster.has(memberId);
 }
 
 function wants(seat: Seat, record: LogRecord, author?: Listener): boolean {

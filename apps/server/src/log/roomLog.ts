@@ -1,4 +1,4 @@
-import { isRefusal, Refusal } from "@alcove/protocol";
+import { isRefusal, LIMITS, readRecord, Refusal } from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
 import { reportFailure } from "../report";
 import { Batch } from "./batch";
@@ -20,6 +20,10 @@ export interface Submission extends Offer {
 export class RoomLog {
   readonly states: RoomStates;
   private readonly rules: BatchRules;
+  private readonly held = new LRUCache<string, true>({
+    max: 1000,
+    ttl: HOLD_MS,
+  });
   private waiting: Submission[] = [];
   private turn: Promise<unknown> = Promise.resolve();
   private draining: Promise<void> | undefined;
@@ -31,7 +35,11 @@ export class RoomLog {
     this.states = new RoomStates(stores.tables);
     this.rules = {
       seqFloor: stores.now() * 1000,
-      held: new LRUCache<string, true>({ max: 1000, ttl: HOLD_MS }),
+      isHeld: (epochHash) => this.held.has(epochHash),
+      hold: (epochHash) => {
+        this.hold(epochHash);
+        hub.relay?.send({ about: "hold", epochHash });
+      },
     };
   }
 
@@ -40,23 +48,52 @@ export class RoomLog {
     this.draining ??= this.drain();
   }
 
-  /** Runs between commits, so that what it reads is all that has been delivered. */
-  between<T>(read: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(read);
+  hold(epochHash: string): void {
+    this.held.set(epochHash, true);
+  }
+
+  /** Runs between this process's commits, when nothing is half delivered. */
+  between<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.turn.then(work);
     this.turn = result.catch(() => undefined);
     return result;
   }
 
+  /** Reads from the log what another process wrote. Call it `between` commits. */
+  async deliverUpTo(roomId: string, through: number): Promise<void> {
+    const { hub, stores } = this;
+    for (
+      let after;
+      (after = hub.positions.get(roomId) ?? Infinity) < through;
+    ) {
+      const range = {
+        roomId,
+        after,
+        through,
+        stream: "all",
+        from: "oldest",
+        limit: LIMITS.pageRecords,
+      } as const;
+      const { entries, more } = await stores.tables.records.page(
+        range,
+        stores.now(),
+      );
+      for (const { seq, record } of entries)
+        hub.publish(readRecord(record), seq);
+      if (!more && hub.positions.has(roomId))
+        hub.positions.set(roomId, through);
+    }
+  }
+
   async idle(): Promise<void> {
     await this.draining;
+    await this.turn;
   }
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
       await new Promise(setImmediate);
-      const group = this.waiting;
-      this.waiting = [];
-      await this.between(() => this.commit(group));
+      await this.between(() => this.commit(this.waiting.splice(0)));
     }
     this.draining = undefined;
   }
@@ -65,16 +102,24 @@ export class RoomLog {
     const batch = new Batch(this.stores, this.states, this.rules);
     const outcomes: [Submission, Admission | Refusal][] = [];
     try {
-      for (const submission of group) {
-        const outcome = await batch
-          .admit(submission)
-          .catch((error: unknown) => {
-            if (isRefusal(error)) return error;
-            throw error;
-          });
-        outcomes.push([submission, outcome]);
-      }
-      await this.stores.tables.sql.commit(batch.statements());
+      const roomIds = group.map(({ record }) => record.fields.roomId);
+      await this.stores.tables.sql.commitAlone(roomIds, async () => {
+        await batch.prepare(group);
+        await Promise.all(
+          Array.from(batch.rooms, ([id, room]) =>
+            this.deliverUpTo(id, room?.head ?? 0),
+          ),
+        );
+        for (const submission of group) {
+          try {
+            outcomes.push([submission, await batch.admit(submission)]);
+          } catch (error) {
+            if (!isRefusal(error)) throw error;
+            outcomes.push([submission, error]);
+          }
+        }
+        return batch.statements();
+      });
     } catch (error) {
       reportFailure("Writing to the database", error);
       for (const submission of group) submission.settle(new Refusal("storage"));
@@ -87,12 +132,23 @@ export class RoomLog {
     for (const [roomId, room] of batch.rooms)
       this.states.remember(roomId, room);
     for (const [submission, outcome] of outcomes) {
-      if (outcome instanceof Refusal) submission.settle(outcome);
-      else {
-        if (outcome.isNew)
-          this.hub.publish(submission.record, outcome, submission.author);
-        submission.settle(outcome.seq);
-      }
+      if (!(outcome instanceof Refusal) && outcome.isNew)
+        this.announce(submission, outcome.seq);
+      submission.settle(outcome instanceof Refusal ? outcome : outcome.seq);
     }
+    this.hub.relay?.send({
+      about: "heads",
+      heads: Array.from(batch.rooms, ([id, room]) => [id, room?.head ?? 0]),
+    });
+  }
+
+  private announce({ record, author }: Submission, seq: number): void {
+    this.hub.publish(record, seq, author);
+    if (record.type === "envelope" && record.fields.class === "receipt")
+      this.hub.relay?.send({
+        about: "receipt",
+        seq,
+        record: Buffer.from(record.bytes).toString("base64"),
+      });
   }
 }

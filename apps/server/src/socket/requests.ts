@@ -46,9 +46,10 @@ async function subscribe(
         memberId,
         key: Uint8Array.from(key),
         watching: false,
-        callId: null,
+        call: null,
       };
-      if (peer.isOpen) context.hub.seat(roomId, seat);
+      await context.log.deliverUpTo(roomId, room.head);
+      if (peer.isOpen) context.hub.seat(roomId, seat, room.head);
       return room;
     },
   );

@@ -1,4 +1,5 @@
-import { Refusal } from "@alcove/protocol";
+import { randomUUID } from "node:crypto";
+import { pack, Refusal } from "@alcove/protocol";
 import { reportFailure } from "../report";
 import type { Hub, Seat } from "../log/hub";
 import type { VoiceSeats } from "./seats";
@@ -30,36 +31,49 @@ export class Calls {
     callId: string,
     isResuming: boolean,
   ): Promise<void> {
+    const call = { callId, holder: randomUUID() };
     if (
       !(await this.seats.take(
         roomId,
-        { memberId: seat.memberId, callId },
+        { memberId: seat.memberId, ...call },
         isResuming,
       ))
     )
       throw new Refusal("voice-full");
-    // After a change of network the dead socket lingers, and must not free this seat.
     for (const other of this.hub.seatsIn(roomId))
-      if (other.memberId === seat.memberId) other.callId = null;
-    seat.callId = callId;
-    if (seat.listener.seats.get(roomId) === seat)
-      this.hub.tell(await this.presence(roomId));
+      if (other.memberId === seat.memberId) other.call = null;
+    seat.call = call;
+    if (seat.listener.seats.get(roomId) === seat) await this.announce(roomId);
     else await this.leave(roomId, seat);
   }
 
   async leave(roomId: string, seat: Seat): Promise<void> {
-    const { memberId, callId } = seat;
-    if (!callId) return;
-    seat.callId = null;
-    await this.seats.free(roomId, { memberId, callId });
-    this.hub.tell(await this.presence(roomId));
+    const { memberId, call } = seat;
+    if (!call) return;
+    seat.call = null;
+    await this.seats.free(roomId, { memberId, ...call });
+    await this.announce(roomId);
   }
 
-  signal(roomId: string, seat: Seat, to: string, sealed: Bytes): void {
-    if (seat.callId)
-      this.hub.tell(
-        { type: "signal", roomId, from: seat.memberId, sealed },
-        to,
-      );
+  signal(roomId: string, seat: Seat, callerId: string, sealed: Bytes): void {
+    if (!seat.call) return;
+    const news = {
+      type: "signal",
+      roomId,
+      from: seat.memberId,
+      sealed,
+    } as const;
+    this.hub.tell(news, callerId);
+    this.hub.relay?.send({
+      about: "signal",
+      event: Buffer.from(pack(news)).toString("base64"),
+      callerId,
+    });
+  }
+
+  // Each process reads the list for itself: lists passed between them could cross.
+  private async announce(roomId: string): Promise<void> {
+    this.hub.relay?.send({ about: "presence", roomId });
+    this.hub.tell(await this.presence(roomId));
   }
 }

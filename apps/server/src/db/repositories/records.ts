@@ -18,7 +18,15 @@ export type KnownRecord = Pick<RecordRow, "seq" | "kind" | "senderId"> & {
   size: number;
 };
 
-const STREAMS = { control: "kind <> 'content'", content: "kind = 'content'" };
+const STREAMS = {
+  control: "kind <> 'content'",
+  content: "kind = 'content'",
+  all: "1 = 1",
+};
+
+type PageRange = Omit<EventOf<"page">, "type" | "ref" | "stream"> & {
+  stream: keyof typeof STREAMS;
+};
 
 export const recordsTable = (sql: Sql) => ({
   async find(roomId: string, id: string): Promise<KnownRecord | undefined> {
@@ -42,7 +50,7 @@ export const recordsTable = (sql: Sql) => ({
     ),
 
   /** Oldest first, and cut to about a frame's worth of bytes. */
-  async page(request: EventOf<"page">, now: number) {
+  async page(request: PageRange, now: number) {
     const { roomId, stream, after, through, from, limit } = request;
     const served = `FROM records
       WHERE room_id = $1 AND seq > $2 AND seq <= $3 AND ${STREAMS[stream]}

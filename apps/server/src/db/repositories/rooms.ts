@@ -17,6 +17,15 @@ export const roomsTable = (sql: Sql) => ({
     return row;
   },
 
+  async heads(ids: string[]): Promise<[id: string, head: number][]> {
+    const places = ids.map((_, index) => `$${index + 1}`).join();
+    const rows = await sql.query<{ id: string; head: number }>(
+      `SELECT id, head FROM rooms WHERE id IN (${places})`,
+      ...ids,
+    );
+    return rows.map(({ id, head }) => [id, head]);
+  },
+
   /** Backups count too: they are the only other thing that grows. */
   async totalBytes(): Promise<number> {
     const [row] = await sql.query<{ bytes: number }>(

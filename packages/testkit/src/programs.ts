@@ -2,7 +2,9 @@ import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { join } from "node:path";
-import { REPOSITORY, until } from "@alcove/testkit";
+import { REPOSITORY } from "./files";
+import { until } from "./until";
+import type { SpawnOptions } from "node:child_process";
 import type { AddressInfo } from "node:net";
 
 export const EXECUTABLE = join(REPOSITORY, "apps/server/dist/alcove-server");
@@ -20,7 +22,7 @@ export async function serve(
   port: number,
   command: string,
   args: string[],
-  options: { cwd?: string; env?: NodeJS.ProcessEnv } = {},
+  options: SpawnOptions = {},
 ) {
   const child = spawn(command, args, { stdio: "ignore", ...options });
   const exited = once(child, "exit");
@@ -32,6 +34,7 @@ export async function serve(
     exited.then(() => Promise.reject(new Error(`${command} ended early.`))),
   ]);
   return {
+    pid: child.pid ?? 0,
     /** Resolves with the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal);
