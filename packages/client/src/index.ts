@@ -25,3 +25,4 @@ export type { OpenVault } from "./vault/vault";
 export { fileNameOf } from "./files/naming";
 export type { Outgoing, StagedFile } from "./files/attachments";
 export type { CallView, Participant } from "./voice/voice";
+export type { RoomState } from "./room/state";
