@@ -5,6 +5,7 @@ export * from "./files";
 export * from "./fileStorage";
 export * from "./nodePrimitives";
 export * from "./testServer";
+export * from "./trio";
 export * from "./until";
 export * from "./wire";
 export * from "./world";
