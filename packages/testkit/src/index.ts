@@ -4,6 +4,7 @@ export * from "./echoSocket";
 export * from "./files";
 export * from "./fileStorage";
 export * from "./nodePrimitives";
+export * from "./released";
 export * from "./testServer";
 export * from "./trio";
 export * from "./until";

@@ -1,0 +1,115 @@
+// If these fail, the code needs a migration. Never record a release again.
+import { cpSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import {
+  fileSink,
+  RELEASED_FILE,
+  releasedDevice,
+  releasedServer,
+  REPOSITORY,
+  scratchFolder,
+  until,
+  World,
+} from "@alcove/testkit";
+
+const RELEASE = join(REPOSITORY, "packages/testkit/released/1");
+const { roomId, pin, phrases } = JSON.parse(
+  readFileSync(join(RELEASE, "secrets.json"), "utf8"),
+);
+
+const ANNS_HISTORY = [
+  {
+    author: null,
+    text: "what shall we sow?",
+    chips: [{ emoji: "🌱", names: ["Bo"] }],
+  },
+  {
+    author: "Bo",
+    text: "beans",
+    quote: { state: "shown", excerpt: "what shall we sow?" },
+  },
+  { author: "Bo", type: "deleted", text: "" },
+  { type: "file", text: "the list", attachment: { name: "seeds.txt" } },
+  { text: "under the new key", tick: "read-by-all" },
+];
+
+function copyOf(part) {
+  const folder = scratchFolder();
+  cpSync(join(RELEASE, part), folder, { recursive: true });
+  return folder;
+}
+
+let world;
+beforeEach(async () => {
+  world = await new World(await releasedServer(copyOf("server"))).start();
+});
+afterEach(() => world.dispose());
+
+async function unlockedOffline() {
+  const ann = world.adopt(releasedDevice(world.server, copyOf("device")));
+  ann.wire.isOffline = true;
+  await ann.account.load();
+  await ann.account.unlock(pin);
+  return ann;
+}
+
+async function restored(phrase) {
+  const device = world.adopt(releasedDevice(world.server));
+  await device.setUp(phrase.split(" "));
+  await device.settled(roomId);
+  return device;
+}
+
+async function expectAnnsRoom(ann, rows) {
+  await until(async () =>
+    expect(await ann.messages(roomId)).toMatchObject(rows),
+  );
+  expect(ann.view.rooms).toMatchObject([{ id: roomId, title: "Allotment" }]);
+  expect(ann.info(roomId)).toMatchObject({
+    isAdmin: true,
+    members: [{ name: "Ann" }, { name: "Bo" }],
+  });
+  expect(ann.messenger.keeper.preferences.skinTone).toBe(3);
+  expect((await ann.room(roomId).state()).ledger.value.epochs).toHaveLength(2);
+}
+
+async function fileOn(device) {
+  const rows = await device.messages(roomId);
+  const { attachment } = rows.find((row) => row.attachment);
+  const path = join(device.folder, "saved");
+  await device.room(roomId).attachments.read(attachment, () => fileSink(path));
+  return readFileSync(path);
+}
+
+test("a device of release 1 unlocks offline and shows everything", async () => {
+  const ann = await unlockedOffline();
+  await expectAnnsRoom(ann, [
+    ...ANNS_HISTORY,
+    { text: "still queued", tick: "queued" },
+  ]);
+  expect((await ann.open(roomId)).store.getState().savedText).toBe(
+    "half a thou",
+  );
+});
+
+test("from a server folder of release 1, the phrase brings back the room, its history and its file", async () => {
+  const ann = await restored(phrases.ann);
+  await expectAnnsRoom(ann, ANNS_HISTORY);
+  expect(await fileOn(ann)).toEqual(RELEASED_FILE);
+});
+
+test("a room of release 1 goes on: the queued message arrives, and so does an answer", async () => {
+  const [ann, bo] = [await unlockedOffline(), await restored(phrases.bo)];
+  ann.setOffline(false);
+  await ann.settled(roomId);
+  await bo.say(roomId, "got it");
+  for (const device of [ann, bo]) {
+    await until(async () =>
+      expect((await device.texts(roomId)).slice(ANNS_HISTORY.length)).toEqual([
+        "still queued",
+        "got it",
+      ]),
+    );
+    expect(await fileOn(device)).toEqual(RELEASED_FILE);
+  }
+});

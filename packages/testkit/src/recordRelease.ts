@@ -1,0 +1,86 @@
+// Keeps what today's code writes, for later releases to open:
+// pnpm exec tsx packages/testkit/src/recordRelease.ts NUMBER
+import { cpSync, existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { PIN } from "./device";
+import { REPOSITORY } from "./files";
+import { RELEASED_FILE, releasedDevice, releasedServer } from "./released";
+import { until } from "./until";
+import { World } from "./world";
+import type { Device } from "./device";
+
+async function sendFile(device: Device, roomId: string): Promise<void> {
+  const source = {
+    size: RELEASED_FILE.length,
+    read: async (start: number, length: number) =>
+      RELEASED_FILE.subarray(start, start + length),
+    close() {},
+  };
+  const staged = await device
+    .room(roomId)
+    .attachments.stage(
+      { source, name: "seeds.txt", mime: "text/plain" },
+      { signal: new AbortController().signal, onProgress() {} },
+    );
+  await device.in(roomId).sendFile(staged, "the list");
+  await device.settled(roomId);
+}
+
+async function converse(ann: Device, bo: Device): Promise<string> {
+  const roomId = await ann.create("Garden", "Ann");
+  const shows = (device: Device, text: string) =>
+    until(async () => (await device.texts(roomId)).includes(text));
+  await bo.join(ann.invite(roomId), "Bo");
+  const question = await ann.say(roomId, "what shall we sow?");
+  await shows(bo, "what shall we sow?");
+  await bo.in(roomId).sendText("beans", question);
+  await bo.in(roomId).react(question, "🌱");
+  await bo.in(roomId).deleteMessage(await bo.say(roomId, "regret"));
+  await shows(ann, "<deleted>");
+
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).changeSetting({ type: "name", value: "Allotment" });
+  await sendFile(ann, roomId);
+  const last = await ann.say(roomId, "under the new key");
+  await shows(bo, "under the new key");
+  await (await bo.open(roomId)).seen(last.id);
+  await until(
+    async () => (await ann.messages(roomId)).at(-1)?.tick === "read-by-all",
+  );
+  await ann.messenger.setPreference("skinTone", 3);
+  await Promise.all([ann.backedUp(), bo.backedUp()]);
+
+  ann.setOffline(true);
+  await ann.in(roomId).sendText("still queued");
+  await ann.in(roomId).saveDraft("half a thou");
+  return roomId;
+}
+
+async function record(release: string): Promise<void> {
+  const target = join(REPOSITORY, "packages/testkit/released", release);
+  if (!/^\d+$/.test(release) || existsSync(target))
+    throw new Error("Give a new number: a release is recorded only once.");
+  const world = await new World(await releasedServer()).start();
+  const { server } = world;
+  try {
+    const ann = await world.adopt(releasedDevice(server)).setUp();
+    const bo = await world.adopt(releasedDevice(server)).setUp();
+    const roomId = await converse(ann, bo);
+    await Promise.all([ann.account.close(), bo.account.close()]);
+    await server.kill();
+    server.rows("PRAGMA wal_checkpoint(TRUNCATE)");
+
+    mkdirSync(target, { recursive: true });
+    cpSync(server.dataDir, join(target, "server"), { recursive: true });
+    cpSync(ann.folder, join(target, "device"), { recursive: true });
+    const phrases = { ann: ann.words.join(" "), bo: bo.words.join(" ") };
+    writeFileSync(
+      join(target, "secrets.json"),
+      `${JSON.stringify({ roomId, pin: PIN, phrases }, null, 2)}\n`,
+    );
+  } finally {
+    await world.dispose();
+  }
+}
+
+void record(process.argv[2] ?? "");

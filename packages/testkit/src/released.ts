@@ -1,0 +1,45 @@
+import { standardPorts } from "@alcove/client";
+import { Device } from "./device";
+import { freePort } from "./programs";
+import { TestServer } from "./testServer";
+import { Wire } from "./wire";
+
+/** The address inside released data. It names no host and holds no port. */
+export const RELEASED_ADDRESS = "https://alcove.invalid";
+
+export const RELEASED_FILE = Buffer.alloc(3000, "beans, peas, leeks; ");
+
+/** On any free port, and accepting what is signed for the released address. */
+export async function releasedServer(dataDir?: string): Promise<TestServer> {
+  // A server reports its first public address as its own.
+  const url = `http://127.0.0.1:${await freePort()}`;
+  const server = new TestServer(
+    { publicUrls: [url, RELEASED_ADDRESS] },
+    dataDir,
+  );
+  server.url = url;
+  return server;
+}
+
+/** A device that knows the released address, and reaches `server` by it. */
+export function releasedDevice(server: TestServer, folder?: string): Device {
+  const route = (url: string) => {
+    const { pathname, search } = new URL(url);
+    return server.url + pathname + search;
+  };
+  const dial = standardPorts().openSocket;
+  const wire = new Wire((url, handlers) =>
+    dial(route(url).replace("http", "ws"), handlers),
+  );
+  const device = new Device(RELEASED_ADDRESS, wire, folder);
+  const { http, files } = device.ports;
+  http.interceptors.request.use((request) =>
+    Object.assign(request, { baseURL: server.url }),
+  );
+  const { upload, download } = files;
+  files.upload = (place, transfer) =>
+    upload(place, { ...transfer, url: route(transfer.url) });
+  files.download = (place, transfer) =>
+    download(place, { ...transfer, url: route(transfer.url) });
+  return device;
+}
