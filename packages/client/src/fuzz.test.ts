@@ -1,0 +1,220 @@
+import {
+  deriveBackupKeys,
+  envelopeFields,
+  mergeBackups,
+  openBackup,
+  pack,
+  pad,
+  sealBackup,
+  writeRecord,
+} from "@alcove/protocol";
+import {
+  nodePrimitives as crypto,
+  NO_RATE_LIMITS,
+  sealByHand,
+  sendByHand,
+  TestServer,
+  until,
+  World,
+} from "@alcove/testkit";
+import { damaged, misshapen } from "@alcove/testkit/fuzz";
+import * as fc from "fast-check";
+import { readPreferences } from "./backup/preferences";
+import { Link } from "./net/link";
+import { problemCode } from "./problems";
+
+let world, roomId, ann, bo, first;
+beforeEach(async () => {
+  world = await new World(new TestServer(NO_RATE_LIMITS)).start();
+  ({
+    roomId,
+    people: [ann, bo],
+  } = await world.group("Ann", "Bo"));
+  first = await ann.say(roomId, "first");
+});
+// This also fails if a device met an error that it could only report.
+afterEach(() => world.dispose());
+
+/** Misshapen, damaged and random encodings of some true values. */
+const spoiled = (...values) =>
+  fc.oneof(
+    fc.uint8Array(),
+    ...values.flatMap((value) => [
+      misshapen(value).map(pack),
+      damaged(pack(value)),
+    ]),
+  );
+
+/** Primitives that seal these bytes, whatever they are asked to seal. */
+const sealing = (plain) => ({
+  ...crypto,
+  encrypt: (key, nonce, context) =>
+    crypto.encrypt(key, nonce, context, pad(plain)),
+});
+
+async function expectRoomGoesOn(...devices) {
+  await ann.say(roomId, "last");
+  for (const device of devices)
+    await until(async () => {
+      const texts = await device.texts(roomId);
+      expect([texts[0], texts.at(-1)]).toEqual(["first", "last"]);
+    });
+}
+
+describe("a member's signed and sealed, but spoiled", () => {
+  const attachment = {
+    ...{ blobId: "0".repeat(32), mime: "image/png", name: "a.png", size: 1 },
+    ...{ fileKey: new Uint8Array(32), cipherHash: new Uint8Array(32) },
+    ...{ width: 1, height: 1, thumbCipher: new Uint8Array(40) },
+  };
+  const content = (target) => [
+    { type: "text", text: "hi", replyTo: target },
+    { type: "image", attachment, text: "hi" },
+    { type: "reaction", target, emoji: "👍", on: true },
+    { type: "delete", target, salt: new Uint8Array(16), sentAt: 1 },
+  ];
+  const settings = () => [
+    { type: "name", value: "Shed" },
+    { type: "nickname", value: "Bob" },
+    { type: "retention", value: "off" },
+    { type: "ice", value: [{ urls: ["stun:127.0.0.1"] }] },
+  ];
+  const receipts = (readUpTo) => [{ type: "receipt", readUpTo }];
+
+  test.each([
+    ["message", content, 300],
+    ["setting", settings, 100],
+    ["receipt", receipts, 100],
+  ])("%s breaks the room for nobody", async (_, bodiesAbout, numRuns) => {
+    const bodies = bodiesAbout(first);
+    const { me, ledger } = await bo.room(roomId).state();
+    const letter = {
+      ...{ roomId, sender: me, epoch: ledger.value.epochs.at(-1) },
+      ...{ after: first.seq, sentAt: Date.now(), expiresAt: null },
+      body: bodies[0],
+    };
+    const onScreen = await ann.open(roomId);
+    for (const plain of await fc.sample(spoiled(...bodies), {
+      seed: 12,
+      numRuns,
+    })) {
+      const salt = crypto.random(16);
+      const fields = envelopeFields(sealing(plain), { ...letter, salt });
+      await sendByHand(bo, roomId, writeRecord("envelope", fields, me).bytes);
+    }
+    await expectRoomGoesOn(ann, bo);
+    onScreen.close();
+
+    const cy = await world.person();
+    await cy.join(ann.invite(roomId), "Cy");
+    await ann.restart();
+    await ann.settled(roomId);
+    await ann.in(roomId).revokeInvite();
+    await expectRoomGoesOn(ann, cy);
+    expect(cy.info(roomId).members).toHaveLength(3);
+    expect(cy.listing(roomId).title).toBe("Garden");
+  });
+});
+
+describe("a server's spoiled frames", () => {
+  async function trueEvents() {
+    const { bytes } = await sealByHand(bo, roomId, { type: "text", text: "x" });
+    const [ref, entry] = [1, { seq: first.seq, record: bytes }];
+    const { id } = (await bo.room(roomId).state()).me;
+    return [
+      { type: "hello", challenge: new Uint8Array(32), time: Date.now() },
+      { type: "pong", ref, time: Date.now() },
+      { type: "ack", ref, seq: 1 },
+      { type: "refused", ref, code: "busy", retryAfterMs: 1 },
+      { type: "records", ref, entries: [entry], more: false },
+      { type: "presence", roomId, callers: [{ memberId: id, callId: id }] },
+      { type: "signal", roomId, from: id, sealed: new Uint8Array(64) },
+      { type: "message", roomId, ...entry },
+      { type: "wipe", roomId, ...entry },
+    ];
+  }
+
+  test("answer a question truly, or fail it with a known problem", async () => {
+    const ignore = () => {};
+    const events = Object.fromEntries(
+      ["opened", "time", "news", "waiting", "closed"].map((it) => [it, ignore]),
+    );
+    await fc.assert(
+      fc.asyncProperty(spoiled(...(await trueEvents())), async (frame) => {
+        let handlers;
+        const openSocket = (_, given) => {
+          handlers = given;
+          return { send: ignore, close: ignore };
+        };
+        const link = new Link({ ...ann.ports, openSocket }, ann.server, events);
+        const outcome = link.ask({ type: "unsubscribe", roomId }).then(
+          ({ seq }) => Number.isSafeInteger(seq) && seq >= 0,
+          (error) => problemCode(error) !== null,
+        );
+        try {
+          handlers.frame(frame);
+        } finally {
+          link.close();
+        }
+        return outcome;
+      }),
+      { seed: 13, numRuns: 1000 },
+    );
+  });
+
+  test("erase nothing on a device, which goes on afterwards", async () => {
+    let handlers;
+    const { openSocket } = ann.ports;
+    ann.ports.openSocket = (url, given) => openSocket(url, (handlers = given));
+    ann.wire.cut();
+    const frames = spoiled(...(await trueEvents()));
+    for (const frame of await fc.sample(frames, { seed: 14, numRuns: 200 })) {
+      await ann.settled(roomId);
+      // Else each unreadable frame would lengthen the wait before a new dial.
+      ann.messenger.wake();
+      handlers.frame(frame);
+      await ann.room(roomId).session?.drain();
+    }
+    await expectRoomGoesOn(ann, bo);
+  });
+});
+
+describe("a backup", () => {
+  let keys, backup;
+  beforeEach(async () => {
+    await ann.messenger.setPreference("skinTone", 2);
+    await ann.backedUp();
+    const { master } = await ann.account.examine(ann.words);
+    keys = await deriveBackupKeys(crypto, master);
+    ({ backup } = ann.messenger.keeper);
+  });
+
+  test("with damaged ciphertext never opens", async () => {
+    const cipher = sealBackup(crypto, keys, backup);
+    expect(openBackup(crypto, keys, cipher)).toEqual(backup);
+    await fc.assert(
+      fc.property(
+        fc.oneof(damaged(cipher), fc.uint8Array()),
+        (bytes) => openBackup(crypto, keys, bytes) === null,
+      ),
+      { seed: 15, numRuns: 300 },
+    );
+  });
+
+  test("with spoiled plaintext is unreadable, or safe to use and to write again", async () => {
+    let opened = 0;
+    await fc.assert(
+      fc.property(spoiled(backup), (plain) => {
+        const cipher = sealBackup(sealing(plain), keys, backup);
+        const read = openBackup(crypto, keys, cipher);
+        if (!read) return;
+        opened++;
+        expect([0, 1, 2, 3, 4, 5]).toContain(readPreferences(read).skinTone);
+        const again = sealBackup(crypto, keys, mergeBackups(backup, read));
+        expect(openBackup(crypto, keys, again)).not.toBeNull();
+      }),
+      { seed: 16, numRuns: 1000 },
+    );
+    expect(opened).toBeGreaterThan(0);
+  });
+});
