@@ -5,6 +5,7 @@ import {
   Device,
   fileSink,
   fileSource,
+  flood,
   scratchFolder,
   until,
 } from "@alcove/testkit";
@@ -89,6 +90,7 @@ test("a bad setting, a busy port or an unwritable folder gives one clear line", 
       [["--host", "0.0.0.0"], /needs --public-url/],
       [["--max-room-mb", "lots"], /a number above 0/],
       [["--trusted-proxy", "nginx"], /an IP address, a CIDR range/],
+      [["--trusted-proxy", "loopback"], /proxy needs --public-url/],
       [["--tls-cert", "file"], /go together/],
       [
         ["--tls-cert", "file", "--tls-key", "file"],
@@ -180,6 +182,8 @@ test("a server restored from an older backup is repaired by its members, and nob
         fileSink(join(folder, "got")),
       );
     expect(existsSync(join(folder, "got"))).toBe(true);
+    // A burst is committed on another thread, which the executable must hold too.
+    expect(await flood(cy, roomId, 400)).toHaveLength(400);
   } finally {
     await server.stop();
   }

@@ -24,7 +24,9 @@ await Bun.write(
 
 const outfile = join(root, "dist/alcove-server");
 await Bun.build({
-  entrypoints: [entry],
+  // A worker is found by its bare name, beside the executable's own entry.
+  entrypoints: [entry, join(root, "src/db/sqliteWriter.ts")],
+  naming: "[name].[ext]",
   // It must not pick up a .env or bunfig.toml from wherever it is started.
   compile: { outfile, autoloadDotenv: false, autoloadBunfig: false },
   define: { "process.env.NODE_ENV": '"production"' },

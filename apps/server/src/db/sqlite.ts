@@ -1,37 +1,43 @@
-import { Database } from "bun:sqlite";
-import type { Sql, SqlValue, Statement } from "./sql";
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { pack } from "@alcove/protocol";
+import { connect } from "./sqliteConnection";
+import type { Sql, SqlValue } from "./sql";
+
+/** A smaller commit is over before another thread could wake up. */
+const STATEMENTS_WORTH_A_THREAD = 24;
 
 export function openSqlite(path: string): Sql {
-  const database = new Database(path, { create: true });
-  database.run("PRAGMA busy_timeout = 2000");
-  database.run("PRAGMA journal_mode = WAL");
-  database.run("PRAGMA synchronous = FULL");
-  database.run("PRAGMA secure_delete = ON");
-  database.run("PRAGMA cache_size = -32768");
+  const connection = connect(path);
+  let writer: Worker | undefined;
 
-  const prepared = new Map<string, ReturnType<typeof database.prepare>>();
-  function prepare(text: string) {
-    const statement = prepared.get(text) ?? database.prepare(text);
-    prepared.set(text, statement);
-    return statement;
+  async function askWriter(packed: Uint8Array | null): Promise<void> {
+    writer ??= new Worker(new URL("./sqliteWriter.ts", import.meta.url), {
+      workerData: path,
+    }).on("error", () => (writer = undefined));
+    writer.postMessage(packed);
+    const [error] = (await once(writer, "message")) as [Error | null];
+    if (error) throw error;
   }
-
-  const runAll = database.transaction((statements: Statement[]) => {
-    for (const [text, ...values] of statements) prepare(text).run(...values);
-  });
 
   return {
     query: async <Row>(text: string, ...values: SqlValue[]) =>
-      prepare(text).all(...values) as Row[],
-    commit: async (statements) => runAll.immediate(statements),
-    // One process owns the file.
-    commitAlone: async (_, decide) => runAll.immediate(await decide()),
+      connection.prepare(text).all(...values) as Row[],
+    commit: async (statements) => connection.commit(statements),
+    // One process owns the file, and the log makes one such commit at a time.
+    async commitAlone(_, decide) {
+      const statements = await decide();
+      if (statements.length < STATEMENTS_WORTH_A_THREAD)
+        connection.commit(statements);
+      else await askWriter(pack(statements));
+    },
     async scrub() {
-      database.run("PRAGMA wal_checkpoint(TRUNCATE)");
+      connection.prepare("PRAGMA wal_checkpoint(TRUNCATE)").run();
     },
     async close() {
-      for (const statement of prepared.values()) statement.finalize();
-      database.close();
+      if (writer) await askWriter(null);
+      await writer?.terminate();
+      connection.close();
     },
   };
 }
