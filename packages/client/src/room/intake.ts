@@ -63,16 +63,16 @@ export async function takeEnvelope(
 }
 
 async function takeEnvelopes(room: RoomState, arrivals: Arrival[]) {
-  const [verdicts] = await Promise.all([
-    Promise.all(arrivals.map((arrival) => holds(room, arrival))),
-    room.history.seen.preload(
-      arrivals.flatMap(({ record: { fields } }) =>
-        fields.class === "content" ? fields.id : [],
-      ),
+  await room.history.seen.preload(
+    arrivals.flatMap(({ record: { fields } }) =>
+      fields.class === "content" ? fields.id : [],
     ),
-  ]);
+  );
+  // Later signatures are checked off this thread while earlier ones are stored.
+  const verdicts = arrivals.map((arrival) => holds(room, arrival));
+  Promise.all(verdicts).catch(() => undefined);
   for (const [index, arrival] of arrivals.entries())
-    if (verdicts[index]) await takeEnvelope(room, arrival);
+    if (await verdicts[index]) await takeEnvelope(room, arrival);
 }
 
 /**

@@ -20,6 +20,8 @@ import type {
 
 const FIRST_PAGE = 20;
 const PAGE = 500;
+/** A save rewrites most of the seen ids, however few pages it covers. */
+const PAGES_PER_SAVE = 6;
 const MOST_JOIN_TRIES = 8;
 const PASSING: RefusalCode[] = ["busy", "storage", "stale-epoch"];
 
@@ -200,18 +202,24 @@ export class RoomSession {
     start: number,
     through: number,
   ): Promise<void> {
-    const fetch = (after: number) =>
-      after < through
-        ? this.page({ stream, after, through, from: "oldest", limit: PAGE })
-        : null;
-    for (let next = fetch(start); next && this.phase !== "ended";) {
-      const { entries, more } = await next;
-      const reached = (more && entries.at(-1)?.seq) || through;
-      // The next page travels while this one is verified.
-      next = fetch(reached);
-      next?.catch(() => undefined);
+    const fetch = async (after: number, most: number) => {
+      const pages: LogEntry[][] = [];
+      while (after < through && pages.length < most) {
+        const range = { stream, after, through, limit: PAGE };
+        const { entries, more } = await this.page({ ...range, from: "oldest" });
+        pages.push(entries);
+        after = (more && entries.at(-1)?.seq) || through;
+      }
+      return { pages, reached: after };
+    };
+    for (let next = fetch(start, 1); this.phase !== "ended";) {
+      const { pages, reached } = await next;
+      if (pages.length === 0) return;
+      // The next pages travel while these are verified.
+      next = fetch(reached, Math.min(2 * pages.length, PAGES_PER_SAVE));
+      next.catch(() => undefined);
       await this.room.transact(async (state) => {
-        await takeEntries(state, entries);
+        for (const entries of pages) await takeEntries(state, entries);
         if (stream === "content" && reached > state.summary.value.cursor)
           state.summary.edit().cursor = reached;
       });
