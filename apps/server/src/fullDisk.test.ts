@@ -88,10 +88,10 @@ describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
     expect(await room.line.send(rotation)).toMatchObject({ type: "ack" });
   });
 
-  test.skipIf(!existsSync(ALWAYS_FULL))(
-    "refuses an upload in words, and keeps nothing of it",
-    async () => {
-      const bytes = new Uint8Array(5000).fill(7);
+  test.skipIf(!existsSync(ALWAYS_FULL)).each([5000, 3_000_000])(
+    "refuses an upload of %d bytes in words, and keeps nothing of it",
+    async (size) => {
+      const bytes = new Uint8Array(size).fill(7);
       const folder = join(server.dataDir, backend.BLOBS_FOLDER);
       const usedBytes = () => server.sql.query("SELECT used_bytes FROM rooms");
       const before = await usedBytes();

@@ -75,7 +75,9 @@ export function blobRoutes(context: Context) {
       ]);
       try {
         request.setTimeout(STALL_MS, () => request.destroy());
-        await blobs.put(id, verified(request, size, sha256));
+        // The request must outlive a failed write, or the refusal has no way out.
+        const body = request.iterator({ destroyOnReturn: false });
+        await blobs.put(id, verified(body, size, sha256));
         if (!(await tables.blobs.findLive(id, context.now())))
           throw new Refusal("unknown-blob");
       } catch (error) {
@@ -83,6 +85,7 @@ export function blobRoutes(context: Context) {
         await tables.sql.commit([tables.blobs.condemn(id)]);
         await collect(context);
         if (request.readableAborted && !(error instanceof Refusal)) return;
+        response.set("Connection", "close");
         throw error;
       }
       response.status(201).json({ blobId: id });

@@ -64,6 +64,10 @@ export async function start(
     throw new Error(
       `Listening on ${host} needs --public-url, the https address that clients use.`,
     );
+  if (!publicUrl && trustedProxy)
+    throw new Error(
+      "Running behind a proxy needs --public-url, the https address that clients use.",
+    );
   const tls = readTls(flags);
   if (runningAt(dataDir))
     throw new Error(

@@ -32,7 +32,9 @@ export function runningAt(dataDir: string): string | null {
     const isOurs =
       pid !== process.pid &&
       (!existsSync("/proc/self") ||
-        basename(readlinkSync(program)).startsWith(basename(process.execPath)));
+        [basename(process.execPath), "alcove-server", "bun"].some((name) =>
+          basename(readlinkSync(program)).startsWith(name),
+        ));
     return isOurs ? `${url} (process ${pid})` : null;
   } catch {
     return null;
