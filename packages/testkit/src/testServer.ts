@@ -75,7 +75,8 @@ export class TestServer {
     const path = join(this.dataDir, "alcove.db");
     const database = new DatabaseSync(path, { timeout: 2000 });
     try {
-      return database.prepare(sql).all(...values) as Row[];
+      // Under Jest, Node's own array is of another realm, and equals no other.
+      return Array.from(database.prepare(sql).all(...values)) as Row[];
     } finally {
       database.close();
     }
