@@ -73,8 +73,8 @@ test("on MMKV, a write cut short at any point lands whole or not at all", async 
 test("on MMKV, an erasing write leaves no earlier copy in any file", async () => {
   const old = [7, 7, 7, 7, 7, 7];
   const holdsOld = () =>
-    [...files.values()].some(({ log }) =>
-      log.some(
+    [...files.values()].some(({ log, tail }) =>
+      [...log, ...tail].some(
         (value) =>
           value !== true && Buffer.from(value).includes(Buffer.from(old)),
       ),

@@ -7,8 +7,23 @@ import type { MMKV } from "react-native-mmkv";
 const JOURNAL = "journal";
 const INDEX = "shelves";
 const PENDING = "pending";
+const FILLER = "filler";
+const LARGEST_PAGE = 16 * 1024;
 
 const exact = (bytes: Bytes) => new Uint8Array(bytes).buffer;
+
+/** `remove` and `set` only append, so old values stay in the file until this. */
+function scrub(instance: MMKV): void {
+  const appendZeros = (length: number) => {
+    instance.set(FILLER, new ArrayBuffer(length));
+    instance.remove(FILLER);
+  };
+  // `trim` passes over a file of one page, and leaves the old tail in place.
+  appendZeros(LARGEST_PAGE + 1);
+  const before = instance.byteSize;
+  instance.trim();
+  appendZeros(Math.max(1, before - instance.byteSize));
+}
 
 /** An MMKV instance for each shelf, opened when it is first used. */
 export function openDisk(): Disk {
@@ -34,8 +49,7 @@ export function openDisk(): Disk {
       if (value) open(shelf).set(name, exact(value));
       else open(shelf).remove(name);
     open(JOURNAL).remove(PENDING);
-    // `remove` and `set` only append. `trim` writes the file out afresh.
-    if (erase) for (const id of [...shelves, JOURNAL]) open(id).trim();
+    if (erase) for (const id of [...shelves, JOURNAL]) scrub(open(id));
   }
 
   function destroy(shelf: string): void {
