@@ -133,8 +133,8 @@ export class Membership {
       if (!outcome || isRefusal(outcome, "busy", "storage")) continue;
       const kept = device.edit();
       kept.farewells = kept.farewells.filter((other) => other !== farewell);
-      // Someone joined first, so the admin is still in, and gets the room back.
-      const isStillIn = isRefusal(outcome, "hand-over-first");
+      // Someone joined the admin first, or my other device has joined again.
+      const isStillIn = isRefusal(outcome, "hand-over-first", "stale-epoch");
       const seq = "seq" in outcome ? outcome.seq : 0;
       await keeper
         .setStanding(roomId, server, isStillIn, seq)

@@ -269,3 +269,23 @@ describe("over the in-memory socket", () => {
     expect(ann.room(roomId).session.link).not.toBe(link);
   });
 });
+
+test("a first sync that is started again half-way still brings the history", async () => {
+  const ann = await world.person();
+  const roomId = await ann.create("Garden", "Ann");
+  await ann.say(roomId, "early");
+  await ann.backedUp();
+  const restored = world.adopt();
+  let hasRestarted = false;
+  restored.wire.incoming = (event) => {
+    if (event.type === "subscribed" && !hasRestarted) {
+      hasRestarted = true;
+      const room = restored.room(roomId);
+      room.connect(room.session.link);
+    }
+    return [event];
+  };
+  await restored.setUp(ann.words);
+  await restored.settled(roomId);
+  await sees(restored, roomId, ["early"]);
+});

@@ -2,6 +2,7 @@ import {
   accountsForAll,
   advance,
   LIMITS,
+  memberIdOf,
   recordHash,
   Refusal,
   withUnsettled,
@@ -173,7 +174,14 @@ export class Batch {
     if (earlier) return { seq: earlier.seq, isNew: false };
     const before = room?.governance;
     const governance = advance(crypto, before ?? null, record);
-    if (room && governance === before) return { seq: room.head, isNew: false };
+    if (room && governance === before) {
+      const isBack =
+        record.type === "leave" &&
+        governance.members[memberIdOf(crypto, record.fields.signingKey)];
+      // An ack would tell the member that they are out.
+      if (isBack) throw new Refusal("stale-epoch");
+      return { seq: room.head, isNew: false };
+    }
     if (before && record.type === "join") this.requireCalm(before);
     if (before && record.type === "epoch" && !isRepair)
       this.requireAccounts(before, record);

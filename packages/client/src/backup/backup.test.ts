@@ -297,3 +297,38 @@ test("two devices joining and leaving, with failed and racing uploads, never los
     { seed: 2027, numRuns: 8, endOnFailure: true },
   );
 });
+
+test.each(["its own leave", "the other device's"])(
+  "a leave that arrives late does not undo a later join, after %s ended the stay",
+  async (ender) => {
+    const {
+      roomId,
+      people: [ann, bo],
+    } = await world.group("Ann", "Bo");
+    await bo.backedUp();
+    const twin = await world.person(bo.words);
+    await twin.settled(roomId);
+    const isOwn = ender === "its own leave";
+    bo.wire.incoming = () => [];
+    bo.wire.outgoing = () => (isOwn ? "pass" : "drop");
+    if (!isOwn) twin.messenger.keeper.stop();
+    await bo.messenger.membership.leave(roomId);
+    if (!isOwn) await twin.messenger.membership.leave(roomId);
+    await until(() => ann.info(roomId).members.length === 1);
+    await until(() => !ann.info(roomId).isKeyChangePending);
+    await twin.restart();
+    await twin.messenger.keeper.sync();
+    await ann.in(roomId).makeInvite();
+    await twin.join(ann.invite(roomId), "Bo");
+    await twin.backedUp();
+    await bo.messenger.keeper.sync();
+
+    bo.wire.incoming = (event) => [event];
+    bo.wire.outgoing = () => "pass";
+    bo.wire.cut();
+    await until(() => bo.messenger.device.value.farewells.length === 0);
+    await bo.backedUp();
+    expect(bo.messenger.keeper.backup.rooms[roomId].standing.joined).toBe(true);
+    await bo.say(roomId, "still here");
+  },
+);

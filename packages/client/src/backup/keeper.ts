@@ -78,8 +78,10 @@ export class BackupKeeper {
   }
 
   /** Records that this identity is, or means to be, in or out of a room. */
-  setStanding(roomId: string, server: string, joined: boolean, seq = 0) {
+  async setStanding(roomId: string, server: string, joined: boolean, seq = 0) {
     const known = this.backup.rooms[roomId]?.standing ?? { seq: 0, step: 0 };
+    // A late answer about an earlier place in the log undoes nothing.
+    if (seq > 0 && seq < known.seq) return;
     const standing =
       seq > known.seq
         ? { seq, step: 0, joined }

@@ -1,5 +1,5 @@
 import { isRefusal, writeJoin } from "@alcove/protocol";
-import { problemCode } from "../problems";
+import { Problem, problemCode } from "../problems";
 import { Alarm, coalesce, retryDelay } from "../scheduling";
 import { keptRecords } from "./control";
 import { Courier } from "./courier";
@@ -212,8 +212,10 @@ export class RoomSession {
       }
       return { pages, reached: after };
     };
-    for (let next = fetch(start, 1); this.phase !== "ended";) {
+    for (let next = fetch(start, 1); ;) {
       const { pages, reached } = await next;
+      // What follows a catch-up counts on it being whole.
+      if (this.phase === "ended") throw new Problem("unreachable");
       if (pages.length === 0) return;
       // The next pages travel while these are verified.
       next = fetch(reached, Math.min(2 * pages.length, PAGES_PER_SAVE));
