@@ -3,9 +3,17 @@ import { existsSync } from "node:fs";
 import { chromium } from "@playwright/test";
 import which from "which";
 
+// The shell comes first: it draws no browser window, so a profile costs far less.
+const NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
+
 /** A Chromium on PATH, or else Playwright's own, which is installed if need be. */
 function findChromium(): string {
-  for (const name of ["chromium", "chromium-browser", "google-chrome"]) {
+  for (const name of NAMES) {
     const path = which.sync(name, { nothrow: true });
     if (path) return path;
   }
