@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { launchOptions } from "./support/chromium";
+import { quickLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: ".",
@@ -11,5 +11,9 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
-  use: { launchOptions, actionTimeout: 15_000, screenshot: "only-on-failure" },
+  use: {
+    launchOptions: quickLaunchOptions,
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+  },
 });

@@ -5,8 +5,11 @@ import {
   heardBy,
   joinVoice,
 } from "./support/calls";
+import { launchOptions } from "./support/chromium";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { PHONE } from "./support/person";
+
+test.use({ launchOptions });
 
 const tiles = (person) => person.page.getByTestId("participant");
 const control = (person, name) => person.page.getByRole("switch", { name });

@@ -14,8 +14,11 @@ import {
   heardBy,
   joinVoice,
 } from "../support/calls";
+import { launchOptions } from "../support/chromium";
 import { expect, test } from "../support/fixtures";
 import { DESKTOP, Person } from "../support/person";
+
+test.use({ launchOptions });
 
 let folder, running;
 test.beforeEach(() => ([folder, running] = [scratchFolder(), []]));

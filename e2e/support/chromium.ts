@@ -3,17 +3,11 @@ import { existsSync } from "node:fs";
 import { chromium } from "@playwright/test";
 import which from "which";
 
-// The shell comes first: it draws no browser window, so a profile costs far less.
-const NAMES = [
-  "chromium-headless-shell",
-  "chromium",
-  "chromium-browser",
-  "google-chrome",
-];
+const BROWSERS = ["chromium", "chromium-browser", "google-chrome"];
 
 /** A Chromium on PATH, or else Playwright's own, which is installed if need be. */
 function findChromium(): string {
-  for (const name of NAMES) {
+  for (const name of BROWSERS) {
     const path = which.sync(name, { nothrow: true });
     if (path) return path;
   }
@@ -37,4 +31,12 @@ export const launchOptions = {
     "--allow-loopback-in-peer-connection",
     "--use-fake-device-for-media-stream",
   ],
+};
+
+/** The shell draws no window, so a profile costs far less. It grants no microphone. */
+export const quickLaunchOptions = {
+  ...launchOptions,
+  executablePath:
+    which.sync("chromium-headless-shell", { nothrow: true }) ??
+    launchOptions.executablePath,
 };
