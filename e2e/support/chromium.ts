@@ -33,7 +33,7 @@ export const launchOptions = {
   ],
 };
 
-/** The shell draws no window, so a profile costs far less. It grants no microphone. */
+/** The shell draws no window, so a profile costs far less. It has no microphone or notifications. */
 export const quickLaunchOptions = {
   ...launchOptions,
   executablePath:
