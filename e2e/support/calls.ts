@@ -5,6 +5,8 @@ interface Watched {
   connections: RTCPeerConnection[];
   microphones: MediaStream[];
   icePolicy?: RTCIceTransportPolicy;
+  /** Eight pages share this machine, so each spends less on sound. */
+  isCrowded?: boolean;
 }
 
 /** Runs in each page: keeps hold of its connections, and keeps their traffic on loopback. */
@@ -41,6 +43,11 @@ export function watchCalls(): void {
         sdp: sdp
           .split("\r\n")
           .filter((line) => !isElsewhere(line))
+          .map((line) =>
+            watched.isCrowded && line.includes("minptime=")
+              ? `${line};maxplaybackrate=8000;maxaveragebitrate=8000\r\na=ptime:120`
+              : line,
+          )
           .join("\r\n"),
       });
     }
@@ -49,7 +56,15 @@ export function watchCalls(): void {
   const open = mediaDevices?.getUserMedia.bind(mediaDevices);
   if (open)
     mediaDevices.getUserMedia = async (constraints) => {
-      watched.microphones.push(await open(constraints));
+      // Eight echo cancellers are more than a small machine can run.
+      const plain = {
+        echoCancellation: false,
+        noiseSuppression: false,
+        autoGainControl: false,
+      };
+      watched.microphones.push(
+        await open(watched.isCrowded ? { audio: plain } : constraints),
+      );
       return watched.microphones.at(-1) as MediaStream;
     };
 }
