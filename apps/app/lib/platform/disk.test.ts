@@ -1,5 +1,10 @@
 import "fake-indexeddb/auto";
-import { faults, files } from "../../test/standIns/mmkv";
+import {
+  endRun,
+  faults,
+  files,
+  returnToForeground,
+} from "../../test/standIns/mmkv";
 import { openDisk } from "./disk";
 import { openDisk as openWebDisk } from "./disk.web";
 
@@ -12,6 +17,15 @@ const read = async (disk, shelf, name) => {
   const value = await disk.read(shelf, name);
   return value && Array.from(value);
 };
+
+const old = [7, 7, 7, 7, 7, 7];
+const holdsOld = () =>
+  [...files.values()].some(({ log, tail }) =>
+    [...log, ...tail].some(
+      (value) =>
+        value !== true && Buffer.from(value).includes(Buffer.from(old)),
+    ),
+  );
 
 describe.each([
   ["MMKV", openDisk],
@@ -71,17 +85,25 @@ test("on MMKV, a write cut short at any point lands whole or not at all", async 
 });
 
 test("on MMKV, an erasing write leaves no earlier copy in any file", async () => {
-  const old = [7, 7, 7, 7, 7, 7];
-  const holdsOld = () =>
-    [...files.values()].some(({ log, tail }) =>
-      [...log, ...tail].some(
-        (value) =>
-          value !== true && Buffer.from(value).includes(Buffer.from(old)),
-      ),
-    );
   await openDisk().write([put("a", "x", ...old)], false);
   await openDisk().write([put("a", "x", 1)], false);
   expect(holdsOld()).toBe(true);
   await openDisk().write([put("a", "x", 2)], true);
   expect(holdsOld()).toBe(false);
+});
+
+test("on MMKV, an open shelf is emptied when destroyed, and its file goes in the next run", async () => {
+  endRun();
+  const disk = openDisk();
+  await disk.write([put("gone", "x", ...old), put("home", "x", ...old)], false);
+  await disk.destroy("gone");
+  await disk.destroyAll();
+  expect(returnToForeground).not.toThrow();
+  expect(holdsOld()).toBe(false);
+  await disk.write([put("home", "x", 1)], false);
+
+  endRun();
+  expect(await read(openDisk(), "home", "x")).toEqual([1]);
+  expect(files.has("gone")).toBe(false);
+  expect(returnToForeground).not.toThrow();
 });

@@ -6,6 +6,7 @@ import type { MMKV } from "react-native-mmkv";
 
 const JOURNAL = "journal";
 const INDEX = "shelves";
+const RETIRED = "retired";
 const PENDING = "pending";
 const FILLER = "filler";
 const LARGEST_PAGE = 16 * 1024;
@@ -23,6 +24,11 @@ function scrub(instance: MMKV): void {
   const before = instance.byteSize;
   instance.trim();
   appendZeros(Math.max(1, before - instance.byteSize));
+}
+
+function empty(instance: MMKV): void {
+  instance.clearAll();
+  scrub(instance);
 }
 
 /** An MMKV instance for each shelf, opened when it is first used. */
@@ -52,10 +58,22 @@ export function openDisk(): Disk {
     if (erase) for (const id of [...shelves, JOURNAL]) scrub(open(id));
   }
 
+  /**
+   * `deleteMMKV` frees an open instance, which the library then touches on each
+   * return to the foreground. So an open one is emptied, and deleted in the next run.
+   */
   function destroy(shelf: string): void {
-    instances.delete(shelf);
-    deleteMMKV(shelf);
+    const instance = instances.get(shelf);
+    if (instance) {
+      open(RETIRED).set(shelf, true);
+      empty(instance);
+    } else deleteMMKV(shelf);
     open(INDEX).remove(shelf);
+  }
+
+  for (const shelf of open(RETIRED).getAllKeys()) {
+    if (!open(INDEX).contains(shelf)) deleteMMKV(shelf);
+    open(RETIRED).remove(shelf);
   }
 
   return {
@@ -73,7 +91,7 @@ export function openDisk(): Disk {
     },
     destroy: async (shelf) => destroy(shelf),
     async destroyAll() {
-      open(JOURNAL).clearAll();
+      empty(open(JOURNAL));
       for (const shelf of open(INDEX).getAllKeys()) destroy(shelf);
     },
   };

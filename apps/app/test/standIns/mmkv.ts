@@ -6,6 +6,17 @@ export const files = new Map<
 
 export const faults = { beforeSet: (_id: string) => {} };
 
+/** The file behind each instance that this run of the app has created. */
+const handles = new Map<object, string>();
+
+export const endRun = () => handles.clear();
+
+/** The library calls every instance then, and `deleteMMKV` has freed some. */
+export function returnToForeground() {
+  for (const [file, id] of handles)
+    if (files.get(id) !== file) throw new Error(`Use after free of ${id}.`);
+}
+
 const PAGE = 16 * 1024;
 const sizeOf = (values) =>
   values.reduce((sum, value) => sum + (value.byteLength ?? 1), 0);
@@ -13,6 +24,7 @@ const sizeOf = (values) =>
 export function createMMKV({ id }) {
   const file = files.get(id) ?? { values: new Map(), log: [], tail: [] };
   files.set(id, file);
+  handles.set(file, id);
   const get = (key) => file.values.get(key);
   return {
     get byteSize() {
@@ -31,9 +43,10 @@ export function createMMKV({ id }) {
     contains: (key) => file.values.has(key),
     remove: (key) => file.values.delete(key),
     getAllKeys: () => [...file.values.keys()],
+    // It cuts the file to one page, and leaves that page's bytes.
     clearAll() {
       file.values.clear();
-      Object.assign(file, { log: [], tail: [] });
+      Object.assign(file, { log: [], tail: [...file.log, ...file.tail] });
     },
     // As MMKV::trim, which returns early for a file of one page.
     trim() {
