@@ -23,6 +23,7 @@ export class Peer {
   hasLeft = false;
   /** Rounds of negotiation that have led nowhere. */
   private fruitless = 0;
+  private isClosed = false;
   private round = 0;
   private sent = 0;
   private heard = 0;
@@ -127,6 +128,7 @@ export class Peer {
   }
 
   close(): void {
+    this.isClosed = true;
     clearInterval(this.watchdog);
     this.stopPlaying();
     this.connection.close();
@@ -140,7 +142,12 @@ export class Peer {
     const { connection } = this;
     if (body.type === "state") this.isMuted = body.isMuted;
     else if (body.type === "bye") this.hasLeft = true;
-    else if (body.type === "candidate") await connection.addIceCandidate(body);
+    else if (body.type === "candidate")
+      // iOS takes a null `sdpMid` for a string, and throws natively.
+      await connection.addIceCandidate({
+        ...body,
+        sdpMid: body.sdpMid ?? undefined,
+      });
     else if (body.type === "restart" && this.isOfferer) this.restart();
     else if (
       body.type === "answer" &&
@@ -159,6 +166,8 @@ export class Peer {
 
   /** A step that WebRTC rejects is made good by the watchdog's next round. */
   private act(step: () => Promise<void>): void {
-    this.lane(step).catch(() => undefined);
+    // On Android, an offer made or taken on a closed connection crashes the app.
+    const unlessClosed = async () => (this.isClosed ? undefined : step());
+    this.lane(unlessClosed).catch(() => undefined);
   }
 }
