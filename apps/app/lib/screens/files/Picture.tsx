@@ -5,17 +5,28 @@ import type { Room } from "@alcove/client";
 import type { Attachment, Bytes } from "@alcove/protocol";
 import type { ImageProps } from "expo-image";
 
-/** Drawn from memory, and typed by us: a sender's SVG or HTML is never rendered. */
+const SIGNATURES = {
+  png: [0x89, 0x50, 0x4e, 0x47],
+  jpeg: [0xff, 0xd8, 0xff],
+};
+
+// A phone picks its decoder by the content, whatever type the URI names.
+function dataUriOf(bytes: Bytes): string | null {
+  const [format] =
+    Object.entries(SIGNATURES).find(([, signature]) =>
+      signature.every((byte, index) => bytes[index] === byte),
+    ) ?? [];
+  return format ? `data:image/${format};base64,${base64.encode(bytes)}` : null;
+}
+
+/** Drawn from memory, and only if it is a PNG or JPEG: a sender's SVG is never rendered. */
 export function Picture({
   bytes,
   label,
   ...props
 }: { bytes: Bytes; label: string } & Pick<ImageProps, "style" | "contentFit">) {
-  const uri = useMemo(
-    () =>
-      `data:image/${bytes[0] === 0x89 ? "png" : "jpeg"};base64,${base64.encode(bytes)}`,
-    [bytes],
-  );
+  const uri = useMemo(() => dataUriOf(bytes), [bytes]);
+  if (!uri) return null;
   return (
     <Image
       {...props}
