@@ -3,9 +3,10 @@ import { join } from "node:path";
 import { bytesUnder, holdsText, until, World } from "@alcove/testkit";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { SHARED_KEPT_MS, SHARING } from "../lib/platform/sharing";
 import { account } from "../lib/state/account";
 import { enterPin, install, launch, press } from "./phone";
-import { Paths } from "./standIns/fileSystem";
+import { File, Paths } from "./standIns/fileSystem";
 import inCall from "./standIns/inCallManager";
 import notifee from "./standIns/notifyKit";
 import { library } from "./standIns/pickers";
@@ -56,20 +57,29 @@ test("a photo goes redrawn and a file as it is, and no copy in the clear stays b
     ["notes.txt", String(library.next)],
   ]);
 
-  expect(holdsText(bytesUnder(Paths.document.uri), "kumquat-marker")).toBe(
+  expect(holdsText(bytesUnder(Paths.document.path), "kumquat-marker")).toBe(
     false,
   );
   await account.ports.files.removeAll();
   await fireEvent.press(screen.getByText("notes.txt"));
+  const timers = jest.spyOn(globalThis, "setTimeout");
   await press("Share");
-  await waitFor(() => expect(library.shared).toEqual([library.next]));
+  await waitFor(() => expect(library.shared).toHaveLength(1));
+  expect(library.shared[0]()).toEqual(library.next);
   await press("Save");
   await waitFor(() =>
-    expect(readFileSync(join(Paths.chosen.uri, "notes.txt"))).toEqual(
+    expect(readFileSync(join(Paths.chosen.path, "notes.txt"))).toEqual(
       library.next,
     ),
   );
-  expect(bytesUnder(Paths.cache.uri)).toHaveLength(0);
+  timers.mock.calls.forEach(([ring, delay], index) => {
+    if (delay !== SHARED_KEPT_MS) return;
+    clearTimeout(timers.mock.results[index].value);
+    ring();
+  });
+  timers.mockRestore();
+  expect(bytesUnder(Paths.cache.path)).toHaveLength(0);
+  expect(bytesUnder(Paths.temporary.path)).toHaveLength(0);
   await press("Close");
 });
 
@@ -102,4 +112,11 @@ test("check 8: Earpiece changes the route, Mute silences the track, and Leave fr
   ).toEqual([1, 1]);
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(services.length);
   await until(() => ann.listing(roomId).callers === 0);
+});
+
+test("removing the identity removes a shared copy that is still waiting", async () => {
+  const copy = new File(Paths.cache, SHARING, "notes.txt");
+  copy.create({ intermediates: true });
+  await account.erase();
+  expect(copy.exists).toBe(false);
 });

@@ -1,52 +1,73 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { removeIfThere, sinkOf, sourceOf } from "./files";
+import { share, SHARING } from "./sharing";
 import type { Sink, Source } from "@alcove/client";
 
-const SHARING = "Sharing";
-/** Where the pickers, the image manipulator and `share` leave their copies. */
-const CACHES = ["DocumentPicker", "ImagePicker", "ImageManipulator", SHARING];
+const PICKED = "Picked";
+/** Where `take`, the photo picker, the image manipulator and `share` leave their copies. */
+const CACHES = [PICKED, "ImagePicker", "ImageManipulator", SHARING];
+/** The end of the name of the folder where iOS copies a picked file. */
+const INBOX = "-Inbox";
+
+const isIos = Platform.OS === "ios";
+let taken = 0;
 
 /** Fills the sink that it asks for with a decrypted file. */
 export type Decrypt = (openSink: () => Promise<Sink>) => Promise<void>;
 
 /** The only places where a file is in the clear: on its way in, and on its way out. */
 export interface Plaintext {
+  /** Makes what the document picker gave into a file that can be opened and discarded. */
+  take(uri: string): Promise<string>;
   open(uri: string): Promise<Source>;
   discard(uri: string): void;
-  /** Removes what a crash may have left. */
+  /** Removes every copy, such as those that a crash has left. */
   sweep(): void;
-  save(name: string, mime: string, decrypt: Decrypt): Promise<void>;
-  share:
-    ((name: string, mime: string, decrypt: Decrypt) => Promise<void>) | null;
+  save(name: string, decrypt: Decrypt): Promise<void>;
+  share: ((name: string, decrypt: Decrypt) => Promise<void>) | null;
+}
+
+/** iOS refuses a name that is taken, where Android numbers it. */
+function freeName(folder: Directory, name: string): string {
+  let free = name;
+  for (let copy = 1; isIos && new File(folder, free).exists; copy++)
+    free = name.replace(/(\.[^.]*)?$/, ` (${copy})$1`);
+  return free;
 }
 
 export const plaintext: Plaintext = {
+  async take(uri) {
+    const copy = new File(Paths.cache, PICKED, String(++taken));
+    copy.parentDirectory.create({ intermediates: true, idempotent: true });
+    try {
+      // iOS hands over a copy, and Android the user's own file.
+      await (isIos ? new File(uri).move(copy) : new File(uri).copy(copy));
+    } catch (error) {
+      removeIfThere(copy);
+      throw error;
+    }
+    return copy.uri;
+  },
   open: async (uri) => sourceOf(new File(uri)),
   discard(uri) {
-    // Never the user's own file, should a picker hand over the original.
-    if (CACHES.some((name) => uri.includes(`/${name}/`)))
-      removeIfThere(new File(uri));
+    // Never the user's own file.
+    const isCopy =
+      uri.startsWith("file:") &&
+      (uri.includes(`${INBOX}/`) ||
+        CACHES.some((name) => uri.includes(`/${name}/`)));
+    if (isCopy) removeIfThere(new File(uri));
   },
   sweep() {
     for (const name of CACHES) removeIfThere(new Directory(Paths.cache, name));
   },
-  async save(name, mime, decrypt) {
+  async save(name, decrypt) {
     // It rejects when the user backs out.
     const folder = await Directory.pickDirectoryAsync().catch(() => null);
-    if (folder)
-      await decrypt(async () => sinkOf(folder.createFile(name, mime)));
+    // Never the sender's type, whose extension Android would add to the name.
+    const create = (into: Directory) =>
+      into.createFile(freeName(into, name), "application/octet-stream");
+    if (folder) await decrypt(async () => sinkOf(create(folder)));
   },
-  async share(name, mimeType, decrypt) {
-    const file = new File(Paths.cache, SHARING, name);
-    try {
-      await decrypt(async () => {
-        file.create({ intermediates: true, overwrite: true });
-        return sinkOf(file);
-      });
-      await shareAsync(file.uri, { mimeType });
-    } finally {
-      removeIfThere(file);
-    }
-  },
+  share,
 };

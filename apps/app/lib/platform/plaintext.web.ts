@@ -4,10 +4,11 @@ import type { Plaintext } from "./plaintext";
 const DOWNLOAD_STARTS_MS = 10_000;
 
 export const plaintext: Plaintext = {
+  take: async (uri) => uri,
   open: async (uri) => sourceOfBlob(await (await fetch(uri)).blob()),
   discard: (uri) => URL.revokeObjectURL(uri),
   sweep() {},
-  async save(name, _mime, decrypt) {
+  async save(name, decrypt) {
     const parts: Blob[] = [];
     await decrypt(async () => ({
       write: async (bytes) =>

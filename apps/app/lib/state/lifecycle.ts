@@ -49,6 +49,7 @@ function followAppState(state: AppStateStatus | null | undefined): void {
 
 account.store.subscribe((now, before) => {
   if (now.phase !== before.phase) closeAllDialogs();
+  if (now.phase === "empty" && before.messenger) plaintext.sweep();
   if (now.messenger && now.messenger !== before.messenger)
     followMessenger(now.messenger);
 });

@@ -1,6 +1,6 @@
 // expo-file-system's calls, on a real folder and real HTTP.
 import * as fs from "node:fs";
-import { basename, dirname, join } from "node:path";
+import { basename, dirname, join, parse } from "node:path";
 import { folderFiles, scratchFolder } from "@alcove/testkit";
 
 const root = scratchFolder();
@@ -8,37 +8,75 @@ afterAll(() => fs.rmSync(root, { recursive: true }));
 
 const transfers = folderFiles("/");
 
+const isAndroid = process.env.EXPO_OS === "android";
+
+/** As `Paths.join`, which escapes little more than the URL parser does. */
+function joinUri([first, ...rest]: string[]) {
+  const url = new URL(first);
+  const escaped = rest.map((part) =>
+    part.replace(/[%?# ]/g, encodeURIComponent),
+  );
+  url.pathname = join(url.pathname, ...escaped);
+  return url.href;
+}
+
+/** Native code escapes every reserved character. */
+const nativeUri = (path: string) =>
+  `file://${path.split("/").map(encodeURIComponent).join("/")}`;
+
 class Entry {
-  readonly uri: string;
+  uri: string;
 
   constructor(...parts: (string | Entry)[]) {
-    this.uri = join(
-      ...parts.map((part) => (typeof part === "string" ? part : part.uri)),
+    this.uri = joinUri(
+      parts.map((part) => (typeof part === "string" ? part : part.uri)),
     );
   }
+  /** Where it is in the real folder. */
+  get path() {
+    // Android parses a file's URI with java.net.URI.
+    if (isAndroid && /[[\]]/.test(this.uri))
+      throw new Error("Illegal character in path.");
+    return decodeURIComponent(new URL(this.uri).pathname);
+  }
   get name() {
-    return basename(this.uri);
+    return basename(this.path);
   }
   get exists() {
-    return fs.existsSync(this.uri);
+    return fs.existsSync(this.path);
   }
   delete() {
-    fs.rmSync(this.uri, { recursive: true });
+    fs.rmSync(this.path, { recursive: true });
   }
 }
+
+const EXTENSIONS = { "text/plain": ".txt", "text/html": ".html" };
 
 export class Directory extends Entry {
   static pickDirectoryAsync = async () => Paths.chosen;
 
-  create() {
-    fs.mkdirSync(this.uri, { recursive: true });
+  create({ intermediates = false, idempotent = false }) {
+    if (this.exists && !idempotent) throw new Error("It already exists.");
+    fs.mkdirSync(this.path, { recursive: intermediates || idempotent });
   }
   list() {
-    return fs.readdirSync(this.uri).map((name) => new File(this, name));
+    return fs
+      .readdirSync(this.path)
+      .map((name) => new File(nativeUri(join(this.path, name))));
   }
-  createFile(name: string) {
-    const file = new File(this, name);
-    file.create({ intermediates: true });
+  createFile(name: string, mime: string | null) {
+    const named = (text: string) => new File(nativeUri(join(this.path, text)));
+    let file = named(name);
+    // Android's document provider adds the type's extension, and numbers a taken name.
+    if (this.uri.startsWith("content:")) {
+      const extension = EXTENSIONS[mime ?? "text/plain"] ?? "";
+      const whole = name.endsWith(extension) ? name : name + extension;
+      const { name: stem, ext } = parse(whole);
+      file = named(whole);
+      for (let copy = 1; file.exists; copy++)
+        file = named(`${stem} (${copy})${ext}`);
+    }
+    file.create({ overwrite: isAndroid });
     return file;
   }
 }
@@ -54,21 +92,29 @@ export class File extends Entry {
   }
 
   get place() {
-    return { folder: dirname(this.uri), name: this.name };
+    return { folder: dirname(this.path), name: this.name };
   }
   get parentDirectory() {
     return new Directory(dirname(this.uri));
   }
   get size() {
-    return fs.statSync(this.uri).size;
+    return fs.statSync(this.path).size;
   }
-  create({ intermediates }) {
-    if (intermediates) this.parentDirectory.create();
-    fs.writeFileSync(this.uri, "");
+  create({ intermediates = false, overwrite = false }) {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
+  }
+  async copy(to: File) {
+    fs.copyFileSync(this.path, to.path, fs.constants.COPYFILE_EXCL);
+  }
+  async move(to: File) {
+    await this.copy(to);
+    this.delete();
+    this.uri = to.uri;
   }
   open(mode: string) {
     const descriptor = fs.openSync(
-      this.uri,
+      this.path,
       mode === FileMode.ReadOnly ? "r" : "r+",
     );
     return {
@@ -95,8 +141,19 @@ export class File extends Entry {
 }
 
 export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+
+function place(name: string, isUsers = false) {
+  const path = join(root, name);
+  fs.mkdirSync(path);
+  const scheme = isUsers && isAndroid ? "content://documents" : "file://";
+  return new Directory(scheme + path);
+}
+
 export const Paths = {
-  document: new Directory(root, "document"),
-  cache: new Directory(root, "cache"),
-  chosen: new Directory(root, "chosen"),
+  document: place("document"),
+  cache: place("cache"),
+  // The rest are not the library's: iOS's temporary folder, and two of the user's.
+  temporary: place("tmp"),
+  originals: place("originals", true),
+  chosen: place("chosen", true),
 };

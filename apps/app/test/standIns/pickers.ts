@@ -1,26 +1,43 @@
-// Like the real ones, each leaves its result in a cache folder of its own.
-import { readFileSync, writeFileSync } from "node:fs";
-import { Directory, Paths } from "./fileSystem";
+// Like the real ones, each leaves its result in a folder of its own.
+import { linkSync, readFileSync, writeFileSync } from "node:fs";
+import { Directory, File, Paths } from "./fileSystem";
 
-export const library = { next: Buffer.alloc(0), shared: [] as Buffer[] };
+const isIos = process.env.EXPO_OS === "ios";
+
+export const library = {
+  next: Buffer.alloc(0),
+  /** How the app that received each share reads it. */
+  shared: [] as (() => Buffer)[],
+};
 let made = 0;
 
-function cached(folder: string, bytes: Buffer | string) {
-  const { uri } = new Directory(Paths.cache, folder).createFile(`${++made}`);
-  writeFileSync(uri, bytes);
+function newFile(parent: Directory, name: string) {
+  const folder = new Directory(parent, name);
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, `${++made}`);
+}
+
+function written(parent: Directory, name: string, bytes: Buffer | string) {
+  const { path, uri } = newFile(parent, name);
+  writeFileSync(path, bytes);
   return uri;
 }
 
-export const getDocumentAsync = async () => ({
-  assets: [
-    {
-      uri: cached("DocumentPicker", library.next),
-      name: "notes.txt",
-      mimeType: "text/plain",
-      size: library.next.length,
-    },
-  ],
-});
+const cached = written.bind(null, Paths.cache);
+
+export async function getDocumentAsync({ copyToCacheDirectory = true }) {
+  // iOS makes a copy of its own first. Android gives the user's file.
+  const given = isIos
+    ? written(Paths.temporary, "org.alcove.app-Inbox", library.next)
+    : written(Paths.originals, "Picked", library.next);
+  const asset = {
+    uri: copyToCacheDirectory ? cached("DocumentPicker", library.next) : given,
+    name: "notes.txt",
+    mimeType: "text/plain",
+    size: library.next.length,
+  };
+  return { assets: [asset] };
+}
 
 export const launchImageLibraryAsync = async () => ({
   assets: [
@@ -50,5 +67,12 @@ export const ImageManipulator = {
   },
 };
 
-export const shareAsync = async (uri) =>
-  void library.shared.push(readFileSync(uri));
+export async function shareAsync(uri, { mimeType = "" } = {}) {
+  const { path } = new File(uri);
+  // iOS does this when the name lacks the type's usual extension, as ".jpg" does.
+  if (isIos && mimeType)
+    linkSync(path, newFile(Paths.cache, "expo-sharing-tmp").path);
+  // iOS returns once the receiver is done. On Android it may read at any time.
+  const early = isIos && readFileSync(path);
+  library.shared.push(() => early || readFileSync(path));
+}

@@ -54,8 +54,8 @@ function useFile({ chat: { room, conversation }, id, attachment }: Props) {
   return {
     name,
     run,
-    save: () => run((read) => plaintext.save(name, attachment.mime, read)),
-    share: share && (() => run((read) => share(name, attachment.mime, read))),
+    save: () => run((read) => plaintext.save(name, read)),
+    share: share && (() => run((read) => share(name, read))),
     error: task.error,
     status: task.isBusy && progress !== undefined && (
       <Line style={styles.centred}>

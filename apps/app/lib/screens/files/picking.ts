@@ -36,15 +36,20 @@ export async function pickPhoto(): Promise<Picked | null> {
 }
 
 export async function pickFile(): Promise<Picked | null> {
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  return asset
-    ? {
-        uri: asset.uri,
-        name: asset.name,
-        mime: asset.mimeType || UNKNOWN,
-        size: asset.size,
-      }
-    : null;
+  // The library would copy a file of any size on Android's main thread, and
+  // leave the system's own copy behind on iOS.
+  const options = { base64: false, copyToCacheDirectory: false };
+  const [asset] = (await getDocumentAsync(options)).assets ?? [];
+  if (!asset) return null;
+  const { uri, name, mimeType, size } = asset;
+  const picked = { uri, name, mime: mimeType || UNKNOWN, size };
+  try {
+    checkSize(picked);
+    return { ...picked, uri: await plaintext.take(uri) };
+  } catch (error) {
+    plaintext.discard(uri);
+    throw error;
+  }
 }
 
 /** Drawings and animations carry no camera data, and would not survive re-encoding. */

@@ -1,0 +1,84 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { LIMITS } from "@alcove/protocol";
+import { bytesUnder } from "@alcove/testkit";
+import { Platform } from "react-native";
+import { Paths } from "../../test/standIns/fileSystem";
+import { library } from "../../test/standIns/pickers";
+import { pickFile } from "../screens/files/picking";
+import { plaintext } from "./plaintext";
+import { SHARED_KEPT_MS } from "./sharing";
+
+const isAndroid = Platform.OS === "android";
+
+const yielding = (text: string) => async (openSink) => {
+  const sink = await openSink();
+  await sink.write(Buffer.from(text));
+  await sink.close();
+};
+const leftBehind = () =>
+  [Paths.cache, Paths.temporary].map(({ path }) => bytesUnder(path)).join("");
+const originals = () =>
+  readdirSync(Paths.originals.path, { recursive: true }).filter((name) =>
+    name.includes("/"),
+  );
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  library.shared = [];
+});
+afterEach(() => jest.useRealTimers());
+
+test("a receiver that reads late gets the file that it was given, which then goes", async () => {
+  await plaintext.share("scan [1] 50%.jpg", yielding("first"));
+  jest.advanceTimersByTime(1000);
+  await plaintext.share("scan [1] 50%.jpg", yielding("second"));
+  if (!isAndroid) expect(leftBehind()).toBe("");
+
+  jest.advanceTimersByTime(SHARED_KEPT_MS - 2000);
+  expect(library.shared.map((read) => String(read()))).toEqual([
+    "first",
+    "second",
+  ]);
+  jest.advanceTimersByTime(2000);
+  expect(leftBehind()).toBe("");
+});
+
+test("a share that fails leaves nothing", async () => {
+  const failing = async (openSink) => {
+    await yielding("half")(openSink);
+    throw new Error("damaged");
+  };
+  await expect(plaintext.share("a.txt", failing)).rejects.toThrow("damaged");
+  expect(leftBehind()).toBe("");
+  expect(library.shared).toEqual([]);
+});
+
+test("saving under a name that is taken keeps both files, and adds no extension", async () => {
+  for (const name of ["plan.pdf", "plan.pdf", "README", "README"])
+    await plaintext.save(name, yielding(name));
+  const { path } = Paths.chosen;
+  expect(readdirSync(path).sort()).toEqual([
+    "README",
+    "README (1)",
+    "plan (1).pdf",
+    "plan.pdf",
+  ]);
+  expect(readFileSync(join(path, "plan (1).pdf"), "utf8")).toBe("plan.pdf");
+});
+
+test("a picked file, taken or refused, leaves no copy, and the user's own stays", async () => {
+  library.next = Buffer.from("kumquat");
+  const { uri } = await pickFile();
+  const source = await plaintext.open(uri);
+  expect(String(Buffer.from(await source.read(0, source.size)))).toBe(
+    "kumquat",
+  );
+  source.close();
+  plaintext.discard(uri);
+
+  library.next = Buffer.alloc(LIMITS.fileBytes + 1);
+  await expect(pickFile()).rejects.toThrow("file-too-large");
+  expect(leftBehind()).toHaveLength(0);
+  expect(originals()).toHaveLength(isAndroid ? 2 : 0);
+});
