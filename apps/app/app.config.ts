@@ -25,6 +25,8 @@ const config: ExpoConfig = {
       backgroundColor: "#000000",
     },
     permissions: [
+      // Without it, expo-screen-capture throws as it loads on Android 14 and later.
+      "DETECT_SCREEN_CAPTURE",
       "POST_NOTIFICATIONS",
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_MICROPHONE",
@@ -34,7 +36,6 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "ACCESS_NOTIFICATION_POLICY",
       "CAMERA",
-      "DETECT_SCREEN_CAPTURE",
       "READ_EXTERNAL_STORAGE",
       "READ_MEDIA_IMAGES",
       "RECEIVE_BOOT_COMPLETED",
@@ -82,6 +83,8 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/withoutIosBackup",
+    "./plugins/withSecureWindow",
+    "./plugins/withSharingSweeper",
     // Plugins apply last to first, so this follows the one that asks for the camera.
     "./plugins/withoutCamera",
     [

@@ -3,6 +3,7 @@ import { cpSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
 import { REPOSITORY, scratchFolder } from "@alcove/testkit";
 import { Platform } from "react-native";
+import { SHARED_KEPT_MS, SHARING } from "../lib/platform/sharing";
 
 const project = scratchFolder();
 const generated = (path) =>
@@ -40,7 +41,29 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
-if (Platform.OS === "android")
+if (Platform.OS === "android") {
+  const kotlin = (name) =>
+    generated(`app/src/main/java/org/alcove/app/${name}.kt`);
+
+  test("every activity blocks capture as it is created", () => {
+    expect(kotlin("MainActivity")).toMatch(
+      /super\.onCreate\(null\)\s+window\.addFlags\([\w.]+FLAG_SECURE\)/,
+    );
+  });
+
+  test("an alarm sweeps the folder that shared files are written to", () => {
+    expect(generated("app/src/main/AndroidManifest.xml")).toContain(
+      '<receiver android:name=".SharingSweeper" android:exported="false"/>',
+    );
+    expect(kotlin("MainActivity")).toMatch(
+      /onPause\(\)\s+SharingSweeper\.schedule.+onResume\(\)\s+SharingSweeper\.cancel/s,
+    );
+    const sweeper = kotlin("SharingSweeper");
+    expect(sweeper).toMatch(/^package org\.alcove\.app\n/);
+    expect(sweeper).toContain(`FOLDER = "${SHARING}"`);
+    expect(sweeper).toContain(`KEPT_MS = ${SHARED_KEPT_MS}L`);
+  });
+
   test("the manifest asks only for what is used, keeps data out of backups, and has the scheme", () => {
     const manifest = generated("app/src/main/AndroidManifest.xml");
     const asked = [
@@ -55,6 +78,7 @@ if (Platform.OS === "android")
     ).toEqual([
       "ACCESS_NETWORK_STATE",
       "BLUETOOTH",
+      "DETECT_SCREEN_CAPTURE",
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
       "FOREGROUND_SERVICE_MICROPHONE",
@@ -76,7 +100,7 @@ if (Platform.OS === "android")
     expect(manifest).toContain('android:scheme="alcove"');
     expect(generated("gradle.properties")).toContain("sodiumEnabled=true");
   });
-else
+} else
   test("Info.plist asks only for what is used and has the scheme, and data stays out of backups", () => {
     const plist = generated("Alcove/Info.plist");
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
