@@ -25,7 +25,7 @@ await Bun.write(
 const outfile = join(root, "dist/alcove-server");
 await Bun.build({
   // A worker is found by its bare name, beside the executable's own entry.
-  entrypoints: [entry, join(root, "src/db/sqliteWriter.ts")],
+  entrypoints: [entry, join(root, "src/db/sqliteWorker.ts")],
   naming: "[name].[ext]",
   // It must not pick up a .env or bunfig.toml from wherever it is started.
   compile: { outfile, autoloadDotenv: false, autoloadBunfig: false },

@@ -1,4 +1,5 @@
 import {
+  createLane,
   deriveBackupKeys,
   deriveMaster,
   emptyBackup,
@@ -12,7 +13,7 @@ import { fetchBackup } from "./backup/remote";
 import { homeShelf, Messenger } from "./messenger";
 import { Rest } from "./net/rest";
 import { Problem } from "./problems";
-import { Alarm, createLane } from "./scheduling";
+import { Alarm } from "./scheduling";
 import { save } from "./store/shelf";
 import { Lockout } from "./vault/lockout";
 import { Vault } from "./vault/vault";

@@ -1,4 +1,4 @@
-import { deriveBackupKeys, Refusal } from "@alcove/protocol";
+import { createLane, deriveBackupKeys, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { BackupKeeper, keptBackupCell } from "./backup/keeper";
@@ -9,7 +9,7 @@ import { Servers } from "./net/servers";
 import { LocalPushGateway } from "./push";
 import { Room } from "./room/room";
 import { summaryCell } from "./room/state";
-import { Alarm, coalesce, createLane } from "./scheduling";
+import { Alarm, coalesce } from "./scheduling";
 import { HOME_SHELF, save, Shelf } from "./store/shelf";
 import { Voice } from "./voice/voice";
 import type { BackupStatus, KeptBackup } from "./backup/keeper";

@@ -1,15 +1,5 @@
-import { isRefusal } from "@alcove/protocol";
+import { createLane, isRefusal } from "@alcove/protocol";
 import type { Ports } from "./ports";
-
-/** Runs tasks one at a time, in the order they came. */
-export function createLane() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <T>(task: () => Promise<T>): Promise<T> => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
 
 /** Calls made while a run is waiting to start share that run. */
 export function coalesce(task: () => Promise<void>): () => Promise<void> {

@@ -46,10 +46,10 @@ const SMALL_ORDER_Y = [
   "c7176a703d4dd84fba3c0b760d10670f2a2053fa2c39ccc64ec7fd7792ac037a",
 ].map(fromHex);
 
-function compare(value: Bytes, other: Bytes, topMask = 0xff): number {
-  let difference = ((value[31] ?? 0) & topMask) - (other[31] ?? 0);
+function compare(value: Bytes, other: Bytes, topMask = 0xff, at = 0): number {
+  let difference = ((value[at + 31] ?? 0) & topMask) - (other[31] ?? 0);
   for (let i = 30; difference === 0 && i >= 0; i--)
-    difference = (value[i] ?? 0) - (other[i] ?? 0);
+    difference = (value[at + i] ?? 0) - (other[i] ?? 0);
   return difference;
 }
 
@@ -72,7 +72,7 @@ export async function verify(
     signature?.length === 64 &&
     isPlainPoint(publicKey) &&
     isPlainPoint(signature) &&
-    compare(signature.subarray(32), ORDER) < 0 &&
+    compare(signature, ORDER, 0xff, 32) < 0 &&
     crypto.verify(publicKey, message, signature).catch(() => false)
   );
 }

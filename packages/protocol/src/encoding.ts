@@ -9,7 +9,15 @@ export { concatBytes } from "@noble/hashes/utils.js";
 export { bytesToHex as toHex, hexToBytes as fromHex };
 
 // A page under our content security policy may not compile validators.
-z.config({ jitless: "document" in globalThis });
+const isPage = "document" in globalThis;
+z.config({ jitless: isPage });
+
+const compiled = new WeakMap<z.ZodType, z.ZodType>();
+function quickest<T>(schema: z.ZodType<T>): z.ZodType<T> {
+  if (isPage) return schema;
+  if (!compiled.has(schema)) compiled.set(schema, z.compile(schema));
+  return compiled.get(schema) as z.ZodType<T>;
+}
 
 export type Bytes = Uint8Array;
 
@@ -24,7 +32,7 @@ export const unpack = <T>(bytes: Bytes) => decoder.decode(bytes) as T;
 export function parse<T>(schema: z.ZodType<T>, bytes: Bytes): T {
   try {
     endOfValue(bytes, 0);
-    return schema.parse(decoder.decode(bytes));
+    return quickest(schema).parse(decoder.decode(bytes));
   } catch {
     throw new Refusal("malformed");
   }
@@ -61,14 +69,17 @@ export function unpad(padded: Bytes | null): Bytes | null {
   return padded[end] === 0x80 ? padded.subarray(0, end) : null;
 }
 
-export const formatUuid = (bytes: Bytes) =>
-  bytesToHex(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+/** From the first 16 bytes. */
+export function formatUuid(bytes: Bytes): string {
+  const hex = bytesToHex(bytes);
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20, 32)}`;
+}
 
 export const uuidBytes = (uuid: string) => hexToBytes(uuid.replace(/-/g, ""));
 
 /** An RFC 9562 version 8 UUID: the first 122 free bits of a hash. */
 export function uuidFromHash(hash: Bytes): string {
-  const bytes = Uint8Array.from(hash.subarray(0, 16));
+  const bytes = new Uint8Array(hash);
   bytes[6] = ((bytes[6] ?? 0) & 0x0f) | 0x80;
   bytes[8] = ((bytes[8] ?? 0) & 0x3f) | 0x80;
   return formatUuid(bytes);

@@ -90,17 +90,18 @@ export async function checkEnvelope(
   record: Signed<"envelope">,
   senderKey: Bytes,
 ): Promise<void> {
-  const { id, roomId, senderMemberId, salt, after, ...rest } = record.fields;
+  const { fields } = record;
+  const { id, roomId, senderMemberId, salt, after } = fields;
   if (!(await isSignedBy(crypto, record, senderKey)))
     throw new Refusal("bad-signature");
   const usesContentFields =
-    rest.expiresAt !== null ||
-    rest.replaces !== null ||
-    rest.blobIds.length > 0;
+    fields.expiresAt !== null ||
+    fields.replaces !== null ||
+    fields.blobIds.length > 0;
   if (
     id !== envelopeId(crypto, roomId, senderMemberId, salt) ||
-    (after === null) !== (rest.class === "receipt") ||
-    (usesContentFields && rest.class !== "content")
+    (after === null) !== (fields.class === "receipt") ||
+    (usesContentFields && fields.class !== "content")
   )
     throw new Refusal("malformed");
 }

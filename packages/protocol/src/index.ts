@@ -12,6 +12,7 @@ export * from "./governance";
 export * from "./ice";
 export * from "./invites";
 export * from "./keys";
+export * from "./lane";
 export * from "./limits";
 export * from "./membership";
 export * from "./phrase";

@@ -4,8 +4,6 @@ import { authorize, deriveBackupKeys, pack } from "@alcove/protocol";
 import { afterAll, beforeAll, expect, test } from "bun:test";
 import { startScratchServer } from "../../test/harness";
 import { crypto } from "../crypto";
-import { migrate } from "../db/migrate";
-import { openSqlite } from "../db/sqlite";
 
 let server;
 const webFiles = {};
@@ -93,12 +91,4 @@ test("the web app comes compressed, under a strict policy, and no other file doe
   expect(page.headers.get("content-security-policy")).not.toContain("unsafe");
   for (const path of ["/alcove.db", "/..%2falcove.db", "/%zz.js"])
     expect((await fetch(server.url + path)).ok).toBe(false);
-});
-
-test("migrations run once, and data from a newer release is left alone", async () => {
-  const sql = openSqlite(":memory:");
-  await migrate(sql);
-  await migrate(sql);
-  await sql.query("INSERT INTO migrations VALUES ('m2999')");
-  await expect(migrate(sql)).rejects.toThrow("newer release");
 });

@@ -61,7 +61,7 @@ export function blobRoutes(context: Context) {
 
       using _slot = guard.uploads.enter(request.ip ?? "");
       await guard.storage.take(
-        (await tables.rooms.find(roomId))?.usedBytes ?? 0,
+        (await tables.rooms.findAll([roomId])).get(roomId)?.usedBytes ?? 0,
         size,
       );
       const id = toHex(crypto.random(16));

@@ -1,43 +1,65 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import { pack } from "@alcove/protocol";
+import { closeSync, fdatasync, openSync } from "node:fs";
+import { promisify } from "node:util";
+import { createLane } from "@alcove/protocol";
+import { reportFailure } from "../report";
 import { connect } from "./sqliteConnection";
-import type { Sql, SqlValue } from "./sql";
+import { sqliteThread } from "./sqliteThread";
+import type { Sql, SqlValue, Statement } from "./sql";
 
 /** A smaller commit is over before another thread could wake up. */
-const STATEMENTS_WORTH_A_THREAD = 24;
+const ROWS_WORTH_A_THREAD = 24;
+const ROWS_PER_CHECKPOINT = 3000;
 
 export function openSqlite(path: string): Sql {
   const connection = connect(path);
-  let writer: Worker | undefined;
+  // Closing a descriptor drops the process's locks on its file, so this one stays open.
+  const file = openSync(path, "r+");
+  const writer = sqliteThread(path);
+  const checkpointer = sqliteThread(path);
+  // SQLite would make a second writer sleep, and this thread with it.
+  const inTurn = createLane();
+  let uncopiedRows = 0;
+  let copying: Promise<void> | undefined;
 
-  async function askWriter(packed: Uint8Array | null): Promise<void> {
-    writer ??= new Worker(new URL("./sqliteWriter.ts", import.meta.url), {
-      workerData: path,
-    }).on("error", () => (writer = undefined));
-    writer.postMessage(packed);
-    const [error] = (await once(writer, "message")) as [Error | null];
-    if (error) throw error;
+  /**
+   * A checkpoint that commits overtake neither syncs nor frees the WAL. So the
+   * bulk is copied and synced beside them, and only the rest holds them up.
+   */
+  async function checkpoint(): Promise<void> {
+    await checkpointer.checkpoint("PASSIVE");
+    await promisify(fdatasync)(file);
+    await inTurn(() => checkpointer.checkpoint("PASSIVE"));
   }
+
+  function checkpointSoon(rows: number): void {
+    uncopiedRows += rows;
+    if (copying || uncopiedRows < ROWS_PER_CHECKPOINT) return;
+    uncopiedRows = 0;
+    copying = checkpoint()
+      .catch((error: unknown) => reportFailure("A checkpoint", error))
+      .then(() => (copying = undefined));
+  }
+
+  const commit = (statements: Statement[], rows = statements.length) =>
+    inTurn(async () => {
+      if (rows < ROWS_WORTH_A_THREAD) connection.commit(statements);
+      else await writer.commit(statements);
+      checkpointSoon(rows);
+    });
 
   return {
     query: async <Row>(text: string, ...values: SqlValue[]) =>
       connection.prepare(text).all(...values) as Row[],
-    commit: async (statements) => connection.commit(statements),
+    commit,
     // One process owns the file, and the log makes one such commit at a time.
-    async commitAlone(_, decide) {
-      const statements = await decide();
-      if (statements.length < STATEMENTS_WORTH_A_THREAD)
-        connection.commit(statements);
-      else await askWriter(pack(statements));
-    },
-    async scrub() {
-      connection.prepare("PRAGMA wal_checkpoint(TRUNCATE)").run();
-    },
+    commitAlone: async (_, decide) => commit(await decide()),
+    scrub: () => inTurn(() => checkpointer.checkpoint("TRUNCATE")),
     async close() {
-      if (writer) await askWriter(null);
-      await writer?.terminate();
+      await inTurn(() => undefined);
+      await copying;
+      await Promise.all([writer.close(), checkpointer.close()]);
       connection.close();
+      closeSync(file);
     },
   };
 }

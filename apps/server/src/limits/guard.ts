@@ -45,6 +45,7 @@ class Slots {
 class Storage {
   private totalBytes = 0;
   private countedAt = -Infinity;
+  private hasShrunk = false;
 
   constructor(
     private readonly tables: Tables,
@@ -57,20 +58,26 @@ class Storage {
     bytes: number,
     isHousekeeping = false,
   ): Promise<void> {
-    if (performance.now() - this.countedAt > MINUTE_MS) {
+    const scale = isHousekeeping ? HOUSEKEEPING_MARGIN * MB : MB;
+    const isFull = () =>
+      this.totalBytes + bytes > this.limits.maxTotalMb * scale;
+    // Counting reads every room, so freed space is looked for only when needed.
+    if (
+      performance.now() - this.countedAt > MINUTE_MS ||
+      (this.hasShrunk && isFull())
+    ) {
+      this.hasShrunk = false;
       this.totalBytes = await this.tables.rooms.totalBytes();
       this.countedAt = performance.now();
     }
-    const scale = isHousekeeping ? HOUSEKEEPING_MARGIN * MB : MB;
     if (usedBytes + bytes > this.limits.maxRoomMb * scale)
       throw new Refusal("room-storage-full");
-    if (this.totalBytes + bytes > this.limits.maxTotalMb * scale)
-      throw new Refusal("server-full");
+    if (isFull()) throw new Refusal("server-full");
     this.totalBytes += bytes;
   }
 
-  recount(): void {
-    this.countedAt = -Infinity;
+  shrank(): void {
+    this.hasShrunk = true;
   }
 }
 

@@ -171,8 +171,8 @@ test("storage for a room, and in all", async () => {
   });
 });
 
-test("a slow reader is dropped, and the others go on", async () => {
-  await start({ maxUnreadMb: 0.1 });
+/** Sends 13 MB of messages while one member reads nothing, then lets them read. */
+async function outrunReader() {
   const room = await foundedRoom(server.url);
   // A relay that can stop reading from the server.
   let upstream;
@@ -187,13 +187,27 @@ test("a slow reader is dropped, and the others go on", async () => {
   const slow = await dial(`http://127.0.0.1:${relay.address().port}`);
   await slow.ask(slow.prove("subscribe", keys, room.roomId, server.url));
   upstream.pause();
-  const body = { type: "text", text: "x".repeat(60_000) };
-  for (let n = 0; n < 250; n++)
-    expect(await room.line.send(room.seal(room.admin, body))).toMatchObject({
-      type: "ack",
-    });
+  const body = { type: "text", text: "x".repeat(30_000) };
+  const sent = Array.from({ length: 400 }, () => room.seal(room.admin, body));
+  for (const record of sent)
+    expect(await room.line.send(record)).toMatchObject({ type: "ack" });
   upstream.resume();
-  await slow.closed;
-  expect(slow.heard.length).toBeLessThan(250);
   relay.close();
+  return { slow, sent };
+}
+
+test("a slow reader is dropped, and the others go on", async () => {
+  await start({ maxUnreadMb: 0.1 });
+  const { slow, sent } = await outrunReader();
+  await slow.closed;
+  expect(slow.heard.length).toBeLessThan(sent.length);
+}, 30_000);
+
+test("a slow reader within the limit gets every frame unharmed", async () => {
+  await start({ maxUnreadMb: 64 });
+  const { slow, sent } = await outrunReader();
+  for (const { bytes } of sent)
+    expect((await slow.hear(({ type }) => type === "message")).record).toEqual(
+      bytes,
+    );
 }, 30_000);

@@ -51,7 +51,7 @@ export class Batch {
   private readonly moved = new Set<string>();
   private readonly claimed = new Set<string>();
   private readonly writes: Statement[] = [];
-  private readonly known = new Map<string, KnownRecord | undefined>();
+  private readonly known = new Map<string, KnownRecord>();
 
   constructor(
     private readonly stores: Stores,
@@ -64,20 +64,16 @@ export class Batch {
   /** Reads, side by side, what deciding these records needs. */
   async prepare(offers: Offer[]): Promise<void> {
     const records = offers.map(({ record }) => record);
-    const rooms = Array.from(
-      new Set(records.map(({ fields }) => fields.roomId)),
-      async (id) => {
-        const stored = await this.states.load(id);
-        this.rooms.set(id, stored);
-        this.weights.set(id, stored?.usedBytes ?? 0);
-      },
-    );
-    const repeats = records.map(async (record) => {
-      if (record.type !== "envelope") return;
-      const { roomId, id } = record.fields;
-      this.known.set(roomId + id, await this.tables.records.find(roomId, id));
+    const roomIds = [...new Set(records.map(({ fields }) => fields.roomId))];
+    const [rooms, earlier] = await Promise.all([
+      this.states.loadAll(roomIds),
+      this.tables.records.findAll(records.flatMap(idsIn)),
+    ]);
+    roomIds.forEach((id, index) => {
+      this.rooms.set(id, rooms[index] ?? null);
+      this.weights.set(id, rooms[index]?.usedBytes ?? 0);
     });
-    await Promise.all([...rooms, ...repeats]);
+    for (const row of earlier) this.known.set(row.roomId + row.id, row);
   }
 
   /** Takes a record whose signatures were checked, or throws a `Refusal`. */
@@ -109,10 +105,11 @@ export class Batch {
     room: RoomState | null,
     record: Signed<"envelope">,
   ): Promise<Admission> {
-    const { id, roomId, senderMemberId: senderId, ...envelope } = record.fields;
+    const envelope = record.fields;
+    const { id, roomId, senderMemberId: senderId } = envelope;
     if (!room) throw new Refusal("unknown-room");
     if (!room.governance.members[senderId]) throw new Refusal("not-member");
-    const earlier = await this.find(roomId, id);
+    const earlier = this.known.get(roomId + id);
     if (earlier) return { seq: earlier.seq, isNew: false };
     if (envelope.epoch !== room.governance.number)
       throw new Refusal("stale-epoch");
@@ -134,7 +131,7 @@ export class Batch {
       next = { ...next, controlHead: seq, governance };
     }
     const { expiresAt, replaces, blobIds } = envelope;
-    const target = replaces ? await this.find(roomId, replaces) : undefined;
+    const target = replaces ? this.known.get(roomId + replaces) : undefined;
     if (target && (target.senderId !== senderId || target.kind !== "content"))
       throw new Refusal("not-yours");
     for (const blobId of blobIds)
@@ -148,7 +145,7 @@ export class Batch {
     const { records, blobs } = this.tables;
     if (replaces && target) {
       this.writes.push(
-        records.blank(roomId, replaces),
+        records.blank(roomId, target.seq),
         blobs.condemnEnvelope(roomId, replaces),
       );
       this.known.set(roomId + replaces, { ...target, size: 0 });
@@ -170,7 +167,7 @@ export class Batch {
   ): Promise<Admission> {
     const { roomId } = record.fields;
     const id = recordHash(crypto, record);
-    const earlier = room && (await this.find(roomId, id));
+    const earlier = room && this.known.get(roomId + id);
     if (earlier) return { seq: earlier.seq, isNew: false };
     const before = room?.governance;
     const governance = advance(crypto, before ?? null, record);
@@ -272,10 +269,11 @@ export class Batch {
   private nextSeq(room: RoomState | null): number {
     return Math.max(room?.head ?? 0, this.rules.seqFloor) + 1;
   }
+}
 
-  private async find(roomId: string, id: string) {
-    return this.known.has(roomId + id)
-      ? this.known.get(roomId + id)
-      : this.tables.records.find(roomId, id);
-  }
+/** The ids whose rows bear on a record: its own, and that of what it deletes. */
+function idsIn(record: LogRecord): string[] {
+  if (record.type !== "envelope") return [recordHash(crypto, record)];
+  const { id, replaces } = record.fields;
+  return replaces ? [id, replaces] : [id];
 }

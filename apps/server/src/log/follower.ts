@@ -45,8 +45,14 @@ export async function followOthers(
       const roomIds = [...hub.positions.keys()];
       roomIds.length > 0 && !isStopped;
     ) {
-      const heads = await tables.rooms.heads(roomIds.splice(0, ROOMS_AT_ONCE));
-      await log.between(() => hear({ about: "heads", heads }));
+      const rooms = await tables.rooms.findAll(
+        roomIds.splice(0, ROOMS_AT_ONCE),
+      );
+      await log.between(() =>
+        Promise.all(
+          Array.from(rooms, ([id, { head }]) => log.deliverUpTo(id, head)),
+        ),
+      );
     }
   }
   let timer = setTimeout(function again() {

@@ -1,7 +1,7 @@
 import type { Context } from "../context";
 
 export const PURGE_EVERY_MS = 3_600_000;
-const ROWS_AT_ONCE = 250;
+const ROWS_AT_ONCE = 100;
 
 export type Stores = Pick<Context, "tables" | "blobs" | "guard" | "now">;
 
@@ -19,20 +19,20 @@ export async function collect({
     await Promise.all(due.map(({ id }) => blobs.remove(id)));
     await tables.sql.commit(due.flatMap(tables.blobs.remove));
   }
-  guard.storage.recount();
+  guard.storage.shrank();
   await tables.sql.scrub();
 }
 
-/** Works in small steps, so that delivery goes on between them. */
+/** Works in small steps and rests as long after each, so that delivery goes on. */
 export async function purgeExpired(
   stores: Stores,
   signal: AbortSignal,
 ): Promise<void> {
   const { records } = stores.tables;
-  while (
-    !signal.aborted &&
-    (await records.removeExpired(stores.now(), ROWS_AT_ONCE)) > 0
-  )
-    await Bun.sleep(1);
+  while (!signal.aborted) {
+    const start = performance.now();
+    if ((await records.removeExpired(stores.now(), ROWS_AT_ONCE)) === 0) break;
+    await Bun.sleep(performance.now() - start);
+  }
   await collect(stores);
 }

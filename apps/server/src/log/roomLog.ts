@@ -1,4 +1,10 @@
-import { isRefusal, LIMITS, readRecord, Refusal } from "@alcove/protocol";
+import {
+  createLane,
+  isRefusal,
+  LIMITS,
+  readRecord,
+  Refusal,
+} from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
 import { reportFailure } from "../report";
 import { Batch } from "./batch";
@@ -19,13 +25,14 @@ export interface Submission extends Offer {
 /** Orders records, commits them in groups, and only then tells anyone. */
 export class RoomLog {
   readonly states: RoomStates;
+  /** Runs between this process's commits, when nothing is half delivered. */
+  readonly between = createLane();
   private readonly rules: BatchRules;
   private readonly held = new LRUCache<string, true>({
     max: 1000,
     ttl: HOLD_MS,
   });
   private waiting: Submission[] = [];
-  private turn: Promise<unknown> = Promise.resolve();
   private draining: Promise<void> | undefined;
 
   constructor(
@@ -50,13 +57,6 @@ export class RoomLog {
 
   hold(epochHash: string): void {
     this.held.set(epochHash, true);
-  }
-
-  /** Runs between this process's commits, when nothing is half delivered. */
-  between<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 
   /** Reads from the log what another process wrote. Call it `between` commits. */
@@ -87,14 +87,14 @@ export class RoomLog {
 
   async idle(): Promise<void> {
     await this.draining;
-    await this.turn;
+    await this.between(() => undefined);
   }
 
   private async drain(): Promise<void> {
-    while (this.waiting.length > 0) {
-      await new Promise(setImmediate);
+    await new Promise(setImmediate);
+    // The next commit starts first, and this one's frames leave while it syncs.
+    while (this.waiting.length > 0)
       await this.between(() => this.commit(this.waiting.splice(0)));
-    }
     this.draining = undefined;
   }
 

@@ -26,17 +26,28 @@ export class RoomStates {
   constructor(private readonly tables: Tables) {}
 
   async load(roomId: string): Promise<RoomState | null> {
-    const position = await this.tables.rooms.find(roomId);
+    return (await this.loadAll([roomId]))[0] ?? null;
+  }
+
+  async loadAll(roomIds: string[]): Promise<(RoomState | null)[]> {
+    const positions = await this.tables.rooms.findAll(roomIds);
+    return Promise.all(roomIds.map((id) => this.at(id, positions.get(id))));
+  }
+
+  private async at(
+    roomId: string,
+    position?: RoomPosition,
+  ): Promise<RoomState | null> {
     if (!position) return null;
     const cached = this.cache.get(roomId);
     if (cached?.controlHead === position.controlHead)
       return { ...position, governance: cached.governance };
     const folded = await this.fold(roomId, position);
     // A wipe in between has taken the records that were to be read.
-    if (!folded)
-      return (await this.tables.rooms.find(roomId))?.head === position.head
-        ? null
-        : this.load(roomId);
+    if (!folded) {
+      const latest = (await this.tables.rooms.findAll([roomId])).get(roomId);
+      return latest?.head === position.head ? null : this.at(roomId, latest);
+    }
     this.remember(roomId, folded);
     return folded;
   }

@@ -1,6 +1,7 @@
 import { LIMITS, pack, SOCKET_PATH } from "@alcove/protocol";
 import proxyAddress from "proxy-addr";
 import { WebSocketServer } from "ws";
+import { flushOutlets } from "./outlet";
 import { Peer } from "./peer";
 import type { Context } from "../context";
 import type { Refusal, ServerEvent } from "@alcove/protocol";
@@ -46,8 +47,9 @@ export function openGateway(
     const peer = new Peer(context, socket, address);
     peers.add(peer);
     socket.on("message", (data, isBinary) => {
+      // Decoding takes many views, and a plain array's are cheaper than a Buffer's.
       if (!isDraining)
-        peer.receive(isBinary ? (data as Buffer) : new Uint8Array());
+        peer.receive(new Uint8Array(isBinary ? (data as Buffer) : []));
     });
     socket.on("pong", () => silent.delete(socket));
     socket.on("close", () => {
@@ -72,6 +74,7 @@ export function openGateway(
     clearInterval(heartbeat);
     await Promise.all(Array.from(peers, (peer) => peer.settled()));
     await context.log.idle();
+    flushOutlets();
     for (const socket of sockets.clients) socket.close(1001);
     sockets.close();
   };

@@ -10,6 +10,7 @@ import {
 import { crypto } from "../crypto";
 import { MB } from "../limits/settings";
 import { reportFailure } from "../report";
+import { Outlet } from "./outlet";
 import { answer } from "./requests";
 import type { Context } from "../context";
 import type { Listener, Seat } from "../log/hub";
@@ -31,7 +32,7 @@ export class Peer implements Listener {
   readonly challenge = crypto.random(32);
   readonly seats = new Map<string, Seat>();
   isOpen = true;
-  private outgoing: Bytes[] = [];
+  private readonly outlet: Outlet;
   private turn: Promise<void> = Promise.resolve();
   private pending = 0;
 
@@ -40,6 +41,7 @@ export class Peer implements Listener {
     private readonly socket: WebSocket,
     private readonly address: string,
   ) {
+    this.outlet = new Outlet(socket, context.guard.limits.maxUnreadMb * MB);
     this.send({
       type: "hello",
       challenge: this.challenge,
@@ -68,7 +70,7 @@ export class Peer implements Listener {
   }
 
   push(event: Bytes): void {
-    if (this.outgoing.push(event) === 1) queueMicrotask(() => this.flush());
+    this.outlet.push(event);
   }
 
   seatIn(roomId: string): Seat {
@@ -144,16 +146,6 @@ export class Peer implements Listener {
   }
 
   send(event: ServerEvent): void {
-    this.push(pack(event));
-  }
-
-  private flush(): void {
-    const frame = Buffer.concat(this.outgoing);
-    this.outgoing = [];
-    if (!this.isOpen) return;
-    // A reader this far behind catches up from the log when it reconnects.
-    if (this.socket.bufferedAmount > this.context.guard.limits.maxUnreadMb * MB)
-      this.socket.terminate();
-    else this.socket.send(frame);
+    this.outlet.push(pack(event));
   }
 }

@@ -212,3 +212,14 @@ test("a write that fails is neither acked nor delivered, and logs no id", async 
   expect((await page({})).entries).toEqual([]);
   expect(await line.send(record)).toMatchObject({ type: "ack" });
 });
+
+test("a stored id that only begins like a new one is not taken for it", async () => {
+  const record = text();
+  await server.sql.query(
+    "INSERT INTO records (room_id, seq, id, kind) VALUES ($1, 1, $2, 'content')",
+    roomId,
+    `${record.fields.id.slice(0, -1)}x`,
+  );
+  const { seq } = await line.send(record);
+  expect((await page({})).entries).toEqual([{ seq, record: record.bytes }]);
+});

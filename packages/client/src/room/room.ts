@@ -1,8 +1,8 @@
+import { createLane } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { Attachments } from "../files/attachments";
 import { Problem } from "../problems";
-import { createLane } from "../scheduling";
 import { save } from "../store/shelf";
 import { sweep } from "./content";
 import { describeRoom } from "./info";

@@ -1,6 +1,7 @@
+import { createLane } from "@alcove/protocol";
 import { createStore } from "zustand/vanilla";
 import { Problem } from "../problems";
-import { Alarm, createLane } from "../scheduling";
+import { Alarm } from "../scheduling";
 import type { Ports } from "../ports";
 
 const STORED_AS = "attempts";

@@ -1,8 +1,13 @@
-import { isRefusal, openSignal, sealSignal, toHex } from "@alcove/protocol";
+import {
+  createLane,
+  isRefusal,
+  openSignal,
+  sealSignal,
+  toHex,
+} from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { epochNumbered, keyOfEpoch } from "../room/ledger";
 import { sealingKey } from "../room/outbox";
-import { createLane } from "../scheduling";
 import { Peer } from "./peer";
 import type { Ports } from "../ports";
 import type { Room } from "../room/room";

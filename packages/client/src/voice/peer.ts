@@ -1,4 +1,4 @@
-import { createLane } from "../scheduling";
+import { createLane } from "@alcove/protocol";
 import type { Ports } from "../ports";
 import type { Caller, SignalBody, SignalContent } from "@alcove/protocol";
 

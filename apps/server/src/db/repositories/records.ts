@@ -1,4 +1,5 @@
 import { LIMITS } from "@alcove/protocol";
+import { queryIn } from "../sql";
 import type { Sql, Statement } from "../sql";
 import type { Bytes, EventOf, LogEntry } from "@alcove/protocol";
 
@@ -29,15 +30,14 @@ type PageRange = Omit<EventOf<"page">, "type" | "ref" | "stream"> & {
 };
 
 export const recordsTable = (sql: Sql) => ({
-  async find(roomId: string, id: string): Promise<KnownRecord | undefined> {
-    const [row] = await sql.query<KnownRecord>(
-      `SELECT seq, kind, sender_id AS "senderId", COALESCE(length(bytes), 0) AS size FROM records
-       WHERE room_id = $1 AND id = $2`,
-      roomId,
-      id,
-    );
-    return row;
-  },
+  /** May also return others, whose ids begin alike. */
+  findAll: (ids: string[]) =>
+    queryIn<KnownRecord & { roomId: string; id: string }>(
+      sql,
+      `SELECT room_id AS "roomId", id, seq, kind, sender_id AS "senderId", COALESCE(length(bytes), 0) AS size
+       FROM records WHERE substr(id, 1, 8)`,
+      ids.map((id) => id.slice(0, 8)),
+    ),
 
   controlFrom: (roomId: string, first: number, last: number) =>
     sql.query<LogEntry>(
@@ -76,15 +76,20 @@ export const recordsTable = (sql: Sql) => ({
   insert: (roomId: string, row: RecordRow): Statement => [
     `INSERT INTO records (room_id, seq, id, kind, sender_id, expires_at, bytes)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    ...[roomId, row.seq, row.id, row.kind, row.senderId, row.expiresAt],
+    roomId,
+    row.seq,
+    row.id,
+    row.kind,
+    row.senderId,
+    row.expiresAt,
     row.bytes,
   ],
 
   /** The id stays, so that the envelope cannot be sent again. */
-  blank: (roomId: string, id: string): Statement => [
-    "UPDATE records SET bytes = NULL WHERE room_id = $1 AND id = $2",
+  blank: (roomId: string, seq: number): Statement => [
+    "UPDATE records SET bytes = NULL WHERE room_id = $1 AND seq = $2",
     roomId,
-    id,
+    seq,
   ],
 
   clear: (roomId: string): Statement => [
@@ -92,14 +97,15 @@ export const recordsTable = (sql: Sql) => ({
     roomId,
   ],
 
-  /** Returns how many rooms it touched. */
+  /** Returns how many rows were due. */
   async removeExpired(now: number, most: number): Promise<number> {
     const rooms = await sql.query<{
       roomId: string;
       first: number;
       last: number;
+      count: number;
     }>(
-      `SELECT room_id AS "roomId", MIN(seq) AS first, MAX(seq) AS last
+      `SELECT room_id AS "roomId", MIN(seq) AS first, MAX(seq) AS last, COUNT(*) AS count
        FROM (SELECT room_id, seq FROM records WHERE expires_at <= $1 ORDER BY expires_at LIMIT $2) AS due
        GROUP BY room_id ORDER BY room_id`,
       now,
@@ -107,6 +113,7 @@ export const recordsTable = (sql: Sql) => ({
     );
     const due =
       "FROM records WHERE room_id = $1 AND seq >= $2 AND seq <= $3 AND expires_at <= $4";
+    const rows = rooms.reduce((sum, { count }) => sum + count, 0);
     await sql.commit(
       rooms.flatMap(({ roomId, first, last }): Statement[] => [
         [
@@ -115,7 +122,8 @@ export const recordsTable = (sql: Sql) => ({
         ],
         [`DELETE ${due}`, roomId, first, last, now],
       ]),
+      rows,
     );
-    return rooms.length;
+    return rows;
   },
 });

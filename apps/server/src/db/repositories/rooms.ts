@@ -1,3 +1,4 @@
+import { queryIn } from "../sql";
 import type { Sql, Statement } from "../sql";
 
 export interface RoomPosition {
@@ -8,22 +9,14 @@ export interface RoomPosition {
 }
 
 export const roomsTable = (sql: Sql) => ({
-  async find(id: string): Promise<RoomPosition | undefined> {
-    const [row] = await sql.query<RoomPosition>(
-      `SELECT head, control_head AS "controlHead", epoch_seq AS "epochSeq", used_bytes AS "usedBytes"
-       FROM rooms WHERE id = $1`,
-      id,
+  async findAll(ids: string[]): Promise<Map<string, RoomPosition>> {
+    const rows = await queryIn<RoomPosition & { id: string }>(
+      sql,
+      `SELECT id, head, control_head AS "controlHead", epoch_seq AS "epochSeq", used_bytes AS "usedBytes"
+       FROM rooms WHERE id`,
+      ids,
     );
-    return row;
-  },
-
-  async heads(ids: string[]): Promise<[id: string, head: number][]> {
-    const places = ids.map((_, index) => `$${index + 1}`).join();
-    const rows = await sql.query<{ id: string; head: number }>(
-      `SELECT id, head FROM rooms WHERE id IN (${places})`,
-      ...ids,
-    );
-    return rows.map(({ id, head }) => [id, head]);
+    return new Map(rows.map((row) => [row.id, row]));
   },
 
   /** Backups count too: they are the only other thing that grows. */
