@@ -16,9 +16,15 @@ export const standardPorts = (): Pick<
     socket.onmessage = ({ data }) =>
       handlers.frame(new Uint8Array(data as ArrayBuffer));
     socket.onclose = socket.onerror = handlers.closed;
+    // Android ignores a close that comes while the socket is connecting.
+    let isClosed = false;
+    socket.onopen = () => isClosed && socket.close();
     return {
       send: (frame) => socket.send(frame as Uint8Array<ArrayBuffer>),
-      close: () => socket.close(),
+      close() {
+        isClosed = true;
+        socket.close();
+      },
     };
   },
 });
