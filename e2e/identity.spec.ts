@@ -1,14 +1,14 @@
 import { phraseFromSeed } from "@alcove/protocol";
 import { PIN } from "@alcove/testkit";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { Person, PHONE } from "./support/person";
+import { Person, PHONE, SMALL_PHONE } from "./support/person";
 
 const UNUSED = phraseFromSeed(Uint8Array.from({ length: 32 }, (_, n) => n * 5));
 
 test("check 1: a wrong word is named, and the user cannot continue", async ({
   visitor,
 }) => {
-  const ann = await visitor(PHONE);
+  const ann = await visitor(SMALL_PHONE);
   await ann.page.goto(ann.server);
   await ann.sees("Welcome to Alcove");
   await expectAccessible(ann);
@@ -16,8 +16,13 @@ test("check 1: a wrong word is named, and the user cannot continue", async ({
   await ann.press("Create identity");
   await ann.sees(new URL(ann.server).host);
   await expectAccessible(ann);
-  const [first, wrong, third] = await ann.writeDownPhrase();
+  await expect(ann.button("I've written them down")).not.toBeInViewport();
+  await ann.writeDownPhrase();
   const { words } = ann;
+  await ann.page.goBack();
+  await ann.press("Create identity");
+  const [first, wrong, third] = await ann.writeDownPhrase();
+  expect(ann.words).toEqual(words);
   await ann.field(`Word ${first}`).fill(` ${words[first - 1].toUpperCase()} `);
   await ann
     .field(`Word ${wrong}`)
@@ -27,6 +32,7 @@ test("check 1: a wrong word is named, and the user cannot continue", async ({
   await expect(ann.text(/doesn't match/)).toHaveText([
     `Word ${wrong} doesn't match`,
   ]);
+  await expect(ann.field(`Word ${wrong}`)).toBeFocused();
   await expect(ann.text("Choose a PIN")).toBeHidden();
   expect(await ann.storedBytes()).toEqual({});
 
@@ -127,6 +133,27 @@ test("restore suggests words, and names the cause of an invalid phrase, before a
   await ann.sees("Invalid phrase");
   await ann.sees("A phrase has 24 words, and this has 4.");
 
+  await ann.field("Word 5").focus();
+  for (const [word, key] of [
+    ["mushroom", "Enter"],
+    ["category", "Tab"],
+    ["act", "Tab"],
+    ["add", "Enter"],
+    ["tomorrow", "Backspace"],
+  ]) {
+    await ann.page.keyboard.type(word);
+    await ann.page.keyboard.press(key);
+  }
+  for (const [index, word] of [
+    "mushroom",
+    "category",
+    "act",
+    "add",
+    "tomorrow",
+  ].entries())
+    await expect(ann.field(`Word ${index + 5}`)).toHaveValue(word);
+  await expect(ann.field("Word 9")).toBeFocused();
+
   await ann.field("Word 3").focus();
   await ann.page.keyboard.insertText(
     UNUSED.slice(0, 12)
@@ -135,7 +162,7 @@ test("restore suggests words, and names the cause of an invalid phrase, before a
   );
   await expect(ann.field("Word 13")).toHaveValue(UNUSED[12]);
   await ann.field("Word 7").fill("abandom");
-  await ann.press("Restore");
+  await ann.field("Word 24").press("Enter");
   await ann.sees(
     /^Word 7, “abandom”, isn't on the word list. Did you mean abandon/,
   );

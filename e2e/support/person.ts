@@ -7,6 +7,7 @@ export const PHONE = {
   hasTouch: true,
   isMobile: true,
 };
+export const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 568 } };
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 /** Someone at a browser, who does things the way the screens offer them. */
@@ -108,6 +109,8 @@ export class Person {
     await this.press("Create identity");
     await this.finishCreating();
     await this.sees("No rooms yet");
+    // The router unwinds history after it draws, which would abort a reload.
+    await expect(this.page).toHaveURL(`${this.server}/`);
     return this;
   }
 

@@ -1,7 +1,7 @@
 import { writeInvite } from "@alcove/protocol";
 import { holdsText, until, World } from "@alcove/testkit";
 import { act, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { redirectSystemPath } from "../app/+native-intent";
 import { account } from "../lib/state/account";
 import { enterPin, launch, press, type } from "./phone";
@@ -43,6 +43,10 @@ test("check 11: capture is blocked before the first screen; then a new user goes
     (word) => word.props.children,
   );
   await press("I've written them down");
+  if (Platform.OS === "android") {
+    await act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    await press("I've written them down");
+  }
   const fields = await screen.findAllByLabelText(/^Word \d+$/);
   expect(fields[0].props).toMatchObject({
     autoCorrect: false,

@@ -12,6 +12,8 @@ import type { Palette } from "./palettes";
 export * from "./palettes";
 export * from "./tokens";
 
+const SHORT_WINDOW = 640;
+
 export const PaletteContext = createContext<Palette>(PALETTES.light);
 export const usePalette = () => useContext(PaletteContext);
 
@@ -30,6 +32,8 @@ export function themedStyles<T extends Parameters<typeof StyleSheet.create>[0]>(
 }
 
 export const useIsWide = () => useWindowDimensions().width >= width.wide;
+/** A small phone, where ornament gives way to content. */
+export const useIsShort = () => useWindowDimensions().height < SHORT_WINDOW;
 
 let isMotionReduced = false;
 void AccessibilityInfo.isReduceMotionEnabled().then(

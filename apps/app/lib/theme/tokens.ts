@@ -53,9 +53,7 @@ const style = (fontFamily: string, fontSize: number, lineHeight: number) => ({
 
 export const typeScale = {
   display: style(font.bold, 36, 44),
-  title: style(font.bold, 30, 38),
   heading: style(font.semibold, 24, 32),
-  subheading: style(font.semibold, 20, 28),
   body: style(font.regular, 16, 22),
   strong: style(font.semibold, 16, 22),
   label: style(font.semibold, 15, 20),

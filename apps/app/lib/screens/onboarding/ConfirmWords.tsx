@@ -30,7 +30,9 @@ export function ConfirmWords({ words, asked, onBack, onConfirmed }: Props) {
       (index) => !matches(typed[index] ?? "", words[index]),
     );
     setWrong(mismatched);
-    if (mismatched.length === 0) onConfirmed();
+    const [first] = mismatched;
+    if (first === undefined) onConfirmed();
+    else inputs.current[asked.indexOf(first)]?.focus();
   }
 
   return (

@@ -7,6 +7,7 @@ import { goBack } from "../../components/Screen";
 import { account } from "../../state/account";
 import { useTask } from "../../state/useTask";
 import { ConfirmWords } from "./ConfirmWords";
+import { draftPhrase } from "./draftPhrase";
 import { PhraseCard } from "./PhraseCard";
 import { PinSetup } from "./PinSetup";
 import {
@@ -57,7 +58,7 @@ function ChooseServer({
 }
 
 export function CreateIdentity() {
-  const [words] = useState(() => account.newPhrase());
+  const [words] = useState(draftPhrase);
   const [asked] = useState(threePlaces);
   const [server, setServer] = useState(suggestedServer);
   const [step, setStep] = useState<"server" | "words" | "confirm" | "pin">(
@@ -99,13 +100,6 @@ export function CreateIdentity() {
       title="Your recovery phrase"
       detail="These 24 words are your account. On any device they bring back your rooms, your history and your admin rights. Write them on paper, in order."
       onBack={() => goBack("/welcome")}
-      footer={
-        <Button
-          isPill
-          label="I've written them down"
-          onPress={() => setStep("confirm")}
-        />
-      }
     >
       <PhraseCard words={words} server={server}>
         <Button kind="quiet" label="Change" onPress={() => setStep("server")} />
@@ -113,6 +107,13 @@ export function CreateIdentity() {
       <Banner
         icon="alert-circle-outline"
         text="Nobody can reset these words or look them up, and anyone who has them can be you."
+      />
+      {/* Not pinned: on a small screen it would pass for the end of the words. */}
+      <Button
+        isPill
+        label="I've written them down"
+        onPress={() => setStep("confirm")}
+        style={{ marginTop: "auto" }}
       />
     </Step>
   );

@@ -10,9 +10,10 @@ import { Input, VERBATIM } from "../../components/Field";
 import { Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
-import { radius, size, space, themedStyles, typeScale } from "../../theme";
+import { radius, size, space, themedStyles } from "../../theme";
 import type { InputRef } from "../../components/Field";
 import type { PhraseProblem } from "@alcove/protocol";
+import type { TextInputKeyPressEvent } from "react-native";
 
 const MOST_SUGGESTIONS = 6;
 
@@ -31,6 +32,8 @@ export function usePhraseFields() {
   const [focused, setFocused] = useState<number | null>(null);
   const [problem, setProblem] = useState<PhraseProblem | null>(null);
   const inputs = useRef<(InputRef | null)[]>([]);
+  /** A whole word has just moved the focus on by itself. */
+  const hasMovedOn = useRef(false);
 
   const write = (from: number, words: string[]) =>
     setSlots((before) =>
@@ -44,6 +47,7 @@ export function usePhraseFields() {
 
   function type(index: number, text: string) {
     setProblem(null);
+    hasMovedOn.current = false;
     // A paste into a field that holds a word arrives joined to that word.
     const held = slots[index] ?? "";
     const isPaste = text.length - held.length > 2 * PHRASE_WORDS;
@@ -67,9 +71,21 @@ export function usePhraseFields() {
     // "act" may be on its way to "actor", so only a space or a tap ends it.
     const isWhole =
       first === letters && !longer && letters.length > held.length;
+    hasMovedOn.current = isWhole && index < PHRASE_WORDS - 1;
     if (letters && (isWhole || /[\s,]$/.test(text)))
       accept(index, completeWord(letters) ?? letters);
     else write(index, [letters]);
+  }
+
+  function pressKey(index: number, event: TextInputKeyPressEvent) {
+    const { key, shiftKey, repeat } =
+      event.nativeEvent as unknown as KeyboardEvent;
+    const isHabit = key === "Tab" && !shiftKey && hasMovedOn.current;
+    hasMovedOn.current = false;
+    const stepsBack = key === "Backspace" && !repeat && !slots[index];
+    // Tab after a word must not skip the field that the word moved on to.
+    if (isHabit || stepsBack) event.preventDefault();
+    if (stepsBack) inputs.current[index - 1]?.focus();
   }
 
   return {
@@ -81,14 +97,26 @@ export function usePhraseFields() {
     inputs,
     type,
     accept,
+    pressKey,
   };
 }
 
 type Phrase = ReturnType<typeof usePhraseFields>;
 
-export function PhraseFields({ phrase }: { phrase: Phrase }) {
+export function PhraseFields({
+  phrase,
+  onSubmit,
+}: {
+  phrase: Phrase;
+  onSubmit(): void;
+}) {
   const styles = useStyles();
   const { slots, focused, inputs } = phrase;
+  function enter(index: number, word: string) {
+    if (!word) return;
+    phrase.accept(index, completeWord(word) ?? word);
+    if (index === PHRASE_WORDS - 1) onSubmit();
+  }
   return (
     <Line gap="sm" style={styles.grid}>
       {slots.map((word, index) => (
@@ -106,9 +134,8 @@ export function PhraseFields({ phrase }: { phrase: Phrase }) {
             }
             onFocus={() => phrase.setFocused(index)}
             onChangeText={(text) => phrase.type(index, text)}
-            onSubmitEditing={() =>
-              phrase.accept(index, completeWord(word) ?? word)
-            }
+            onKeyPress={(event) => phrase.pressKey(index, event)}
+            onSubmitEditing={() => enter(index, word)}
             style={styles.input}
           />
           <Text
@@ -164,7 +191,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: "center",
   },
   input: {
-    fontSize: typeScale.body.fontSize,
     paddingLeft: 28,
     paddingRight: 0,
   },

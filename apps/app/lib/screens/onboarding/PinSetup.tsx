@@ -41,6 +41,7 @@ export function PinSetup({ install, onBack }: Props) {
         icon="finger-print-outline"
         title="Unlock with biometrics?"
         detail="Use your fingerprint or face to open Alcove. Your PIN always works too."
+        onBack={() => setChosen(null)}
         footer={
           <>
             <Button

@@ -1,4 +1,4 @@
-import { readWords } from "@alcove/protocol";
+import { hostOf, readWords } from "@alcove/protocol";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Button } from "../../components/Button";
@@ -112,8 +112,8 @@ export function Restore({ onBack = () => goBack("/welcome") }) {
                 Backup not found: you can still join rooms again by invite
               </ErrorText>
               <Text variant="note" tone="secondary">
-                Check the server, and the order of the words: one swap in 256
-                still passes the checksum.
+                Check that {hostOf(notFound.server)} is your server, and that
+                the words are in the right order.
               </Text>
               <Button
                 isPill
@@ -135,7 +135,7 @@ export function Restore({ onBack = () => goBack("/welcome") }) {
       {situation && (
         <Banner icon="information-circle-outline" text={situation} />
       )}
-      <PhraseFields phrase={phrase} />
+      <PhraseFields phrase={phrase} onSubmit={restore} />
       <Field
         {...SERVER_FIELD}
         value={address}

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Column } from "../../components/layout";
 import { Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { size, space, themedStyles, width } from "../../theme";
+import { size, space, themedStyles, useIsShort, width } from "../../theme";
 import type { IconName } from "../../components/Icon";
 import type { ReactNode } from "react";
 
@@ -20,11 +21,23 @@ interface Props {
 
 export function Step({ icon, title, detail, onBack, footer, children }: Props) {
   const styles = useStyles();
+  const isShort = useIsShort();
+
+  // Steps share a route, so Android's Back would leave them all at once.
+  useEffect(() => {
+    if (!onBack || Platform.OS !== "android") return;
+    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+
   return (
     <Screen>
       <Scroller maxWidth={width.onboarding}>
-        <Column gap="sm" style={styles.heading}>
-          <Icon name={icon} size={size.stepIcon} tone="ink" />
+        <Column gap="sm" style={[styles.heading, isShort && styles.belowBack]}>
+          {!isShort && <Icon name={icon} size={size.stepIcon} tone="ink" />}
           <Text variant="heading" role="heading" aria-level={1} centred>
             {title}
           </Text>
@@ -59,6 +72,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
+  belowBack: { paddingTop: space.xxl },
   back: { position: "absolute", left: -space.md, top: -space.md },
   rule: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
   footer: {

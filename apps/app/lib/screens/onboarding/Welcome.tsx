@@ -6,7 +6,14 @@ import { Mark } from "../../components/Mark";
 import { Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { usePendingInvite } from "../../state/pendingInvite";
-import { NIGHT, PaletteContext, space, useIsWide, width } from "../../theme";
+import {
+  NIGHT,
+  PaletteContext,
+  space,
+  useIsShort,
+  useIsWide,
+  width,
+} from "../../theme";
 import type { ReactNode } from "react";
 
 interface Props {
@@ -17,6 +24,7 @@ interface Props {
 
 export function Doorway({ title, detail, children }: Props) {
   const isWide = useIsWide();
+  const isShort = useIsShort();
   return (
     <PaletteContext value={NIGHT}>
       {useIsFocused() && <StatusBar style="light" />}
@@ -27,16 +35,16 @@ export function Doorway({ title, detail, children }: Props) {
             style={{
               flexGrow: isWide ? 0 : 1,
               justifyContent: "center",
-              paddingVertical: space.huge,
+              paddingVertical: isShort ? space.md : space.huge,
             }}
           >
-            <Mark height={128} />
+            <Mark height={isShort ? 72 : 128} />
             <Text
               variant="display"
               role="heading"
               aria-level={1}
               centred
-              style={{ marginTop: space.xl }}
+              style={{ marginTop: isShort ? 0 : space.xl }}
             >
               {title}
             </Text>

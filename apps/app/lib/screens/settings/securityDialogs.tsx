@@ -123,7 +123,7 @@ export function CheckPhrase() {
       <Lead>
         Type the words from your written copy. They don't leave this device.
       </Lead>
-      <PhraseFields phrase={phrase} />
+      <PhraseFields phrase={phrase} onSubmit={check} />
     </Dialog>
   );
 }
