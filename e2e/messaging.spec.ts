@@ -225,6 +225,10 @@ test("a link opened while locked is there after unlocking, and a one-to-one's wo
   await expect(
     ann.page.getByRole("heading", { name: "Bo", level: 1 }),
   ).toBeVisible();
+  await cy.press("Paste invite");
+  await cy.press("Paste");
+  await cy.sees(/^The clipboard is empty or blocked/);
+  await cy.press("Close");
   await cy.pasteInvite(`Join me (${link})!`);
   await cy.sees(/revoked or already used/);
 });
@@ -277,6 +281,12 @@ test("the list orders rooms by activity, and older history loads on scroll witho
   await flood(bo, invite.roomId, 200);
   await expect(ann.message("message 199")).toBeInViewport();
   await ann.listed("Garden", "Bo: message 199");
+  await ann.press("Room settings");
+  // Long enough for a list that has lost its layout to measure itself again.
+  await ann.page.waitForTimeout(400);
+  await ann.press("Back");
+  await expect(ann.message("message 199")).toBeInViewport();
+  await expect(ann.button(/^Go to latest/)).toBeHidden();
   await ann.createRoom("Shed", "Ann");
   await bo.say(invite.roomId, "news");
   await ann.listed("Garden", "Bo: news 1 unread");

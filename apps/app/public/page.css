@@ -31,3 +31,8 @@ textarea:focus-visible,
 textarea {
   field-sizing: content;
 }
+/* A screen under another keeps its layout, or its list would lose its place. */
+[inert][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -20,8 +20,15 @@ const show = (type: string, text1: string) =>
 export const toast = (text: string) => show("success", text);
 export const toastFailure = (error: unknown) => show("error", explain(error));
 
+/** Marked sensitive, so that Android's clipboard preview hides it. */
 export const copyText = (text: string, confirmation: string) =>
-  setStringAsync(text).then(() => toast(confirmation), toastFailure);
+  setStringAsync(text, { android: { isSensitive: true } }).then(
+    (isCopied) =>
+      isCopied
+        ? toast(confirmation)
+        : show("error", "Couldn't copy: the clipboard is blocked."),
+    toastFailure,
+  );
 
 function Note({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const styles = useStyles();

@@ -76,7 +76,12 @@ export function JoinDialog({ link = "" }: { link?: string }) {
 
   if (stage.at === "link") {
     const paste = async () => {
-      const pasted = await getStringAsync();
+      // A browser rejects when it may not read; a phone answers with nothing.
+      const pasted = await getStringAsync().catch(() => "");
+      if (!pasted)
+        throw new Complaint(
+          "The clipboard is empty or blocked. Copy the link, then paste it into this field.",
+        );
       setText(pasted);
       await read(pasted);
     };
