@@ -1,18 +1,19 @@
 import { readInvite } from "@alcove/protocol";
 import { flood } from "@alcove/testkit";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { PHONE } from "./support/person";
+import { PHONE, SMALL_PHONE } from "./support/person";
 
 const chips = (person) => person.page.getByTestId("chip");
 const hasChips = (person, texts) => expect(chips(person)).toHaveText(texts);
 const hasTick = (person, text, label) =>
   expect(person.message(text).getByLabel(label)).toBeVisible();
-const trio = async (gather) => (await gather(["Bo", PHONE], ["Cy"])).people;
+const trio = async (gather, phone = PHONE) =>
+  (await gather(["Bo", phone], ["Cy"])).people;
 
 test("reactions: quick ones, the picker, toggling, the list of who, offline, and the preview", async ({
   gather,
 }) => {
-  const [ann, bo, cy] = await trio(gather);
+  const [ann, bo, cy] = await trio(gather, SMALL_PHONE);
   await ann.say("lunch?");
   await bo.touch(bo.message("lunch?"), { holdMs: 700 });
   await expect(bo.button("Delete")).toHaveCount(0);
@@ -26,6 +27,15 @@ test("reactions: quick ones, the picker, toggling, the list of who, offline, and
   await ann.listed("Garden", "Cy reacted ❤️ to “lunch?”");
   await bo.touch(chips(bo), { holdMs: 800 });
   await bo.sees("You, Cy");
+  await bo.press("Close");
+  await bo.touch(bo.message("lunch?"), { holdMs: 700 });
+  await bo.press("React");
+  await bo.press("Skin tone");
+  await expect(bo.button("Dark skin tone")).toBeInViewport({ ratio: 1 });
+  const flags = bo.page.getByRole("tab", { name: "Flags" });
+  expect((await flags.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  await flags.click();
+  await expect(bo.button("chequered flag")).toBeVisible();
   await bo.press("Close");
 
   await cy.message("lunch?").hover();
@@ -82,6 +92,13 @@ test("replies by swipe and menu, copy, and deletes that take quotes and reaction
   expect(await cy.page.evaluate(() => navigator.clipboard.readText())).toBe(
     "the secret plan",
   );
+  await cy.page.evaluate(() => {
+    navigator.clipboard.writeText = document.execCommand = () => {
+      throw new Error("denied");
+    };
+  });
+  await cy.choose("the secret plan", "Copy");
+  await cy.sees(/^Couldn't copy/);
   await cy.choose("the secret plan", "React with 😮");
   await hasChips(ann, ["😮1"]);
 
@@ -189,6 +206,10 @@ test("a room opens at Unread, stays put while I read, and a quote jumps 5,000 ba
     await bo.message("message 3").boundingBox(),
   ];
   expect(before).toBeGreaterThan(4975);
+  await bo.press("Room settings");
+  await bo.sees("Retention");
+  await expect(bo.message("message 3")).toBeHidden();
+  await bo.press("Back");
   await cy.in(roomId).sendText("as you said", original);
   await expect.poll(counted).toBe(before + 1);
   expect(await bo.message("message 3").boundingBox()).toEqual(place);

@@ -156,7 +156,7 @@ test("rename, nickname, remove, hand over and leave all show as lines", async ({
   await ann.field("Room name").fill("Orchard");
   await ann.press("Save");
   await ann.press("Leave room");
-  await ann.sees(/^Hand the room over to another member/);
+  await ann.sees(/^Hand the room over before you leave: choose someone/);
   await ann.press("Manage Cy");
   await ann.press("Remove from room");
   await ann.press("Remove");

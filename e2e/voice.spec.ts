@@ -62,6 +62,7 @@ test("check 8: a muted peer shows a badge and is silent; the call outlasts other
 }) => {
   const [ann, bo] = (await gather(["Bo", PHONE])).people;
   await joinVoice(ann);
+  await ann.sees(/^Only you so far/);
   await bo.sees("2 members · 1 in voice");
   await joinVoice(bo);
   await Promise.all([expectToHear(ann, 1), expectToHear(bo, 1)]);

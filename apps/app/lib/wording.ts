@@ -70,7 +70,8 @@ export const PROBLEMS: Record<ProblemCode, string> = {
   "invite-ended":
     "This invite has been revoked or already used. Ask for a new link.",
   "room-full": `This room is full (${LIMITS.members.toLocaleString("en")} members).`,
-  "hand-over-first": "Hand the room over to another member before you leave.",
+  "hand-over-first":
+    "Hand the room over before you leave: choose someone in the member list.",
   busy: "The server is busy. Try again in a moment.",
   storage: "The server couldn't store that. Its disk may be full.",
 };

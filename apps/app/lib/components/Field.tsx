@@ -47,6 +47,7 @@ export function Input({
       aria-label={label}
       placeholderTextColor={palette.secondary}
       keyboardAppearance={palette.isDark ? "dark" : "light"}
+      maxFontSizeMultiplier={2}
       {...props}
       onFocus={(event) => {
         setIsFocused(true);

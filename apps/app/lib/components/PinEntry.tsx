@@ -94,6 +94,8 @@ export function PinEntry({ disabled = false, onComplete }: Props) {
       maxLength={3 * PIN_DIGITS}
       secureTextEntry
       caretHidden
+      maxFontSizeMultiplier={1.2}
+      keyboardAppearance={palette.isDark ? "dark" : "light"}
       autoComplete="off"
       keyboardType="number-pad"
       tintColor={disabled ? palette.border : palette.action}

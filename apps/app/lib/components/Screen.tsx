@@ -103,7 +103,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
   },
   indented: { paddingLeft: space.lg },
-  titles: { alignItems: "flex-start" },
+  titles: { alignItems: "flex-start", paddingRight: space.sm },
   column: {
     flexGrow: 1,
     width: "100%",

@@ -128,7 +128,10 @@ export function Dialog({ title, actions, children, ...frame }: DialogProps) {
       <TitleBar title={title} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          Boolean(actions) && styles.abutting,
+        ]}
       >
         {children}
       </ScrollView>
@@ -179,5 +182,6 @@ const useStyles = themedStyles((palette) => ({
     paddingRight: space.xs,
   },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
-  actions: { padding: space.lg, paddingTop: 0 },
+  abutting: { paddingBottom: space.xs },
+  actions: { padding: space.lg, paddingTop: space.md },
 }));

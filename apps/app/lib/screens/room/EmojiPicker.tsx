@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useEffectEvent, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
 import { Input, VERBATIM } from "../../components/Field";
 import { Column, ErrorText, Line, Waiting } from "../../components/layout";
@@ -114,7 +114,7 @@ export function EmojiPicker({
   return (
     <Frame isSheet>
       <TitleBar title="React" />
-      <Line gap="sm" style={styles.search}>
+      <Line style={styles.search}>
         {isChoosingTone ? (
           SKIN_TONES.map(([emoji, label], tone) => (
             <EmojiButton
@@ -152,7 +152,14 @@ export function EmojiPicker({
           </>
         )}
       </Line>
-      <Line role="tablist" style={styles.categories}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.categories}
+      >
         {CATEGORIES.map(([value, label, icon]) => {
           const isChosen = value === group && !isSearching;
           const choose = () => {
@@ -172,7 +179,7 @@ export function EmojiPicker({
             />
           );
         })}
-      </Line>
+      </ScrollView>
       <View style={styles.grid}>
         {task.error ? (
           <Column gap="md">
@@ -215,9 +222,10 @@ const useStyles = themedStyles((palette) => ({
   },
   chosen: { backgroundColor: palette.wash },
   search: { justifyContent: "space-between", paddingHorizontal: space.lg },
-  query: { flex: 1, minWidth: 0 },
-  categories: { padding: space.sm },
-  category: { flex: 1, borderRadius: radius.control },
+  query: { flex: 1, minWidth: 0, marginRight: space.sm },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  categories: { flexGrow: 1, padding: space.sm },
+  category: { flexGrow: 1, borderRadius: radius.control },
   grid: {
     height: 6.5 * size.touch,
     flexShrink: 1,

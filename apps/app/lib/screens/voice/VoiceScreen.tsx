@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Banner, EmptyState, ErrorText, Line } from "../../components/layout";
+import { toastFailure } from "../../components/overlays";
 import { goBack, Header, Screen, Scroller } from "../../components/Screen";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
@@ -64,18 +65,18 @@ function InCall() {
     <>
       <Scroller maxWidth={width.settings}>
         {participants.some(({ connection }) => connection === "failed") && (
-          <Banner
-            isWarning
-            icon="warning-outline"
-            text="Couldn't connect: add a TURN server"
-          />
-        )}
-        {participants.some(({ connection }) => connection === "failed") && (
-          <Button
-            kind="outline"
-            label="Open ICE servers"
-            onPress={() => router.push("/settings")}
-          />
+          <>
+            <Banner
+              isWarning
+              icon="warning-outline"
+              text="Couldn't connect: add a TURN server"
+            />
+            <Button
+              kind="outline"
+              label="Open ICE servers"
+              onPress={() => router.push("/settings")}
+            />
+          </>
         )}
         {isListenOnly && (
           <Banner
@@ -88,6 +89,11 @@ function InCall() {
             <ParticipantTile key={participant.id} participant={participant} />
           ))}
         </Line>
+        {participants.length === 1 && (
+          <Text role="status" variant="small" centred>
+            Only you so far. The room's members can see that you're here.
+          </Text>
+        )}
         <Text variant="caption" tone="secondary" centred>
           {ADDRESSES}
         </Text>
@@ -170,7 +176,7 @@ function Lobby({ room, callers }: { room: Room; callers: number }) {
             kind="quiet"
             role="link"
             label="Open system settings"
-            onPress={() => openSettings()}
+            onPress={() => openSettings().catch(toastFailure)}
           />
         )}
         <ErrorText centred>{task.error ?? (ended && ENDINGS[ended])}</ErrorText>
