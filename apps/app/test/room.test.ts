@@ -1,5 +1,7 @@
 import { until, World } from "@alcove/testkit";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { Keyboard } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -8,6 +10,10 @@ import {
 import { account } from "../lib/state/account";
 import { enterPin, install, launch, press, setAppState, type } from "./phone";
 import notifee from "./standIns/notifyKit";
+
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
 
 let world;
 beforeAll(async () => (world = await new World().start()));
@@ -62,6 +68,23 @@ test("a long press reacts, a swipe replies, and a notification names nothing", a
       quote: { excerpt: "lunch?" },
     }),
   );
+
+  const reply = await screen.findByLabelText(/^You, yes, in reply to: lunch\?/);
+  await fireEvent(reply, "accessibilityAction", {
+    nativeEvent: { actionName: "original" },
+  });
+  await screen.findByTestId("highlighted");
+
+  const link = "https://example.org/menu";
+  await ann.say(roomId, link);
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  // Not `fireEvent`, which bubbles: on a phone the span keeps the touch.
+  await act((await screen.findByText(link)).props.onLongPress);
+  expect(dismiss).toHaveBeenCalled();
+  await press("Copy");
+  expect(setStringAsync).toHaveBeenCalledWith(link, {
+    android: { isSensitive: true },
+  });
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
   await setAppState("background");

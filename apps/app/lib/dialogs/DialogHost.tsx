@@ -18,6 +18,8 @@ export function DialogHost() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // Otherwise an iPhone on its side turns upright for every dialog.
+      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={top.close}
     >
       {stack.map((dialog) => (

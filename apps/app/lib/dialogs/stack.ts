@@ -1,3 +1,4 @@
+import { Keyboard, Platform } from "react-native";
 import { create } from "zustand";
 import type { ReactNode } from "react";
 
@@ -15,6 +16,8 @@ let lastId = 0;
 
 /** `onClosed` runs when the user or the dialog closes it, but not when the app locks. */
 export function openDialog(content: ReactNode, onClosed?: () => void): void {
+  // A KeyboardAvoidingView knows nothing of a keyboard that was up before it.
+  if (Platform.OS !== "web") Keyboard.dismiss();
   const id = ++lastId;
   function close(): void {
     const { stack } = useDialogs.getState();

@@ -1,6 +1,10 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
 import { openDialog } from "../dialogs/stack";
 import { useAccount } from "../state/account";
 import { dropInvite, usePendingInvite } from "../state/pendingInvite";
@@ -24,7 +28,8 @@ export function MainShell() {
   const phase = useAccount((view) => view.phase);
   const link = usePendingInvite((state) => state.link);
   const isWide = useIsWide();
-
+  // The two panes clear a notch together, so neither leaves a gap at the seam.
+  const { left, right, ...vertical } = useSafeAreaInsets();
   const isOpen = phase === "open";
 
   useEffect(() => {
@@ -32,21 +37,25 @@ export function MainShell() {
   }, [isOpen, link]);
 
   return (
-    <View style={styles.shell}>
-      {isOpen && isWide && (
-        <View style={styles.sidebar}>
-          <RoomList isSidebar />
+    <View style={[styles.shell, { paddingLeft: left, paddingRight: right }]}>
+      <SafeAreaInsetsContext value={{ ...vertical, left: 0, right: 0 }}>
+        {isOpen && isWide && (
+          <View style={styles.sidebar}>
+            <RoomList isSidebar />
+          </View>
+        )}
+        <View style={styles.content}>
+          <Stack
+            screenLayout={gate}
+            screenOptions={{
+              headerShown: false,
+              animation: isWide ? "none" : "default",
+              // From iOS 26 any swipe to the right goes back. Here it replies.
+              fullScreenGestureEnabled: false,
+            }}
+          />
         </View>
-      )}
-      <View style={styles.content}>
-        <Stack
-          screenLayout={gate}
-          screenOptions={{
-            headerShown: false,
-            animation: isWide ? "none" : "default",
-          }}
-        />
-      </View>
+      </SafeAreaInsetsContext>
       {phase === "locked" && (
         <View style={StyleSheet.absoluteFill}>
           <Lock />

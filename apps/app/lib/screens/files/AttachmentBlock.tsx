@@ -15,6 +15,7 @@ import { useChat } from "../room/chat";
 import { Thumbnail } from "./Picture";
 import { FileSheet, PhotoViewer } from "./Viewer";
 import type { Tone } from "../../components/Text";
+import type { Chat } from "../room/chat";
 import type { MessageRow } from "@alcove/client";
 import type { Attachment } from "@alcove/protocol";
 
@@ -88,6 +89,15 @@ function Upload({
   );
 }
 
+export function openAttachment(
+  chat: Chat,
+  { key, type, attachment }: MessageRow,
+) {
+  const Opened = type === "image" ? PhotoViewer : FileSheet;
+  if (attachment)
+    openDialog(<Opened chat={chat} id={key} attachment={attachment} />);
+}
+
 export function AttachmentBlock({
   row,
   attachment,
@@ -100,9 +110,6 @@ export function AttachmentBlock({
   const styles = useStyles();
   const chat = useChat();
   const isPhoto = row.type === "image";
-  const Opened = isPhoto ? PhotoViewer : FileSheet;
-  const open = () =>
-    openDialog(<Opened chat={chat} id={row.key} attachment={attachment} />);
   const aspectRatio = Math.min(
     3,
     Math.max(2 / 3, (attachment.width || 1) / (attachment.height || 1)),
@@ -112,7 +119,7 @@ export function AttachmentBlock({
       <Tap
         isLarge
         label={isPhoto ? "Open photo" : null}
-        onPress={open}
+        onPress={() => openAttachment(chat, row)}
         onLongPress={onLongPress}
         style={isPhoto ? [styles.photo, { aspectRatio }] : styles.target}
       >

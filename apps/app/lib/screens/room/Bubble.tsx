@@ -28,7 +28,7 @@ const MISSING_QUOTES = {
   gone: "This message has expired or is no longer here",
 };
 
-const quoteText = (quote: Quote) =>
+export const quoteText = (quote: Quote) =>
   quote.state === "shown"
     ? quote.excerpt || STAND_INS[quote.type]
     : MISSING_QUOTES[quote.state];
@@ -125,6 +125,7 @@ export function Bubble({
               text={row.text}
               tone={isMine ? "ink" : "text"}
               isJumbo={!quote && reactionKey(row.text) !== null}
+              onLongPress={onLongPress}
               style={styles.text}
             />
           )

@@ -7,11 +7,12 @@ import { toastFailure } from "../../components/overlays";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { space, themedStyles } from "../../theme";
-import { PROBLEMS, STAND_INS, timeOfDay, who } from "../../wording";
-import { Bubble, TICKS } from "./Bubble";
+import { PROBLEMS } from "../../wording";
+import { Bubble } from "./Bubble";
 import { useChat } from "./chat";
 import { Chips } from "./Chips";
 import { MessageMenu } from "./MessageMenu";
+import { spokenMessage } from "./spokenMessage";
 import { Swipe } from "./Swipe";
 import type { Point } from "../../dialogs/Dialog";
 import type { MessageRow } from "@alcove/client";
@@ -27,16 +28,6 @@ function pointOf({ nativeEvent, currentTarget }: GestureResponderEvent): Point {
   ).getBoundingClientRect();
   return { x, y };
 }
-
-const spoken = (row: MessageRow) =>
-  [
-    who(row.author),
-    row.text || STAND_INS[row.type],
-    timeOfDay(row.sentAt),
-    row.tick && TICKS[row.tick].label,
-  ]
-    .filter(Boolean)
-    .join(", ");
 
 export function Message({ row }: { row: MessageRow }) {
   const styles = useStyles();
@@ -84,13 +75,7 @@ export function Message({ row }: { row: MessageRow }) {
           style={styles.bubble}
           {...(host.isBrowser
             ? { onContextMenu }
-            : {
-                "aria-label": spoken(row),
-                accessibilityActions: [
-                  { name: "longpress", label: "Message actions" },
-                ],
-                onAccessibilityAction: () => openMenu(),
-              })}
+            : spokenMessage(chat, row, openMenu))}
         >
           <Bubble row={row} onLongPress={() => openMenu()} />
         </Pressable>

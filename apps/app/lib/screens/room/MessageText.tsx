@@ -14,7 +14,14 @@ registerCustomProtocol("alcove");
 const OPENABLE = /^(https?:\/\/|mailto:|alcove:\/\/join)/i;
 const underlined = { textDecorationLine: "underline" } as const;
 
-function Link({ text, href }: { text: string; href: string }) {
+interface LinkProps {
+  text: string;
+  href: string;
+  /** A span that takes presses keeps long ones from the bubble around it. */
+  onLongPress(): void;
+}
+
+function Link({ text, href, onLongPress }: LinkProps) {
   let behaviour: TextProps & { href?: string; hrefAttrs?: object };
   if (readInvite(href).ok)
     behaviour = { role: "link", onPress: () => holdInvite(href) };
@@ -29,26 +36,38 @@ function Link({ text, href }: { text: string; href: string }) {
       onPress: () => void openURL(href).catch(toastFailure),
     };
   return (
-    <Span {...behaviour} style={underlined}>
+    <Span {...behaviour} onLongPress={onLongPress} style={underlined}>
       {text}
     </Span>
   );
 }
 
-interface Props extends Pick<TextProps, "style"> {
+interface Props
+  extends Pick<TextProps, "style">, Pick<LinkProps, "onLongPress"> {
   text: string;
   tone: Tone;
   isJumbo: boolean;
 }
 
 /** Text stays text. Links can be tapped, and nothing is fetched before that. */
-export function MessageText({ text, tone, isJumbo, style }: Props) {
+export function MessageText({
+  text,
+  tone,
+  isJumbo,
+  style,
+  onLongPress,
+}: Props) {
   const tame = tameText(text);
   const parts = /[.:]\S/.test(tame)
     ? tokenize(tame).map((token, index) => {
         const href = token.isLink ? token.toHref("https") : "";
         return OPENABLE.test(href) ? (
-          <Link key={index} text={token.toString()} href={href} />
+          <Link
+            key={index}
+            text={token.toString()}
+            href={href}
+            onLongPress={onLongPress}
+          />
         ) : (
           token.toString()
         );

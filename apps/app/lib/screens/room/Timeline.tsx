@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
 import { Badge, EmptyState, Waiting } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
+import { host } from "../../platform/host";
 import { useMessengerView } from "../../state/account";
 import { mayAnimate, radius, space, themedStyles } from "../../theme";
 import { useChat } from "./chat";
@@ -130,6 +131,8 @@ export function Timeline() {
         }
         ListFooterComponent={<View style={styles.bottom} />}
         keyboardShouldPersistTaps="handled"
+        // A browser would take the list's own scrolling for a drag.
+        keyboardDismissMode={host.isBrowser ? "none" : "on-drag"}
       />
       <ReturnButton isAtEnd={isAtEnd && !hasNewer} />
     </>
