@@ -10,6 +10,7 @@ import { LocalPushGateway } from "./push";
 import { Room } from "./room/room";
 import { summaryCell } from "./room/state";
 import { Alarm, coalesce } from "./scheduling";
+import { Slices } from "./slices";
 import { HOME_SHELF, save, Shelf } from "./store/shelf";
 import { Voice } from "./voice/voice";
 import type { BackupStatus, KeptBackup } from "./backup/keeper";
@@ -60,6 +61,7 @@ export class Messenger {
   private isClosed = false;
   private reconciled: Backup | undefined;
   private readonly roster = createLane();
+  private readonly slices: Slices;
   private readonly publisher: Alarm;
   private readonly expiry: Alarm;
 
@@ -98,6 +100,7 @@ export class Messenger {
     kept: Cell<KeptBackup>,
   ) {
     this.master = vault.master;
+    this.slices = new Slices(ports.clock);
     this.publisher = new Alarm(ports, () => this.publish());
     this.expiry = new Alarm(
       ports,
@@ -182,6 +185,7 @@ export class Messenger {
   /** Receipts go out only while someone can be looking at the screen. */
   setAttended(isAttended: boolean): void {
     this.isAttended = isAttended;
+    this.slices.setWatched(isAttended);
     for (const room of this.rooms.values()) if (room.viewers > 0) room.poke();
   }
 
@@ -261,7 +265,7 @@ export class Messenger {
   private async adopt(id: string, server: string): Promise<Room> {
     const known = this.rooms.get(id);
     if (known) return known;
-    const { ports, master, keeper, servers } = this;
+    const { ports, master, slices, keeper, servers } = this;
     // Its own view of the shelf, so that one room's save never takes another's.
     const shelf = homeShelf(ports, this.vault);
     const room = new Room(
@@ -270,6 +274,7 @@ export class Messenger {
       {
         ports,
         master,
+        slices,
         serverNow: () => servers.now(server),
         knownServerTime: () => servers.find(server)?.knownTime() ?? null,
         backupEntry: () => keeper.backup.rooms[id],

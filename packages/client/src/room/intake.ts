@@ -69,10 +69,13 @@ async function takeEnvelopes(room: RoomState, arrivals: Arrival[]) {
     ),
   );
   // Later signatures are checked off this thread while earlier ones are stored.
-  const verdicts = arrivals.map((arrival) => holds(room, arrival));
+  const verdicts = arrivals.map((arrival) =>
+    room.slices.run(() => holds(room, arrival)),
+  );
   Promise.all(verdicts).catch(() => undefined);
   for (const [index, arrival] of arrivals.entries())
-    if (await verdicts[index]) await takeEnvelope(room, arrival);
+    if (await verdicts[index])
+      await room.slices.run(() => takeEnvelope(room, arrival));
 }
 
 /**
@@ -86,7 +89,7 @@ export async function takeEntries(
   const arrivals: Arrival[] = [];
   for (const entry of entries) {
     const { seq } = entry;
-    const record = tryRead(room, entry);
+    const record = await room.slices.run(() => tryRead(room, entry));
     if (!record) continue;
     if (record.type === "envelope" && record.fields.class !== "setting") {
       arrivals.push({ seq, record });

@@ -12,7 +12,7 @@ import type {
   Signed,
 } from "@alcove/protocol";
 
-export function referenceIn({ body }: OutboxEntry): MessageRef | undefined {
+function referenceIn({ body }: OutboxEntry): MessageRef | undefined {
   if ("target" in body) return body.target;
   return "replyTo" in body ? body.replyTo : undefined;
 }

@@ -196,7 +196,8 @@ export class Room {
     // The summary holds the history's key, so it is never saved after it.
     if (history.shelf.changed.size > 0) summary.edit();
     const erase = history.hasErased;
-    await save(this.ports, [this.home, history.shelf], { erase });
+    const { slices } = this.host;
+    await save(this.ports, [this.home, history.shelf], { erase, slices });
     history.hasErased = false;
     history.shelf.shrink(CACHED_CELLS);
     for (const name of summary.value.discardedFiles)

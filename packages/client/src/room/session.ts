@@ -106,7 +106,7 @@ export class RoomSession {
 
   private async establish(): Promise<void> {
     const { room } = this;
-    const state = await room.state();
+    const state = await room.host.slices.run(() => room.state());
     const { entrance } = state.summary.value;
     const { head, controlHead, receipts } = await this.enter(state, entrance);
     await this.catchUp(
@@ -137,7 +137,9 @@ export class RoomSession {
   private async enter(state: RoomState, entrance: Entrance | null) {
     const { link } = this;
     const subscribe = () =>
-      link.ask(link.prove("subscribe", state.me, state.id));
+      state.slices.run(() =>
+        link.ask(link.prove("subscribe", state.me, state.id)),
+      );
     const known = state.ledger.value.governance;
     const token =
       String(this.room.host.creationToken() ?? "").slice(0, 256) || undefined;

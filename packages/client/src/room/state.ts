@@ -4,6 +4,7 @@ import { Shelf } from "../store/shelf";
 import { History } from "./history";
 import { emptyLedger } from "./ledger";
 import type { Ports } from "../ports";
+import type { Slices } from "../slices";
 import type { Cell, ShelfKey } from "../store/shelf";
 import type { Ledger } from "./ledger";
 import type { Draft, OutboxEntry, ReadMarker, Summary } from "./model";
@@ -14,6 +15,7 @@ import type { Bytes, MemberKeys, RoomEntry } from "@alcove/protocol";
 export interface Surroundings {
   ports: Ports;
   master: Bytes;
+  slices: Slices;
   serverNow(): number;
   /** Null until the server has told its time. */
   knownServerTime(): number | null;

@@ -9,6 +9,7 @@ import {
 } from "@alcove/protocol";
 import { Problem } from "../problems";
 import type { DiskChange, Ports } from "../ports";
+import type { Slices } from "../slices";
 import type { Bytes } from "@alcove/protocol";
 
 export const HOME_SHELF = "home";
@@ -111,23 +112,33 @@ export class Shelf {
   }
 }
 
+interface SaveOptions {
+  erase?: boolean;
+  also?: DiskChange[];
+  /** Only for a caller whose lock keeps the cells still while they are sealed. */
+  slices?: Slices;
+}
+
 /** One atomic write. What fails stays marked, and goes with the next save. */
 export async function save(
   { disk }: StorePorts,
   shelves: Shelf[],
-  { erase = false, also = [] }: { erase?: boolean; also?: DiskChange[] } = {},
+  { erase = false, also = [], slices }: SaveOptions = {},
 ): Promise<void> {
   const taken = shelves.flatMap((shelf) =>
     Array.from(shelf.changed, (cell) => ({ shelf, cell })),
   );
-  const changes = [
-    ...taken.map(({ shelf, cell }) => shelf.sealed(cell)),
-    ...also,
-  ];
-  if (changes.length === 0) return;
+  if (taken.length + also.length === 0) return;
   for (const shelf of shelves) shelf.changed.clear();
   try {
-    await disk.write(changes, erase);
+    const changes: DiskChange[] = [];
+    for (const { shelf, cell } of taken)
+      changes.push(
+        slices
+          ? await slices.run(() => shelf.sealed(cell))
+          : shelf.sealed(cell),
+      );
+    await disk.write([...changes, ...also], erase);
   } catch {
     for (const { shelf, cell } of taken) shelf.changed.add(cell);
     throw new Problem("device-storage");

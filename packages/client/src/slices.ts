@@ -1,0 +1,40 @@
+import type { Clock } from "./ports";
+
+const SLICE_MS = 12;
+
+/** Cuts long work into slices, between which the screen can draw. */
+export class Slices {
+  private slice: { endsAt: number; over: Promise<void>; end(): void } | null =
+    null;
+  private isWatched = true;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** Starts `work` at once, unless this slice is spent. */
+  async run<T>(work: () => T | Promise<T>): Promise<T> {
+    while (this.isWatched) {
+      const { endsAt, over } = (this.slice ??= this.begin());
+      if (this.clock.elapsed() < endsAt) break;
+      await over;
+    }
+    return work();
+  }
+
+  /** Out of sight, timers slow down or stop, and nothing needs drawing. */
+  setWatched(isWatched: boolean): void {
+    this.isWatched = isWatched;
+    this.slice?.end();
+  }
+
+  private begin() {
+    let release = () => {};
+    const over = new Promise<void>((resolve) => (release = resolve));
+    const end = () => {
+      clearTimeout(timer);
+      this.slice = null;
+      release();
+    };
+    const timer = setTimeout(end);
+    return { endsAt: this.clock.elapsed() + SLICE_MS, over, end };
+  }
+}
