@@ -68,8 +68,8 @@ export class Peer {
     // A lost signal, or a wrong TURN password, never shows as "failed".
     this.watchdog = setInterval(() => {
       if (this.isConnected) return;
-      this.fruitless++;
-      this.restart();
+      // A restart abandons the round under way, so a slow line needs ever longer.
+      if (++this.fruitless <= 2 || this.fruitless % 4 === 0) this.restart();
       host.changed();
     }, ports.pace.voiceRetryMs);
     if (isOfferer) this.restart();
