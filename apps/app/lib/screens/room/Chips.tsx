@@ -8,8 +8,8 @@ import { useChat } from "./chat";
 import { Reactions } from "./MessageInfo";
 import type { MessageRow } from "@alcove/client";
 
-/** Makes a 30-point chip a 44-point target. */
-const REACH = { top: 7, bottom: 7, left: 2, right: 2 };
+/** Makes a 30-point chip a 44-point target. Browsers ignore `hitSlop`. */
+const REACH = 7;
 
 export function Chips({ row }: { row: MessageRow }) {
   const styles = useStyles();
@@ -26,21 +26,22 @@ export function Chips({ row }: { row: MessageRow }) {
           label={`${emoji} ${names.length}: ${names.map(who).join(", ")}`}
           role="checkbox"
           aria-checked={isMine}
-          hitSlop={REACH}
           onPress={() => chat.react(row.ref, emoji)}
           onLongPress={() => openDialog(<Reactions chat={chat} id={row.key} />)}
-          style={[styles.chip, isMine && styles.mine]}
+          style={styles.target}
         >
-          <Text variant="body" selectable={false}>
-            {emoji}
-          </Text>
-          <Text
-            variant="tag"
-            tone={isMine ? "ink" : "secondary"}
-            selectable={false}
-          >
-            {names.length}
-          </Text>
+          <Line gap="xs" style={[styles.chip, isMine && styles.mine]}>
+            <Text variant="body" selectable={false}>
+              {emoji}
+            </Text>
+            <Text
+              variant="tag"
+              tone={isMine ? "ink" : "secondary"}
+              selectable={false}
+            >
+              {names.length}
+            </Text>
+          </Line>
         </Tap>
       ))}
     </Line>
@@ -50,11 +51,9 @@ export function Chips({ row }: { row: MessageRow }) {
 const useStyles = themedStyles((palette) => ({
   chips: { maxWidth: "80%", flexWrap: "wrap", paddingVertical: space.xs },
   trailing: { justifyContent: "flex-end" },
+  target: { paddingVertical: REACH, marginVertical: -REACH },
   chip: {
     minHeight: 30,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderRadius: radius.round,
