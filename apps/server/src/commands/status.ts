@@ -2,7 +2,6 @@ import {
   existsSync,
   mkdirSync,
   readFileSync,
-  readlinkSync,
   rmSync,
   writeFileSync,
 } from "node:fs";
@@ -20,25 +19,37 @@ export function markRunning(dataDir: string, url: string): () => void {
   return () => rmSync(path, { force: true });
 }
 
-export function runningAt(dataDir: string): string | null {
+const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;
+
+/** After a crash the number may have gone to this very process, or to another program. */
+function isOurs(pid: number): boolean {
   try {
-    const { pid, url } = JSON.parse(
-      readFileSync(join(dataDir, MARK_FILE), "utf8"),
-    ) as { pid: number; url: string };
     // Signal 0 only asks whether the process exists.
     process.kill(pid, 0);
-    // After a crash the number may have gone to this very process, or to another program.
-    const program = `/proc/${pid}/exe`;
-    const isOurs =
-      pid !== process.pid &&
-      (!existsSync("/proc/self") ||
-        [basename(process.execPath), "alcove-server", "bun"].some((name) =>
-          basename(readlinkSync(program)).startsWith(name),
-        ));
-    return isOurs ? `${url} (process ${pid})` : null;
-  } catch {
+  } catch (error) {
+    if (codeOf(error) !== "EPERM") return false;
+  }
+  if (pid === process.pid) return false;
+  if (!existsSync("/proc/self")) return true;
+  // Unlike the link to its program, any user may read a process's name.
+  const name = readFileSync(`/proc/${pid}/comm`, "utf8");
+  return [basename(process.execPath).slice(0, 15), "alcove-server", "bun"].some(
+    (ours) => name.startsWith(ours),
+  );
+}
+
+export function runningAt(dataDir: string): string | null {
+  let mark: { pid: number; url: string };
+  try {
+    mark = JSON.parse(
+      readFileSync(join(dataDir, MARK_FILE), "utf8"),
+    ) as typeof mark;
+  } catch (error) {
+    if (codeOf(error) === "EACCES")
+      throw new Error(`This user may not read ${dataDir}.`, { cause: error });
     return null;
   }
+  return isOurs(mark.pid) ? `${mark.url} (process ${mark.pid})` : null;
 }
 
 export function openExisting(dataDir: string): Database {
