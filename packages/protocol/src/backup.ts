@@ -92,7 +92,7 @@ export function outranks(rank: Rank, other: Rank): boolean {
 const higher = <T>(a: T, b: T, rank: (value: NonNullable<T>) => Rank): T =>
   !a || (b && outranks(rank(b), rank(a))) ? b : a;
 
-export function mergeRoomEntries(a: RoomEntry, b: RoomEntry): RoomEntry {
+function mergeRoomEntries(a: RoomEntry, b: RoomEntry): RoomEntry {
   const { server, standing } = higher(a, b, (entry) => [
     entry.standing.seq,
     entry.standing.step,

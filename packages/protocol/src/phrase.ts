@@ -34,7 +34,7 @@ export function completeWord(letters: string): string | undefined {
     : undefined;
 }
 
-export function nearWords(letters: string): string[] {
+function nearWords(letters: string): string[] {
   const stem = letters.slice(0, STEM_LETTERS);
   return wordlist
     .map((word) => ({

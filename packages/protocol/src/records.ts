@@ -25,7 +25,7 @@ const link = z.object({
   from: field.count,
   signature: field.bytes(64),
 });
-export const roomKindSchema = z.enum(["group", "direct"]);
+const roomKindSchema = z.enum(["group", "direct"]);
 
 const bodies = {
   epoch: z.object({

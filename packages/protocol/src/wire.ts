@@ -23,7 +23,7 @@ const proof = {
 const event = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
   z.object({ type: z.literal(type), ...shape });
 
-export const clientEventSchema = z.discriminatedUnion("type", [
+const clientEventSchema = z.discriminatedUnion("type", [
   event("ping", { ref }),
   event("subscribe", { ref, ...proof }),
   event("unsubscribe", { ref, roomId }),

@@ -5,7 +5,7 @@ import { TestServer } from "./testServer";
 import { Wire } from "./wire";
 
 /** The address inside released data. It names no host and holds no port. */
-export const RELEASED_ADDRESS = "https://alcove.invalid";
+const RELEASED_ADDRESS = "https://alcove.invalid";
 
 export const RELEASED_FILE = Buffer.alloc(3000, "beans, peas, leeks; ");
 

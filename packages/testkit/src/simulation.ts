@@ -172,13 +172,17 @@ class Simulation {
       device.wire.cut();
     }
     await until(async () => {
+      // A twin's backup may bring a device, and its outbox, back into the room.
+      for (const device of this.devices) await device.backedUp();
       for (const device of this.devices) {
         await device.backedUp();
+        await device.messenger.reconcile();
         const { rooms, membership, device: kept } = device.messenger;
         const room = rooms.get(this.roomId);
         const state = await room?.state();
         const isBusy =
-          membership.isMember(this.roomId) &&
+          (membership.isMember(this.roomId) ||
+            room?.session?.phase === "syncing") &&
           (!room?.session?.isLive ||
             state?.outbox.value.length ||
             state?.agenda.value.aims.length ||

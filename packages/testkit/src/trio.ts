@@ -1,3 +1,4 @@
+import { expect } from "expect";
 import { until } from "./until";
 import { World } from "./world";
 import type { Device } from "./device";
@@ -27,7 +28,11 @@ export async function startTrio() {
     await conversation.seen(id);
     return conversation;
   }
+  const shows = (device: Device, rows: object[]) =>
+    until(async () =>
+      expect(await device.messages(roomId)).toMatchObject(rows),
+    );
   const unread = (device: Device) => summaryOf(device).unread;
   const receiptRows = () => world.server.rows("SELECT member_id FROM receipts");
-  return { world, roomId, ann, bo, cy, said, read, unread, receiptRows };
+  return { world, roomId, ann, bo, cy, said, read, shows, unread, receiptRows };
 }

@@ -23,6 +23,16 @@ function meddle(device, fault) {
   });
 }
 
+/** Ann's room, with Bo in it on two devices. */
+async function roomWithTwins() {
+  const { roomId, people } = await world.group("Ann", "Bo");
+  const [ann, bo] = people;
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  await twin.settled(roomId);
+  return { roomId, ann, bo, twin };
+}
+
 test("a stale backup restores through three rotations, with all history and admin rights", async () => {
   const {
     roomId,
@@ -77,13 +87,7 @@ test("a joiner's phrase recovers what their invite opened, newest first", async 
 });
 
 test("two devices on one phrase show each other's messages as mine, and follow joins and leaves", async () => {
-  const {
-    roomId,
-    people: [ann, bo],
-  } = await world.group("Ann", "Bo");
-  await bo.backedUp();
-  const twin = await world.person(bo.words);
-  await twin.settled(roomId);
+  const { roomId, ann, bo, twin } = await roomWithTwins();
   await twin.say(roomId, "from the twin");
   await until(async () =>
     expect(await bo.messages(roomId)).toMatchObject([
@@ -301,13 +305,7 @@ test("two devices joining and leaving, with failed and racing uploads, never los
 test.each(["its own leave", "the other device's"])(
   "a leave that arrives late does not undo a later join, after %s ended the stay",
   async (ender) => {
-    const {
-      roomId,
-      people: [ann, bo],
-    } = await world.group("Ann", "Bo");
-    await bo.backedUp();
-    const twin = await world.person(bo.words);
-    await twin.settled(roomId);
+    const { roomId, ann, bo, twin } = await roomWithTwins();
     const isOwn = ender === "its own leave";
     bo.wire.incoming = () => [];
     bo.wire.outgoing = () => (isOwn ? "pass" : "drop");

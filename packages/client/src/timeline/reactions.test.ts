@@ -8,14 +8,11 @@ import {
   until,
 } from "@alcove/testkit";
 
-let world, roomId, ann, bo, cy, said;
+let world, roomId, ann, bo, cy, said, shows;
 beforeEach(async () => {
-  ({ world, roomId, ann, bo, cy, said } = await startTrio());
+  ({ world, roomId, ann, bo, cy, said, shows } = await startTrio());
 });
 afterEach(() => world.dispose());
-
-const shows = (device, rows) =>
-  until(async () => expect(await device.messages(roomId)).toMatchObject(rows));
 
 test("every spelling is one chip, and it never counts as unread", async () => {
   const ref = await said("lunch?");

@@ -8,15 +8,12 @@ import {
   until,
 } from "@alcove/testkit";
 
-let world, roomId, ann, bo, cy, read, receiptRows, said, unread;
+let world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows;
 beforeEach(async () => {
-  ({ world, roomId, ann, bo, cy, read, receiptRows, said, unread } =
+  ({ world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows } =
     await startTrio());
 });
 afterEach(() => world.dispose());
-
-const shows = (device, rows) =>
-  until(async () => expect(await device.messages(roomId)).toMatchObject(rows));
 
 test("ticks go from sent to read by some to read by all; newcomers and leavers hold nothing up", async () => {
   const ref = await said("hello");

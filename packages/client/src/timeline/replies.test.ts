@@ -7,15 +7,12 @@ import {
   until,
 } from "@alcove/testkit";
 
-let world, roomId, ann, bo, cy, read, receiptRows, said, unread;
+let world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows;
 beforeEach(async () => {
-  ({ world, roomId, ann, bo, cy, read, receiptRows, said, unread } =
+  ({ world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows } =
     await startTrio());
 });
 afterEach(() => world.dispose());
-
-const shows = (device, rows) =>
-  until(async () => expect(await device.messages(roomId)).toMatchObject(rows));
 
 test("a delete takes the text, its reactions and its quotes from everyone and from the server", async () => {
   const ref = await said("regret");
