@@ -321,3 +321,35 @@ test("the list orders rooms by activity, and older history loads on scroll witho
   await ann.page.mouse.wheel(0, -400);
   await ann.sees("Today");
 });
+
+for (const worker of ["runs", "does not load"])
+  test(`a catch-up passes over a bad signature and keeps the rest, when the verifier ${worker}`, async ({
+    world,
+    visitor,
+  }) => {
+    const ann = await (await visitor({ serviceWorkers: "block" })).signUp();
+    const invite = readInvite(await ann.createRoom("Garden", "Ann"));
+    const bo = await world.person();
+    await bo.join(invite, "Bo");
+    await ann.press("Settings");
+    await bo.say(invite.roomId, "hello");
+    await ann.listed("Garden", "Bo: hello 1 unread");
+    await ann.page.context().setOffline(true);
+    await flood(bo, invite.roomId, 100);
+    const { seq, bytes } = contentRows(world).at(-1);
+    bytes[bytes.length - 32] ^= 1;
+    world.server.rows(
+      `UPDATE records SET bytes = x'${toHex(bytes)}' WHERE seq = ${seq}`,
+    );
+
+    const isBlocked = worker !== "runs";
+    const asked = [];
+    await ann.page.context().route("**/verifier.js", (route) => {
+      asked.push(route);
+      return isBlocked ? route.abort() : route.continue();
+    });
+    await ann.page.context().setOffline(false);
+    await ann.listed("Garden", "Bo: message 98 100 unread");
+    expect(asked).toHaveLength(1);
+    await expect.poll(() => ann.page.workers()).toHaveLength(isBlocked ? 0 : 1);
+  });

@@ -1,4 +1,4 @@
-// Adds the two scripts that run outside the app's bundle to the web build.
+// Adds the scripts that run outside the app's bundle to the web build.
 import { join } from "node:path";
 
 const root = join(import.meta.dir, "..");
@@ -14,6 +14,7 @@ const build = (name: string, define = {}) =>
   });
 
 await build("tint.ts");
+await build("verifier.ts");
 
 const names = [
   ...new Bun.Glob("**").scanSync({ cwd: outdir, dot: true }),

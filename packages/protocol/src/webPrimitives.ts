@@ -2,21 +2,27 @@ import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { argon2idAsync } from "@noble/hashes/argon2.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
-import { randomBytes } from "@noble/hashes/utils.js";
+import {
+  bytesToHex,
+  concatBytes,
+  hexToBytes,
+  randomBytes,
+} from "@noble/hashes/utils.js";
 import { LRUCache } from "lru-cache";
-import { concatBytes, fromHex, toHex } from "./encoding";
 import type { Bytes } from "./encoding";
 import type { Primitives } from "./primitives";
 
 // RFC 8410, section 7: WebCrypto takes a private key only inside PKCS #8.
-const X25519_PKCS8 = fromHex("302e020100300506032b656e04220420");
+const X25519_PKCS8 = hexToBytes("302e020100300506032b656e04220420");
 
 const source = (bytes: Bytes) => bytes as Uint8Array<ArrayBuffer>;
 
 const verifyingKeys = new LRUCache<string, Promise<CryptoKey>>({
   max: 4096,
   memoMethod: (hex) =>
-    crypto.subtle.importKey("raw", fromHex(hex), "Ed25519", false, ["verify"]),
+    crypto.subtle.importKey("raw", hexToBytes(hex), "Ed25519", false, [
+      "verify",
+    ]),
 });
 
 /** WebCrypto and noble: for browsers, the server and tests. */
@@ -34,7 +40,7 @@ export const webPrimitives: Primitives = {
   verify: async (publicKey, message, signature) =>
     crypto.subtle.verify(
       "Ed25519",
-      await verifyingKeys.memo(toHex(publicKey)),
+      await verifyingKeys.memo(bytesToHex(publicKey)),
       source(signature),
       source(message),
     ),

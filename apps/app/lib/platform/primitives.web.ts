@@ -1,1 +1,5 @@
-export { webPrimitives as primitives } from "@alcove/protocol/web";
+import { webPrimitives } from "@alcove/protocol/web";
+import { verify } from "./verifier.web";
+import type { Primitives } from "@alcove/protocol";
+
+export const primitives: Primitives = { ...webPrimitives, verify };

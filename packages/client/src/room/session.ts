@@ -22,6 +22,8 @@ const FIRST_PAGE = 20;
 const PAGE = 500;
 /** A save rewrites most of the seen ids, however few pages it covers. */
 const PAGES_PER_SAVE = 6;
+/** Drawing rows that the next pages will replace only slows a catch-up down. */
+const REDRAW_EVERY_MS = 1500;
 const MOST_JOIN_TRIES = 8;
 const PASSING: RefusalCode[] = ["busy", "storage", "stale-epoch"];
 
@@ -214,6 +216,8 @@ export class RoomSession {
       }
       return { pages, reached: after };
     };
+    const { clock } = this.room.ports;
+    let drawnAt = clock.elapsed();
     for (let next = fetch(start, 1); ;) {
       const { pages, reached } = await next;
       // What follows a catch-up counts on it being whole.
@@ -222,11 +226,19 @@ export class RoomSession {
       // The next pages travel while these are verified.
       next = fetch(reached, Math.min(2 * pages.length, PAGES_PER_SAVE));
       next.catch(() => undefined);
-      await this.room.transact(async (state) => {
-        for (const entries of pages) await takeEntries(state, entries);
-        if (stream === "content" && reached > state.summary.value.cursor)
-          state.summary.edit().cursor = reached;
-      });
+      const isQuiet =
+        stream === "content" &&
+        reached < through &&
+        clock.elapsed() - drawnAt < REDRAW_EVERY_MS;
+      if (!isQuiet) drawnAt = clock.elapsed();
+      await this.room.transact(
+        async (state) => {
+          await takeEntries(state, pages.flat());
+          if (stream === "content" && reached > state.summary.value.cursor)
+            state.summary.edit().cursor = reached;
+        },
+        isQuiet ? "quietly" : undefined,
+      );
     }
   }
 
