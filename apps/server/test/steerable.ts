@@ -1,7 +1,8 @@
-// The real server, with a clock that a test moves by writing an offset to stdin.
+// The real server, which a test steers through stdin: "clock OFFSET" or "crash STEPS".
 import { join } from "node:path";
 import { listWebFiles } from "../src/api/webApp";
 import { startServer } from "../src/server";
+import { crashAfter } from "./crashes";
 
 const [port, dataDir = "", offset, options = "{}"] = process.argv.slice(2);
 let offsetMs = Number(offset);
@@ -19,8 +20,10 @@ const server = await startServer({
 console.log(server.url);
 
 for await (const line of console) {
-  if (!line) continue;
-  offsetMs = Number(line);
+  const [order, amount] = line.split(" ");
+  if (order === "crash") crashAfter(Number(amount));
+  if (order !== "clock") continue;
+  offsetMs = Number(amount);
   await server.purge();
   console.log("moved");
 }

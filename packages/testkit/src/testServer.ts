@@ -26,7 +26,10 @@ export class TestServer {
   /** All that it has printed. */
   log = "";
   private offsetMs = 0;
-  private running?: { child: ChildProcessWithoutNullStreams; lines: Interface };
+  protected running?: {
+    child: ChildProcessWithoutNullStreams;
+    lines: Interface;
+  };
 
   /** `options` are the server's own. A limit of "unlimited" lifts it. */
   constructor(
@@ -67,7 +70,7 @@ export class TestServer {
   /** Also runs the hourly purge. */
   async advanceClock(ms: number): Promise<void> {
     if (!this.running) throw new Error("The server is not running.");
-    this.running.child.stdin.write(`${(this.offsetMs += ms)}\n`);
+    this.running.child.stdin.write(`clock ${(this.offsetMs += ms)}\n`);
     await once(this.running.lines, "line");
   }
 

@@ -1,16 +1,13 @@
 // Runs the simulation for a range of seeds: pnpm run simulate FIRST LAST
-import { simulate } from "./simulation";
-import { NO_RATE_LIMITS, TestServer } from "./testServer";
+import { simulate } from ".";
 
 async function main(first = 1, last = first): Promise<void> {
-  const server = await new TestServer(NO_RATE_LIMITS).start();
   let failed = 0;
   for (let seed = first; seed <= last; seed++)
-    await simulate(server, seed).catch((error: Error) => {
+    await simulate(seed).catch((error: Error) => {
       failed++;
       console.error(`Seed ${seed}: ${error.stack}`);
     });
-  await server.dispose();
   console.log(`${last - first + 1 - failed} passed, ${failed} failed`);
   process.exit(Number(failed > 0));
 }

@@ -1,7 +1,8 @@
 import { standardPorts } from "@alcove/client";
 import { readRecord } from "@alcove/protocol";
-import { Device } from "./device";
-import { Wire } from "./wire";
+import { Device } from "../device";
+import { NO_RATE_LIMITS, TestServer } from "../testServer";
+import { Wire } from "../wire";
 
 /** A device whose frames can be delayed or lost, and that can die at any write. */
 export class ExposedDevice extends Device {
@@ -80,5 +81,31 @@ export class ExposedDevice extends Device {
     if (!this.isDead) return;
     this.isDead = this.wire.isOffline = false;
     await this.restart();
+  }
+}
+
+/** A server that can die inside any commit, or between it and its acks. */
+export class ExposedServer extends TestServer {
+  private isDoomed = false;
+
+  constructor() {
+    super(NO_RATE_LIMITS);
+  }
+
+  get isDead(): boolean {
+    return this.isDoomed && this.running?.child.signalCode !== null;
+  }
+
+  crashAfter(steps: number): void {
+    if (!this.isDoomed) this.running?.child.stdin.write(`crash ${steps}\n`);
+    this.isDoomed = true;
+  }
+
+  /** Starts again after a crash. One that has not come yet comes now. */
+  async revive(): Promise<void> {
+    if (!this.isDoomed) return;
+    this.isDoomed = false;
+    await this.kill();
+    await this.start();
   }
 }
