@@ -1,3 +1,4 @@
+import { deepEqual } from "fast-equals";
 import { isPastExpiry } from "./room/state";
 import type { ProblemCode } from "./problems";
 import type { Preview } from "./room/model";
@@ -22,13 +23,7 @@ export interface RoomListing {
   isRestoring: boolean;
 }
 
-export function listingOf({
-  id,
-  server,
-  summary,
-  host,
-  session,
-}: Room): RoomListing {
+function listingOf({ id, server, summary, host, session }: Room): RoomListing {
   const { kind, title, preview, unread, activityAt, refusal, ...progress } =
     summary.value;
   const isEntering = progress.entrance !== null;
@@ -48,4 +43,31 @@ export function listingOf({
       !isEntering &&
       (progress.cursor === 0 || progress.backfill > 0),
   };
+}
+
+/** The room list. A change in one room builds that room's row only. */
+export class Listings {
+  private readonly built = new WeakMap<Room, RoomListing>();
+  private readonly current = new Set<string>();
+
+  constructor(private readonly rooms: Map<string, Room>) {}
+
+  /** Marks a room's row as out of date, or without `id` every row. */
+  touch(id?: string): void {
+    if (id) this.current.delete(id);
+    else this.current.clear();
+  }
+
+  /** By last activity. An unchanged row stays the same object. */
+  rows(): RoomListing[] {
+    return Array.from(this.rooms.values(), (room) => {
+      const earlier = this.built.get(room);
+      if (earlier && this.current.has(room.id)) return earlier;
+      this.current.add(room.id);
+      const listing = listingOf(room);
+      if (earlier && deepEqual(listing, earlier)) return earlier;
+      this.built.set(room, listing);
+      return listing;
+    }).sort((a, b) => b.activityAt - a.activityAt);
+  }
 }

@@ -2,8 +2,12 @@ import { createLane, deriveBackupKeys, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { BackupKeeper, keptBackupCell } from "./backup/keeper";
-import { roomReceiptsSetting, tokenSetting } from "./backup/preferences";
-import { listingOf } from "./listing";
+import {
+  roomReceiptsSetting,
+  roomsWithoutReceipts,
+  tokenSetting,
+} from "./backup/preferences";
+import { Listings } from "./listing";
 import { Membership } from "./membership";
 import { Servers } from "./net/servers";
 import { LocalPushGateway } from "./push";
@@ -60,6 +64,7 @@ export class Messenger {
   private isAttended = true;
   private isClosed = false;
   private reconciled: Backup | undefined;
+  private readonly listings = new Listings(this.rooms);
   private readonly roster = createLane();
   private readonly slices: Slices;
   private readonly publisher: Alarm;
@@ -113,6 +118,7 @@ export class Messenger {
         if (room?.server === server) room.session?.hear(news);
       },
       changed: () => {
+        this.listings.touch();
         this.publisher.within(0);
         this.expiry.within(0);
       },
@@ -121,7 +127,7 @@ export class Messenger {
       rest: (server) => this.servers.rest(server),
       changed: () => void this.reconcile().catch(ports.report),
     });
-    this.store = createStore<MessengerView>(() => this.view([]));
+    this.store = createStore<MessengerView>(() => this.view());
   }
 
   setPreference<K extends Exclude<keyof Preferences, "server">>(
@@ -234,6 +240,7 @@ export class Messenger {
         else this.follow(room, before);
       }
       await save(this.ports, [this.home]);
+      this.listings.touch();
       this.publish();
     }),
   );
@@ -285,7 +292,10 @@ export class Messenger {
           keeper.backup.settings[tokenSetting(server)]?.value,
         rest: () => servers.rest(server),
         isAttended: () => this.isAttended,
-        changed: () => this.publisher.within(0),
+        changed: () => {
+          this.listings.touch(id);
+          this.publisher.within(0);
+        },
         announce: () => this.push.wake(),
         confirmJoined: (seq) => keeper.setStanding(id, server, true, seq),
         note: (notes) => keeper.noteRoom(id, notes),
@@ -328,10 +338,11 @@ export class Messenger {
       return deadline !== null && (deadline <= now || viewers > 0);
     });
     await Promise.all(due.map((room) => room.transact(() => undefined)));
+    this.listings.touch();
     this.publisher.within(0);
   }
 
-  /** One page at a time, the open room first, once the list is complete. */
+  /** One room at a time, the open one first, once the list is complete. */
   private readonly backfill = coalesce(async () => {
     const rooms = [...this.rooms.values()];
     const behind = rooms.filter(
@@ -343,7 +354,9 @@ export class Messenger {
     const next =
       behind.find((room) => room.viewers > 0) ?? (isListComplete && behind[0]);
     const session = next ? next.session : null;
-    await session?.fetchOlder().catch((error: unknown) => session.fail(error));
+    await session?.pager
+      .fetchOlder()
+      .catch((error: unknown) => session.fail(error));
   });
 
   private publish(): void {
@@ -356,7 +369,7 @@ export class Messenger {
       ...farewells.map((it) => it.server),
     ]);
     const before = this.store.getState();
-    const changes = Object.entries(this.view(before.rooms)).filter(
+    const changes = Object.entries(this.view()).filter(
       ([name, value]) => !deepEqual(value, before[name as keyof MessengerView]),
     );
     if (changes.length > 0) this.store.setState(Object.fromEntries(changes));
@@ -368,21 +381,14 @@ export class Messenger {
     void this.backfill();
   }
 
-  private view(before: RoomListing[]): MessengerView {
+  private view(): MessengerView {
     const { backup, status, preferences } = this.keeper;
-    const known = new Map(before.map((listing) => [listing.id, listing]));
-    const rooms = Array.from(this.rooms.values(), (room) => {
-      const [listing, earlier] = [listingOf(room), known.get(room.id)];
-      return earlier && deepEqual(listing, earlier) ? earlier : listing;
-    });
     return {
-      rooms: rooms.sort((a, b) => b.activityAt - a.activityAt),
+      rooms: this.listings.rows(),
       reach: this.servers.reach(),
       backup: status,
       preferences,
-      roomsWithoutReceipts: [...this.rooms.keys()].filter(
-        (id) => backup.settings[roomReceiptsSetting(id)]?.value === false,
-      ),
+      roomsWithoutReceipts: roomsWithoutReceipts(backup),
       recentEmoji: this.device.value.recentEmoji,
     };
   }

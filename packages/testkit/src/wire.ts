@@ -5,11 +5,13 @@ import type { ClientEvent, RefusalCode, ServerEvent } from "@alcove/protocol";
 
 type Verdict = "pass" | "drop" | RefusalCode;
 
+const untouched = (event: ServerEvent) => [event];
+
 /** Sits between a device and its server, to drop, refuse or lie. */
 export class Wire {
   readonly sent: ClientEvent[] = [];
   outgoing: (event: ClientEvent) => Verdict = () => "pass";
-  incoming: (event: ServerEvent) => ServerEvent[] = (event) => [event];
+  incoming: (event: ServerEvent) => ServerEvent[] = untouched;
   isOffline = false;
   private readonly open = new Map<SocketHandlers, () => void>();
 
@@ -23,6 +25,7 @@ export class Wire {
     const socket = this.dial(url, {
       closed: handlers.closed,
       frame: (frame) => {
+        if (this.incoming === untouched) return handlers.frame(frame);
         const events = splitFrame(frame).map(unpack<ServerEvent>);
         handlers.frame(concatBytes(...events.flatMap(this.incoming).map(pack)));
       },

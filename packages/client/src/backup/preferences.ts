@@ -24,6 +24,15 @@ export const readPreferences = ({ settings }: Backup): Preferences =>
     ),
   );
 
-export const roomReceiptsSetting = (roomId: string) => `receipts/${roomId}`;
+const ROOM_RECEIPTS = "receipts/";
+
+export const roomReceiptsSetting = (roomId: string) => ROOM_RECEIPTS + roomId;
+
+export const roomsWithoutReceipts = ({ settings }: Backup) =>
+  Object.entries(settings).flatMap(([name, { value }]) =>
+    name.startsWith(ROOM_RECEIPTS) && value === false
+      ? name.slice(ROOM_RECEIPTS.length)
+      : [],
+  );
 
 export const tokenSetting = (server: string) => `token/${server}`;

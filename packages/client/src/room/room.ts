@@ -54,6 +54,7 @@ export class Room {
   viewers = 0;
   private loading: Promise<RoomState> | undefined;
   private isClosed = false;
+  private hasStaged = false;
   private readonly lane = createLane();
 
   constructor(
@@ -81,18 +82,25 @@ export class Room {
     ));
   }
 
+  /** Runs `work` alone. The next `transact` saves and shows what it changed. */
+  stage(work: (state: RoomState) => Promise<void>): Promise<void> {
+    return this.alone((state) => {
+      this.hasStaged = true;
+      return work(state);
+    });
+  }
+
   /** Runs `work` alone, and saves all that it changed in one write. */
   transact<T>(
     work: (state: RoomState) => Promise<T> | T,
     manner?: "quietly",
   ): Promise<T> {
-    return this.lane(async () => {
-      const state = await this.state();
-      if (this.isClosed) throw new Problem("read-only");
+    return this.alone(async (state) => {
       await sweep(state);
       const result = await work(state);
       await sweep(state);
-      const isLoud = !manner || state.history.hasErased;
+      const isLoud = !manner || this.hasStaged || state.history.hasErased;
+      this.hasStaged = false;
       if (isLoud) await this.derive(state);
       const hasNewLedger = state.ledger.isChanged;
       await this.save(state);
@@ -172,6 +180,14 @@ export class Room {
     for (const id of [history.id, ...discarded])
       await this.ports.disk.destroy(id);
     await this.attachments.keepOnly([]);
+  }
+
+  private alone<T>(work: (state: RoomState) => Promise<T>): Promise<T> {
+    return this.lane(async () => {
+      const state = await this.state();
+      if (this.isClosed) throw new Problem("read-only");
+      return work(state);
+    });
   }
 
   private async derive(state: RoomState): Promise<void> {

@@ -1,14 +1,28 @@
-import { concatBytes, uuidBytes } from "@alcove/protocol";
-import type { Shelf } from "../store/shelf";
+import { equalBytes, fromHex } from "@alcove/protocol";
+import type { Cell, Shelf } from "../store/shelf";
 import type { Bytes } from "@alcove/protocol";
 
 const FINGERPRINT_BYTES = 8;
+const SPARE_BYTES = 32 * FINGERPRINT_BYTES;
+
+/** `indexOf` is native, so without a JIT it beats a loop many times over. */
+function holds(bucket: Bytes, fingerprint: Bytes): boolean {
+  const lastByte = fingerprint[FINGERPRINT_BYTES - 1] ?? 0;
+  for (let end = 0; (end = bucket.indexOf(lastByte, end) + 1) > 0;) {
+    if (end % FINGERPRINT_BYTES > 0) continue;
+    const known = bucket.subarray(end - FINGERPRINT_BYTES, end);
+    if (equalBytes(known, fingerprint)) return true;
+  }
+  return false;
+}
 
 /**
  * The ids of all envelopes taken so far, erased ones too, so that none can be
  * replayed. Ids are hashes: the first byte picks a bucket, the last eight go in.
  */
 export class SeenIds {
+  private readonly spaces = new WeakMap<Cell<Bytes>, Bytes>();
+
   constructor(private readonly shelf: Shelf) {}
 
   /** Reads the buckets of many ids side by side. */
@@ -20,15 +34,23 @@ export class SeenIds {
   /** False if the id was there already. */
   async add(id: string): Promise<boolean> {
     const bucket = await this.bucketOf(id);
-    const known = bucket.value;
-    const fingerprint = uuidBytes(id).subarray(-FINGERPRINT_BYTES);
-    for (let at = 0; at < known.length; at += FINGERPRINT_BYTES) {
-      let same = FINGERPRINT_BYTES - 1;
-      while (same >= 0 && known[at + same] === fingerprint[same]) same--;
-      if (same < 0) return false;
-    }
-    bucket.set(concatBytes(known, fingerprint));
+    const fingerprint = fromHex(id.slice(19, 23) + id.slice(24));
+    if (holds(bucket.value, fingerprint)) return false;
+    bucket.set(this.appended(bucket, fingerprint));
     return true;
+  }
+
+  /** Copying a bucket for every id would make a catch-up grow with history. */
+  private appended(bucket: Cell<Bytes>, fingerprint: Bytes): Bytes {
+    const { length } = bucket.value;
+    let space = this.spaces.get(bucket);
+    if (!space || space.length === length) {
+      space = new Uint8Array(length + SPARE_BYTES);
+      space.set(bucket.value);
+      this.spaces.set(bucket, space);
+    }
+    space.set(fingerprint, length);
+    return space.subarray(0, length + FINGERPRINT_BYTES);
   }
 
   private bucketOf(id: string) {

@@ -1,33 +1,19 @@
 import { isRefusal, writeJoin } from "@alcove/protocol";
-import { Problem, problemCode } from "../problems";
-import { Alarm, coalesce, retryDelay } from "../scheduling";
+import { problemCode } from "../problems";
+import { Alarm, retryDelay } from "../scheduling";
 import { keptRecords } from "./control";
 import { Courier } from "./courier";
 import { takeEntries } from "./intake";
 import { openInvite } from "./invitation";
-import { firstReadableEpoch } from "./ledger";
+import { Pager } from "./pager";
 import type { Link } from "../net/link";
 import type { Entrance } from "./model";
 import type { Room } from "./room";
 import type { RoomState } from "./state";
-import type {
-  Caller,
-  EventOf,
-  LogEntry,
-  RefusalCode,
-  RoomNews,
-} from "@alcove/protocol";
+import type { Caller, LogEntry, RefusalCode, RoomNews } from "@alcove/protocol";
 
-const FIRST_PAGE = 20;
-const PAGE = 500;
-/** A save rewrites most of the seen ids, however few pages it covers. */
-const PAGES_PER_SAVE = 6;
-/** Drawing rows that the next pages will replace only slows a catch-up down. */
-const REDRAW_EVERY_MS = 1500;
 const MOST_JOIN_TRIES = 8;
 const PASSING: RefusalCode[] = ["busy", "storage", "stale-epoch"];
-
-type PageRequest = Omit<EventOf<"page">, "type" | "ref" | "roomId">;
 
 /** One room on one link: gets in, catches up, then follows the live log. */
 export class RoomSession {
@@ -35,6 +21,7 @@ export class RoomSession {
   /** Who the server says is in voice. */
   callers: Caller[] = [];
   readonly courier: Courier;
+  readonly pager: Pager;
   private inbox: LogEntry[] = [];
   private readonly retry: Alarm;
 
@@ -44,6 +31,7 @@ export class RoomSession {
     private readonly failures = 0,
   ) {
     this.courier = new Courier(room, this);
+    this.pager = new Pager(room, this);
     this.retry = new Alarm(room.ports, () => room.connect(link, failures + 1));
     this.establish().catch((error: unknown) => this.fail(error));
   }
@@ -75,19 +63,6 @@ export class RoomSession {
     });
   }
 
-  /** Fetches the next page of history behind what the device holds. */
-  readonly fetchOlder = coalesce(() => this.backfill(PAGE));
-
-  async fetchOne(seq: number): Promise<void> {
-    const range = { after: seq - 1, through: seq, limit: 1 };
-    const page = await this.page({
-      stream: "content",
-      from: "oldest",
-      ...range,
-    });
-    await this.room.transact((state) => takeEntries(state, page.entries));
-  }
-
   fail(error: unknown): void {
     if (this.phase === "ended") return;
     this.phase = "ended";
@@ -111,7 +86,7 @@ export class RoomSession {
     const state = await room.host.slices.run(() => room.state());
     const { entrance } = state.summary.value;
     const { head, controlHead, receipts } = await this.enter(state, entrance);
-    await this.catchUp(
+    await this.pager.catchUp(
       "control",
       state.summary.value.controlCursor,
       controlHead,
@@ -124,8 +99,8 @@ export class RoomSession {
         state.summary.edit().receipt = { ...receipt, isOwed: true };
       await takeEntries(state, receipts);
     });
-    await this.catchUp("content", state.summary.value.cursor, head);
-    if (state.summary.value.backfill === head) await this.backfill(FIRST_PAGE);
+    await this.pager.catchUp("content", state.summary.value.cursor, head);
+    if (state.summary.value.backfill === head) await this.pager.fetchNewest();
     if (entrance) await room.host.confirmJoined(head);
     if (this.phase === "ended") return;
     this.phase = "live";
@@ -199,81 +174,5 @@ export class RoomSession {
           if (!isRefusal(error)) throw error;
         });
     }
-  }
-
-  private async catchUp(
-    stream: PageRequest["stream"],
-    start: number,
-    through: number,
-  ): Promise<void> {
-    const fetch = async (after: number, most: number) => {
-      const pages: LogEntry[][] = [];
-      while (after < through && pages.length < most) {
-        const range = { stream, after, through, limit: PAGE };
-        const { entries, more } = await this.page({ ...range, from: "oldest" });
-        pages.push(entries);
-        after = (more && entries.at(-1)?.seq) || through;
-      }
-      return { pages, reached: after };
-    };
-    const { clock } = this.room.ports;
-    let drawnAt = clock.elapsed();
-    for (let next = fetch(start, 1); ;) {
-      const { pages, reached } = await next;
-      // What follows a catch-up counts on it being whole.
-      if (this.phase === "ended") throw new Problem("unreachable");
-      if (pages.length === 0) return;
-      // The next pages travel while these are verified.
-      next = fetch(reached, Math.min(2 * pages.length, PAGES_PER_SAVE));
-      next.catch(() => undefined);
-      const isQuiet =
-        stream === "content" &&
-        reached < through &&
-        clock.elapsed() - drawnAt < REDRAW_EVERY_MS;
-      if (!isQuiet) drawnAt = clock.elapsed();
-      await this.room.transact(
-        async (state) => {
-          await takeEntries(state, pages.flat());
-          if (stream === "content" && reached > state.summary.value.cursor)
-            state.summary.edit().cursor = reached;
-        },
-        isQuiet ? "quietly" : undefined,
-      );
-    }
-  }
-
-  private async backfill(limit: number): Promise<void> {
-    const state = await this.room.state();
-    const through = state.summary.value.backfill;
-    const after = firstReadableEpoch(state.ledger.value)?.seq ?? through;
-    const { entries, more } =
-      after < through
-        ? await this.page({
-            stream: "content",
-            after,
-            through,
-            from: "newest",
-            limit,
-          })
-        : { entries: [], more: false };
-    await this.room.transact(async () => {
-      // A wipe may have come in between.
-      if (through === 0 || state.summary.value.backfill !== through) return;
-      await takeEntries(state, entries);
-      state.summary.edit().backfill =
-        more && entries[0] ? entries[0].seq - 1 : 0;
-    });
-  }
-
-  private async page(request: PageRequest) {
-    const { entries, more } = await this.link.ask({
-      type: "page",
-      roomId: this.room.id,
-      ...request,
-    });
-    const asked = entries.filter(
-      ({ seq }) => seq > request.after && seq <= request.through,
-    );
-    return { entries: asked.sort((a, b) => a.seq - b.seq), more };
   }
 }

@@ -77,8 +77,8 @@ export class Conversation {
   loadOlder(): Promise<void> {
     return this.move(async (state) => {
       if (!this.store.getState().hasOlder) return;
-      this.focus = this.low;
-      this.low = await this.reach(state, "older", this.low - 1);
+      this.focus = this.low - 1;
+      this.low = await this.reach(state, "older", this.focus);
     });
   }
 
@@ -96,7 +96,7 @@ export class Conversation {
     const seq = ref?.seq || Infinity;
     while (seq <= room.summary.value.backfill) {
       if (!room.session?.isLive) throw new Problem("unreachable");
-      await room.session.fetchOlder();
+      await room.session.pager.fetchOlder();
     }
     await room.transact(async (state) => {
       await this.centre(state, seq);
@@ -269,7 +269,7 @@ export class Conversation {
       const { seq } = row.quote.ref;
       if (this.asked.has(seq)) continue;
       this.asked.add(seq);
-      session?.fetchOne(seq).catch(() => this.asked.delete(seq));
+      session?.pager.fetchOne(seq).catch(() => this.asked.delete(seq));
     }
   }
 }
