@@ -1,16 +1,22 @@
 import {
   deriveBackupKeys,
+  deriveInviteKeys,
+  deriveMemberKeys,
   envelopeFields,
+  envelopeId,
   mergeBackups,
   openBackup,
   pack,
   pad,
+  Refusal,
   sealBackup,
+  writeJoin,
   writeRecord,
 } from "@alcove/protocol";
 import {
   nodePrimitives as crypto,
   NO_RATE_LIMITS,
+  rowsOf,
   sealByHand,
   sendByHand,
   TestServer,
@@ -81,27 +87,10 @@ describe("a member's signed and sealed, but spoiled", () => {
   ];
   const receipts = (readUpTo) => [{ type: "receipt", readUpTo }];
 
-  test.each([
-    ["message", content, 300],
-    ["setting", settings, 100],
-    ["receipt", receipts, 100],
-  ])("%s breaks the room for nobody", async (_, bodiesAbout, numRuns) => {
-    const bodies = bodiesAbout(first);
-    const { me, ledger } = await bo.room(roomId).state();
-    const letter = {
-      ...{ roomId, sender: me, epoch: ledger.value.epochs.at(-1) },
-      ...{ after: first.seq, sentAt: Date.now(), expiresAt: null },
-      body: bodies[0],
-    };
+  /** Also for a device that restarts, a new member and a key change. */
+  async function expectNobodyHarmedBy(mischief) {
     const onScreen = await ann.open(roomId);
-    for (const plain of await fc.sample(spoiled(...bodies), {
-      seed: 12,
-      numRuns,
-    })) {
-      const salt = crypto.random(16);
-      const fields = envelopeFields(sealing(plain), { ...letter, salt });
-      await sendByHand(bo, roomId, writeRecord("envelope", fields, me).bytes);
-    }
+    await mischief();
     await expectRoomGoesOn(ann, bo);
     onScreen.close();
 
@@ -111,8 +100,132 @@ describe("a member's signed and sealed, but spoiled", () => {
     await ann.settled(roomId);
     await ann.in(roomId).revokeInvite();
     await expectRoomGoesOn(ann, cy);
-    expect(cy.info(roomId).members).toHaveLength(3);
     expect(cy.listing(roomId).title).toBe("Garden");
+    return cy.info(roomId).members;
+  }
+
+  async function letterWith(body) {
+    const { me, ledger } = await bo.room(roomId).state();
+    return {
+      ...{ roomId, sender: me, epoch: ledger.value.epochs.at(-1), body },
+      ...{ after: first.seq, sentAt: Date.now(), expiresAt: null },
+      salt: crypto.random(16),
+    };
+  }
+
+  /** Whether the server took it. */
+  const offer = ({ bytes }) =>
+    sendByHand(bo, roomId, bytes).then(Boolean, (error) => {
+      expect(error).toBeInstanceOf(Refusal);
+      expect(error.code).not.toBe("storage");
+      return false;
+    });
+
+  test.each([
+    ["message", content, 300],
+    ["setting", settings, 100],
+    ["receipt", receipts, 100],
+  ])("%s breaks the room for nobody", async (_, bodiesAbout, numRuns) => {
+    const bodies = bodiesAbout(first);
+    const plains = await fc.sample(spoiled(...bodies), { seed: 12, numRuns });
+    const members = await expectNobodyHarmedBy(async () => {
+      for (const plain of plains) {
+        const letter = await letterWith(bodies[0]);
+        const fields = envelopeFields(sealing(plain), letter);
+        const { bytes } = writeRecord("envelope", fields, letter.sender);
+        await sendByHand(bo, roomId, bytes);
+      }
+    });
+    expect(members).toHaveLength(3);
+  });
+
+  const LAST_TIME = 253_402_300_799_999;
+  const oddNumber = fc.constantFrom(0, 1, 2, LAST_TIME, 2 ** 53 - 1, null);
+
+  test("envelope around a true body breaks the room for nobody", async () => {
+    const bodies = [...content(first), ...settings(), ...receipts(first)];
+    const outside = fc.record(
+      {
+        ...{ sentAt: oddNumber, expiresAt: oddNumber, after: oddNumber },
+        class: fc.constantFrom("content", "setting", "receipt"),
+      },
+      { requiredKeys: [] },
+    );
+    const cases = await fc.sample(
+      fc.tuple(fc.constantFrom(...bodies), outside),
+      {
+        seed: 18,
+        numRuns: 600,
+      },
+    );
+    let taken = 0;
+    await expectNobodyHarmedBy(async () => {
+      for (const [body, odd] of cases) {
+        const letter = await letterWith(body);
+        const fields = {
+          ...envelopeFields(crypto, letter),
+          blobIds: [],
+          ...odd,
+        };
+        taken += await offer(writeRecord("envelope", fields, letter.sender));
+      }
+    });
+    expect(taken).toBeGreaterThan(50);
+  });
+
+  test("deletes, piled on one place, hide nothing that came before", async () => {
+    const { seq } = await bo.say(roomId, "second");
+    for (let n = 0; n < 450; n++) {
+      const { sender, salt } = await letterWith(null);
+      const target = { id: envelopeId(crypto, roomId, sender.id, salt), seq };
+      const body = { type: "delete", target, salt, sentAt: 1 };
+      await offer(await sealByHand(bo, roomId, body));
+    }
+    await ann.say(roomId, "last");
+    const view = await ann.open(roomId);
+    await view.jumpTo(null);
+    await view.loadOlder();
+    expect(rowsOf(view).map((row) => row.text)).toContain("first");
+  });
+
+  test("join breaks the room for nobody", async () => {
+    const { secret } = ann.invite(roomId);
+    const { epoch } = await letterWith(null);
+    const odds = fc.record(
+      {
+        joinedAt: oddNumber,
+        exchangeKey: fc.uint8Array({ minLength: 32, maxLength: 32 }),
+        sealedSecret: fc.uint8Array({ minLength: 72, maxLength: 72 }),
+      },
+      { requiredKeys: [] },
+    );
+    const cases = await fc.sample(fc.tuple(odds, spoiled(["Eve"])), {
+      seed: 19,
+      numRuns: 60,
+    });
+    let taken = 0;
+    const members = await expectNobodyHarmedBy(async () => {
+      for (const [odd, nickname] of cases) {
+        const keys = await deriveMemberKeys(crypto, crypto.random(32), roomId);
+        const arrival = { roomId, epoch, secret, nickname: "Eve", now: 1 };
+        const { fields } = writeJoin(crypto, keys, arrival);
+        const { sealedNickname } = writeJoin(
+          sealing(nickname),
+          keys,
+          arrival,
+        ).fields;
+        const signers = [deriveInviteKeys(crypto, secret, roomId), keys];
+        taken += await offer(
+          writeRecord(
+            "join",
+            { ...fields, sealedNickname, ...odd },
+            ...signers,
+          ),
+        );
+      }
+    });
+    expect(taken).toBeGreaterThan(10);
+    expect(members).toHaveLength(3 + taken);
   });
 });
 
