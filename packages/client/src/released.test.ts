@@ -1,5 +1,5 @@
 // If these fail, the code needs a migration. Never record a release again.
-import { cpSync, readFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import {
   fileSink,
@@ -12,10 +12,7 @@ import {
   World,
 } from "@alcove/testkit";
 
-const RELEASE = join(REPOSITORY, "packages/testkit/released/1");
-const { roomId, pin, phrases } = JSON.parse(
-  readFileSync(join(RELEASE, "secrets.json"), "utf8"),
-);
+const RELEASES = join(REPOSITORY, "packages/testkit/released");
 
 const ANNS_HISTORY = [
   {
@@ -33,17 +30,13 @@ const ANNS_HISTORY = [
   { text: "under the new key", tick: "read-by-all" },
 ];
 
+let release, roomId, pin, phrases, world;
+
 function copyOf(part) {
   const folder = scratchFolder();
-  cpSync(join(RELEASE, part), folder, { recursive: true });
+  cpSync(join(release, part), folder, { recursive: true });
   return folder;
 }
-
-let world;
-beforeEach(async () => {
-  world = await new World(await releasedServer(copyOf("server"))).start();
-});
-afterEach(() => world.dispose());
 
 async function unlockedOffline() {
   const ann = world.adopt(releasedDevice(world.server, copyOf("device")));
@@ -81,35 +74,45 @@ async function fileOn(device) {
   return readFileSync(path);
 }
 
-test("a device of release 1 unlocks offline and shows everything", async () => {
-  const ann = await unlockedOffline();
-  await expectAnnsRoom(ann, [
-    ...ANNS_HISTORY,
-    { text: "still queued", tick: "queued" },
-  ]);
-  expect((await ann.open(roomId)).store.getState().savedText).toBe(
-    "half a thou",
-  );
-});
+describe.each(readdirSync(RELEASES))("from recording %s", (number) => {
+  beforeEach(async () => {
+    release = join(RELEASES, number);
+    ({ roomId, pin, phrases } = JSON.parse(
+      readFileSync(join(release, "secrets.json"), "utf8"),
+    ));
+    world = await new World(await releasedServer(copyOf("server"))).start();
+  });
+  afterEach(() => world.dispose());
 
-test("from a server folder of release 1, the phrase brings back the room, its history and its file", async () => {
-  const ann = await restored(phrases.ann);
-  await expectAnnsRoom(ann, ANNS_HISTORY);
-  expect(await fileOn(ann)).toEqual(RELEASED_FILE);
-});
-
-test("a room of release 1 goes on: the queued message arrives, and so does an answer", async () => {
-  const [ann, bo] = [await unlockedOffline(), await restored(phrases.bo)];
-  ann.setOffline(false);
-  await ann.settled(roomId);
-  await bo.say(roomId, "got it");
-  for (const device of [ann, bo]) {
-    await until(async () =>
-      expect((await device.texts(roomId)).slice(ANNS_HISTORY.length)).toEqual([
-        "still queued",
-        "got it",
-      ]),
+  test("a device unlocks offline and shows everything", async () => {
+    const ann = await unlockedOffline();
+    await expectAnnsRoom(ann, [
+      ...ANNS_HISTORY,
+      { text: "still queued", tick: "queued" },
+    ]);
+    expect((await ann.open(roomId)).store.getState().savedText).toBe(
+      "half a thou",
     );
-    expect(await fileOn(device)).toEqual(RELEASED_FILE);
-  }
+  });
+
+  test("a server folder and the phrase bring back the room, its history and its file", async () => {
+    const ann = await restored(phrases.ann);
+    await expectAnnsRoom(ann, ANNS_HISTORY);
+    expect(await fileOn(ann)).toEqual(RELEASED_FILE);
+  });
+
+  test("a room goes on: the queued message arrives, and so does an answer", async () => {
+    const [ann, bo] = [await unlockedOffline(), await restored(phrases.bo)];
+    ann.setOffline(false);
+    await ann.settled(roomId);
+    await bo.say(roomId, "got it");
+    for (const device of [ann, bo]) {
+      await until(async () =>
+        expect((await device.texts(roomId)).slice(ANNS_HISTORY.length)).toEqual(
+          ["still queued", "got it"],
+        ),
+      );
+      expect(await fileOn(device)).toEqual(RELEASED_FILE);
+    }
+  });
 });
