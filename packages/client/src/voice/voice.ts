@@ -16,8 +16,8 @@ const SPEAKING_HOLD_MS = 700;
 
 export interface Participant {
   id: string;
-  /** Null for this identity. */
-  name: string | null;
+  name: string;
+  isMe: boolean;
   isMuted: boolean;
   isSpeaking: boolean;
   connection: "connecting" | "connected" | "failed";
@@ -162,6 +162,8 @@ export class Voice {
     const now = this.messenger.ports.clock.elapsed();
     const describe = (id: string, isMuted: boolean) => ({
       id,
+      name: call.room.names[id] ?? "",
+      isMe: id === call.me.memberId,
       isMuted,
       isSpeaking:
         !isMuted &&
@@ -171,7 +173,6 @@ export class Voice {
     const participants: Participant[] = [
       {
         ...describe(call.me.memberId, view.isMuted),
-        name: null,
         connection: "connected",
       },
       ...Array.from(call.peers, ([id, peer]): Participant => {
@@ -182,7 +183,6 @@ export class Voice {
             : "connecting";
         return {
           ...describe(id, peer.isMuted),
-          name: call.room.names[id] ?? "",
           connection,
         };
       }),

@@ -15,7 +15,7 @@ const STATES = {
 
 export function ParticipantTile({ participant }: { participant: Participant }) {
   const styles = useStyles();
-  const { name, isMuted, isSpeaking, connection } = participant;
+  const { name, isMe, isMuted, isSpeaking, connection } = participant;
   const [swell] = useState(() => new Animated.Value(0));
   useEffect(() => springTo(swell, Number(isSpeaking)), [swell, isSpeaking]);
   const scale = swell.interpolate({
@@ -31,7 +31,7 @@ export function ParticipantTile({ participant }: { participant: Participant }) {
         {isSpeaking && (
           <View role="img" aria-label="Speaking" style={styles.ring} />
         )}
-        <Avatar name={name ?? "You"} />
+        <Avatar name={name} />
         {isMuted && (
           <View role="img" aria-label="Muted" style={styles.badge}>
             <Icon name="mic-off" size={size.smallIcon - 2} tone="onDanger" />
@@ -39,7 +39,7 @@ export function ParticipantTile({ participant }: { participant: Participant }) {
         )}
       </View>
       <Text variant="label" numberOfLines={1}>
-        {who(name)}
+        {who(isMe ? null : name)}
       </Text>
       {STATES[connection] !== "" && (
         <Text
