@@ -4,7 +4,7 @@ import { join } from "node:path";
 import {
   Device,
   fileSink,
-  fileSource,
+  bytesSource,
   flood,
   scratchFolder,
   until,
@@ -132,21 +132,8 @@ test("a server restored from an older backup is repaired by its members, and nob
     const [ann, bo, cy] = [await person(), await person(), await person()];
     const roomId = await ann.create("Garden", "Ann");
     await bo.join(ann.invite(roomId), "Bo");
-    const { attachments } = ann.room(roomId);
-    writeFileSync(join(folder, "sent"), "kept by the backup");
-    const outgoing = {
-      source: await fileSource(join(folder, "sent")),
-      name: "a",
-      mime: "",
-    };
-    await ann.in(roomId).sendFile(
-      await attachments.stage(outgoing, {
-        signal: new AbortController().signal,
-        onProgress() {},
-      }),
-      "file",
-    );
-    outgoing.source.close();
+    const source = bytesSource(Buffer.from("kept by the backup"));
+    await ann.sendFile(roomId, { source, name: "a", mime: "" }, "file");
     await ann.settled(roomId);
     expect(run("status").stdout).toMatch(
       /^Running at .*\nrooms: 1\nrecords: 3\nblobs: 1\n/,

@@ -4,6 +4,7 @@ import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { standardPorts } from "@alcove/client";
 import {
+  bytesSource,
   Device,
   REPOSITORY,
   scratchFolder,
@@ -81,18 +82,11 @@ async function twoProcesses(world) {
 }
 
 async function sendFile(device, roomId, bytes) {
-  const source = {
-    size: bytes.length,
-    read: async (start, length) => bytes.subarray(start, start + length),
-  };
-  const watcher = { signal: new AbortController().signal, onProgress() {} };
-  await device
-    .in(roomId)
-    .sendFile(
-      await device
-        .room(roomId)
-        .attachments.stage({ source, name: "a", mime: "" }, watcher),
-    );
+  await device.sendFile(roomId, {
+    source: bytesSource(bytes),
+    name: "a",
+    mime: "",
+  });
   await device.settled(roomId);
 }
 

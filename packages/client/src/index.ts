@@ -1,6 +1,5 @@
 export { Account, LOCK_AFTER_MS, PIN_DIGITS } from "./account";
 export { Messenger } from "./messenger";
-export { Rest } from "./net/rest";
 export { DEFAULT_PACE } from "./ports";
 export { Problem, problemCode } from "./problems";
 export { RoomActions } from "./room/actions";

@@ -13,7 +13,7 @@ import { folderFiles } from "./folderFiles";
 import { nodePrimitives } from "./nodePrimitives";
 import { until } from "./until";
 import { Wire } from "./wire";
-import type { Ports } from "@alcove/client";
+import type { Outgoing, Ports } from "@alcove/client";
 import type { Invite, RoomKind } from "@alcove/protocol";
 
 export const PIN = "314159";
@@ -214,6 +214,13 @@ export class Device {
       return seq === 0;
     });
     return { id, seq };
+  }
+
+  /** Encrypts a file and queues it. */
+  async sendFile(roomId: string, outgoing: Outgoing, text?: string) {
+    const watcher = { signal: new AbortController().signal, onProgress() {} };
+    const staged = await this.room(roomId).attachments.stage(outgoing, watcher);
+    return this.in(roomId).sendFile(staged, text);
   }
 
   async dispose(): Promise<void> {

@@ -94,3 +94,9 @@ export function folderFiles(root: string): Files {
     },
   };
 }
+
+export const bytesSource = (bytes: Uint8Array): Source => ({
+  size: bytes.length,
+  read: async (start, length) => bytes.subarray(start, start + length),
+  close() {},
+});

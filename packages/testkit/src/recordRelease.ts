@@ -4,27 +4,11 @@ import { cpSync, existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { PIN } from "./device";
 import { REPOSITORY } from "./files";
+import { bytesSource } from "./folderFiles";
 import { RELEASED_FILE, releasedDevice, releasedServer } from "./released";
 import { until } from "./until";
 import { World } from "./world";
 import type { Device } from "./device";
-
-async function sendFile(device: Device, roomId: string): Promise<void> {
-  const source = {
-    size: RELEASED_FILE.length,
-    read: async (start: number, length: number) =>
-      RELEASED_FILE.subarray(start, start + length),
-    close() {},
-  };
-  const staged = await device
-    .room(roomId)
-    .attachments.stage(
-      { source, name: "seeds.txt", mime: "text/plain" },
-      { signal: new AbortController().signal, onProgress() {} },
-    );
-  await device.in(roomId).sendFile(staged, "the list");
-  await device.settled(roomId);
-}
 
 async function converse(ann: Device, bo: Device): Promise<string> {
   const roomId = await ann.create("Garden", "Ann");
@@ -40,7 +24,9 @@ async function converse(ann: Device, bo: Device): Promise<string> {
 
   await ann.in(roomId).revokeInvite();
   await ann.in(roomId).changeSetting({ type: "name", value: "Allotment" });
-  await sendFile(ann, roomId);
+  const source = bytesSource(RELEASED_FILE);
+  const file = { source, name: "seeds.txt", mime: "text/plain" };
+  await ann.sendFile(roomId, file, "the list");
   const last = await ann.say(roomId, "under the new key");
   await shows(bo, "under the new key");
   await (await bo.open(roomId)).seen(last.id);

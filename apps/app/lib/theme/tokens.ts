@@ -39,7 +39,7 @@ export const spring = {
 const family = (name: string) =>
   Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name;
 
-export const font = {
+const font = {
   regular: family("Inter_400Regular"),
   semibold: family("Inter_600SemiBold"),
   bold: family("Inter_700Bold"),

@@ -2,7 +2,14 @@ import { createHash, randomBytes } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { CHUNK_BYTES, LIMITS } from "@alcove/protocol";
-import { bytesUnder, fileSink, holdsText, until, World } from "@alcove/testkit";
+import {
+  bytesSource,
+  bytesUnder,
+  fileSink,
+  holdsText,
+  until,
+  World,
+} from "@alcove/testkit";
 
 let world, roomId, ann, bo;
 beforeEach(async () => {
@@ -20,20 +27,9 @@ const blobs = () =>
   );
 const digest = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
-async function send(bytes, size = bytes.length) {
-  const source = {
-    size,
-    read: async (start, length) => bytes.subarray(start, start + length),
-    close() {},
-  };
-  const watcher = { signal: new AbortController().signal, onProgress() {} };
-  return ann
-    .in(roomId)
-    .sendFile(
-      await ann
-        .room(roomId)
-        .attachments.stage({ source, name: "a.bin", mime: "" }, watcher),
-    );
+function send(bytes, size = bytes.length) {
+  const source = { ...bytesSource(bytes), size };
+  return ann.sendFile(roomId, { source, name: "a.bin", mime: "" });
 }
 
 async function receive() {

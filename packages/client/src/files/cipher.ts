@@ -29,10 +29,7 @@ async function eachChunk(
 }
 
 /** The sink ends up whole, or with nothing. */
-export async function fill(
-  sink: Sink,
-  write: () => Promise<void>,
-): Promise<void> {
+async function fill(sink: Sink, write: () => Promise<void>): Promise<void> {
   try {
     await write();
     await sink.close();

@@ -99,7 +99,7 @@ export class Pager {
         // The next page travels while this one is verified.
         const [next] = await Promise.all([
           goesOn && this.fetch(rest),
-          room.stage((state) => take(state, page)),
+          room.applyUnsaved((state) => take(state, page)),
         ]);
         if (!next) return rest;
         page = next;

@@ -54,7 +54,7 @@ export class Room {
   viewers = 0;
   private loading: Promise<RoomState> | undefined;
   private isClosed = false;
-  private hasStaged = false;
+  private hasUnsaved = false;
   private readonly lane = createLane();
 
   constructor(
@@ -83,9 +83,9 @@ export class Room {
   }
 
   /** Runs `work` alone. The next `transact` saves and shows what it changed. */
-  stage(work: (state: RoomState) => Promise<void>): Promise<void> {
+  applyUnsaved(work: (state: RoomState) => Promise<void>): Promise<void> {
     return this.alone((state) => {
-      this.hasStaged = true;
+      this.hasUnsaved = true;
       return work(state);
     });
   }
@@ -99,8 +99,8 @@ export class Room {
       await sweep(state);
       const result = await work(state);
       await sweep(state);
-      const isLoud = !manner || this.hasStaged || state.history.hasErased;
-      this.hasStaged = false;
+      const isLoud = !manner || this.hasUnsaved || state.history.hasErased;
+      this.hasUnsaved = false;
       if (isLoud) await this.derive(state);
       const hasNewLedger = state.ledger.isChanged;
       await this.save(state);
