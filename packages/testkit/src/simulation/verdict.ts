@@ -164,7 +164,7 @@ async function checkDevice(outcome: Outcome, player: Player): Promise<void> {
 }
 
 async function checkOutsiders(outcome: Outcome): Promise<void> {
-  const { roomId, players, leavers, last } = outcome;
+  const { roomId, players, leavers, last, roster } = outcome;
   const states = await Promise.all([
     ...leavers.map(({ state }) => state),
     ...players.flatMap(
@@ -172,7 +172,7 @@ async function checkOutsiders(outcome: Outcome): Promise<void> {
     ),
   ]);
   for (const { me, ports, ledger } of states) {
-    if (last.roster.some(({ id }) => id === me.id)) continue;
+    if ([...roster.values()].some(({ id }) => id === me.id)) continue;
     const keys = [
       await unwrapAsMember(ports.crypto, last, me),
       ...ledger.value.secrets.map((secret) =>
