@@ -133,10 +133,8 @@ export async function isSignedBy(
 ): Promise<boolean> {
   if (record.signatures.length !== publicKeys.length) return false;
   const message = labelled(record.type, record.body);
-  const verdicts = await Promise.all(
-    publicKeys.map((publicKey, index) =>
-      verify(crypto, publicKey, message, record.signatures[index]),
-    ),
-  );
-  return !verdicts.includes(false);
+  for (const [index, publicKey] of publicKeys.entries())
+    if (!(await verify(crypto, publicKey, message, record.signatures[index])))
+      return false;
+  return true;
 }

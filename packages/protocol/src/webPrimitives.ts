@@ -25,6 +25,15 @@ const verifyingKeys = new LRUCache<string, Promise<CryptoKey>>({
     ]),
 });
 
+/** A member's key is one array for many messages, which spares the hex. */
+const importedAs = new WeakMap<Bytes, CryptoKey>();
+
+async function importVerifyingKey(publicKey: Bytes): Promise<CryptoKey> {
+  const key = await verifyingKeys.memo(bytesToHex(publicKey));
+  importedAs.set(publicKey, key);
+  return key;
+}
+
 /** WebCrypto and noble: for browsers, the server and tests. */
 export const webPrimitives: Primitives = {
   random: randomBytes,
@@ -40,7 +49,7 @@ export const webPrimitives: Primitives = {
   verify: async (publicKey, message, signature) =>
     crypto.subtle.verify(
       "Ed25519",
-      await verifyingKeys.memo(bytesToHex(publicKey)),
+      importedAs.get(publicKey) ?? (await importVerifyingKey(publicKey)),
       source(signature),
       source(message),
     ),
