@@ -27,10 +27,9 @@ const blobs = () =>
   );
 const digest = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
-function send(bytes, size = bytes.length) {
-  const source = { ...bytesSource(bytes), size };
-  return ann.sendFile(roomId, { source, name: "a.bin", mime: "" });
-}
+const sendFrom = (source) =>
+  ann.sendFile(roomId, { source, name: "a.bin", mime: "" });
+const send = (bytes) => sendFrom(bytesSource(bytes));
 
 async function receive() {
   await until(
@@ -54,8 +53,11 @@ test.each([0, 1, CHUNK_BYTES, LIMITS.fileBytes])(
   },
 );
 
-test("one byte more is refused before anything is read", () =>
-  expect(send(null, LIMITS.fileBytes + 1)).rejects.toThrow("file-too-large"));
+test("one byte more is refused before anything is read", async () => {
+  const source = { size: LIMITS.fileBytes + 1, read: jest.fn() };
+  await expect(sendFrom(source)).rejects.toThrow("file-too-large");
+  expect(source.read).not.toHaveBeenCalled();
+});
 
 test.each([
   ["changed", (blob) => blob.with(9, blob[9] ^ 1)],
