@@ -1,4 +1,4 @@
-import { equalBytes, fromHex } from "@alcove/protocol";
+import { equalBytes, uuidBytes } from "@alcove/protocol";
 import type { Cell, Shelf } from "../store/shelf";
 import type { Bytes } from "@alcove/protocol";
 
@@ -34,7 +34,7 @@ export class SeenIds {
   /** False if the id was there already. */
   async add(id: string): Promise<boolean> {
     const bucket = await this.bucketOf(id);
-    const fingerprint = fromHex(id.slice(19, 23) + id.slice(24));
+    const fingerprint = uuidBytes(id).subarray(-FINGERPRINT_BYTES);
     if (holds(bucket.value, fingerprint)) return false;
     bucket.set(this.appended(bucket, fingerprint));
     return true;
