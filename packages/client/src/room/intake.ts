@@ -19,6 +19,10 @@ interface Arrival {
   record: Signed<"envelope">;
 }
 
+interface UnderCheck extends Arrival {
+  verdict: Promise<boolean>;
+}
+
 function passOver(error: unknown): false {
   if (isRefusal(error)) return false;
   throw error;
@@ -62,19 +66,14 @@ export async function takeEnvelope(
     await takeReceipt(room, fields, receipt.readUpTo);
 }
 
-async function takeEnvelopes(room: RoomState, arrivals: Arrival[]) {
+async function takeEnvelopes(room: RoomState, arrivals: UnderCheck[]) {
   await room.history.seen.preload(
     arrivals.flatMap(({ record: { fields } }) =>
       fields.class === "content" ? fields.id : [],
     ),
   );
-  // Later signatures are checked off this thread while earlier ones are stored.
-  const verdicts = arrivals.map((arrival) =>
-    room.slices.run(() => holds(room, arrival)),
-  );
-  Promise.all(verdicts).catch(() => undefined);
-  for (const [index, arrival] of arrivals.entries())
-    if (await verdicts[index])
+  for (const arrival of arrivals)
+    if (await arrival.verdict)
       await room.slices.run(() => takeEnvelope(room, arrival));
 }
 
@@ -86,16 +85,24 @@ export async function takeEntries(
   room: RoomState,
   entries: LogEntry[],
 ): Promise<void> {
-  const arrivals: Arrival[] = [];
+  const arrivals: UnderCheck[] = [];
+  /** Queues a message or a receipt. Returns a record that governs the room. */
+  const sort = (entry: LogEntry) => {
+    const record = tryRead(room, entry);
+    if (!record) return null;
+    if (record.type !== "envelope" || record.fields.class === "setting")
+      return record;
+    const { seq } = entry;
+    // Signatures are checked off this thread while it reads and stores.
+    const verdict = holds(room, { seq, record });
+    verdict.catch(() => undefined);
+    arrivals.push({ seq, record, verdict });
+    return null;
+  };
   for (const entry of entries) {
     const { seq } = entry;
-    const record = await room.slices.run(() => tryRead(room, entry));
-    if (!record) continue;
-    if (record.type === "envelope" && record.fields.class !== "setting") {
-      arrivals.push({ seq, record });
-      continue;
-    }
-    if (seq <= room.summary.value.controlCursor) continue;
+    const record = await room.slices.run(() => sort(entry));
+    if (!record || seq <= room.summary.value.controlCursor) continue;
     await takeEnvelopes(room, arrivals.splice(0));
     await (
       record.type === "envelope"
