@@ -79,7 +79,7 @@ export const uuidBytes = (uuid: string) => hexToBytes(uuid.replace(/-/g, ""));
 
 /** An RFC 9562 version 8 UUID: the first 122 free bits of a hash. */
 export function uuidFromHash(hash: Bytes): string {
-  const bytes = new Uint8Array(hash);
+  const bytes = new Uint8Array(hash).slice(0, 16);
   bytes[6] = ((bytes[6] ?? 0) & 0x0f) | 0x80;
   bytes[8] = ((bytes[8] ?? 0) & 0x3f) | 0x80;
   return formatUuid(bytes);

@@ -1,17 +1,21 @@
-import { equalBytes, uuidBytes } from "@alcove/protocol";
+import { fromHex } from "@alcove/protocol";
 import type { Cell, Shelf } from "../store/shelf";
 import type { Bytes } from "@alcove/protocol";
 
 const FINGERPRINT_BYTES = 8;
 const SPARE_BYTES = 32 * FINGERPRINT_BYTES;
 
+/** The last two groups of the UUID. */
+const fingerprintOf = (id: string) => fromHex(id.slice(19, 23) + id.slice(24));
+
 /** `indexOf` is native, so without a JIT it beats a loop many times over. */
 function holds(bucket: Bytes, fingerprint: Bytes): boolean {
   const lastByte = fingerprint[FINGERPRINT_BYTES - 1] ?? 0;
   for (let end = 0; (end = bucket.indexOf(lastByte, end) + 1) > 0;) {
-    if (end % FINGERPRINT_BYTES > 0) continue;
-    const known = bucket.subarray(end - FINGERPRINT_BYTES, end);
-    if (equalBytes(known, fingerprint)) return true;
+    const start = end - FINGERPRINT_BYTES;
+    if (start % FINGERPRINT_BYTES !== 0) continue;
+    if (fingerprint.every((byte, at) => byte === bucket[start + at]))
+      return true;
   }
   return false;
 }
@@ -34,7 +38,7 @@ export class SeenIds {
   /** False if the id was there already. */
   async add(id: string): Promise<boolean> {
     const bucket = await this.bucketOf(id);
-    const fingerprint = uuidBytes(id).subarray(-FINGERPRINT_BYTES);
+    const fingerprint = fingerprintOf(id);
     if (holds(bucket.value, fingerprint)) return false;
     bucket.set(this.appended(bucket, fingerprint));
     return true;
