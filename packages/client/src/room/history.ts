@@ -111,7 +111,8 @@ export class History {
     for (let step = 0; step <= last - first; step++) {
       const number = pages[isOlder ? last - step : first + step] ?? 0;
       const page = (await this.page(number)).value;
-      for (const entry of isOlder ? [...page.entries].reverse() : page.entries)
+      const entries = withoutPiles(page.entries);
+      for (const entry of isOlder ? entries.reverse() : entries)
         if (entry.seq >= low && entry.seq <= high && !visit(held(page, entry)))
           return;
     }
@@ -173,6 +174,16 @@ const held = <E extends StoredEntry>(page: Page, entry: E): Held<E> => ({
   entry,
   votes: page.reactions[keyOf(entry)]?.votes ?? [],
 });
+
+const isDeleted = (entry: StoredEntry) =>
+  entry.kind === "message" && entry.body.type === "deleted";
+
+/** A member can claim any number of deleted messages at one place. One stands for all. */
+const withoutPiles = (entries: StoredEntry[]) =>
+  entries.filter((entry, at) => {
+    const before = entries[at - 1];
+    return !(before?.seq === entry.seq && [before, entry].every(isDeleted));
+  });
 
 /** Returns the earliest deadline that is left on the page. */
 function dropExpired(page: Page, now: number, expired: StoredMessage[]) {
