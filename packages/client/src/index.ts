@@ -25,3 +25,4 @@ export { fileNameOf } from "./files/naming";
 export type { Outgoing, StagedFile } from "./files/attachments";
 export type { CallView, Participant } from "./voice/voice";
 export type { RoomState } from "./room/state";
+export { HOME_SHELF } from "./store/shelf";

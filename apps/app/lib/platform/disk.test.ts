@@ -1,5 +1,6 @@
 import "fake-indexeddb/auto";
 import {
+  createMMKV,
   endRun,
   faults,
   files,
@@ -20,11 +21,13 @@ const read = async (disk, shelf, name) => {
 
 const old = [7, 7, 7, 7, 7, 7];
 const holdsOld = () =>
-  [...files.values()].some(({ log, tail }) =>
-    [...log, ...tail].some(
-      (value) =>
-        value !== true && Buffer.from(value).includes(Buffer.from(old)),
-    ),
+  [...files.values()].some(({ bytes }) => bytes.includes(Buffer.from(old)));
+
+const names = Array.from({ length: 1000 }, (_, n) => `name ${n}`);
+const fill = (shelf) =>
+  openDisk().write(
+    names.map((name, n) => put(shelf, name, n >> 8, n & 255)),
+    false,
   );
 
 describe.each([
@@ -90,6 +93,87 @@ test("on MMKV, an erasing write leaves no earlier copy in any file", async () =>
   expect(holdsOld()).toBe(true);
   await openDisk().write([put("a", "x", 2)], true);
   expect(holdsOld()).toBe(false);
+});
+
+test("on MMKV, erasing also reaches what the library's own rewrites left behind", async () => {
+  const page = put("busy", "x", ...new Array(1000).fill(1), ...old);
+  const ballast = names
+    .slice(0, 36)
+    .map((name) => put("busy", name, ...new Array(1000).fill(2)));
+  for (let writes = 1; writes < 200; writes += 7) {
+    await openDisk().write(ballast, true);
+    for (let n = 0; n < writes; n++) await openDisk().write([page], false);
+    await openDisk().write([put("busy", "x", 3)], true);
+    expect([writes, holdsOld()]).toEqual([writes, false]);
+  }
+});
+
+describe("on MMKV, a long shelf", () => {
+  beforeEach(() => {
+    endRun();
+    files.clear();
+  });
+  afterEach(() => (faults.beforeSet = () => {}));
+
+  test("is read whole, and destroyed whole", async () => {
+    await fill("long");
+    const disk = openDisk();
+    for (const [n, name] of names.entries())
+      expect(await read(disk, "long", name)).toEqual([n >> 8, n & 255]);
+    await openDisk().destroy("long");
+    expect([...files.keys()].filter((id) => id.includes("long"))).toEqual([]);
+  });
+
+  test("rewrites only a small part of itself to erase a value", async () => {
+    await fill("long");
+    await openDisk().write([put("long", names[700], ...old)], false);
+    const touched = new Set();
+    faults.beforeSet = (id) => touched.add(id);
+    await openDisk().write([put("long", names[700], 1)], true);
+    expect(holdsOld()).toBe(false);
+    expect(touched).toEqual(new Set(["journal", "long", "long.7"]));
+    const namesIn = (id) => names.filter((it) => files.get(id).values.has(it));
+    expect([namesIn("long").length, namesIn("long.7").length]).toEqual([
+      280, 64,
+    ]);
+  });
+
+  test("finishes an erasure that was cut short", async () => {
+    await fill("long");
+    await openDisk().write([put("long", "x", ...old)], false);
+    let sets = 0;
+    faults.beforeSet = () => {
+      if (++sets > 2) throw new Error("killed");
+    };
+    await expect(
+      openDisk().write([put("long", "x", 1)], true),
+    ).rejects.toThrow();
+    faults.beforeSet = () => {};
+    expect(await read(openDisk(), "long", "x")).toEqual([1]);
+    expect(holdsOld()).toBe(false);
+  });
+
+  test("that was stored as one file opens, changes and grows", async () => {
+    createMMKV({ id: "shelves" }).set("long", true);
+    for (const name of names)
+      createMMKV({ id: "long" }).set(name, Uint8Array.of(1).buffer);
+    await openDisk().write(
+      [put("long", names[999], 2), put("long", "x", 3)],
+      true,
+    );
+    const values = [names[998], names[999], "x"].map((name) =>
+      read(openDisk(), "long", name),
+    );
+    expect(await Promise.all(values)).toEqual([[1], [2], [3]]);
+  });
+
+  test("that is home loses its other old values too when one is erased", async () => {
+    await openDisk().write([put("home", "draft", ...old)], false);
+    await openDisk().write([put("home", "draft", 0)], false);
+    await fill("home");
+    await openDisk().write([put("home", names[700], 1)], true);
+    expect(holdsOld()).toBe(false);
+  });
 });
 
 test("on MMKV, an open shelf is emptied when destroyed, and its file goes in the next run", async () => {

@@ -1,3 +1,4 @@
+import { HOME_SHELF } from "@alcove/client";
 import { pack, unpack } from "@alcove/protocol";
 import { createMMKV, deleteMMKV } from "react-native-mmkv";
 import type { Disk, DiskChange } from "@alcove/client";
@@ -9,7 +10,12 @@ const INDEX = "shelves";
 const RETIRED = "retired";
 const PENDING = "pending";
 const FILLER = "filler";
+const SPILLED = "spilled";
 const LARGEST_PAGE = 16 * 1024;
+/** The file's header, and what is written around the filler. */
+const FRAMING_BYTES = 28;
+const NAMES_IN_FIRST_FILE = 280;
+const NAMES_IN_LATER_FILES = 64;
 
 const exact = (bytes: Bytes) => new Uint8Array(bytes).buffer;
 
@@ -19,11 +25,13 @@ function scrub(instance: MMKV): void {
     instance.set(FILLER, new ArrayBuffer(length));
     instance.remove(FILLER);
   };
-  // `trim` passes over a file of one page, and leaves the old tail in place.
+  // `trim` passes over a file of one page.
   appendZeros(LARGEST_PAGE + 1);
-  const before = instance.byteSize;
   instance.trim();
-  appendZeros(Math.max(1, before - instance.byteSize));
+  // Every rewrite, also MMKV's own, leaves a tail. The size is a power of two.
+  const used = instance.byteSize + FRAMING_BYTES;
+  const size = Math.max(LARGEST_PAGE, 2 ** Math.ceil(Math.log2(used + 1)));
+  appendZeros(size - used);
 }
 
 function empty(instance: MMKV): void {
@@ -31,7 +39,10 @@ function empty(instance: MMKV): void {
   scrub(instance);
 }
 
-/** An MMKV instance for each shelf, opened when it is first used. */
+/**
+ * An MMKV instance for each shelf, opened when it is first used. Opening and
+ * scrubbing cover a whole file, so a long room spills over into further ones.
+ */
 export function openDisk(): Disk {
   const instances = new Map<string, MMKV>();
   function open(id: string): MMKV {
@@ -47,40 +58,64 @@ export function openDisk(): Disk {
       apply(...unpack<[DiskChange[], boolean]>(new Uint8Array(pending)));
   }
 
+  const fileOf = (shelf: string, name: string) =>
+    open(shelf).getString(`${SPILLED}/${name}`) ?? shelf;
+
+  function register(file: string): string {
+    if (!open(INDEX).contains(file)) open(INDEX).set(file, true);
+    return file;
+  }
+
+  /** A name keeps the file that it is first given. */
+  function place({ shelf, name }: DiskChange): string {
+    const first = open(register(shelf));
+    // Erasing must also reach old drafts and outboxes, so home stays one file.
+    const isFull = shelf !== HOME_SHELF && first.length >= NAMES_IN_FIRST_FILE;
+    if (isFull && !first.contains(name) && fileOf(shelf, name) === shelf) {
+      const count = (first.getNumber(SPILLED) ?? 0) + 1;
+      const file = `${shelf}.${Math.ceil(count / NAMES_IN_LATER_FILES)}`;
+      first.set(SPILLED, count);
+      first.set(`${SPILLED}/${name}`, file);
+    }
+    return register(fileOf(shelf, name));
+  }
+
   function apply(changes: DiskChange[], erase: boolean): void {
-    const shelves = new Set(changes.map((change) => change.shelf));
-    for (const shelf of shelves)
-      if (!open(INDEX).contains(shelf)) open(INDEX).set(shelf, true);
-    for (const { shelf, name, value } of changes)
-      if (value) open(shelf).set(name, exact(value));
-      else open(shelf).remove(name);
+    const files = new Set(changes.map((change) => change.shelf));
+    for (const change of changes) {
+      const file = place(change);
+      files.add(file);
+      if (change.value) open(file).set(change.name, exact(change.value));
+      else open(file).remove(change.name);
+    }
+    if (erase) for (const file of files) scrub(open(file));
     open(JOURNAL).remove(PENDING);
-    if (erase) for (const id of [...shelves, JOURNAL]) scrub(open(id));
+    if (erase) scrub(open(JOURNAL));
   }
 
   /**
    * `deleteMMKV` frees an open instance, which the library then touches on each
    * return to the foreground. So an open one is emptied, and deleted in the next run.
    */
-  function destroy(shelf: string): void {
-    const instance = instances.get(shelf);
+  function destroy(file: string): void {
+    const instance = instances.get(file);
     if (instance) {
-      open(RETIRED).set(shelf, true);
+      open(RETIRED).set(file, true);
       empty(instance);
-    } else deleteMMKV(shelf);
-    open(INDEX).remove(shelf);
+    } else deleteMMKV(file);
+    open(INDEX).remove(file);
   }
 
-  for (const shelf of open(RETIRED).getAllKeys()) {
-    if (!open(INDEX).contains(shelf)) deleteMMKV(shelf);
-    open(RETIRED).remove(shelf);
+  for (const file of open(RETIRED).getAllKeys()) {
+    if (!open(INDEX).contains(file)) deleteMMKV(file);
+    open(RETIRED).remove(file);
   }
 
   return {
     async read(shelf, name) {
       finishPending();
       const value = open(INDEX).contains(shelf)
-        ? open(shelf).getBuffer(name)
+        ? open(fileOf(shelf, name)).getBuffer(name)
         : undefined;
       return value && new Uint8Array(value);
     },
@@ -89,10 +124,13 @@ export function openDisk(): Disk {
       open(JOURNAL).set(PENDING, exact(pack([changes, erase])));
       apply(changes, erase);
     },
-    destroy: async (shelf) => destroy(shelf),
+    async destroy(shelf) {
+      for (const file of open(INDEX).getAllKeys())
+        if (file.split(".")[0] === shelf) destroy(file);
+    },
     async destroyAll() {
       empty(open(JOURNAL));
-      for (const shelf of open(INDEX).getAllKeys()) destroy(shelf);
+      for (const file of open(INDEX).getAllKeys()) destroy(file);
     },
   };
 }
