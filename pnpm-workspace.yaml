@@ -12,4 +12,6 @@ allowBuilds:
   node: true
   unrs-resolver: false
 patchedDependencies:
+  expo-secure-store: patches/expo-secure-store.patch
   react-native-argon2: patches/react-native-argon2.patch
+  react-native-webrtc: patches/react-native-webrtc.patch

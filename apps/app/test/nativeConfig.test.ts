@@ -51,6 +51,17 @@ if (Platform.OS === "android") {
     );
   });
 
+  test("the secure store is built from its patched source", () => {
+    const linked = execFileSync(
+      "expo-modules-autolinking",
+      ["resolve", "--platform", "android", "--json"],
+      { cwd: project, encoding: "utf8" },
+    );
+    expect(JSON.parse(linked).configuration.buildFromSource).toContain(
+      "expo-secure-store",
+    );
+  });
+
   test("an alarm sweeps the folder that shared files are written to", () => {
     expect(generated("app/src/main/AndroidManifest.xml")).toContain(
       '<receiver android:name=".SharingSweeper" android:exported="false"/>',
