@@ -92,6 +92,7 @@ export type AudioOutput = "speaker" | "earpiece";
 export interface Audio {
   /** Null if the microphone is denied or absent. */
   openMicrophone(): Promise<MediaStream | null>;
+  closeMicrophone(microphone: MediaStream): void;
   createConnection(configuration: RTCConfiguration): RTCPeerConnection;
   /** Returns the way to stop it. */
   play(track: MediaStreamTrack): () => void;

@@ -63,6 +63,7 @@ export class Device {
       // Node has no WebRTC. Voice is tested in browsers.
       audio: {
         openMicrophone: unavailable,
+        closeMicrophone() {},
         createConnection: () => {
           throw new Error("No WebRTC here.");
         },

@@ -6,6 +6,7 @@ import {
 } from "react-native-webrtc";
 import { startCallService } from "./callService";
 import type { Audio } from "@alcove/client";
+import type { MediaStream as NativeStream } from "react-native-webrtc";
 
 // The library follows the browser's API, with types of its own.
 export const audio: Audio = {
@@ -14,6 +15,8 @@ export const audio: Audio = {
       (stream) => stream as unknown as MediaStream,
       () => null,
     ),
+  // `stop` only silences a track here.
+  closeMicrophone: (stream) => (stream as unknown as NativeStream).release(),
   createConnection: ({ iceServers }) =>
     new NativeConnection({ iceServers }) as unknown as RTCPeerConnection,
   // A remote track plays by itself.
@@ -27,5 +30,11 @@ export const audio: Audio = {
       stopService?.();
     };
   },
-  route: (output) => InCallManager.setForceSpeakerphoneOn(output === "speaker"),
+  route(output) {
+    InCallManager.setForceSpeakerphoneOn(output === "speaker");
+    // Android blanks the screen at the ear only, but iOS on the speaker too.
+    if (Platform.OS !== "ios") return;
+    if (output === "speaker") InCallManager.stopProximitySensor();
+    else InCallManager.startProximitySensor();
+  },
 };

@@ -3,6 +3,9 @@ import type { Audio } from "@alcove/client";
 export const audio: Audio = {
   openMicrophone: () =>
     navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null),
+  closeMicrophone(stream) {
+    for (const track of stream.getTracks()) track.stop();
+  },
   createConnection: (configuration) => new RTCPeerConnection(configuration),
   play(track) {
     const element = document.createElement("audio");

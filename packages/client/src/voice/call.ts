@@ -129,7 +129,7 @@ export class Call {
       peer.send({ type: "bye" });
       peer.close();
     }
-    for (const track of this.microphone?.getTracks() ?? []) track.stop();
+    if (this.microphone) this.room.ports.audio.closeMicrophone(this.microphone);
     const leave = {
       type: "voice",
       roomId: this.room.id,

@@ -17,16 +17,17 @@ function connect(isOfferer: boolean) {
   const host = {
     ports: {
       pace: DEFAULT_PACE,
-      audio: { createConnection: () => connection },
+      audio: { createConnection: () => connection, play: () => () => {} },
     },
     microphone: null,
     iceServers: () => [],
     isMuted: () => false,
+    isSoundOff: () => false,
     send() {},
     changed() {},
   } as unknown as PeerHost;
   const peer = new Peer(host, { memberId: "b", callId: "c" }, isOfferer);
-  return { connection, peer };
+  return { connection, host, peer };
 }
 
 test("a closed connection is not asked for an offer that was waiting", async () => {
@@ -53,4 +54,14 @@ test("a candidate's missing `sdpMid` is left out, and not passed as null", async
   await settle();
   peer.close();
   expect(connection.addIceCandidate).toHaveBeenCalledWith(body);
+});
+
+test("Sound off silences a caller who sends several tracks", () => {
+  const { connection, host, peer } = connect(false);
+  const tracks = [{ enabled: true }, { enabled: true }];
+  for (const track of tracks) connection.ontrack({ track });
+  host.isSoundOff = () => true;
+  peer.applySound();
+  peer.close();
+  expect(tracks).toEqual([{ enabled: false }, { enabled: false }]);
 });

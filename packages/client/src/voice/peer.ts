@@ -57,6 +57,8 @@ export class Peer {
     };
     connection.ontrack = ({ track }) => {
       this.stopPlaying();
+      // On a phone an earlier track would play on, beyond "Sound off".
+      if (this.track) this.track.enabled = false;
       this.track = track;
       this.stopPlaying = ports.audio.play(track);
       this.applySound();

@@ -71,7 +71,7 @@ export class Voice {
     const microphone = isListenOnly ? null : await ports.audio.openMicrophone();
     if (!microphone && !isListenOnly) return false;
     if (attempt !== this.attempt) {
-      for (const track of microphone?.getTracks() ?? []) track.stop();
+      if (microphone) ports.audio.closeMicrophone(microphone);
       return true;
     }
 
