@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { LIMITS } from "@alcove/protocol";
 import { bytesUnder } from "@alcove/testkit";
 import { Platform } from "react-native";
-import { Paths } from "../../test/standIns/fileSystem";
+import { File, Paths } from "../../test/standIns/fileSystem";
 import { library } from "../../test/standIns/pickers";
 import { pickFile } from "../screens/files/picking";
 import { plaintext } from "./plaintext";
@@ -30,9 +30,9 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test("a receiver that reads late gets the file that it was given, which then goes", async () => {
-  await plaintext.share("scan [1] 50%.jpg", yielding("first"));
+  await plaintext.share("scan #2 [1] 50%.jpg", yielding("first"));
   jest.advanceTimersByTime(1000);
-  await plaintext.share("scan [1] 50%.jpg", yielding("second"));
+  await plaintext.share("scan #2 [1] 50%.jpg", yielding("second"));
   if (!isAndroid) expect(leftBehind()).toBe("");
 
   jest.advanceTimersByTime(SHARED_KEPT_MS - 2000);
@@ -82,3 +82,11 @@ test("a picked file, taken or refused, leaves no copy, and the user's own stays"
   expect(leftBehind()).toHaveLength(0);
   expect(originals()).toHaveLength(isAndroid ? 2 : 0);
 });
+
+if (!isAndroid)
+  test("a picked package, which is a folder, leaves no copy", () => {
+    const inner = new File(Paths.cache, "Picked", "package", "text.rtf");
+    inner.create({ intermediates: true });
+    plaintext.discard(inner.parentDirectory.uri);
+    expect(inner.exists).toBe(false);
+  });

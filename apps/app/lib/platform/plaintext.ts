@@ -56,7 +56,10 @@ export const plaintext: Plaintext = {
       uri.startsWith("file:") &&
       (uri.includes(`${INBOX}/`) ||
         CACHES.some((name) => uri.includes(`/${name}/`)));
-    if (isCopy) removeIfThere(new File(uri));
+    if (!isCopy) return;
+    removeIfThere(new File(uri));
+    // On iOS a picked document can be a package, which is a folder.
+    if (isIos) removeIfThere(new Directory(uri));
   },
   sweep() {
     for (const name of CACHES) removeIfThere(new Directory(Paths.cache, name));

@@ -15,7 +15,8 @@ export async function share(name: string, decrypt: Decrypt): Promise<void> {
   try {
     folder.create({ intermediates: true });
     // `new File` leaves brackets in the URI, which Android then cannot parse.
-    const file = folder.createFile(name, null);
+    // Android 7 throws as it guesses the type of a name with a "#".
+    const file = folder.createFile(name.replace(/#/g, "_"), null);
     await decrypt(async () => sinkOf(file));
     // Given a type, iOS links the file into a folder that outlasts the share.
     await shareAsync(file.uri);

@@ -43,7 +43,8 @@ class Entry {
     return basename(this.path);
   }
   get exists() {
-    return fs.existsSync(this.path);
+    const found = fs.statSync(this.path, { throwIfNoEntry: false });
+    return found?.isDirectory() === this instanceof Directory;
   }
   delete() {
     fs.rmSync(this.path, { recursive: true });

@@ -69,6 +69,8 @@ export const ImageManipulator = {
 
 export async function shareAsync(uri, { mimeType = "" } = {}) {
   const { path } = new File(uri);
+  // As URLConnection.guessContentTypeFromName does on Android 7.
+  if (!isIos && /#.*\./.test(path)) throw new Error("Failed to share the file");
   // iOS does this when the name lacks the type's usual extension, as ".jpg" does.
   if (isIos && mimeType)
     linkSync(path, newFile(Paths.cache, "expo-sharing-tmp").path);
