@@ -1,6 +1,7 @@
 import { Account, LOCK_AFTER_MS } from "@alcove/client";
 import { PIN, World } from "@alcove/testkit";
 import { screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { account } from "../lib/state/account";
 import { enterPin, install, launch, press, setAppState } from "./phone";
 import { sensor } from "./standIns/keychain";
@@ -19,7 +20,9 @@ async function goAway() {
   const { clock } = account.ports;
   const { now } = clock;
   await setAppState("inactive");
-  expect(screen.getByTestId("privacy-cover")).toBeTruthy();
+  expect(screen.getByTestId("privacy-cover")).toHaveStyle({
+    backgroundColor: Platform.OS === "android" ? "#e2e8f0" : "transparent",
+  });
   clock.now = () => now() + LOCK_AFTER_MS;
   sensor.prompts = [];
   await setAppState("active");

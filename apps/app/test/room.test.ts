@@ -84,6 +84,7 @@ test("a long press reacts, a swipe replies, and a notification names nothing", a
   await press("Copy");
   expect(setStringAsync).toHaveBeenCalledWith(link, {
     android: { isSensitive: true },
+    ios: { localOnly: true },
   });
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import { BlurView } from "expo-blur";
 import { setStringAsync } from "expo-clipboard";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { useLifecycle } from "../state/lifecycle";
@@ -20,9 +20,12 @@ const show = (type: string, text1: string) =>
 export const toast = (text: string) => show("success", text);
 export const toastFailure = (error: unknown) => show("error", explain(error));
 
-/** Marked sensitive, so that Android's clipboard preview hides it. */
+/** Android's clipboard preview hides it, and iOS passes it to no other device. */
 export const copyText = (text: string, confirmation: string) =>
-  setStringAsync(text, { android: { isSensitive: true } }).then(
+  setStringAsync(text, {
+    android: { isSensitive: true },
+    ios: { localOnly: true },
+  }).then(
     (isCopied) =>
       isCopied
         ? toast(confirmation)
@@ -55,7 +58,7 @@ const NOTES = {
 /** Toasts, and the cover for when the app is not in front. Each window draws its own. */
 export function Overlays() {
   const { top } = useSafeAreaInsets();
-  const { isDark } = usePalette();
+  const { isDark, page } = usePalette();
   const isActive = useLifecycle((state) => state.isActive);
   return (
     <>
@@ -69,7 +72,11 @@ export function Overlays() {
           testID="privacy-cover"
           intensity={100}
           tint={isDark ? "dark" : "light"}
-          style={StyleSheet.absoluteFill}
+          style={[
+            StyleSheet.absoluteFill,
+            // There the view only tints, and text would show through.
+            Platform.OS === "android" && { backgroundColor: page },
+          ]}
         />
       )}
     </>

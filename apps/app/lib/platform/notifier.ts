@@ -11,11 +11,13 @@ export const notifier = {
     const channelId = await notifee.createChannel({
       id: "messages",
       name: "Messages",
+      sound: "default",
     });
     await notifee.displayNotification({
       id: "news",
       title,
       body,
+      ios: { sound: "default" },
       android: {
         channelId,
         onlyAlertOnce: true,

@@ -32,6 +32,8 @@ export function Picture({
       {...props}
       source={{ uri }}
       cachePolicy="none"
+      // Or iOS would decode a small file of huge dimensions at full size.
+      enforceEarlyResizing
       alt={label}
       accessibilityLabel={label}
     />
