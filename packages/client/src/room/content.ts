@@ -28,14 +28,11 @@ function deadlineOf(room: RoomState, { sentAt, expiresAt }: Envelope) {
 }
 
 async function store(room: RoomState, message: StoredMessage): Promise<void> {
-  const earlier = (await room.history.message(message))?.entry;
-  if (earlier?.body.type === "deleted") return;
-  if (earlier && message.body.type === "deleted")
-    discardFileOf(room, earlier.body);
-  await room.history.put({
-    ...message,
-    deadline: earlier ? earlier.deadline : message.deadline,
-  });
+  const earlier = await room.history.put(message);
+  if (earlier?.kind === "message") {
+    if (earlier.body.type === "deleted") return;
+    if (message.body.type === "deleted") discardFileOf(room, earlier.body);
+  }
   const summary = room.summary.edit();
   summary.unread +=
     Number(isUnread(room, message)) -

@@ -8,6 +8,8 @@ import type { LogEntry, MessageRef } from "@alcove/protocol";
 const PAGE_SPAN = 64;
 const pageOf = (seq: number) => Math.floor(seq / PAGE_SPAN);
 const keyOf = ({ seq, id }: MessageRef) => `${seq} ${id}`;
+const follows = (a: MessageRef, b: MessageRef) =>
+  a.seq === b.seq ? a.id > b.id : a.seq > b.seq;
 
 interface Page {
   entries: StoredEntry[];
@@ -61,28 +63,34 @@ export class History {
     return entry?.kind === "message" ? held(page, entry) : undefined;
   }
 
-  /** Adds the entry, or replaces the one with its `seq` and id. */
-  async put(entry: StoredEntry): Promise<void> {
+  /**
+   * Adds the entry, or replaces the one with its `seq` and id, and returns that
+   * one. A message keeps its first deadline, and stays deleted once it is.
+   */
+  async put(entry: StoredEntry): Promise<StoredEntry | undefined> {
     const number = pageOf(entry.seq);
-    const page = (await this.page(number)).edit();
-    const { entries } = page;
-    const rank = [entry.seq, entry.id];
+    const cell = await this.page(number);
+    const { entries } = cell.value;
     let at = entries.length;
-    for (let it; (it = entries[at - 1]) && !outranks(rank, [it.seq, it.id]);)
-      at--;
-    const isThere =
-      entries[at]?.seq === entry.seq && entries[at]?.id === entry.id;
-    entries.splice(at, isThere ? 1 : 0, entry);
-    if (entries.length === 1 && !isThere) {
+    for (let it; (it = entries[at - 1]) && !follows(entry, it);) at--;
+    const next = entries[at];
+    const earlier = next && !follows(next, entry) ? next : undefined;
+    if (earlier && isDeleted(earlier)) return earlier;
+    const { reactions } = cell.edit();
+    entries.splice(at, earlier ? 1 : 0, entry);
+    if (entries.length === 1 && !earlier) {
       const { pages } = (await this.directory()).edit();
       pages.splice(firstIndexFrom(pages, number), 0, number);
     }
-    if (entry.kind !== "message") return;
+    if (entry.kind !== "message") return earlier;
+    if (earlier?.kind === "message") entry.deadline = earlier.deadline;
     if (entry.body.type === "deleted") {
-      delete page.reactions[keyOf(entry)];
-      this.hasErased ||= isThere;
+      delete reactions[keyOf(entry)];
+      this.hasErased ||= !!earlier;
     }
-    await this.noteDeadline(number, entry.deadline);
+    if (entry.deadline !== null)
+      await this.noteDeadline(number, entry.deadline);
+    return earlier;
   }
 
   async vote(target: MessageRef, vote: Vote, deadline: number | null) {
@@ -94,7 +102,7 @@ export class History {
     );
     if (!earlier) votes.push(vote);
     else if (outranks(vote.rank, earlier.rank)) Object.assign(earlier, vote);
-    await this.noteDeadline(number, deadline);
+    if (deadline !== null) await this.noteDeadline(number, deadline);
   }
 
   /** Visits entries with `low <= seq <= high` until `visit` returns false. */
@@ -148,8 +156,7 @@ export class History {
     return this.shelf.cell<LogEntry | null>(`control/${index}`, () => null);
   }
 
-  private async noteDeadline(page: number, deadline: number | null) {
-    if (deadline === null) return;
+  private async noteDeadline(page: number, deadline: number) {
     const directory = await this.directory();
     if (deadline < (directory.value.deadlines[page] ?? Infinity))
       directory.edit().deadlines[page] = deadline;
