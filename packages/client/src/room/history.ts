@@ -1,7 +1,8 @@
 import { outranks } from "@alcove/protocol";
+import { pageLayout } from "./pageLayout";
 import { SeenIds } from "./seen";
 import type { Cell, Shelf } from "../store/shelf";
-import type { StoredEntry, StoredMessage, Vote } from "./model";
+import type { Page, StoredEntry, StoredMessage, Vote } from "./model";
 import type { LogEntry, MessageRef } from "@alcove/protocol";
 
 /** A page is a fixed span of `seq`, so arrival order cannot change the layout. */
@@ -10,12 +11,6 @@ const pageOf = (seq: number) => Math.floor(seq / PAGE_SPAN);
 const keyOf = ({ seq, id }: MessageRef) => `${seq} ${id}`;
 const follows = (a: MessageRef, b: MessageRef) =>
   a.seq === b.seq ? a.id > b.id : a.seq > b.seq;
-
-interface Page {
-  entries: StoredEntry[];
-  /** By target. They can arrive before it, and then carry their own deadline. */
-  reactions: Record<string, { deadline: number | null; votes: Vote[] }>;
-}
 
 interface Directory {
   /** The pages that hold entries, ascending. */
@@ -163,10 +158,14 @@ export class History {
   }
 
   private page(number: number): Promise<Cell<Page>> {
-    return this.shelf.cell<Page>(`page/${number}`, () => ({
-      entries: [],
-      reactions: {},
-    }));
+    return this.shelf.cell<Page>(
+      `page/${number}`,
+      () => ({
+        entries: [],
+        reactions: {},
+      }),
+      pageLayout,
+    );
   }
 
   private directory(): Promise<Cell<Directory>> {

@@ -55,6 +55,12 @@ export interface Vote {
   rank: Rank;
 }
 
+export interface Page {
+  entries: StoredEntry[];
+  /** By target. They can arrive before it, and then carry their own deadline. */
+  reactions: Record<string, { deadline: number | null; votes: Vote[] }>;
+}
+
 export interface OutboxEntry {
   id: string;
   salt: Bytes;

@@ -13,13 +13,21 @@ import type { Slices } from "../slices";
 import type { Bytes } from "@alcove/protocol";
 
 export const HOME_SHELF = "home";
-const STORE_VERSION = 1;
+/** The versions of a sealed value: as it is in memory, or in its own layout. */
+const AS_IS = 1;
+const FLATTENED = 2;
 
 type StorePorts = Pick<Ports, "crypto" | "disk">;
 
 export interface ShelfKey {
   id: string;
   key: Bytes;
+}
+
+/** A smaller form for a kind of value that is stored in bulk. */
+export interface Layout<T, Flat = unknown> {
+  flatten(value: T): Flat;
+  expand(flat: Flat): T;
 }
 
 /** One stored value. Whatever is changed through `edit` or `set` gets saved. */
@@ -30,6 +38,7 @@ export class Cell<T> {
     readonly diskName: string,
     public value: T,
     private readonly changed: Set<Cell<unknown>>,
+    readonly layout?: Layout<T>,
   ) {}
 
   get isChanged(): boolean {
@@ -63,8 +72,12 @@ export class Shelf {
     readonly address: ShelfKey,
   ) {}
 
-  async cell<T>(name: string, empty: () => T): Promise<Cell<T>> {
-    const cell = this.cells.get(name) ?? (await this.load(name, empty));
+  async cell<T>(
+    name: string,
+    empty: () => T,
+    layout?: Layout<T>,
+  ): Promise<Cell<T>> {
+    const cell = this.cells.get(name) ?? (await this.load(name, empty, layout));
     return cell as Cell<T>;
   }
 
@@ -76,7 +89,7 @@ export class Shelf {
     }
   }
 
-  sealed({ diskName, value, isRemoved }: Cell<unknown>): DiskChange {
+  sealed({ diskName, value, isRemoved, layout }: Cell<unknown>): DiskChange {
     const { id, key } = this.address;
     return {
       shelf: id,
@@ -87,12 +100,16 @@ export class Shelf {
             this.ports.crypto,
             key,
             labelled("stored-value", diskName),
-            pack([STORE_VERSION, value]),
+            pack(layout ? [FLATTENED, layout.flatten(value)] : [AS_IS, value]),
           ),
     };
   }
 
-  private async load<T>(name: string, empty: () => T): Promise<Cell<unknown>> {
+  private async load<T>(
+    name: string,
+    empty: () => T,
+    layout?: Layout<T>,
+  ): Promise<Cell<unknown>> {
     const { crypto, disk } = this.ports;
     const { id, key } = this.address;
     const diskName = shortHash(hash(crypto, "stored-name", key, name));
@@ -101,12 +118,13 @@ export class Shelf {
     if (stored) {
       const context = labelled("stored-value", diskName);
       const plain = unseal(crypto, key, context, stored);
-      const opened = plain && unpack<[number, T]>(plain);
-      if (opened?.[0] !== STORE_VERSION) throw new Problem("device-storage");
-      value = opened[1];
+      const [version, held] = plain ? unpack<[number, unknown]>(plain) : [];
+      if (version === AS_IS) value = held as T;
+      else if (version === FLATTENED && layout) value = layout.expand(held);
+      else throw new Problem("device-storage");
     } else value = empty();
     const cell =
-      this.cells.get(name) ?? new Cell(diskName, value, this.changed);
+      this.cells.get(name) ?? new Cell(diskName, value, this.changed, layout);
     this.cells.set(name, cell);
     return cell;
   }
