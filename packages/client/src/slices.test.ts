@@ -32,3 +32,16 @@ test("work that is waiting goes on, with no timer, once nobody is looking", asyn
   await all;
   expect(done).toHaveLength(8);
 });
+
+test("a list is worked through in order, across slices and waits", async () => {
+  const all = slices.each([0, 1, 2, 3, 4, 5], (n) => {
+    now += 5;
+    if (n !== 4) return void done.push(n);
+    return new Promise((wake) => setTimeout(wake, 50)).then(() => done.push(n));
+  });
+  await Promise.resolve();
+  expect(done).toEqual([0, 1, 2]);
+  await jest.runAllTimersAsync();
+  await all;
+  expect(done).toEqual([0, 1, 2, 3, 4, 5]);
+});

@@ -12,18 +12,32 @@ export class Slices {
 
   /** Starts `work` at once, unless this slice is spent. */
   async run<T>(work: () => T | Promise<T>): Promise<T> {
-    while (this.isWatched) {
-      const { endsAt, over } = (this.slice ??= this.begin());
-      if (this.clock.elapsed() < endsAt) break;
-      await over;
-    }
+    while (this.isSpent) await this.slice?.over;
     return work();
+  }
+
+  /** Works through `items` in order, and waits only for a slice or a promise. */
+  async each<T>(
+    items: Iterable<T>,
+    work: (item: T) => Promise<void> | void,
+  ): Promise<void> {
+    for (const item of items) {
+      while (this.isSpent) await this.slice?.over;
+      const pending = work(item);
+      if (pending) await pending;
+    }
   }
 
   /** Out of sight, timers slow down or stop, and nothing needs drawing. */
   setWatched(isWatched: boolean): void {
     this.isWatched = isWatched;
     this.slice?.end();
+  }
+
+  private get isSpent(): boolean {
+    if (!this.isWatched) return false;
+    const { endsAt } = (this.slice ??= this.begin());
+    return this.clock.elapsed() >= endsAt;
   }
 
   private begin() {

@@ -72,9 +72,18 @@ async function takeEnvelopes(room: RoomState, arrivals: UnderCheck[]) {
       fields.class === "content" ? fields.id : [],
     ),
   );
-  for (const arrival of arrivals)
-    if (await arrival.verdict)
-      await room.slices.run(() => takeEnvelope(room, arrival));
+  await room.slices.each(arrivals, async (arrival) => {
+    if (await arrival.verdict) await takeEnvelope(room, arrival);
+  });
+}
+
+async function takeGoverning(room: RoomState, seq: number, record: LogRecord) {
+  await (
+    record.type === "envelope"
+      ? takeSetting(room, seq, record)
+      : takeControl(room, seq, record)
+  ).catch(passOver);
+  room.summary.edit().controlCursor = seq;
 }
 
 /**
@@ -86,30 +95,19 @@ export async function takeEntries(
   entries: LogEntry[],
 ): Promise<void> {
   const arrivals: UnderCheck[] = [];
-  /** Queues a message or a receipt. Returns a record that governs the room. */
-  const sort = (entry: LogEntry) => {
+  await room.slices.each(entries, (entry) => {
+    const { seq } = entry;
     const record = tryRead(room, entry);
-    if (!record) return null;
-    if (record.type !== "envelope" || record.fields.class === "setting")
-      return record;
-    const { seq } = entry;
-    // Signatures are checked off this thread while it reads and stores.
-    const verdict = holds(room, { seq, record });
-    verdict.catch(() => undefined);
-    arrivals.push({ seq, record, verdict });
-    return null;
-  };
-  for (const entry of entries) {
-    const { seq } = entry;
-    const record = await room.slices.run(() => sort(entry));
-    if (!record || seq <= room.summary.value.controlCursor) continue;
-    await takeEnvelopes(room, arrivals.splice(0));
-    await (
-      record.type === "envelope"
-        ? takeSetting(room, seq, record)
-        : takeControl(room, seq, record)
-    ).catch(passOver);
-    room.summary.edit().controlCursor = seq;
-  }
+    if (!record) return;
+    if (record.type === "envelope" && record.fields.class !== "setting") {
+      // Signatures are checked off this thread while it reads and stores.
+      const verdict = holds(room, { seq, record });
+      verdict.catch(() => undefined);
+      arrivals.push({ seq, record, verdict });
+    } else if (seq > room.summary.value.controlCursor)
+      return takeEnvelopes(room, arrivals.splice(0)).then(() =>
+        takeGoverning(room, seq, record),
+      );
+  });
   await takeEnvelopes(room, arrivals);
 }

@@ -21,8 +21,8 @@ import type { Names } from "./names";
 import type { RoomState, Surroundings } from "./state";
 import type { Bytes, RefusalCode, RoomEntry } from "@alcove/protocol";
 
-/** Every bucket of seen ids, and the pages around the reader. */
-const CACHED_CELLS = 400;
+/** The pages around the reader. */
+const CACHED_CELLS = 150;
 
 export interface RoomHost extends Surroundings {
   rest(): Rest;

@@ -1,10 +1,10 @@
-import { formatUuid } from "@alcove/protocol";
+import { formatUuid, fromHex, toHex } from "@alcove/protocol";
 import { Device } from "@alcove/testkit";
 import * as fc from "fast-check";
 import { save, Shelf } from "../store/shelf";
 import { SeenIds } from "./seen";
 
-test("an id is new exactly once, across saves and restarts", async () => {
+test("an id is new exactly once, across saves, freed memory and restarts", async () => {
   const device = new Device("http://127.0.0.1");
   const { ports } = device;
   // One bucket and few byte values, so that fingerprints overlap at every offset.
@@ -13,7 +13,7 @@ test("an id is new exactly once, across saves and restarts", async () => {
     .map((tail) => formatUuid(Uint8Array.of(...new Uint8Array(8), ...tail)));
   const step = fc.oneof(
     { arbitrary: id, weight: 60 },
-    { arbitrary: fc.constant("restart"), weight: 1 },
+    { arbitrary: fc.constantFrom("restart", "shrink"), weight: 2 },
   );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 150 }), async (steps) => {
@@ -25,6 +25,9 @@ test("an id is new exactly once, across saves and restarts", async () => {
         if (next === "restart") {
           await save(ports, [shelf]);
           seen = new SeenIds((shelf = new Shelf(ports, address)));
+        } else if (next === "shrink") {
+          await save(ports, [shelf]);
+          shelf.shrink(0);
         } else {
           expect(await seen.add(next)).toBe(!known.has(next));
           known.add(next);
@@ -33,5 +36,19 @@ test("an id is new exactly once, across saves and restarts", async () => {
     }),
     { seed: 17, numRuns: 20 },
   );
+  await device.dispose();
+});
+
+test("a stored bucket is the last eight bytes of each id, under the id's first byte", async () => {
+  const device = new Device("http://127.0.0.1");
+  const shelf = new Shelf(device.ports, {
+    id: "room",
+    key: new Uint8Array(32),
+  });
+  const bucket = await shelf.cell("seen/0a", () => fromHex("8899aabbccddeeff"));
+  const seen = new SeenIds(shelf);
+  expect(await seen.add("0a112233-4455-6677-8899-aabbccddeeff")).toBe(false);
+  expect(await seen.add("0a112233-4455-6677-f1e2-d3c4b5a69788")).toBe(true);
+  expect(toHex(bucket.value)).toBe("8899aabbccddeefff1e2d3c4b5a69788");
   await device.dispose();
 });

@@ -4,72 +4,67 @@ import type { Bytes } from "@alcove/protocol";
 const FINGERPRINT_BYTES = 8;
 const SPARE_BYTES = 32 * FINGERPRINT_BYTES;
 
-/** Made once, since a map has to hash every new string. */
-const BUCKET_NAMES = Array.from(
-  { length: 256 },
-  (_, byte) => `seen/${byte.toString(16).padStart(2, "0")}`,
-);
-const bucketNameOf = (id: string) =>
-  BUCKET_NAMES[parseInt(id.slice(0, 2), 16)] ?? "";
+/** The last eight bytes of each id in it, one after another. */
+class Bucket {
+  private view = new DataView(new ArrayBuffer(0));
+  private words = new Int32Array();
 
-/** A bucket's bytes with room to grow, seen in two ways. */
-interface Space {
-  view: DataView;
-  words: Int32Array;
-}
+  constructor(private readonly cell: Cell<Bytes>) {}
 
-/**
- * Whether the pair of words at `end` is among the pairs before it. `indexOf`
- * is native, so without a JIT it beats a loop many times over.
- */
-function isRepeated(words: Int32Array, end: number): boolean {
-  const first = words[end] ?? 0;
-  for (let at = -1; (at = words.indexOf(first, at + 1)) < end;)
-    if (at % 2 === 0 && words[at + 1] === words[end + 1]) return true;
-  return false;
+  add(id: string): boolean {
+    const { length } = this.cell.value;
+    if (this.view.byteLength <= length) this.grow();
+    const { view, words } = this;
+    view.setUint16(length, parseInt(id.slice(19, 23), 16));
+    view.setUint16(length + 2, parseInt(id.slice(24, 28), 16));
+    view.setUint32(length + 4, parseInt(id.slice(28), 16));
+    const end = length / 4;
+    // `indexOf` is native, so without a JIT it beats a loop many times over.
+    for (let at = -1; (at = words.indexOf(words[end] ?? 0, at + 1)) < end;)
+      if (at % 2 === 0 && words[at + 1] === words[end + 1]) return false;
+    this.cell.set(new Uint8Array(view.buffer, 0, length + FINGERPRINT_BYTES));
+    return true;
+  }
+
+  /** Copying the bucket for every id would make a catch-up grow with history. */
+  private grow(): void {
+    const buffer = new ArrayBuffer(this.cell.value.length + SPARE_BYTES);
+    new Uint8Array(buffer).set(this.cell.value);
+    this.view = new DataView(buffer);
+    this.words = new Int32Array(buffer);
+  }
 }
 
 /**
  * The ids of all envelopes taken so far, erased ones too, so that none can be
- * replayed. Ids are hashes: the first byte picks a bucket, the last eight go in.
+ * replayed. Ids are hashes, so the first byte picks a bucket.
  */
 export class SeenIds {
-  private readonly spaces = new WeakMap<Cell<Bytes>, Space>();
+  /** Never let go of, since a run of messages needs them all. */
+  private readonly buckets = new Map<string, Bucket>();
 
   constructor(private readonly shelf: Shelf) {}
 
   /** Reads the buckets of many ids side by side. */
   async preload(ids: string[]): Promise<void> {
-    const names = new Set(ids.map(bucketNameOf));
-    await Promise.all(Array.from(names, (name) => this.bucket(name)));
+    const prefixes = new Set(ids.map((id) => id.slice(0, 2)));
+    const absent = [...prefixes].filter((it) => !this.buckets.has(it));
+    await Promise.all(absent.map((prefix) => this.load(prefix)));
   }
 
   /** False if the id was there already. */
   async add(id: string): Promise<boolean> {
-    const bucket = await this.bucket(bucketNameOf(id));
-    const { length } = bucket.value;
-    const { view, words } = this.spaceOf(bucket);
-    view.setUint32(length, parseInt(id.slice(19, 23) + id.slice(24, 28), 16));
-    view.setUint32(length + 4, parseInt(id.slice(28), 16));
-    if (isRepeated(words, length / 4)) return false;
-    bucket.set(new Uint8Array(view.buffer, 0, length + FINGERPRINT_BYTES));
-    return true;
+    const prefix = id.slice(0, 2);
+    return (this.buckets.get(prefix) ?? (await this.load(prefix))).add(id);
   }
 
-  /** Copying a bucket for every id would make a catch-up grow with history. */
-  private spaceOf(bucket: Cell<Bytes>): Space {
-    const { length } = bucket.value;
-    let space = this.spaces.get(bucket);
-    if (!space || space.view.byteLength === length) {
-      const buffer = new ArrayBuffer(length + SPARE_BYTES);
-      new Uint8Array(buffer).set(bucket.value);
-      space = { view: new DataView(buffer), words: new Int32Array(buffer) };
-      this.spaces.set(bucket, space);
-    }
-    return space;
-  }
-
-  private bucket(name: string) {
-    return this.shelf.cell<Bytes>(name, () => new Uint8Array());
+  private async load(prefix: string): Promise<Bucket> {
+    const cell = await this.shelf.cell<Bytes>(
+      `seen/${prefix}`,
+      () => new Uint8Array(),
+    );
+    const bucket = this.buckets.get(prefix) ?? new Bucket(cell);
+    this.buckets.set(prefix, bucket);
+    return bucket;
   }
 }
