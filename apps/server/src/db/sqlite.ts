@@ -8,7 +8,12 @@ import type { Sql, SqlValue, Statement } from "./sql";
 
 /** A smaller commit is over before another thread could wake up. */
 const ROWS_WORTH_A_THREAD = 24;
-const ROWS_PER_CHECKPOINT = 3000;
+/** A commit on this thread empties the writer's page cache, so it waits for a lull. */
+const LULL_MS = 50;
+/** Enough that rows share the pages of the id index, which are copied once. */
+const ROWS_PER_CHECKPOINT = 12_000;
+/** Any commit writes about as many pages as this many rows do. */
+const COMMIT_WEIGHT = 3;
 
 export function openSqlite(path: string): Sql {
   const connection = connect(path);
@@ -18,6 +23,7 @@ export function openSqlite(path: string): Sql {
   const checkpointer = sqliteThread(path);
   // SQLite would make a second writer sleep, and this thread with it.
   const inTurn = createLane();
+  let busyUntil = 0;
   let uncopiedRows = 0;
   let copying: Promise<void> | undefined;
 
@@ -26,13 +32,15 @@ export function openSqlite(path: string): Sql {
    * bulk is copied and synced beside them, and only the rest holds them up.
    */
   async function checkpoint(): Promise<void> {
-    await checkpointer.checkpoint("PASSIVE");
-    await promisify(fdatasync)(file);
+    for (let pass = 0; pass < 2; pass++) {
+      await checkpointer.checkpoint("PASSIVE");
+      await promisify(fdatasync)(file);
+    }
     await inTurn(() => checkpointer.checkpoint("PASSIVE"));
   }
 
   function checkpointSoon(rows: number): void {
-    uncopiedRows += rows;
+    uncopiedRows += rows + COMMIT_WEIGHT;
     if (copying || uncopiedRows < ROWS_PER_CHECKPOINT) return;
     uncopiedRows = 0;
     copying = checkpoint()
@@ -42,8 +50,10 @@ export function openSqlite(path: string): Sql {
 
   const commit = (statements: Statement[], rows = statements.length) =>
     inTurn(async () => {
-      if (rows < ROWS_WORTH_A_THREAD) connection.commit(statements);
-      else await writer.commit(statements);
+      const now = performance.now();
+      if (rows >= ROWS_WORTH_A_THREAD) busyUntil = now + LULL_MS;
+      if (now < busyUntil) await writer.commit(statements);
+      else connection.commit(statements);
       checkpointSoon(rows);
     });
 

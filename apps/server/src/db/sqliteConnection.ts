@@ -9,7 +9,7 @@ export function connect(path: string) {
   database.run("PRAGMA synchronous = FULL");
   database.run("PRAGMA secure_delete = ON");
   database.run("PRAGMA cache_size = -32768");
-  database.run("PRAGMA wal_autocheckpoint = 16000");
+  database.run("PRAGMA wal_autocheckpoint = 32000");
 
   const prepared = new Map<string, ReturnType<typeof database.prepare>>();
   function prepare(text: string) {
