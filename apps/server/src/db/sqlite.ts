@@ -8,7 +8,7 @@ import type { Sql, SqlValue, Statement } from "./sql";
 
 /** A smaller commit is over before another thread could wake up. */
 const ROWS_WORTH_A_THREAD = 24;
-/** A commit on this thread empties the writer's page cache, so it waits for a lull. */
+/** Until a lull the writer takes small commits too, since one here empties its page cache. */
 const LULL_MS = 50;
 /** Enough that rows share the pages of the id index, which are copied once. */
 const ROWS_PER_CHECKPOINT = 12_000;
@@ -29,7 +29,8 @@ export function openSqlite(path: string): Sql {
 
   /**
    * A checkpoint that commits overtake neither syncs nor frees the WAL. So the
-   * bulk is copied and synced beside them, and only the rest holds them up.
+   * bulk is copied and synced beside them, then what came meanwhile, and only
+   * the rest holds them up.
    */
   async function checkpoint(): Promise<void> {
     for (let pass = 0; pass < 2; pass++) {

@@ -43,7 +43,7 @@ const fromRow = (
   body: typeof body === "string" ? { type: "text", text: body } : body,
 });
 
-/** Field names and repeated senders would be half of a page, and of the time to code it. */
+/** Field names and repeated senders would double the time to encode a page. */
 export const pageLayout: Layout<Page, FlatPage> = {
   flatten({ entries, reactions }) {
     const senders: string[] = [];
