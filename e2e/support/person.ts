@@ -1,5 +1,6 @@
 import { PIN } from "@alcove/testkit";
 import { expect } from "@playwright/test";
+import { Finger } from "./finger";
 import type { FileChooser, Locator, Page } from "@playwright/test";
 
 export const PHONE = {
@@ -12,12 +13,15 @@ export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 /** Someone at a browser, who does things the way the screens offer them. */
 export class Person {
+  readonly finger: Finger;
   words: string[] = [];
 
   constructor(
     readonly page: Page,
     readonly server: string,
-  ) {}
+  ) {
+    this.finger = new Finger(page);
+  }
 
   button(name: string | RegExp): Locator {
     // A row's label goes on with its caption.
@@ -226,30 +230,8 @@ export class Person {
   }
 
   /** Puts a finger down on `target`, holds or drags it, and lifts it. */
-  async touch(target: Locator, { holdMs = 0, dragBy = 0 }): Promise<void> {
-    await expect(target).toBeInViewport();
-    const {
-      x = 0,
-      y = 0,
-      width = 0,
-      height = 0,
-    } = (await target.boundingBox()) ?? {};
-    const session = await this.page.context().newCDPSession(this.page);
-    const at = (dx: number) => [{ x: x + width / 2 + dx, y: y + height / 2 }];
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchStart",
-      touchPoints: at(0),
-    });
-    await this.page.waitForTimeout(holdMs);
-    for (let dx = 10; dx <= dragBy; dx += 10)
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchMove",
-        touchPoints: at(dx),
-      });
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [],
-    });
+  touch(target: Locator, { holdMs = 0, dragBy = 0 }): Promise<void> {
+    return this.finger.drag(target, { holdMs, dx: dragBy, stride: 10 });
   }
 
   /** A headless browser never hides a tab, so the page is told that it is. */
