@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import { Line } from "../../components/layout";
+import { Text } from "../../components/Text";
+import { space, themedStyles } from "../../theme";
+import { dayLabel, describeLine, moment } from "../../wording";
+import type { Row } from "@alcove/client";
+
+type AsideRow = Extract<Row, { kind: "day" | "unread" | "start" | "line" }>;
+
+/** A row that is not a message. */
+export function Aside({ row }: { row: AsideRow }) {
+  const styles = useStyles();
+  if (row.kind === "day")
+    return (
+      <Text
+        variant="section"
+        tone="secondary"
+        centred
+        role="heading"
+        aria-level={2}
+        style={styles.day}
+      >
+        {dayLabel(row.at)}
+      </Text>
+    );
+  if (row.kind === "unread")
+    return (
+      <Line gap="md" style={styles.day}>
+        <View style={styles.rule} />
+        <Text variant="section" tone="ink" role="heading" aria-level={2}>
+          Unread
+        </Text>
+        <View style={styles.rule} />
+      </Line>
+    );
+  return (
+    <Text variant="caption" tone="secondary" centred style={styles.line}>
+      {row.kind === "line"
+        ? describeLine(row)
+        : row.cause === "founded"
+          ? "You created this room. Everything in it is end-to-end encrypted."
+          : `Your history begins here, when your invite was made: ${moment(row.at)}.`}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  day: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+  rule: {
+    flex: 1,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: palette.ink,
+    opacity: 0.5,
+  },
+  line: {
+    overflow: "hidden",
+    paddingHorizontal: space.xxl,
+    paddingTop: space.sm,
+  },
+}));
