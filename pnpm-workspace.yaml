@@ -12,6 +12,8 @@ allowBuilds:
   node: true
   unrs-resolver: false
 patchedDependencies:
+  "@shopify/flash-list": patches/@shopify__flash-list.patch
   expo-secure-store: patches/expo-secure-store.patch
   react-native-argon2: patches/react-native-argon2.patch
+  react-native-gesture-handler: patches/react-native-gesture-handler.patch
   react-native-webrtc: patches/react-native-webrtc.patch
