@@ -36,3 +36,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+/* The timeline keeps its own rows still, and a browser must not correct it. */
+[data-testid="timeline"] {
+  overflow-anchor: none;
+  overscroll-behavior: contain;
+}

@@ -183,7 +183,7 @@ describe("a member's signed and sealed, but spoiled", () => {
     }
     await ann.say(roomId, "last");
     const view = await ann.open(roomId);
-    await view.jumpTo(null);
+    await view.load(Infinity);
     const texts = rowsOf(view).map((row) => row.text);
     expect(texts).toEqual(expect.arrayContaining(["first", "second", "last"]));
   });

@@ -1,5 +1,12 @@
 import { createPrivateKey, sign } from "node:crypto";
-import { envelopeFields, labelled, pack, sealEnvelope } from "@alcove/protocol";
+import {
+  deriveMemberKeys,
+  envelopeFields,
+  labelled,
+  pack,
+  sealEnvelope,
+  writeJoin,
+} from "@alcove/protocol";
 import { nodePrimitives } from "./nodePrimitives";
 import type { Device } from "./device";
 import type {
@@ -50,6 +57,22 @@ export async function sendByHand(
   const link = device.room(roomId).session?.link;
   if (!link) throw new Error("The device is not connected.");
   return (await link.ask({ type: "send", record })).seq;
+}
+
+/** Adds a member who has no device, by the admin's invite. Returns their keys. */
+export async function joinByHand(
+  admin: Device,
+  roomId: string,
+  nickname: string,
+) {
+  const { epoch, sentAt: now } = await letterFrom(admin, roomId, null);
+  const { secret } = admin.invite(roomId);
+  const master = nodePrimitives.random(32);
+  const keys = await deriveMemberKeys(nodePrimitives, master, roomId);
+  const arrival = { roomId, epoch, secret, nickname, now };
+  const { bytes } = writeJoin(nodePrimitives, keys, arrival);
+  await sendByHand(admin, roomId, bytes);
+  return keys;
 }
 
 /** Writes real envelopes many times sooner, by signing with OpenSSL. */

@@ -18,6 +18,8 @@ import type { Invite, RoomKind } from "@alcove/protocol";
 
 export const PIN = "314159";
 
+const SCREEN_HEIGHT = 10_000;
+
 const QUICK_PACE = {
   ...DEFAULT_PACE,
   heartbeatMs: 2000,
@@ -189,11 +191,43 @@ export class Device {
   /** The newest rows, as a screen would get them. */
   async rows(id: string) {
     const conversation = await this.open(id);
-    await conversation.jumpTo(null);
+    await conversation.load(Infinity);
     while (conversation.store.getState().hasOlder)
-      await conversation.loadOlder();
+      await conversation.load("older");
     conversation.close();
     return conversation.store.getState().rows;
+  }
+
+  /** Opens the room on a screen that ends just below a message. */
+  async read(roomId: string, { id }: { id: string }): Promise<Conversation> {
+    const conversation = await this.open(roomId);
+    await this.look(roomId, conversation, id);
+    return conversation;
+  }
+
+  /** Stands in for the list: draws one frame, with the rows after `key` out of sight. */
+  async look(roomId: string, conversation: Conversation, key: string) {
+    conversation.setAttentive(true);
+    const { position } = conversation;
+    const { rows } = position;
+    const last = rows.findIndex((row) => row.key === key);
+    const boxes = rows.map((row, index) => ({
+      row,
+      top: index + (index > last ? 2 * SCREEN_HEIGHT : 0),
+      height: 1,
+      isMeasured: true,
+    }));
+    const contentHeight = (boxes.at(-1)?.top ?? 0) + 1;
+    const layout = {
+      rows,
+      boxes,
+      contentHeight,
+      viewportHeight: SCREEN_HEIGHT,
+    };
+    position.scrolled(-position.laidOut(layout));
+    position.painted();
+    conversation.setAttentive(false);
+    await this.room(roomId).transact(() => undefined, "quietly");
   }
 
   async messages(id: string) {

@@ -5,6 +5,7 @@ export * from "./files";
 export * from "./fileStorage";
 export * from "./nodePrimitives";
 export * from "./released";
+export * from "./slowLink";
 export * from "./testServer";
 export * from "./trio";
 export * from "./until";

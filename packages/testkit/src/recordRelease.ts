@@ -29,7 +29,7 @@ async function converse(ann: Device, bo: Device): Promise<string> {
   await ann.sendFile(roomId, file, "the list");
   const last = await ann.say(roomId, "under the new key");
   await shows(bo, "under the new key");
-  await (await bo.open(roomId)).seen(last.id);
+  await bo.read(roomId, last);
   await until(
     async () => (await ann.messages(roomId)).at(-1)?.tick === "read-by-all",
   );

@@ -23,11 +23,8 @@ export async function startTrio() {
       );
     return ref;
   }
-  async function read(device: Device, { id }: { id: string }) {
-    const conversation = await device.open(roomId);
-    await conversation.seen(id);
-    return conversation;
-  }
+  const read = (device: Device, ref: { id: string }) =>
+    device.read(roomId, ref);
   const shows = (device: Device, rows: object[]) =>
     until(async () =>
       expect(await device.messages(roomId)).toMatchObject(rows),

@@ -1,3 +1,4 @@
+import { isPastExpiry } from "./state";
 import type { StoredEntry } from "./model";
 import type { RoomState } from "./state";
 import type { Envelope, MessageRef } from "@alcove/protocol";
@@ -24,6 +25,36 @@ export async function moveMarker(
     });
   Object.assign(room.summary.edit(), { read: { id, seq }, unread });
   return true;
+}
+
+/** Moves the marker for what was read on this device, and tells of it. */
+export async function markRead(
+  room: RoomState,
+  readUpTo: MessageRef,
+): Promise<void> {
+  const { unread, read, backfill } = room.summary.value;
+  if (!(await moveMarker(room, readUpTo))) return;
+  // Passing only my own messages is nothing to tell anyone.
+  if (room.summary.value.unread === unread && backfill <= (read?.seq ?? 0))
+    return;
+  if (room.sharesReceipts())
+    room.summary.edit().receipt = { readUpTo, isOwed: true };
+  else room.note({ read: readUpTo }).catch(room.ports.report);
+}
+
+/** The first unread message that the timeline shows above `seq`. */
+export async function findFirstUnread(room: RoomState, seq: number) {
+  const { unread, read, backfill } = room.summary.value;
+  const from = Math.max(seq, read?.seq ?? 0, backfill) + 1;
+  const found: StoredEntry[] = [];
+  if (unread > 0)
+    await room.history.walk("newer", from, Infinity, ({ entry }) => {
+      const isHidden =
+        entry.kind === "message" && isPastExpiry(room, entry.expiresAt);
+      if (isUnread(room, entry) && !isHidden) found.push(entry);
+      return found.length === 0;
+    });
+  return found[0] ?? null;
 }
 
 export async function takeReceipt(

@@ -19,7 +19,7 @@ import type { RoomInfo } from "./info";
 import type { Summary } from "./model";
 import type { Names } from "./names";
 import type { RoomState, Surroundings } from "./state";
-import type { Bytes, RefusalCode, RoomEntry } from "@alcove/protocol";
+import type { Bytes, RefusalCode } from "@alcove/protocol";
 
 /** The pages around the reader. */
 const CACHED_CELLS = 150;
@@ -33,7 +33,6 @@ export interface RoomHost extends Surroundings {
   /** An unread message has arrived live. */
   announce(): void;
   confirmJoined(seq: number): Promise<void>;
-  note(notes: Partial<RoomEntry>): Promise<void>;
 }
 
 export type Observer = (state: RoomState) => Promise<void> | void;

@@ -20,6 +20,7 @@ export interface Surroundings {
   /** Null until the server has told its time. */
   knownServerTime(): number | null;
   backupEntry(): RoomEntry | undefined;
+  note(notes: Partial<RoomEntry>): Promise<void>;
   sharesReceipts(): boolean;
 }
 

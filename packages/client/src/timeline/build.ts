@@ -4,6 +4,7 @@ import { firstReadableEpoch } from "../room/ledger";
 import { queuedDelete, queuedMessages, shownBody } from "../room/outbox";
 import { isPastExpiry } from "../room/state";
 import { chipsFor } from "./chips";
+import { foldRuns } from "./folds";
 import { resolveQuote } from "./quotes";
 import { audienceOf } from "./readers";
 import type { ProblemCode } from "../problems";
@@ -20,8 +21,6 @@ export interface Stretch {
   held: Held[];
   reachesStart: boolean;
   reachesEnd: boolean;
-  /** The divider goes before the first message from others above this `seq`. */
-  unreadAfter: number | null;
 }
 
 function tickFor(readers: Reader[]): Tick {
@@ -45,13 +44,12 @@ function startRow(state: RoomState): Row[] {
 export async function buildRows(
   state: RoomState,
   names: Names,
-  { held, reachesStart, reachesEnd, unreadAfter }: Stretch,
+  { held, reachesStart, reachesEnd }: Stretch,
 ): Promise<Row[]> {
   const nameOf = (id: string) =>
     id === state.me.id ? null : (names[id] ?? "");
   const readersOf = state.sharesReceipts() ? audienceOf(state) : () => [];
   const rows: Row[] = reachesStart ? startRow(state) : [];
-  let dividerAfter = unreadAfter ?? Infinity;
   let day = -Infinity;
 
   function openDay(sentAt: number): void {
@@ -60,8 +58,7 @@ export async function buildRows(
     const at = startOfDay(sentAt).getTime();
     if (at <= day) return;
     day = at;
-    // The list holds on to its first row when older ones load above, and a
-    // header there would slide away from the messages under it.
+    // Above the first row that is loaded, the day may have begun earlier.
     if (reachesStart || rows.length > 0)
       rows.push({ kind: "day", key: `day/${at}`, at });
   }
@@ -73,6 +70,7 @@ export async function buildRows(
       kind: "line",
       key: id,
       seq,
+      actorId: senderId,
       actor: nameOf(senderId),
       subject,
       event,
@@ -89,10 +87,6 @@ export async function buildRows(
     const body = shownBody(state, entry);
     const isDeleted = body.type === "deleted";
     openDay(sentAt);
-    if (seq > dividerAfter && !isMine && !isDeleted) {
-      rows.push({ kind: "unread", key: "unread" });
-      dividerAfter = Infinity;
-    }
     const before = rows.at(-1);
     const failure = queuedFailure ?? deletion?.failure ?? null;
     let tick: MessageRow["tick"] = null;
@@ -131,5 +125,5 @@ export async function buildRows(
   const refusal = state.summary.value.refusal;
   for (const { message, failure } of reachesEnd ? queuedMessages(state) : [])
     await addMessage({ entry: message, votes: [] }, failure ?? refusal);
-  return rows;
+  return foldRuns(rows);
 }

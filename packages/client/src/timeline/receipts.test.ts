@@ -55,13 +55,13 @@ test("the marker clears only what was passed, and outlasts a restart and a resto
   await restored.settled(roomId);
   for (const device of [bo, restored]) {
     expect(unread(device)).toBe(1);
-    const { rows, startKey } = (await device.open(roomId)).store.getState();
+    const { rows, target } = (await device.open(roomId)).position;
     expect(rows.slice(-3).map((row) => row.text ?? row.kind)).toEqual([
       "b",
       "unread",
       "c",
     ]);
-    expect(startKey).toBe("unread");
+    expect(target).toBe("unread");
   }
 });
 
@@ -139,8 +139,8 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
     await until(() => unread(device) === 1000);
     const conversation = await device.open(roomId);
     while (unread(device) > 0) {
-      await conversation.seen(rowsOf(conversation).at(-1).key);
-      await conversation.loadNewer();
+      await device.look(roomId, conversation, rowsOf(conversation).at(-1).key);
+      await conversation.load("newer");
     }
   }
   await until(() => receiptRows().length === 50);

@@ -125,9 +125,10 @@ test("an original that is not loaded yet is fetched, and a jump reaches it and r
   await Promise.all(fillers.map(({ bytes }) => sendByHand(bo, roomId, bytes)));
   const id = await ann.in(roomId).sendText("reply", ref);
   await ann.settled(roomId);
-  await read(cy, { id }).then(
-    async (it) => (await it.jumpTo(null), it.seen(id)),
-  );
+  await until(() => cy.room(roomId).summary.value.latest.id === id);
+  const reading = await cy.open(roomId);
+  reading.setAttentive(true);
+  await reading.goToLatest();
   await until(() => receiptRows().length === 1);
   await cy.backedUp();
 
@@ -143,12 +144,10 @@ test("an original that is not loaded yet is fetched, and a jump reaches it and r
   twin.wire.cut();
   await twin.settled(roomId);
   await conversation.jumpTo(ref);
-  expect(conversation.store.getState()).toMatchObject({
-    startKey: ref.id,
-    hasNewer: true,
-  });
+  expect(conversation.position.target).toBe("anchors");
+  expect(conversation.store.getState().hasNewer).toBe(true);
   expect(rowsOf(conversation).length).toBeLessThan(90);
   expect(rowsOf(conversation).map((row) => row.text)).toContain("original");
-  await conversation.jumpTo(null);
+  await conversation.goToLatest();
   expect(rowsOf(conversation).at(-1).text).toBe("reply");
 });

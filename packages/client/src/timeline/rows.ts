@@ -1,3 +1,4 @@
+import { deepEqual } from "fast-equals";
 import type { ProblemCode } from "../problems";
 import type { RoomEvent, StoredMessage } from "../room/model";
 import type { Chip } from "./chips";
@@ -44,15 +45,65 @@ export interface LineRow {
   kind: "line";
   key: string;
   seq: number;
+  actorId: string;
   /** Null for this identity, here and in `subject`. */
   actor: string | null;
   subject: string | null;
   event: RoomEvent;
 }
 
+/** A run of joins and leaves. */
+export interface FoldRow {
+  kind: "fold";
+  /** Those of its first line. */
+  key: string;
+  seq: number;
+  lines: LineRow[];
+  /** How many people joined, and how many left. */
+  joined: number;
+  left: number;
+}
+
 export type Row =
   | MessageRow
   | LineRow
+  | FoldRow
   | { kind: "day"; key: string; at: number }
   | { kind: "unread"; key: string }
   | { kind: "start"; key: string; cause: "founded" | "invited"; at: number };
+
+export const UNREAD_KEY = "unread";
+
+/** Where a row stands in the log: after it all if queued, and null for a header. */
+export function seqOf(row: Row): number | null {
+  if (row.kind === "message") return row.ref.seq || Infinity;
+  return "seq" in row ? row.seq : null;
+}
+
+/** Puts the Unread line above the first message from `seq` on, if there is one. */
+export function withUnreadLine(rows: Row[], seq: number): Row[] {
+  const at = rows.findIndex(
+    (row) => row.kind === "message" && row.ref.seq >= seq,
+  );
+  const first = rows[at];
+  if (first?.kind !== "message") return rows;
+  return [
+    ...rows.slice(0, at),
+    { kind: "unread", key: UNREAD_KEY },
+    { ...first, startsRun: true },
+    ...rows.slice(at + 1),
+  ];
+}
+
+/** An unchanged row stays the same object, so the list does not draw it again. */
+export function reuseRows(before: Row[], after: Row[]): Row[] {
+  const known = new Map(before.map((row) => [row.key, row]));
+  const rows = after.map((row) => {
+    const earlier = known.get(row.key);
+    return earlier && deepEqual(earlier, row) ? earlier : row;
+  });
+  const isSame =
+    rows.length === before.length &&
+    rows.every((row, at) => row === before[at]);
+  return isSame ? before : rows;
+}

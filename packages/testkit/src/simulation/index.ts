@@ -135,8 +135,7 @@ class Simulation implements Chronicle {
         this.deleted.add(row.key);
         return actions.deleteMessage(row.ref);
       }
-      const view = await device.open(roomId);
-      return view.seen(row.key).finally(() => view.close());
+      return (await device.read(roomId, row.ref)).close();
     }
     if (owner !== OWNERS[0]) {
       if (choice < 94) return;

@@ -6,8 +6,9 @@ import { IconButton } from "../../components/Button";
 import { Banner, Column, Waiting } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { goBack, Header, Screen } from "../../components/Screen";
-import { openDialog } from "../../dialogs/stack";
+import { openDialog, useDialogs } from "../../dialogs/stack";
 import { useMessenger, useMessengerView } from "../../state/account";
+import { useLifecycle } from "../../state/lifecycle";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { space, themedStyles, useIsWide, width } from "../../theme";
 import { count, PROBLEMS, RETENTION_LABELS, roomTitle } from "../../wording";
@@ -81,7 +82,6 @@ function Body() {
   const styles = useStyles();
   const { room, conversation } = useChat();
   const isReady = useStore(conversation.store, (view) => view.isReady);
-  const generation = useStore(conversation.store, (view) => view.generation);
   const reach = useMessengerView((view) => view.reach[room.server]);
   const isWide = useIsWide();
   return (
@@ -101,11 +101,7 @@ function Body() {
         </Column>
       )}
       <Column grows>
-        {isReady ? (
-          <Timeline key={generation} />
-        ) : (
-          <Waiting label="Opening the room…" />
-        )}
+        {isReady ? <Timeline /> : <Waiting label="Opening the room…" />}
       </Column>
       <Footer isReady={isReady} />
     </>
@@ -116,8 +112,11 @@ function OpenRoom({ room }: { room: Room }) {
   const messenger = useMessenger();
   const { actions } = useRoom(room);
   const isFocused = useIsFocused();
+  const isActive = useLifecycle((state) => state.isActive);
+  const isCovered = useDialogs((state) => state.stack.length > 0);
   const chat = useMemo(
-    () => new Chat(messenger, room, actions, new Conversation(room)),
+    () =>
+      new Chat(messenger, room, actions, new Conversation(room, toastFailure)),
     [messenger, room, actions],
   );
 
@@ -126,6 +125,10 @@ function OpenRoom({ room }: { room: Room }) {
     chat.conversation.open().catch(toastFailure);
     return () => chat.conversation.close();
   }, [chat, isFocused]);
+  useEffect(
+    () => chat.conversation.setAttentive(isActive && !isCovered),
+    [chat, isActive, isCovered],
+  );
 
   return (
     <ChatContext value={chat}>

@@ -12,18 +12,12 @@ import type { MessageRef } from "@alcove/protocol";
 
 const HIGHLIGHT_MS = 1800;
 
-interface Focus {
-  highlighted: string | null;
-  /** The replies that jumps to their quotes started from, oldest first. */
-  trail: MessageRef[];
-}
-
 /** What the parts of an open room share. It never changes, so rows stay memoised. */
 export class Chat {
-  readonly focus = createStore<Focus>(() => ({ highlighted: null, trail: [] }));
+  readonly focus = createStore<{ highlighted: string | null }>(() => ({
+    highlighted: null,
+  }));
   readonly composer: { current: InputRef | null } = { current: null };
-  /** Set by the list. False if the row is not among those it holds. */
-  reveal: (key: string | null) => boolean = () => false;
   private fading: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -43,38 +37,27 @@ export class Chat {
     setTimeout(() => this.composer.current?.focus(), 50);
   }
 
-  async followQuote(original: MessageRef, reply: MessageRef): Promise<void> {
-    if (await this.show(original))
-      this.focus.setState(({ trail }) => ({ trail: [...trail, reply] }));
+  goToLatest(): Promise<void> {
+    return this.conversation.goToLatest().catch(toastFailure);
   }
 
-  /** Back to the reply that the last jump came from, or to the latest message. */
-  async goBack(): Promise<void> {
-    const { trail } = this.focus.getState();
-    this.focus.setState({ trail: trail.slice(0, -1) });
-    await this.show(trail.at(-1) ?? null);
-  }
-
-  async goToLatest(): Promise<void> {
-    this.focus.setState({ trail: [] });
-    await this.show(null);
-  }
-
-  private async show(ref: MessageRef | null): Promise<boolean> {
+  /** Jumps to a message and lights it up. `from` is the reply whose quote led there. */
+  async show(ref: MessageRef, from?: MessageRef): Promise<void> {
     try {
-      if (!this.reveal(ref?.id ?? null)) await this.conversation.jumpTo(ref);
+      await this.conversation.jumpTo(ref, from);
     } catch (error) {
-      toastFailure(error);
-      return false;
+      return toastFailure(error);
     }
     clearTimeout(this.fading);
-    this.focus.setState({ highlighted: ref?.id ?? null });
-    if (ref)
-      this.fading = setTimeout(
-        () => this.focus.setState({ highlighted: null }),
-        HIGHLIGHT_MS,
-      );
-    return true;
+    this.focus.setState({ highlighted: ref.id });
+    this.fading = setTimeout(
+      () => this.focus.setState({ highlighted: null }),
+      HIGHLIGHT_MS,
+    );
+  }
+
+  followQuote(original: MessageRef, reply: MessageRef): Promise<void> {
+    return this.show(original, reply);
   }
 }
 
