@@ -1,12 +1,16 @@
 import { reactionKey } from "@alcove/protocol";
 import emojibase from "emojibase-data/en/compact.json";
+import shortcodes from "emojibase-data/en/shortcodes/iamcal.json";
+import { commonness } from "./commonEmoji";
+import { keysOf, matchScore, wordsOf } from "./emojiMatch";
+import type { EmojiKeys } from "./emojiMatch";
 
 export interface Emoji {
   label: string;
   group: number;
   /** By skin tone, where it has any. The first has none. */
   forms: string[];
-  words: string;
+  keys: EmojiKeys;
 }
 
 const COMPONENTS = 2;
@@ -16,7 +20,7 @@ const TONE = /[\u{1f3fb}-\u{1f3ff}]/gu;
 export const CATALOG: Emoji[] = emojibase
   .filter(({ group }) => group !== undefined && group !== COMPONENTS)
   .sort((a, b) => (a.order ?? 0) - (b.order ?? 0))
-  .map(({ label, group = 0, unicode, skins = [], tags = [] }) => ({
+  .map(({ label, group = 0, hexcode, unicode, skins = [], tags = [] }) => ({
     label,
     group,
     forms: [
@@ -25,20 +29,21 @@ export const CATALOG: Emoji[] = emojibase
         .map((skin) => skin.unicode)
         .filter((form) => new Set(form.match(TONE)).size === 1),
     ].flatMap((form) => reactionKey(form) ?? []),
-    words: ` ${[label, ...tags].join(" ").toLowerCase()}`,
+    keys: keysOf(label, [shortcodes[hexcode] ?? []].flat(), tags),
   }))
   .filter(({ forms }) => forms.length > 0);
 
-/** Every typed word must begin one of the emoji's words. Names rank above tags. */
+/** Best first: by how well the words match, and how much the emoji is used. */
 export function searchEmoji(query: string): Emoji[] {
-  const typed = query.trim().toLowerCase();
-  const pasted = reactionKey(typed);
-  const terms = typed.split(/[\s:_]+/).filter(Boolean);
-  const rank = ({ label }: Emoji) =>
-    label === typed ? 0 : label.includes(typed) ? 1 : 2;
-  return CATALOG.filter(({ words, forms }) =>
-    pasted
-      ? forms.includes(pasted)
-      : terms.every((term) => words.includes(` ${term}`)),
-  ).sort((a, b) => rank(a) - rank(b));
+  const pasted = reactionKey(query.trim());
+  if (pasted) return CATALOG.filter(({ forms }) => forms.includes(pasted));
+  const terms = wordsOf(query);
+  return CATALOG.flatMap((emoji) => {
+    const match = matchScore(terms, emoji.keys);
+    return match > 0
+      ? { emoji, score: match * (1 + commonness(emoji.forms[0] ?? "")) }
+      : [];
+  })
+    .sort((a, b) => b.score - a.score)
+    .map(({ emoji }) => emoji);
 }

@@ -1,0 +1,17 @@
+import { reactionKey } from "@alcove/protocol";
+
+/** An estimate of what people react with most, in order. The catalogue has no figures for it. */
+const COMMON = `
+  ❤️ 👍 😂 😊 🙏 😢 😮 🎉 🔥 😍 🤣 😭 👏 😘 🥰 😄 🙂 😎 👌 🤔 😁 😉 👋 😡 👎 💯 ✅ 👀 🥳 🤗
+  😅 😱 🙄 💪 🤷 🤦 🙌 😴 😋 😔 🥺 😆 😀 😃 😠 💔 💕 ✨ 🎂 😜 😇 😬 😳 🤩 😏 😞 😕 🤞 ✌️ 💀
+  🤯 🤢 😩 😫 🥱 😈 💩 🙈 ⭐ ☀️ 🌹 🌸 🎁 ☕ 🍻 🍺 🍷 🥂 🍕 🐶 🐱 💰 🎶 🚀 ❌ ⚠️ ❓ 💡 🏆 🌈
+  🍀 🌙 ❄️ 🌧️ 💧 🌳 🏠 🚗 ✈️ 📱 📚 ⏰ ⚽ 💃 👶 🎄 🥵 🥶 🫡 🤝`
+  .trim()
+  .split(/\s+/)
+  .map(reactionKey);
+
+/** From 1 for the commonest down to 0.3, and 0 for an emoji that is not listed. */
+export function commonness(emoji: string): number {
+  const place = COMMON.indexOf(emoji);
+  return place < 0 ? 0 : 1 - (0.7 * place) / COMMON.length;
+}
