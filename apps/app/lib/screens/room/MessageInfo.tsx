@@ -1,34 +1,42 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { Avatar, Card, Column, Line } from "../../components/layout";
+import {
+  Avatar,
+  Card,
+  Column,
+  ErrorText,
+  Line,
+  Waiting,
+} from "../../components/layout";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
-import { moment, who } from "../../wording";
+import { explain, moment, timeOfDay, who } from "../../wording";
+import { reportReads } from "./readReport";
+import { useMessage } from "./useMessage";
 import type { Chat } from "./chat";
-import type { Chip, Conversation, MessageRow } from "@alcove/client";
+import type { NamedReader } from "./readReport";
+import type { Chip, MessageRow } from "@alcove/client";
 
 interface Props {
   chat: Chat;
   id: string;
 }
 
-const useMessage = ({ conversation }: Chat, id: string) =>
-  useStore(conversation.store, ({ rows }) =>
-    rows.find((row): row is MessageRow => row.key === id),
-  );
+// A name stays beside its avatar or emoji, whichever way it is written.
+const beside = { flex: 1, textAlign: "left" } as const;
 
-function Person({ name, detail }: { name: string; detail: string }) {
+function ReaderRow({ name, readBy }: NamedReader) {
   return (
-    <Line gap="md">
+    <Line gap="md" accessible>
       <Avatar name={name} />
-      <Column grows>
-        <Text variant="label" numberOfLines={1}>
-          {name}
-        </Text>
+      <Text numberOfLines={1} style={beside}>
+        {name}
+      </Text>
+      {readBy !== null && (
         <Text variant="note" tone="secondary">
-          {detail}
+          {timeOfDay(readBy)}
         </Text>
-      </Column>
+      )}
     </Line>
   );
 }
@@ -37,7 +45,7 @@ function ChipList({ chips }: { chips: Chip[] }) {
   return chips.map(({ emoji, names }) => (
     <Line key={emoji} gap="md">
       <Text variant="emoji">{emoji}</Text>
-      <Text variant="small" style={{ flex: 1 }}>
+      <Text variant="small" style={beside}>
         {names.map(who).join(", ")}
       </Text>
     </Line>
@@ -59,51 +67,45 @@ export function Reactions({ chat, id }: Props) {
   );
 }
 
-type Readers = Awaited<ReturnType<Conversation["readersOf"]>>;
-
 function ReadBy({
-  chat: { conversation },
+  chat: { conversation, room },
   row,
 }: {
   chat: Chat;
   row: MessageRow;
 }) {
-  const [readers, setReaders] = useState<Readers>();
+  const info = useStore(room.info);
+  const [readers, setReaders] = useState<NamedReader[] | null>();
+  const [error, setError] = useState<string>();
   useEffect(() => {
-    const load = () => void conversation.readersOf(row.ref).then(setReaders);
+    const load = () =>
+      void conversation
+        .readersOf(row.ref)
+        .then(setReaders, (cause: unknown) => setError(explain(cause)));
     load();
     return conversation.store.subscribe(load);
-  }, [conversation, row.ref]);
+  }, [conversation, row.ref, info]);
 
-  if (readers === undefined) return null;
-  if (readers === null)
-    return (
-      <Card
-        title="Read receipts are off"
-        description="While you send none in this room, you see none either."
-      />
+  if (readers === undefined || !info)
+    return error ? (
+      <ErrorText centred>{error}</ErrorText>
+    ) : (
+      <Waiting label="Loading read receipts…" />
     );
-  if (readers.length === 0)
-    return (
-      <Card
-        title="Not read yet"
-        description="Nobody else who is here now was here when it was sent."
-      />
-    );
-  const read = readers.filter((reader) => reader.readBy !== null);
-  const unread = readers.filter((reader) => reader.readBy === null);
+  const { groups, ...summary } = reportReads(row, info, readers);
   return (
-    <Card title={`Read by ${read.length} of ${readers.length}`}>
-      {[...read, ...unread].map(({ id, name, readBy }) => (
-        <Person
-          key={id}
-          name={name}
-          detail={
-            readBy === null
-              ? "Not read, or sends no receipts"
-              : `Read by ${moment(readBy)}`
-          }
-        />
+    <Card {...summary}>
+      {groups.map(({ heading, readers }) => (
+        <Column key={heading ?? ""} gap="sm">
+          {heading && (
+            <Text variant="section" tone="secondary">
+              {heading}
+            </Text>
+          )}
+          {readers.map((reader) => (
+            <ReaderRow key={reader.id} {...reader} />
+          ))}
+        </Column>
       ))}
     </Card>
   );
