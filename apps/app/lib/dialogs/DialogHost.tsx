@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 import { Modal, View } from "react-native";
 import { Overlays } from "../components/overlays";
+import { TooltipLayer } from "../components/Tooltip";
 import { useDialogs } from "./stack";
 
 const CloseContext = createContext(() => {});
@@ -11,7 +12,8 @@ export const useCloseDialog = () => useContext(CloseContext);
 export function DialogHost() {
   const stack = useDialogs((state) => state.stack);
   const top = stack.at(-1);
-  if (!top) return null;
+  // A tooltip belongs to the page, which a dialog covers.
+  if (!top) return <TooltipLayer />;
   return (
     <Modal
       aria-label="Dialog"

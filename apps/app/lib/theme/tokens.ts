@@ -14,12 +14,14 @@ export const size = {
   touch: 44,
   header: 48,
   avatar: 40,
+  chip: 32,
   floating: 56,
   icon: 22,
   smallIcon: 16,
   stepIcon: 48,
 } as const;
 export const width = {
+  menu: 220,
   sidebar: 280,
   popover: 320,
   form: 480,
