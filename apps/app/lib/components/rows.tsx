@@ -42,7 +42,7 @@ export function LinkRow({
       ]}
     >
       <Icon name={icon} tone={tone} />
-      <Column grows>
+      <Column style={styles.words}>
         <Text variant={isPlain ? "body" : "label"} tone={tone}>
           {label}
         </Text>
@@ -153,6 +153,8 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  // From its own width, so that rows can also stand side by side.
+  words: { flexGrow: 1, flexShrink: 1 },
   washed: { backgroundColor: palette.wash },
   outlined: { borderWidth: 1, borderColor: palette.line },
   flush: { paddingHorizontal: 0, paddingVertical: 0 },

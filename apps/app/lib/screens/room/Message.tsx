@@ -1,21 +1,24 @@
-import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { useRef, useState } from "react";
+import { Dimensions, Pressable, View } from "react-native";
 import { useStore } from "zustand";
+import { boxOf } from "../../components/box";
 import { Button, IconButton } from "../../components/Button";
 import { ErrorText, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
-import { space, themedStyles } from "../../theme";
+import { space, themedStyles, width } from "../../theme";
 import { PROBLEMS } from "../../wording";
 import { Bubble } from "./Bubble";
 import { useChat } from "./chat";
 import { Chips } from "./Chips";
+import { LiftedMenu } from "./LiftedMenu";
 import { MessageMenu } from "./MessageMenu";
 import { spokenMessage } from "./spokenMessage";
 import { Swipe } from "./Swipe";
 import type { Point } from "../../dialogs/Dialog";
 import type { MessageRow } from "@alcove/client";
+import type { ComponentRef } from "react";
 import type { GestureResponderEvent } from "react-native";
 
 const LONG_PRESS_MS = 350;
@@ -38,15 +41,29 @@ export function Message({ row }: { row: MessageRow }) {
   );
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
+  // A key, not a flag: the list may give this component another message.
+  const [liftedKey, setLiftedKey] = useState<string | null>(null);
+  const bubble = useRef<ComponentRef<typeof View>>(null);
   const isMine = row.author === null;
   const isLive = row.type !== "deleted";
 
   function openMenu(anchor?: Point) {
     if (!isLive) return;
-    chat.focus.setState({ highlighted: row.key });
-    openDialog(<MessageMenu chat={chat} row={row} anchor={anchor} />, () =>
-      chat.focus.setState({ highlighted: null }),
-    );
+    if (anchor && Dimensions.get("window").width >= width.wide) {
+      chat.focus.setState({ highlighted: row.key });
+      openDialog(<MessageMenu chat={chat} id={row.key} anchor={anchor} />, () =>
+        chat.focus.setState({ highlighted: null }),
+      );
+    } else
+      openDialog(
+        <LiftedMenu
+          chat={chat}
+          id={row.key}
+          origin={boxOf(bubble.current)}
+          onLifted={() => setLiftedKey(row.key)}
+        />,
+        () => setLiftedKey(null),
+      );
   }
   const onContextMenu = (event: GestureResponderEvent) => {
     event.preventDefault();
@@ -68,11 +85,12 @@ export function Message({ row }: { row: MessageRow }) {
     >
       <Line style={[styles.line, isMine && styles.reversed]}>
         <Pressable
+          ref={bubble}
           testID="message"
           tabIndex={-1}
           delayLongPress={LONG_PRESS_MS}
           onLongPress={host.isDesktop ? undefined : () => openMenu()}
-          style={styles.bubble}
+          style={[styles.bubble, liftedKey === row.key && styles.lifted]}
           {...(host.isBrowser
             ? { onContextMenu }
             : spokenMessage(chat, row, openMenu))}
@@ -143,6 +161,7 @@ const useStyles = themedStyles((palette) => ({
   line: { width: "100%" },
   reversed: { flexDirection: "row-reverse" },
   bubble: { maxWidth: "80%", cursor: "auto" },
+  lifted: { opacity: 0 },
   tools: { marginHorizontal: space.xs },
   // Still in the tab order, and shown once it has focus.
   unseen: { opacity: 0, pointerEvents: "none" },
