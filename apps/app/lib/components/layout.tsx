@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, ScrollView, View } from "react-native";
 import { radius, size, space, themedStyles, usePalette } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -117,10 +117,14 @@ interface EmptyProps {
   children?: ReactNode;
 }
 
+/** Fills its parent, and scrolls on a screen too short for it. */
 export function EmptyState({ icon, title, detail, children }: EmptyProps) {
   const styles = useStyles();
   return (
-    <Column gap="md" style={styles.empty}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.empty}
+    >
       <Icon name={icon} size={size.stepIcon} tone="secondary" />
       <Text variant="heading" role="heading" aria-level={2} centred>
         {title}
@@ -133,7 +137,7 @@ export function EmptyState({ icon, title, detail, children }: EmptyProps) {
       <Column gap="md" style={styles.choices}>
         {children}
       </Column>
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -193,6 +197,7 @@ const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
+    gap: space.md,
     padding: space.xl,
   },
   detail: { maxWidth: 340 },

@@ -3,7 +3,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   ScrollView,
-  StyleSheet,
   useWindowDimensions,
   View,
 } from "react-native";
@@ -20,6 +19,7 @@ import {
   useIsWide,
   width,
 } from "../theme";
+import { Backdrop } from "./Backdrop";
 import { useCloseDialog } from "./DialogHost";
 import type { ReactNode } from "react";
 
@@ -64,11 +64,7 @@ export function Frame({ isSheet, anchor, isSticky, children }: FrameProps) {
       behavior="padding"
       style={[styles.fill, !point && styles.scrim]}
     >
-      <View
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={isSticky ? undefined : close}
-      />
+      <Backdrop onTap={isSticky ? undefined : close} />
       <View
         style={[
           styles.stage,

@@ -145,43 +145,41 @@ function Lobby({ room, callers }: { room: Room; callers: number }) {
     ? "Allow it for this site from the icon in the address bar, or just listen."
     : "Allow it in the system's settings, or just listen.";
   return (
-    <Scroller maxWidth={width.form}>
-      <EmptyState
-        icon={isDenied ? "mic-off-outline" : "headset-outline"}
-        title={
-          isDenied
-            ? "The microphone is off limits"
-            : callers === 0
-              ? "Nobody is in voice"
-              : `${callers} of ${LIMITS.voiceSeats} in voice`
-        }
-        detail={isDenied ? howToAllow : ADDRESSES}
-      >
+    <EmptyState
+      icon={isDenied ? "mic-off-outline" : "headset-outline"}
+      title={
+        isDenied
+          ? "The microphone is off limits"
+          : callers === 0
+            ? "Nobody is in voice"
+            : `${callers} of ${LIMITS.voiceSeats} in voice`
+      }
+      detail={isDenied ? howToAllow : ADDRESSES}
+    >
+      <Button
+        isPill
+        label="Join"
+        isBusy={task.isBusy}
+        onPress={() => join(false)}
+      />
+      {isDenied && (
         <Button
           isPill
-          label="Join"
-          isBusy={task.isBusy}
-          onPress={() => join(false)}
+          kind="outline"
+          label="Join listen-only"
+          onPress={() => join(true)}
         />
-        {isDenied && (
-          <Button
-            isPill
-            kind="outline"
-            label="Join listen-only"
-            onPress={() => join(true)}
-          />
-        )}
-        {isDenied && !host.isBrowser && (
-          <Button
-            kind="quiet"
-            role="link"
-            label="Open system settings"
-            onPress={() => openSettings().catch(toastFailure)}
-          />
-        )}
-        <ErrorText centred>{task.error ?? (ended && ENDINGS[ended])}</ErrorText>
-      </EmptyState>
-    </Scroller>
+      )}
+      {isDenied && !host.isBrowser && (
+        <Button
+          kind="quiet"
+          role="link"
+          label="Open system settings"
+          onPress={() => openSettings().catch(toastFailure)}
+        />
+      )}
+      <ErrorText centred>{task.error ?? (ended && ENDINGS[ended])}</ErrorText>
+    </EmptyState>
   );
 }
 
