@@ -13,6 +13,7 @@ import type {
 } from "@alcove/client";
 import type {
   AddressReading,
+  Excess,
   InviteProblem,
   PhraseProblem,
   Retention,
@@ -142,11 +143,22 @@ export const STAND_INS: Record<MessageRow["type"], string> = {
 export const who = (name: string | null) =>
   name === null ? "You" : isolate(name);
 
-export const roomTitle = ({ title }: Pick<RoomListing, "title">) =>
-  title || "New one-to-one";
+export const roomTitle = ({
+  title,
+  kind,
+}: Pick<RoomListing, "title" | "kind">) =>
+  title || (kind === "direct" ? "New one-to-one" : "Unnamed room");
 
 export const count = (amount: number, noun: string) =>
   `${amount.toLocaleString("en")} ${noun}${amount === 1 ? "" : "s"}`;
+
+/** How much of a limit a text takes: "3,900 of 4,000 characters". */
+export function describeLength({ unit, amount, most }: Excess): string {
+  const share = `${amount.toLocaleString("en")} of ${most.toLocaleString("en")} ${unit}`;
+  return unit === "bytes"
+    ? `${share}. Emoji and some letters take several each.`
+    : share;
+}
 
 export function describeLine({ actor, subject, event }: LineRow): string {
   const name = who(actor);
@@ -176,12 +188,15 @@ export function describeLine({ actor, subject, event }: LineRow): string {
 
 const quoted = (text: string) => `“${isolate(tameLine(text))}”`;
 
+// A formatter keeps the zone that it was made in, so this one is given local time as UTC.
 const clock = new Intl.DateTimeFormat(undefined, {
+  timeZone: "UTC",
   hour: "numeric",
   minute: "2-digit",
 });
 
-export const timeOfDay = (at: number) => clock.format(at);
+export const timeOfDay = (at: number) =>
+  clock.format(at - new Date(at).getTimezoneOffset() * 60_000);
 
 export function dayLabel(at: number): string {
   if (isToday(at)) return "Today";

@@ -1,16 +1,20 @@
 import { z } from "zod";
+import { excessOf } from "./characters";
 import { field } from "./encoding";
 import { iceServerSchema } from "./ice";
-import { LIMITS, RETENTION_MS } from "./limits";
-import type { Retention } from "./limits";
+import { LIMITS, RETENTION_MS, TEXT_LIMITS } from "./limits";
+import type { Retention, TextLimit } from "./limits";
 
 /** Names a message, and says where in the log to find it. */
 export const messageRefSchema = z.object({ id: field.uuid, seq: field.count });
 
-const roomName = field.text(LIMITS.roomNameCharacters);
-export const nicknameSchema = field.text(LIMITS.nicknameCharacters);
+const written = (limit: TextLimit) =>
+  z.string().refine((text) => !excessOf(text, limit));
+
+const roomName = written(TEXT_LIMITS.roomName);
+export const nicknameSchema = written(TEXT_LIMITS.nickname);
 const retention = z.enum(Object.keys(RETENTION_MS) as Retention[]);
-const text = field.text(LIMITS.messageCharacters);
+const text = written(TEXT_LIMITS.message);
 const ice = z.array(iceServerSchema).max(LIMITS.iceServers);
 
 const attachment = z.object({

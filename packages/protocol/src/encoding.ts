@@ -85,8 +85,6 @@ export function uuidFromHash(hash: Bytes): string {
   return formatUuid(bytes);
 }
 
-export const countCharacters = (text: string) => Array.from(text).length;
-
 const bytesBetween = (least: number, most: number) =>
   z.custom<Bytes>(
     (value) => isBytes(value) && value.length >= least && value.length <= most,
@@ -95,12 +93,12 @@ const bytesBetween = (least: number, most: number) =>
 export const field = {
   bytes: (length: number) => bytesBetween(length, length),
   bytesUpTo: (length: number) => bytesBetween(1, length),
-  text: (characters: number) =>
+  text: (codePoints: number) =>
     z
       .string()
       .refine(
         (text) =>
-          text.length <= characters || countCharacters(text) <= characters,
+          text.length <= codePoints || Array.from(text).length <= codePoints,
       ),
   uuid: z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/),
   id: z.string().regex(/^[0-9a-f]{32}$/),

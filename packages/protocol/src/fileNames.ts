@@ -1,9 +1,9 @@
+import { charactersOf, countBytes } from "./characters";
 import { tameText } from "./text";
 
 const MOST_BYTES = 200;
 const RESERVED =
   /^(con|prn|aux|nul|conin\$|conout\$|com[\d¹²³]|lpt[\d¹²³]) *(\.|$)/i;
-const utf8 = new TextEncoder();
 
 /** A received name that is safe to show and to save under on any system. */
 export function safeFileName(name: string): string {
@@ -18,13 +18,15 @@ export function safeFileName(name: string): string {
     .replace(/(?!\u200c|\u200d)[\p{Cf}\p{Cs}]/gu, "")
     .replace(/[<>:"|?*]/g, "_")
     // A run of spaces could push the true extension out of sight.
-    .replace(/[\s\u2800\u3164]+/g, " ")
+    .replace(/[\s\u115f\u1160\u2800\u3164\uffa0]+/g, " ")
     .replace(/[. ]+$/, "");
   const [extension = ""] = /\.[^. ]{1,16}$/.exec(clean) ?? [];
   const stem = Array.from(
-    clean.slice(0, clean.length - extension.length).replace(/^[. ]+/, ""),
+    charactersOf(
+      clean.slice(0, clean.length - extension.length).replace(/^[. ]+/, ""),
+    ),
   ).slice(0, MOST_BYTES);
   const whole = () => (stem.join("").trimEnd() || "file") + extension;
-  while (utf8.encode(whole()).length > MOST_BYTES) stem.pop();
+  while (countBytes(whole()) > MOST_BYTES) stem.pop();
   return RESERVED.test(whole()) ? `_${whole()}` : whole();
 }

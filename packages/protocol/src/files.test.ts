@@ -62,6 +62,8 @@ test.each([
   ["", "file"],
   ["گزارش\u200cها.pdf", "گزارش\u200cها.pdf"],
   [`${"報".repeat(300)}.xlsx`, `${"報".repeat(65)}.xlsx`],
+  [`${"👨‍👩‍👧‍👦".repeat(9)}.png`, `${"👨‍👩‍👧‍👦".repeat(7)}.png`],
+  [`a.pdf${"\uffa0".repeat(50)}b.exe`, "a.pdf b.exe"],
 ])("the name %j becomes %j", (name, safe) =>
   expect(safeFileName(name)).toBe(safe),
 );

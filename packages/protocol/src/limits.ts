@@ -1,9 +1,21 @@
 const DAY = 86_400_000;
 
+/** One character can take any number of bytes, so text has a bound in each. */
+export interface TextLimit {
+  characters: number;
+  /** In UTF-8. */
+  bytes: number;
+}
+
+export const TEXT_LIMITS = {
+  /** A caption and the largest attachment's fields must fit in one envelope. */
+  message: { characters: 4000, bytes: 30_000 },
+  roomName: { characters: 80, bytes: 500 },
+  /** A join has room for 256 padded bytes. */
+  nickname: { characters: 40, bytes: 250 },
+} as const satisfies Record<string, TextLimit>;
+
 export const LIMITS = {
-  messageCharacters: 4000,
-  roomNameCharacters: 80,
-  nicknameCharacters: 40,
   reactionsPerPerson: 6,
   members: 1000,
   liveInvites: 16,

@@ -305,3 +305,27 @@ test("merging backups is commutative, associative and idempotent", async () => {
     { seed: 4, numRuns: 300 },
   );
 });
+
+test("a full room's epoch fits in a frame with every name at its longest", async () => {
+  const { LIMITS, TEXT_LIMITS } = protocol;
+  const { room, ann } = await founded();
+  const longest = ({ bytes }) => "👨‍👩‍👧‍👦".repeat(bytes / 25);
+  const roster = Array.from({ length: LIMITS.members }, (_, n) => ({
+    ...room.members[ann.id],
+    id: String(n).padStart(32, "0"),
+    joinedAt: Date.UTC(2030),
+  }));
+  const { bytes } = await next(room, ann, {
+    roster,
+    accounts: Array(LIMITS.unsettledRecords).fill(room.hash),
+    succession: Array(LIMITS.admins).fill(room.succession[0]),
+    details: {
+      ...details,
+      name: longest(TEXT_LIMITS.roomName),
+      nicknames: Object.fromEntries(
+        roster.map(({ id }) => [id, longest(TEXT_LIMITS.nickname)]),
+      ),
+    },
+  });
+  expect(bytes.length).toBeLessThan(LIMITS.frameBytes - 1024);
+});

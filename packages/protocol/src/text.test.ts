@@ -1,4 +1,11 @@
-import { isBlank, isolate, tameLine, tameText } from ".";
+import {
+  directionOf,
+  initialOf,
+  isBlank,
+  isolate,
+  tameLine,
+  tameText,
+} from ".";
 
 test("overrides and piles of marks go; real scripts and markup stay as they are", () => {
   expect(tameText("a\u202egnp.exe\u202c\u0007")).toBe("agnp.exe");
@@ -21,6 +28,30 @@ test("only a right-to-left name is isolated", () => {
   expect(["Ann", "שרה"].map(isolate)).toEqual(["Ann", "\u2068שרה\u2069"]);
 });
 
+test.each([
+  ["🫠 1. שלום Ann", "rtl"],
+  ["«مرحبا»", "rtl"],
+  ["你好 שרה", "ltr"],
+  [`${isolate("שרה")} joined`, "ltr"],
+  [`${isolate("שרה")}: ${isolate("שלום")}`, null],
+  [`${isolate(`${isolate("שרה")} שלום`)} joined`, "ltr"],
+  ["١٢:٣٠ ❤️", null],
+])("the direction of %j is %s", (text, direction) =>
+  expect(directionOf(text)).toBe(direction),
+);
+
+test.each([
+  ["(ann)", "A"],
+  ["👨‍👩‍👧‍👦 family", "👨‍👩‍👧‍👦"],
+  ["🇳🇴 trip", "🇳🇴"],
+  ["e\u0301mile", "E\u0301"],
+  ["प्रिया", "प्रि"],
+  ["\uffa0Bo", "B"],
+  ["…", undefined],
+])("the initial of %j is %s", (name, initial) =>
+  expect(initialOf(name)).toBe(initial),
+);
+
 test("invisible text is blank", () => {
   expect(["", " \n", "\u200b\u3164", "a", "🌱"].map(isBlank)).toEqual([
     true,
@@ -29,4 +60,17 @@ test("invisible text is blank", () => {
     false,
     false,
   ]);
+});
+
+test.each([
+  "\uffa0",
+  " \uffa0\uffa0\n",
+  "\u115f\u1160",
+  "\u2065",
+  "\u{e0080}",
+  "\u{1d159}",
+])("%j draws nothing, as a message or as a name", (text) => {
+  expect(isBlank(text)).toBe(true);
+  expect(tameLine(text)).toBe("");
+  expect(isBlank(`${text}ﾡ`)).toBe(false);
 });

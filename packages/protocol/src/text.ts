@@ -1,3 +1,5 @@
+import { charactersOf } from "./characters";
+
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 const CONTROLS = /(?![\n\t])\p{Cc}/gu;
 // Five marks cover the tallest stacks in living scripts.
@@ -10,17 +12,24 @@ export const tameText = (text: string) =>
     .replace(CONTROLS, "")
     .replace(MARK_PILE, "$1");
 
+// Fillers such as U+FFA0 count as letters, and a few symbols have empty glyphs.
+const VISIBLE =
+  /[^\s\p{Cc}\p{Cf}\p{Cs}\p{M}\p{Default_Ignorable_Code_Point}\u2800\u{13441}\u{13442}\u{1d159}]/u;
+
+export const isBlank = (text: string) => !VISIBLE.test(text);
+
+/** Tame text on one line. Empty if it would draw nothing. */
 export const tameLine = (text: string) =>
-  tameText(text).replace(/\s+/g, " ").trim();
+  isBlank(text) ? "" : tameText(text).replace(/\s+/g, " ").trim();
 
-export const isBlank = (text: string) =>
-  !/[^\s\p{C}\p{M}\u115f\u1160\u2800\u3164]/u.test(text) &&
-  !/\p{Extended_Pictographic}|\p{Cn}|\p{Co}/u.test(text);
-
-/** Keeps a right-to-left name from turning the sentence that holds it. */
-export const isolate = (text: string) =>
-  /[\u0590-\u08ff\u200f\ufb1d-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u.test(
-    text,
-  )
-    ? `\u2068${text}\u2069`
-    : text;
+/** The character that stands for a name on an avatar, if it has one. */
+export const initialOf = (name: string) =>
+  Array.from(charactersOf(name))
+    .find(
+      (character) =>
+        !isBlank(character) &&
+        /[\p{L}\p{N}\p{Extended_Pictographic}\p{Regional_Indicator}]/u.test(
+          character,
+        ),
+    )
+    ?.toUpperCase();

@@ -25,6 +25,8 @@ export interface Host {
   /** Asks the system not to clear the app's data when space runs low. */
   keepStorage(): void;
   watchNetwork(changed: (isOnline: boolean) => void): void;
+  /** `leaving` runs as the page is closed or reloaded, and can wait for nothing. */
+  watchUnload(leaving: () => void): void;
   paint(palette: Palette, isChosen: boolean): void;
   share: ((text: string) => Promise<unknown>) | null;
 }
@@ -40,6 +42,7 @@ export const host: Host = {
   ready: () => SplashScreen.hide(),
   keepStorage() {},
   watchNetwork() {},
+  watchUnload() {},
   paint: ({ page }) => void setBackgroundColorAsync(page),
   share: (message) => Share.share({ message }),
 };

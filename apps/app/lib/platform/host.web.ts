@@ -37,6 +37,7 @@ export const host: Host = {
     addEventListener("online", () => changed(true));
     addEventListener("offline", () => changed(false));
   },
+  watchUnload: (leaving) => addEventListener("pagehide", leaving),
 
   paint({ page, action, isDark }, isChosen) {
     const { style } = document.documentElement;

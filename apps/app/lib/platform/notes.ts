@@ -2,7 +2,7 @@ import { createMMKV } from "react-native-mmkv";
 
 const stored = createMMKV({ id: "notes" });
 
-/** Unsealed values that are needed before unlocking. Never user content. */
+/** Values outside the sealed store, read and written at once. Never user content in the clear. */
 export const notes = {
   getItem: (name: string) => stored.getString(name) ?? null,
   setItem: (name: string, value: string) => stored.set(name, value),

@@ -11,6 +11,7 @@ import { FONT_FILES } from "../theme/fontFiles";
 import { account } from "./account";
 import { recordCrash } from "./crashLog";
 import { useDevice } from "./device";
+import { forgetDrafts, noteUnsavedDrafts, recoverDrafts } from "./drafts";
 import { recallInvite } from "./pendingInvite";
 import type { Messenger } from "@alcove/client";
 import type { AppStateStatus } from "react-native";
@@ -33,6 +34,7 @@ function followMessenger(messenger: Messenger): void {
   };
   mirrorTheme();
   messenger.store.subscribe(mirrorTheme);
+  recoverDrafts(messenger).catch(account.ports.report);
   host.keepStorage();
   void messenger.push.register(toHex(account.ports.crypto.random(16)));
   messenger.push.onWake(() => {
@@ -49,6 +51,7 @@ function followAppState(state: AppStateStatus | null | undefined): void {
 
 account.store.subscribe((now, before) => {
   if (now.phase !== before.phase) closeAllDialogs();
+  if (now.phase === "empty") forgetDrafts();
   if (now.phase === "empty" && before.messenger) plaintext.sweep();
   if (now.messenger && now.messenger !== before.messenger)
     followMessenger(now.messenger);
@@ -72,6 +75,7 @@ export async function startApp(): Promise<void> {
       if (isOnline) messenger?.wake();
       else messenger?.loseNetwork();
     });
+    host.watchUnload(noteUnsavedDrafts);
     useLifecycle.setState({ stage: "running" });
   } catch (error) {
     recordCrash(error);

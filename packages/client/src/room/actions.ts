@@ -1,10 +1,11 @@
 import {
-  countCharacters,
+  excessOf,
   isBlank,
   LIMITS,
   reactionKey,
   Refusal,
   tameLine,
+  TEXT_LIMITS,
   toHex,
 } from "@alcove/protocol";
 import { Problem } from "../problems";
@@ -16,19 +17,24 @@ import type { MessageBody } from "./model";
 import type { Room } from "./room";
 import type { RoomState } from "./state";
 import type { Aim } from "./steward";
-import type { Governance, MessageRef, SettingBody } from "@alcove/protocol";
+import type {
+  Governance,
+  MessageRef,
+  SettingBody,
+  TextLimit,
+} from "@alcove/protocol";
 
-function checked(text: string, mostCharacters: number): string {
+function checked(text: string, limit: TextLimit): string {
   if (isBlank(text)) throw new Problem("blank");
-  if (countCharacters(text) > mostCharacters) throw new Problem("too-long");
+  if (excessOf(text, limit)) throw new Problem("too-long");
   return text;
 }
 
 export const checkedNickname = (text: string) =>
-  checked(tameLine(text), LIMITS.nicknameCharacters);
+  checked(tameLine(text), TEXT_LIMITS.nickname);
 
 export const checkedRoomName = (text: string) =>
-  checked(tameLine(text), LIMITS.roomNameCharacters);
+  checked(tameLine(text), TEXT_LIMITS.roomName);
 
 /** A row drawn while its message was queued may outlive the ack. */
 async function locate(state: RoomState, ref: MessageRef): Promise<MessageRef> {
@@ -50,7 +56,7 @@ export class RoomActions {
 
   async sendText(typed: string, replyTo?: MessageRef | null): Promise<string> {
     return this.send(
-      { type: "text", text: checked(typed.trim(), LIMITS.messageCharacters) },
+      { type: "text", text: checked(typed.trim(), TEXT_LIMITS.message) },
       replyTo,
     );
   }
@@ -63,7 +69,7 @@ export class RoomActions {
   ): Promise<string> {
     const text = isBlank(typed)
       ? undefined
-      : checked(typed.trim(), LIMITS.messageCharacters);
+      : checked(typed.trim(), TEXT_LIMITS.message);
     const id = await this.send(
       { type: staged.type, attachment: { ...staged.attachment }, text },
       replyTo,

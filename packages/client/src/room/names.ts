@@ -1,4 +1,4 @@
-import { isBlank, tameLine } from "@alcove/protocol";
+import { tameLine } from "@alcove/protocol";
 import type { Ledger } from "./ledger";
 
 export type Names = Record<string, string>;
@@ -8,10 +8,11 @@ export function displayNames({ people }: Ledger): Names {
   const likeness = (name: string) =>
     name
       .normalize("NFKC")
-      .replace(/\p{Cf}/gu, "")
+      .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, "")
+      .trim()
       .toLowerCase();
   const named = Object.entries(people).map(([id, { nickname }]) => {
-    const name = isBlank(nickname) ? "" : tameLine(nickname);
+    const name = tameLine(nickname);
     return { id, name, look: likeness(name) };
   });
   const uses = new Map([["you", 1]]);

@@ -1,4 +1,10 @@
-import { safeFileName, tameLine } from "@alcove/protocol";
+import {
+  firstCharacters,
+  joinLines,
+  linesOf,
+  safeFileName,
+  tameLine,
+} from "@alcove/protocol";
 import { queuedMessages, shownBody } from "./outbox";
 import type { Preview, StoredMessage } from "./model";
 import type { Names } from "./names";
@@ -10,8 +16,10 @@ export function excerptOf(body: StoredMessage["body"]): string {
   const text =
     ("text" in body && body.text) ||
     (body.type === "file" ? safeFileName(body.attachment.name) : "");
-  const line = tameLine(text.slice(0, 4 * EXCERPT_CHARACTERS));
-  return Array.from(line).slice(0, EXCERPT_CHARACTERS).join("");
+  const lines = linesOf(firstCharacters(text, 4 * EXCERPT_CHARACTERS))
+    .map(tameLine)
+    .filter(Boolean);
+  return joinLines(firstCharacters(lines.join("\n"), EXCERPT_CHARACTERS));
 }
 
 /** The newest of: my queued message, a reaction to mine, the last message. */

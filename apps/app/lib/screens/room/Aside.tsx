@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Line } from "../../components/layout";
 import { Text } from "../../components/Text";
+import { useCalendar } from "../../state/calendar";
 import { space, themedStyles } from "../../theme";
 import { dayLabel, describeLine, moment } from "../../wording";
 import type { Row } from "@alcove/client";
@@ -10,6 +11,7 @@ type AsideRow = Extract<Row, { kind: "day" | "unread" | "start" | "line" }>;
 /** A row that is not a message. */
 export function Aside({ row }: { row: AsideRow }) {
   const styles = useStyles();
+  useCalendar();
   if (row.kind === "day")
     return (
       <Text

@@ -1,10 +1,11 @@
-import { reactionKey } from "@alcove/protocol";
+import { directionOf, reactionKey } from "@alcove/protocol";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "../../components/Icon";
 import { Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
+import { useCalendar } from "../../state/calendar";
 import { radius, size, space, themedStyles } from "../../theme";
 import { STAND_INS, timeOfDay, who } from "../../wording";
 import { AttachmentBlock, QuotedThumbnail } from "../files/AttachmentBlock";
@@ -44,6 +45,7 @@ export function QuoteBlock({
 }) {
   const styles = useStyles();
   const isShown = quote.state === "shown";
+  const excerpt = quoteText(quote);
   return (
     <Line testID="quote" gap="sm" style={styles.quote}>
       {isShown && quote.attachment && (
@@ -60,9 +62,10 @@ export function QuoteBlock({
           variant="note"
           tone={isOnWash ? "ink" : "secondary"}
           numberOfLines={lead ? 1 : 2}
-          style={!isShown && styles.absent}
+          direction={directionOf(excerpt) ?? "ltr"}
+          style={[styles.excerpt, !isShown && styles.absent]}
         >
-          {quoteText(quote)}
+          {excerpt}
         </Text>
       </View>
     </Line>
@@ -78,6 +81,7 @@ export function Bubble({
 }) {
   const styles = useStyles();
   const chat = useChat();
+  useCalendar();
   const isGroup = useStore(chat.room.info, (info) => info?.kind !== "direct");
   const { author, quote, tick } = row;
   const isMine = author === null;
@@ -186,6 +190,7 @@ const useStyles = themedStyles((palette) => ({
   text: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
   facts: { marginBottom: 1 },
   quoted: { flexShrink: 1 },
+  excerpt: { alignSelf: "flex-start", maxWidth: "100%" },
   absent: { fontStyle: "italic" },
   quote: {
     paddingLeft: space.sm,

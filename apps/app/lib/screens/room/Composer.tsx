@@ -1,4 +1,9 @@
-import { countCharacters, isBlank, LIMITS } from "@alcove/protocol";
+import {
+  countCharacters,
+  excessOf,
+  isBlank,
+  TEXT_LIMITS,
+} from "@alcove/protocol";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -12,51 +17,51 @@ import { Text } from "../../components/Text";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { account } from "../../state/account";
-import { useLifecycle } from "../../state/lifecycle";
 import { radius, size, space, themedStyles, width } from "../../theme";
+import { describeLength } from "../../wording";
 import { FileLabel } from "../files/AttachmentBlock";
 import { AttachSheet } from "../files/AttachSheet";
 import { QuoteBlock } from "./Bubble";
 import { useChat } from "./chat";
+import { useDraft } from "./useDraft";
 import type { StagedFile } from "@alcove/client";
+import type { Excess } from "@alcove/protocol";
 import type { TextInputProps } from "react-native";
 
-const DRAFT_DELAY_MS = 250;
-const COUNT_FROM = LIMITS.messageCharacters - 200;
+const LIMIT = TEXT_LIMITS.message;
+const COUNT_FROM = LIMIT.characters - 200;
 
-/** The composer's text, saved as a draft soon after each change and on leaving. */
-function useDraft() {
-  const { actions, conversation } = useChat();
-  const [text, setText] = useState(conversation.store.getState().savedText);
-  const latest = useRef(text);
-  const isActive = useLifecycle((state) => state.isActive);
-
-  useEffect(() => {
-    latest.current = text;
-    const timer = setTimeout(
-      () => actions.saveDraft(text).catch(toastFailure),
-      DRAFT_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [actions, text]);
-  useEffect(
-    () => () =>
-      void actions.saveDraft(latest.current).catch(account.ports.report),
-    [actions, isActive],
+/** Shown near the limit, and past it. */
+function Counter({ text, excess }: { text: string; excess: Excess | null }) {
+  const styles = useStyles();
+  const amount = text.length < COUNT_FROM ? 0 : countCharacters(text);
+  if (!excess && amount < COUNT_FROM) return null;
+  return (
+    <Text
+      variant="caption"
+      tone={excess ? "danger" : "secondary"}
+      role="status"
+      style={styles.counter}
+    >
+      {excess
+        ? `Too long to send: ${describeLength(excess)}`
+        : describeLength({
+            unit: "characters",
+            amount,
+            most: LIMIT.characters,
+          })}
+    </Text>
   );
-
-  return [text, setText] as const;
 }
 
 export function Composer() {
   const styles = useStyles();
   const chat = useChat();
   const replyTo = useStore(chat.conversation.store, (view) => view.replyTo);
-  const [text, setText] = useDraft();
-  const length = text.length < COUNT_FROM ? 0 : countCharacters(text.trim());
-  const isTooLong = length > LIMITS.messageCharacters;
+  const { text, edit, sendWith } = useDraft();
+  const excess = excessOf(text.trim(), LIMIT);
   const [staged, setStaged] = useState<StagedFile | null>(null);
-  const maySend = !isTooLong && (staged !== null || !isBlank(text));
+  const maySend = !excess && (staged !== null || !isBlank(text));
   useEffect(
     () => () =>
       void (
@@ -70,16 +75,16 @@ export function Composer() {
   async function send() {
     if (!maySend || isSendingFile.current) return;
     isSendingFile.current = staged !== null;
-    setText("");
     chat.composer.current?.focus();
     try {
-      await (staged
-        ? chat.actions.sendFile(staged, text, replyTo?.ref)
-        : chat.actions.sendText(text, replyTo?.ref));
+      await sendWith(() =>
+        staged
+          ? chat.actions.sendFile(staged, text, replyTo?.ref)
+          : chat.actions.sendText(text, replyTo?.ref),
+      );
       setStaged(null);
       await chat.goToLatest();
     } catch (error) {
-      setText((typedSince) => text + typedSince);
       toastFailure(error);
     } finally {
       isSendingFile.current = false;
@@ -87,10 +92,9 @@ export function Composer() {
   }
 
   const onKeyPress: TextInputProps["onKeyPress"] = (event) => {
-    const { key, shiftKey, isComposing } =
-      event.nativeEvent as unknown as KeyboardEvent;
+    const { key, shiftKey } = event.nativeEvent as unknown as KeyboardEvent;
     if (key === "Escape" && replyTo) chat.reply(null);
-    if (key !== "Enter" || shiftKey || isComposing) return;
+    if (key !== "Enter" || shiftKey) return;
     event.preventDefault();
     void send();
   };
@@ -123,18 +127,7 @@ export function Composer() {
           />
         </Line>
       )}
-      {length >= COUNT_FROM && (
-        <Text
-          variant="caption"
-          tone={isTooLong ? "danger" : "secondary"}
-          role="status"
-          style={styles.counter}
-        >
-          {isTooLong && "Too long to send: "}
-          {length.toLocaleString("en")} of{" "}
-          {LIMITS.messageCharacters.toLocaleString("en")} characters
-        </Text>
-      )}
+      <Counter text={text.trim()} excess={excess} />
       <Line style={styles.line}>
         <IconButton
           icon="attach"
@@ -153,7 +146,7 @@ export function Composer() {
           numberOfLines={host.isBrowser ? 1 : undefined}
           autoFocus={host.isDesktop}
           value={text}
-          onChangeText={setText}
+          onChangeText={edit}
           onKeyPress={host.isDesktop ? onKeyPress : undefined}
           style={styles.field}
         />

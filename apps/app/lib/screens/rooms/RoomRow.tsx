@@ -1,13 +1,18 @@
-import { isolate } from "@alcove/protocol";
+import { directionOf, isolate } from "@alcove/protocol";
 import { memo } from "react";
 import { Icon } from "../../components/Icon";
 import { Avatar, Badge, Column, Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
+import { useCalendar } from "../../state/calendar";
 import { radius, size, space, themedStyles } from "../../theme";
 import { roomTitle, shortTime, STAND_INS, who } from "../../wording";
 import { openRoom } from "./navigation";
+import type { Tone } from "../../components/Text";
 import type { RoomListing } from "@alcove/client";
+
+/** Our own words, then someone's text, then the end of our sentence. */
+type Preview = [lead: string, text?: string, tail?: string];
 
 function previewOf({
   preview,
@@ -15,18 +20,44 @@ function previewOf({
   refusal,
   isEntering,
   isRestoring,
-}: RoomListing): string {
-  if (refusal) return isEntering ? "Not created yet" : "Read-only";
+}: RoomListing): Preview {
+  if (refusal) return [isEntering ? "Not created yet" : "Read-only"];
   if (!preview) {
-    if (isEntering) return "Waiting for the server…";
-    return isRestoring ? "Restoring…" : "No messages yet";
+    if (isEntering) return ["Waiting for the server…"];
+    return [isRestoring ? "Restoring…" : "No messages yet"];
   }
   const { author, emoji, type } = preview;
-  const text = isolate(preview.text || STAND_INS[type]);
-  if (emoji) return `${who(author)} reacted ${emoji} to “${text}”`;
+  const text = preview.text || STAND_INS[type];
+  if (emoji) return [`${who(author)} reacted ${emoji} to “`, text, "”"];
   return type === "deleted" || (kind === "direct" && author !== null)
-    ? text
-    : `${who(author)}: ${text}`;
+    ? ["", text]
+    : [`${who(author)}: `, text];
+}
+
+function PreviewLine({ room, tone }: { room: RoomListing; tone: Tone }) {
+  const styles = useStyles();
+  const [lead, text = "", tail = ""] = previewOf(room);
+  const look = { variant: "small", tone, numberOfLines: 1 } as const;
+  if (directionOf(text) !== "rtl")
+    return (
+      <Text {...look} style={styles.text}>
+        {lead + isolate(text) + tail}
+      </Text>
+    );
+  // Within our sentence it would be cut short on the right, where it begins.
+  return (
+    <Line grows>
+      <Text {...look} style={styles.lead}>
+        {lead.replace(/ $/, "\u00a0")}
+      </Text>
+      <Text {...look} style={styles.shrinking}>
+        {text}
+      </Text>
+      <Text {...look} style={styles.lead}>
+        {tail}
+      </Text>
+    </Line>
+  );
 }
 
 export const RoomRow = memo(function RoomRow({
@@ -37,7 +68,7 @@ export const RoomRow = memo(function RoomRow({
   isOpen: boolean;
 }) {
   const styles = useStyles();
-  const [title, preview] = [roomTitle(room), previewOf(room)];
+  useCalendar();
   const quiet = isOpen ? "ink" : "secondary";
   return (
     <Tap
@@ -56,7 +87,7 @@ export const RoomRow = memo(function RoomRow({
             numberOfLines={1}
             style={styles.text}
           >
-            {title}
+            {roomTitle(room)}
           </Text>
           {room.activityAt > 0 && (
             <Text variant="caption" tone={quiet}>
@@ -65,14 +96,7 @@ export const RoomRow = memo(function RoomRow({
           )}
         </Line>
         <Line gap="sm">
-          <Text
-            variant="small"
-            tone={quiet}
-            numberOfLines={1}
-            style={styles.text}
-          >
-            {preview}
-          </Text>
+          <PreviewLine room={room} tone={quiet} />
           {room.callers > 0 && (
             <Line role="img" aria-label={`${room.callers} in voice`} gap="xs">
               <Icon name="headset" size={size.smallIcon} tone="ink" />
@@ -100,5 +124,7 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: `0 2px 16px ${palette.glow}`,
   },
   open: { backgroundColor: palette.wash },
-  text: { flex: 1, textAlign: "left" },
+  text: { flex: 1 },
+  lead: { flexShrink: 0, maxWidth: "75%" },
+  shrinking: { flexShrink: 1 },
 }));

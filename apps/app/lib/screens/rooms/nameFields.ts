@@ -1,6 +1,8 @@
 import { randomNickname } from "@alcove/client";
-import { countCharacters, isBlank, LIMITS } from "@alcove/protocol";
+import { excessOf, tameLine, TEXT_LIMITS } from "@alcove/protocol";
 import { account } from "../../state/account";
+import { describeLength } from "../../wording";
+import type { TextLimit } from "@alcove/protocol";
 
 export const NICKNAME_FIELD = {
   label: "Your name in this room",
@@ -12,14 +14,17 @@ export const NICKNAME_FIELD = {
 export const offerNickname = () =>
   randomNickname(account.ports.crypto.random(2));
 
-function problemWith(name: string, most: number): string | null {
-  if (isBlank(name)) return "Enter a name.";
-  return countCharacters(name.trim()) > most
-    ? `Use at most ${most} characters.`
-    : null;
+function problemWith(typed: string, limit: TextLimit): string | null {
+  const name = tameLine(typed);
+  if (!name) return "Enter a name.";
+  const excess = excessOf(name, limit);
+  if (!excess) return null;
+  return excess.unit === "characters"
+    ? `Use at most ${excess.most} characters.`
+    : `Too long: ${describeLength(excess)}`;
 }
 
 export const nicknameProblem = (name: string) =>
-  problemWith(name, LIMITS.nicknameCharacters);
+  problemWith(name, TEXT_LIMITS.nickname);
 export const roomNameProblem = (name: string) =>
-  problemWith(name, LIMITS.roomNameCharacters);
+  problemWith(name, TEXT_LIMITS.roomName);
