@@ -1,6 +1,7 @@
 import { useDialogs } from "../dialogs/stack";
 import { recordCrash } from "../state/crashLog";
 import { holdInvite } from "../state/pendingInvite";
+import { leaveKeysToInputMethods } from "./inputMethod.web";
 
 function takeInviteFromAddress(): void {
   const { pathname, href, origin } = location;
@@ -14,6 +15,7 @@ takeInviteFromAddress();
 addEventListener("popstate", takeInviteFromAddress);
 addEventListener("error", ({ error }) => error && recordCrash(error));
 addEventListener("unhandledrejection", ({ reason }) => recordCrash(reason));
+leaveKeysToInputMethods();
 
 // Lifting the finger after a long press would click whatever that press opened.
 let dialogsAtTouch = 0;
