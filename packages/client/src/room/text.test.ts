@@ -8,10 +8,8 @@ const FAMILY = "👨‍👩‍👧‍👦";
 let world, roomId, ann, bo;
 beforeEach(async () => {
   world = await new World().start();
-  ({
-    roomId,
-    people: [ann, bo],
-  } = await world.group("Ann", "Bo"));
+  const group = await world.group("Ann", "Bo");
+  [roomId, ann, bo] = [group.roomId, ...group.people];
 });
 afterEach(() => world.dispose());
 
