@@ -210,3 +210,52 @@ test("a run of joins and leaves is one line, which opens", async ({
   for (let drags = 0; drags < 3; drags++) await reading.scroll(500);
   await expect(bo.text("Guest 26 joined")).toBeInViewport();
 });
+
+test("from an invite, back through 5,000 messages and down again without a jump, with true ticks", async ({
+  reading,
+  world,
+}) => {
+  test.setTimeout(600_000);
+  const { ann, bo, roomId } = reading;
+  await reading.write(5000);
+  await ann.backedUp();
+  const sender = await world.person(ann.words);
+  await sender.settled(roomId, 60_000);
+  await reading.join();
+  await reading.expectUnreadLineAt(0);
+  await reading.expectTicksUpTo(sender, await reading.expectReadToTheFold());
+  await bo.finger.tap(reading.button);
+  await reading.expectTicksUpTo(sender, 4999);
+  await reading.atRest();
+
+  async function scrollTo(number, by) {
+    for (let drags = 0; drags < 2000; drags++) {
+      await reading.scroll(by, { flings: true, stride: 180 });
+      const { inView, jumps } = await reading.log();
+      expect(jumps).toEqual([]);
+      if (inView.includes(number)) break;
+    }
+    const { inView, jumps, seen } = await reading.atRest();
+    expect([inView.includes(number), jumps]).toEqual([true, []]);
+    return seen;
+  }
+  expect(await scrollTo(0, -540)).toHaveLength(5000);
+  await reading.write(40);
+  await expect.poll(() => reading.counted()).toBe(40);
+  await bo.finger.tap(reading.message(1), 600);
+  await bo.finger.tap(bo.button("React with ❤️"));
+  await expect(bo.page.getByTestId("chip")).toHaveText(["❤️1"]);
+  await reading.atRest();
+  await reading.expectTicksUpTo(sender, 4999);
+
+  await scrollTo(5039, 540);
+  await reading.expectTicksUpTo(sender, 5039);
+  await bo.touch(reading.message(5039), { dragBy: 110 });
+  await bo.field("Message").fill("all read");
+  await bo.finger.tap(bo.button("Send"));
+  await expect(bo.message("all read")).toBeInViewport();
+  const { store } = await sender.open(roomId);
+  await expect
+    .poll(() => store.getState().rows.at(-1))
+    .toMatchObject({ text: "all read", quote: { ref: reading.refs[5039] } });
+});

@@ -80,6 +80,12 @@ export class Reading {
     return Number(/\d+/.exec(label ?? "")?.[0] ?? 0);
   }
 
+  isAtEnd(): Promise<boolean> {
+    return this.bo.page
+      .getByTestId("timeline")
+      .evaluate((it) => it.scrollHeight - it.scrollTop - it.clientHeight <= 8);
+  }
+
   log(): Promise<TimelineLog> {
     return this.bo.page.evaluate(() => window.timelineLog());
   }
@@ -93,6 +99,23 @@ export class Reading {
       jumps.push(...log.jumps);
       if (log.stillFor > 15) return { ...log, jumps };
     }
+  }
+
+  /** The sender's own screen shows Bo as having read exactly up to `number`. */
+  async expectTicksUpTo(sender: Device, number: number): Promise<void> {
+    const screen = await sender.open(this.roomId);
+    const edge = this.refs.slice(number, number + 2);
+    await screen.load(edge[0]?.seq);
+    const ticks = () =>
+      screen.position.rows.flatMap((row) =>
+        row.kind === "message" && edge.some(({ id }) => id === row.key)
+          ? row.tick
+          : [],
+      );
+    await expect
+      .poll(ticks)
+      .toEqual(["read-by-all", "sent"].slice(0, edge.length));
+    screen.close();
   }
 
   /** Drags a finger over the messages. Positive is towards the newer ones. */

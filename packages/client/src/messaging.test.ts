@@ -159,7 +159,7 @@ test("a room made offline, its messages and a draft outlast a restart", async ()
   ]);
 });
 
-test("text is limited to 4,000 characters, counted as code points", async () => {
+test("text is limited to 4,000 characters", async () => {
   const {
     roomId,
     people: [ann],

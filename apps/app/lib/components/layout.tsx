@@ -1,3 +1,4 @@
+import { initialOf } from "@alcove/protocol";
 import { ActivityIndicator, ScrollView, View } from "react-native";
 import { radius, size, space, themedStyles, usePalette } from "../theme";
 import { Icon } from "./Icon";
@@ -54,12 +55,12 @@ export function Card({ title, description, isBordered, children }: CardProps) {
 }
 
 export function Avatar({ name }: { name: string }) {
-  const [initial] = /[\p{L}\p{N}\p{Extended_Pictographic}]/u.exec(name) ?? [];
+  const initial = initialOf(name);
   return (
     <View aria-hidden style={useStyles().avatar}>
       {initial ? (
         <Text variant="strong" tone="ink" maxFontSizeMultiplier={1.2}>
-          {initial.toUpperCase()}
+          {initial}
         </Text>
       ) : (
         <Icon name="person-outline" size={size.smallIcon + 2} tone="ink" />

@@ -1,5 +1,5 @@
-import type { FoldRow, LineRow, Row } from "./rows";
 import type { StoredEntry } from "../room/model";
+import type { FoldRow, LineRow, Row } from "./rows";
 
 const FEWEST_FOLDED = 3;
 // The end of a link comes with a leave, and would cut the run in two.

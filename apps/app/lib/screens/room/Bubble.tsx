@@ -99,7 +99,7 @@ export function Bubble({
           <Tap
             isLarge
             label={`Go to the original. ${who(quote.author)}: ${quoteText(quote)}`}
-            onPress={() => chat.followQuote(quote.ref, row.ref)}
+            onPress={() => chat.show(quote.ref, row.ref)}
             onLongPress={onLongPress}
           >
             <QuoteBlock quote={quote} isOnWash={isMine} />

@@ -7,6 +7,7 @@ import { ErrorText, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
+import { useCalendar } from "../../state/calendar";
 import { space, themedStyles, width } from "../../theme";
 import { PROBLEMS } from "../../wording";
 import { Bubble } from "./Bubble";
@@ -35,6 +36,7 @@ function pointOf({ nativeEvent, currentTarget }: GestureResponderEvent): Point {
 export function Message({ row }: { row: MessageRow }) {
   const styles = useStyles();
   const chat = useChat();
+  useCalendar();
   const isHighlighted = useStore(
     chat.focus,
     (focus) => focus.highlighted === row.key,

@@ -55,10 +55,6 @@ export class Chat {
       HIGHLIGHT_MS,
     );
   }
-
-  followQuote(original: MessageRef, reply: MessageRef): Promise<void> {
-    return this.show(original, reply);
-  }
 }
 
 export const ChatContext = createContext<Chat | null>(null);

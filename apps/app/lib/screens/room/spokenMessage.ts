@@ -26,7 +26,7 @@ export function spokenMessage(
     actions.push({
       name: "original",
       label: "Go to the original",
-      run: () => void chat.followQuote(quote.ref, row.ref),
+      run: () => void chat.show(quote.ref, row.ref),
     });
   const parts = [
     who(row.author),

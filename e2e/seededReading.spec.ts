@@ -1,0 +1,149 @@
+// More seeds: SEEDS=100 pnpm run test:e2e seededReading
+import { createHash } from "node:crypto";
+import { expect } from "./support/fixtures";
+import { test } from "./support/reader";
+
+const SEEDS = Number(process.env.SEEDS ?? 3);
+const STEPS_PER_SEED = 12;
+
+function dice(seed) {
+  let draws = 0;
+  return (sides) =>
+    createHash("sha256").update(`${seed} ${draws++}`).digest().readUInt32BE() %
+    sides;
+}
+
+const tap = ({ bo }, name) => bo.finger.tap(bo.button(name).last());
+
+/** Leaves, lets messages arrive, and returns. */
+const absence = (leave, back) => async (reading, roll) => {
+  await leave(reading);
+  await reading.write([1, 3, 25, 300][roll(4)]);
+  await reading.bo.page.waitForTimeout(roll(600));
+  await back(reading);
+  return "returned";
+};
+
+/** Each says whether the reader "scrolled", "passed" all, "returned", or only "watched". */
+const STEPS = {
+  async drag(reading, roll) {
+    await reading.scroll((roll(2) ? 1 : -1) * (30 + roll(500)));
+    return "scrolled";
+  },
+  async fling(reading, roll) {
+    const by = roll(2) ? 500 : -500;
+    for (let flings = roll(3); flings >= 0; flings--)
+      await reading.scroll(by, { flings: true, stride: 60 });
+    return "scrolled";
+  },
+  async dragWhileTheyArrive(reading) {
+    await reading.scroll(-200);
+    await Promise.all([reading.scroll(-400), reading.write(60)]);
+    return "scrolled";
+  },
+  async arrive(reading, roll) {
+    await reading.write([1, 1, 4, 50][roll(4)]);
+    return "watched";
+  },
+  async goToLatest(reading) {
+    if (!(await reading.button.isVisible())) return "watched";
+    await reading.bo.finger.tap(reading.button);
+    return "passed";
+  },
+  async send(reading) {
+    await reading.bo.field("Message").fill("noted");
+    await tap(reading, "Send");
+    await expect(reading.bo.field("Message")).toHaveValue("");
+    return "passed";
+  },
+  hidden: absence(
+    ({ bo }) => bo.setHidden(true),
+    ({ bo }) => bo.setHidden(false),
+  ),
+  offline: absence(
+    ({ bo }) => bo.page.context().setOffline(true),
+    ({ bo }) => bo.page.context().setOffline(false),
+  ),
+  settings: absence(
+    async (reading) => {
+      await tap(reading, "Room settings");
+      await reading.bo.sees("Retention");
+    },
+    (reading) => tap(reading, "Back"),
+  ),
+  list: absence(
+    async (reading) => {
+      await tap(reading, "Back");
+      await expect(reading.bo.page.getByTestId("timeline")).toBeHidden();
+    },
+    ({ bo }) => bo.finger.tap(bo.page.getByTestId("room-row")),
+  ),
+  locked: absence(
+    ({ bo }) => bo.page.reload(),
+    ({ bo }) => bo.enterPin(),
+  ),
+};
+const CHOICES = [
+  ...Object.keys(STEPS),
+  "drag",
+  "fling",
+  "arrive",
+  "goToLatest",
+];
+const REOPENS = ["list", "locked"];
+
+for (let seed = 1; seed <= SEEDS; seed++)
+  test(`the sender is told what was in the viewport, seed ${seed}`, async ({
+    reading,
+  }) => {
+    test.slow();
+    const roll = dice(seed);
+    await reading.write(2000);
+    await reading.join();
+    await reading.expectUnreadLineAt(0);
+    let told = await reading.expectReadToTheFold();
+    let before = await reading.atRest();
+
+    for (let count = 0; count < STEPS_PER_SEED; count++) {
+      const name = CHOICES[roll(CHOICES.length)];
+      await test.step(name, async () => {
+        const wasAtEnd = await reading.isAtEnd();
+        const mayBeAtEnd = before.inView.includes(reading.last);
+        const did = await STEPS[name](reading, roll);
+        // The room has it all once the count adds up.
+        await expect
+          .poll(async () => (await reading.told()) + (await reading.counted()))
+          .toBe(reading.last);
+        const now = await reading.atRest();
+
+        const reopened = REOPENS.includes(name);
+        if (did === "returned" && (wasAtEnd || reopened))
+          await reading.expectUnreadLineAt(told + 1);
+        const mayMove =
+          did === "passed" ||
+          (did === "watched" && mayBeAtEnd) ||
+          (did === "returned" && (mayBeAtEnd || name !== "offline"));
+        if (!mayMove) expect(now.jumps).toEqual([]);
+        if (did === "passed" || (did === "watched" && wasAtEnd))
+          expect(await reading.isAtEnd()).toBe(true);
+
+        const fold = now.inView.at(-1) ?? -1;
+        const least =
+          did === "passed" ? reading.last : Math.max(told, fold - 1);
+        await expect
+          .poll(async () => {
+            const sum = (await reading.told()) + (await reading.counted());
+            return sum === reading.last ? reading.told() : -Infinity;
+          })
+          .toBeGreaterThanOrEqual(least);
+        const unseen = [];
+        for (const next = await reading.told(); told < next; told++) {
+          const isPassed =
+            did === "passed" || (did === "scrolled" && told < now.inView[0]);
+          if (!isPassed && !now.seen.includes(told + 1)) unseen.push(told + 1);
+        }
+        expect(unseen).toEqual([]);
+        before = now;
+      });
+    }
+  });
