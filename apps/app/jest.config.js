@@ -1,5 +1,5 @@
 const UNCOMPILED =
-  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble|@scure|@shopify/flash-list|emoji-regex";
+  "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble|@scure|@shopify/flash-list|emoji-regex|fast-check|pure-rand";
 
 const standIn = (name) => `<rootDir>/test/standIns/${name}.ts`;
 
@@ -8,10 +8,8 @@ const under = (platform) => ({
   preset: `jest-expo/${platform}`,
   transform: {
     // Babel's React Native preset makes big-number code crawl.
-    "node_modules/(@noble|@scure|emoji-regex)/.*\\.m?js$": [
-      "@swc/jest",
-      { jsc: { target: "es2023" } },
-    ],
+    "node_modules/(@noble|@scure|emoji-regex|fast-check|pure-rand)/.*\\.m?js$":
+      ["@swc/jest", { jsc: { target: "es2023" } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
   setupFiles: ["react-native-gesture-handler/jestSetup"],

@@ -36,9 +36,9 @@ const stored = (kind) =>
     .rows("SELECT bytes FROM records WHERE kind = ? ORDER BY seq", kind)
     .map((row) => readRecord(row.bytes).fields);
 const lines = async (device) =>
-  (await device.rows(roomId)).flatMap((row) =>
-    row.kind === "line" ? row.event.type : [],
-  );
+  (await device.rows(roomId))
+    .flatMap((row) => (row.kind === "fold" ? row.lines : row))
+    .flatMap((row) => (row.kind === "line" ? row.event.type : []));
 
 /** With every key and secret that they held, and the server's help. */
 async function expectLockedOut({ me, ledger }) {

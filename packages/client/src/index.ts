@@ -19,7 +19,6 @@ export type { Preview } from "./room/model";
 export type { Room } from "./room/room";
 export type { Chip } from "./timeline/chips";
 export type { ConversationView } from "./timeline/conversation";
-export type { ReadingPosition } from "./timeline/position";
 export type * from "./timeline/rows";
 export type { Layout } from "./timeline/viewport";
 export type { OpenVault } from "./vault/vault";

@@ -207,7 +207,7 @@ export class Device {
 
   /** Stands in for the list: draws one frame, with the rows after `key` out of sight. */
   async look(roomId: string, conversation: Conversation, key: string) {
-    conversation.setAttentive(true);
+    conversation.attend("looking");
     const { position } = conversation;
     const { rows } = position;
     const last = rows.findIndex((row) => row.key === key);
@@ -226,7 +226,7 @@ export class Device {
     };
     position.scrolled(-position.laidOut(layout));
     position.painted();
-    conversation.setAttentive(false);
+    conversation.attend("away");
     await this.room(roomId).transact(() => undefined, "quietly");
   }
 

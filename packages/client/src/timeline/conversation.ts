@@ -10,11 +10,14 @@ import { TimelineWindow } from "./window";
 import type { Draft } from "../room/model";
 import type { Room } from "../room/room";
 import type { RoomState } from "../room/state";
+import type { Attention } from "./position";
 import type { Quote, Row } from "./rows";
 import type { MessageRef } from "@alcove/protocol";
 
 /** A message that took longer was held up, as by a frozen tab, and is not live. */
 const FRESH_MS = 10_000;
+/** Scrolling reads something in every frame, and each save builds the rows again. */
+const MARK_EVERY_MS = 200;
 
 export interface ConversationView {
   isReady: boolean;
@@ -50,7 +53,7 @@ export class Conversation {
   readonly position = new ReadingPosition(() => this.obey());
   private readonly window = new TimelineWindow();
   private phase: "closed" | "opening" | "open" = "closed";
-  private isAttentive = false;
+  private attention: Attention = "away";
   private isLoading = false;
   private isMarking = false;
   private marked: MessageRef | null = null;
@@ -70,24 +73,23 @@ export class Conversation {
     await this.room.transact(this.observer, "quietly");
     // Only now, so that what came meanwhile is not taken for live.
     if (this.phase === "opening") this.phase = "open";
-    this.setAttentive(this.isAttentive);
+    this.attend(this.attention);
     this.room.poke();
   }
 
   close(): void {
     this.phase = "closed";
-    this.position.setLooking(false);
+    this.position.attend("away");
     this.room.viewers--;
     this.room.observers.delete(this.observer);
     this.room.poke();
   }
 
-  /** Whether the app is in front, with nothing over the room. */
-  setAttentive(isAttentive: boolean): void {
-    this.isAttentive = isAttentive;
-    this.position.setLooking(
-      isAttentive && this.phase === "open" && this.room.isShown,
-    );
+  /** The screen says how much of the reader's attention it has. */
+  attend(attention: Attention): void {
+    this.attention = attention;
+    const isShown = this.phase === "open" && this.room.isShown;
+    this.position.attend(isShown ? attention : "away");
   }
 
   /** Without `rows`, whatever the position wants by the time that its turn comes. */
@@ -212,17 +214,19 @@ export class Conversation {
   }
 
   private saveMarker(): void {
-    const { position } = this;
-    if (this.isMarking || position.read === this.marked) return;
+    const { read } = this.position;
+    if (this.isMarking || !read || read === this.marked) return;
     this.isMarking = true;
-    this.room
-      .transact(async (state) => {
-        // Whatever was read while this waited for its turn goes along.
-        this.marked = position.read;
-        if (this.marked) await markRead(state, this.marked);
-      })
-      .finally(() => (this.isMarking = false))
-      .then(() => this.saveMarker(), this.report);
+    this.marked = read;
+    void this.room
+      .transact((state) => markRead(state, read))
+      .catch(this.report)
+      .then(() =>
+        setTimeout(() => {
+          this.isMarking = false;
+          this.saveMarker();
+        }, MARK_EVERY_MS),
+      );
   }
 
   private loadWanted(): void {

@@ -12,7 +12,6 @@ class Scene {
   backfill = 0;
   link = "live";
   isFresh = true;
-  isLooking = true;
   viewportHeight = 700;
   /** What the reader has seen or passed, by this test's own reckoning. */
   known = new Set();
@@ -25,7 +24,13 @@ class Scene {
     this.screen = new Map();
     this.centre(this.opensAt);
     this.publish();
-    this.position.setLooking(this.isLooking);
+    this.attend("looking");
+  }
+
+  attend(attention) {
+    this.attention = attention;
+    this.isLooking = attention === "looking";
+    this.position.attend(attention);
   }
 
   add(count, isMine = false) {
@@ -268,21 +273,23 @@ const STEPS = {
     scene.refresh();
     return wasWaiting && "moves";
   },
-  hide(scene) {
+  hide(scene, amount) {
     if (scene.isLooking)
       scene.left = { seq: scene.seq, wasAtEnd: scene.showsEnd };
-    scene.position.setLooking((scene.isLooking = false));
+    scene.attend(amount % 2 && scene.isLooking ? "covered" : "away");
   },
   show(scene) {
     if (scene.isLooking) return;
     const { seq, wasAtEnd } = scene.left;
     const isNews = scene.unread[0]?.seq > seq;
-    scene.position.setLooking((scene.isLooking = true));
+    const wasCovered = scene.attention === "covered";
+    const wasPlaced = scene.position.target === "anchors";
+    scene.attend("looking");
+    if (wasCovered && wasPlaced) return;
     return wasAtEnd && isNews ? "returns" : "moves";
   },
   lock(scene, amount) {
     scene.add(amount % 3 ? 0 : amount % 100);
-    scene.isLooking = true;
     scene.open();
     return "returns";
   },

@@ -15,8 +15,8 @@ import type { Row } from "./rows";
 import type { Anchor, Layout } from "./viewport";
 import type { MessageRef } from "@alcove/protocol";
 
-/** What stays in view of the last message that was read. */
-const ABOVE_LINE = 64;
+/** What stays in view above the Unread line, in a viewport that has the height. */
+const ABOVE_LINE = 96;
 /** How far down the viewport a quote's original lands. */
 const JUMP_SHARE = 0.3;
 /** This close to the end counts as at it. */
@@ -45,6 +45,9 @@ export interface Timeline {
   link: "live" | "syncing" | "offline";
 }
 
+/** Under a dialog the room is "covered": still on screen, but not being read. */
+export type Attention = "looking" | "covered" | "away";
+
 const EMPTY: Timeline = {
   rows: [],
   low: 0,
@@ -71,9 +74,14 @@ export class ReadingPosition {
   target: "end" | "unread" | "anchors" = "end";
 
   private timeline = EMPTY;
+  /** The last that the list drew. */
   private viewport: Viewport | null = null;
+  /** The same, for as long as nothing has changed since. */
+  private shown: Viewport | null = null;
   private anchors: Anchor[] = [];
   private isLooking = false;
+  /** The least attention that the room has had since the reader last looked. */
+  private absence: Attention = "away";
   /** The list has yet to arrive at the target. */
   private isMoving = true;
   private endGap = 0;
@@ -89,15 +97,16 @@ export class ReadingPosition {
 
   update(timeline: Timeline): void {
     this.timeline = timeline;
-    if (this.isLooking || !this.viewport) this.steer(!this.isLooking);
+    if (this.isLooking || !this.viewport) this.steer();
     this.revise();
   }
 
-  /** The room is in front, in focus, and not under a dialog. */
-  setLooking(isLooking: boolean): void {
-    if (isLooking === this.isLooking) return;
-    this.isLooking = isLooking;
-    if (isLooking) this.steer(true);
+  attend(attention: Attention): void {
+    const wasLooking = this.isLooking;
+    this.isLooking = attention === "looking";
+    if (this.isLooking === wasLooking && attention !== "away") return;
+    if (this.isLooking) this.steer();
+    this.absence = attention;
     this.revise();
   }
 
@@ -135,7 +144,7 @@ export class ReadingPosition {
     const viewport = new Viewport(layout, this.locate(layout));
     const isDrawn = viewport.boxes.every((box) => box.isMeasured);
     if (isDrawn && layout.rows === this.rows && !this.lineToLoad) {
-      this.viewport = viewport;
+      this.viewport = this.shown = viewport;
       this.anchors = viewport.anchors;
       this.isMoving = false;
       this.changed();
@@ -147,6 +156,7 @@ export class ReadingPosition {
   scrolled(distance: number): void {
     if (this.isMoving) return;
     this.target = "anchors";
+    this.shown = null;
     for (const anchor of this.anchors) {
       anchor.y -= distance;
       if (this.isLooking)
@@ -223,14 +233,6 @@ export class ReadingPosition {
     };
   }
 
-  /** Null while the screen shows something older than what was decided. */
-  private get shown(): Viewport | null {
-    const { viewport } = this;
-    return viewport?.layout.rows === this.rows && !this.isMoving
-      ? viewport
-      : null;
-  }
-
   /** Some of what follows the marker is not on this device yet. */
   private get isIncomplete(): boolean {
     return this.timeline.backfill > this.readSeq;
@@ -267,7 +269,8 @@ export class ReadingPosition {
   }
 
   /** Takes in what has changed since the reader last looked. */
-  private steer(isReturning: boolean): void {
+  private steer(): void {
+    const isReturning = this.absence === "away";
     const { latest, readSeq, link, firstUnread } = this.timeline;
     const hasNews = (latest?.seq ?? 0) > this.latestSeq;
     const hadReadAll = this.readSeq >= this.latestSeq;
@@ -280,7 +283,7 @@ export class ReadingPosition {
     const hasUnread = this.firstUnread !== null || this.isIncomplete;
 
     const goesToLine = {
-      end: hasUnread && (isReturning || !isLive),
+      end: hasUnread && (this.absence !== "looking" || !isLive),
       // A live marker is not followed, or two open devices would read on by turns.
       unread:
         this.lineAt === null ||
@@ -306,6 +309,7 @@ export class ReadingPosition {
     this.endGap = 0;
     this.passedFrom = Infinity;
     this.isMoving = true;
+    this.shown = null;
   }
 
   private revise(): void {
@@ -317,6 +321,7 @@ export class ReadingPosition {
     if (this.isLoaded(lineAt) && rows === timeline.rows && !timeline.hasNewer)
       this.lineAt = null;
     this.rows = reuseRows(this.rows, this.isWaiting ? [] : rows);
+    if (this.shown?.layout.rows !== this.rows) this.shown = null;
     if (timeline.rows.length === 0 && !timeline.hasNewer && this.viewport) {
       this.viewport = null;
       this.anchors = [];
@@ -337,7 +342,7 @@ export class ReadingPosition {
     }
     const line = topOf((row) => row.key === UNREAD_KEY);
     return this.target === "unread" && this.isMoving && line !== undefined
-      ? line - ABOVE_LINE
+      ? line - Math.min(ABOVE_LINE, layout.viewportHeight / 5)
       : topFor(layout, this.anchors);
   }
 

@@ -138,10 +138,11 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
   for (const device of [bo, cy]) {
     await until(() => unread(device) === 1000);
     const conversation = await device.open(roomId);
-    while (unread(device) > 0) {
+    await until(async () => {
       await device.look(roomId, conversation, rowsOf(conversation).at(-1).key);
       await conversation.load("newer");
-    }
+      return unread(device) === 0;
+    });
   }
   await until(() => receiptRows().length === 50);
   expect(

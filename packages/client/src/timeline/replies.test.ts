@@ -7,9 +7,9 @@ import {
   until,
 } from "@alcove/testkit";
 
-let world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows;
+let world, roomId, ann, bo, cy, receiptRows, said, unread, shows;
 beforeEach(async () => {
-  ({ world, roomId, ann, bo, cy, read, receiptRows, said, unread, shows } =
+  ({ world, roomId, ann, bo, cy, receiptRows, said, unread, shows } =
     await startTrio());
 });
 afterEach(() => world.dispose());
@@ -127,7 +127,7 @@ test("an original that is not loaded yet is fetched, and a jump reaches it and r
   await ann.settled(roomId);
   await until(() => cy.room(roomId).summary.value.latest.id === id);
   const reading = await cy.open(roomId);
-  reading.setAttentive(true);
+  reading.attend("looking");
   await reading.goToLatest();
   await until(() => receiptRows().length === 1);
   await cy.backedUp();

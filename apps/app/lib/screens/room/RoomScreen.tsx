@@ -125,10 +125,8 @@ function OpenRoom({ room }: { room: Room }) {
     chat.conversation.open().catch(toastFailure);
     return () => chat.conversation.close();
   }, [chat, isFocused]);
-  useEffect(
-    () => chat.conversation.setAttentive(isActive && !isCovered),
-    [chat, isActive, isCovered],
-  );
+  const attention = !isActive ? "away" : isCovered ? "covered" : "looking";
+  useEffect(() => chat.conversation.attend(attention), [chat, attention]);
 
   return (
     <ChatContext value={chat}>

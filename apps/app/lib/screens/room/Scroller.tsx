@@ -34,7 +34,7 @@ export function Scroller({ children }: ScrollViewProps) {
       maintainVisibleContentPosition={FOLLOW_MARKER}
       // The top of the area is empty space, not the first message.
       scrollsToTop={false}
-      showsVerticalScrollIndicator={false}
+      showsVerticalScrollIndicator={host.isDesktop}
       keyboardShouldPersistTaps="handled"
       // A browser would take the list's own scrolling for a drag.
       keyboardDismissMode={host.isBrowser ? "none" : "on-drag"}

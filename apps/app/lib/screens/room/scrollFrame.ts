@@ -1,5 +1,5 @@
 /** Empty space above the rows, which older ones fill as they load. */
-const RUNWAY = 20_000;
+const RUNWAY = 12_000;
 
 export interface Placement {
   /** Where the viewport's top must be, among the rows. */
