@@ -79,9 +79,7 @@ export class ReadingPosition {
   /** The same, for as long as nothing has changed since. */
   private shown: Viewport | null = null;
   private anchors: Anchor[] = [];
-  private isLooking = false;
-  /** The least attention that the room has had since the reader last looked. */
-  private absence: Attention = "away";
+  private attention: Attention = "away";
   /** The list has yet to arrive at the target. */
   private isMoving = true;
   private endGap = 0;
@@ -102,11 +100,9 @@ export class ReadingPosition {
   }
 
   attend(attention: Attention): void {
-    const wasLooking = this.isLooking;
-    this.isLooking = attention === "looking";
-    if (this.isLooking === wasLooking && attention !== "away") return;
-    if (this.isLooking) this.steer();
-    this.absence = attention;
+    if (attention === this.attention) return;
+    if (attention === "looking") this.steer();
+    this.attention = attention;
     this.revise();
   }
 
@@ -233,6 +229,10 @@ export class ReadingPosition {
     };
   }
 
+  private get isLooking(): boolean {
+    return this.attention === "looking";
+  }
+
   /** Some of what follows the marker is not on this device yet. */
   private get isIncomplete(): boolean {
     return this.timeline.backfill > this.readSeq;
@@ -270,7 +270,9 @@ export class ReadingPosition {
 
   /** Takes in what has changed since the reader last looked. */
   private steer(): void {
-    const isReturning = this.absence === "away";
+    const wasLooking = this.attention === "looking";
+    const isReturning = this.attention === "away";
+    const lineWasUnseen = this.readSeq < (this.lineAt ?? 0);
     const { latest, readSeq, link, firstUnread } = this.timeline;
     const hasNews = (latest?.seq ?? 0) > this.latestSeq;
     const hadReadAll = this.readSeq >= this.latestSeq;
@@ -283,12 +285,13 @@ export class ReadingPosition {
     const hasUnread = this.firstUnread !== null || this.isIncomplete;
 
     const goesToLine = {
-      end: hasUnread && (this.absence !== "looking" || !isLive),
+      end: hasUnread && (!wasLooking || !isLive),
       // A live marker is not followed, or two open devices would read on by turns.
       unread:
         this.lineAt === null ||
         (isOvertaken && (isReturning || link === "syncing")) ||
-        (isReturning && (hasNews || this.readSeq < this.lineAt)),
+        (isReturning && hasNews) ||
+        (!wasLooking && lineWasUnseen),
       anchors: isReturning && wasUpToDate && hasNews && hasUnread,
     }[this.target];
 
