@@ -112,7 +112,8 @@ export class ReadingPosition {
       ? [...this.trail, from]
       : this.trail.filter((reply) => reply.id !== id);
     if (!this.shown?.showsAllOf(id)) {
-      const y = JUMP_SHARE * (this.viewport?.layout.viewportHeight ?? 0);
+      const height = this.viewport?.layout.viewportHeight ?? 0;
+      const y = Math.round(JUMP_SHARE * height);
       this.anchors = [{ key: id, seq: seq || Infinity, y }];
       this.moveTo("anchors");
     }
@@ -345,7 +346,7 @@ export class ReadingPosition {
     }
     const line = topOf((row) => row.key === UNREAD_KEY);
     return this.target === "unread" && this.isMoving && line !== undefined
-      ? line - Math.min(ABOVE_LINE, layout.viewportHeight / 5)
+      ? line - Math.min(ABOVE_LINE, Math.round(layout.viewportHeight / 5))
       : topFor(layout, this.anchors);
   }
 
