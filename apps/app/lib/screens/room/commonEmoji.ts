@@ -15,3 +15,20 @@ export function commonness(emoji: string): number {
   const place = COMMON.indexOf(emoji);
   return place < 0 ? 0 : 1 - (0.7 * place) / COMMON.length;
 }
+
+/** What people mean by a word that the catalogue lacks, or gives to many emoji alike. */
+const MEANINGS: Record<string, string[] | undefined> = {
+  "😊": ["happy"],
+  "👎": ["no"],
+  "🎉": ["congrats", "congratulations"],
+  "👏": ["well done"],
+  "🤞": ["good luck"],
+  "☀️": ["good morning"],
+  "💀": ["dead"],
+  "✅": ["done"],
+  "🧀": ["cheese"],
+  "🐰": ["bunny"],
+  "🇺🇸": ["usa"],
+};
+
+export const meaningsOf = (emoji: string) => MEANINGS[emoji] ?? [];

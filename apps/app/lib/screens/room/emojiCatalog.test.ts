@@ -13,7 +13,10 @@ const EVERYDAY = `
   cake: 🎂 🍰 | beer: 🍺 🍻 | coffee: ☕ | car: 🚗 | check: ✅ ✔️ | 100: 💯 | eyes: 👀
   poop: 💩 | sleep: 😴 💤 | sick: 🤢 🤒 🤮 😷 | money: 💰 💵 🤑 💸 | flower: 🌸 🌹 🌼 🌷 💐
   hea: ❤️ | thu: 👍 | smil: 😄 😊 🙂 😀 😃 | lau: 😂 🤣 😆 | pizz: 🍕 | germany: 🇩🇪
-  beach: 🏖️ | cold: 🥶 | vomit: 🤮 | salute: 🫡 | dogs: 🐶 | :thumbsup:: 👍 | Piñata: 🪅`
+  beach: 🏖️ | cold: 🥶 | vomit: 🤮 | salute: 🫡 | dogs: 🐶 | :thumbsup:: 👍 | Piñata: 🪅
+  happy: 🙂 😊 😄 😀 😃 😁 | cheese: 🧀 | no: 👎 ❌ 🙅 🚫 | bunny: 🐰 🐇 | dead: 💀 😵
+  thank you: 🙏 | thanks so much: 🙏 | i love you: 🤟 ❤️ 😘 🥰 | done: ✅ | good luck: 🤞 🍀 | good morning: ☀️ 🌅 | usa: 🇺🇸
+  :): 🙂 | :-): 🙂 | :(: ☹️ | :D: 😄 | ;): 😉 | :P: 😛 | <3: ❤️ | xD: 😆`
   .trim()
   .split(/\s*[|\n]\s*/)
   .map((entry) => entry.split(": "));

@@ -1,7 +1,7 @@
 import { reactionKey } from "@alcove/protocol";
 import emojibase from "emojibase-data/en/compact.json";
 import shortcodes from "emojibase-data/en/shortcodes/iamcal.json";
-import { commonness } from "./commonEmoji";
+import { commonness, meaningsOf } from "./commonEmoji";
 import { keysOf, matchScore, wordsOf } from "./emojiMatch";
 import type { EmojiKeys } from "./emojiMatch";
 
@@ -29,13 +29,30 @@ export const CATALOG: Emoji[] = emojibase
         .map((skin) => skin.unicode)
         .filter((form) => new Set(form.match(TONE)).size === 1),
     ].flatMap((form) => reactionKey(form) ?? []),
-    keys: keysOf(label, [shortcodes[hexcode] ?? []].flat(), tags),
+    keys: keysOf(
+      label,
+      [
+        shortcodes[hexcode] ?? [],
+        meaningsOf(reactionKey(unicode) ?? ""),
+      ].flat(),
+      tags,
+    ),
   }))
   .filter(({ forms }) => forms.length > 0);
 
+/** With or without a nose. */
+const spellingOf = (emoticon: string) => emoticon.replace(/(.)-(.)$/, "$1$2");
+
+const EMOTICONS = new Map(
+  emojibase.flatMap(({ emoticon = [], unicode }) =>
+    [emoticon].flat().map((typed) => [typed, unicode]),
+  ),
+);
+
 /** Best first: by how well the words match, and how much the emoji is used. */
 export function searchEmoji(query: string): Emoji[] {
-  const pasted = reactionKey(query.trim());
+  const typed = query.trim();
+  const pasted = reactionKey(EMOTICONS.get(spellingOf(typed)) ?? typed);
   if (pasted) return CATALOG.filter(({ forms }) => forms.includes(pasted));
   const terms = wordsOf(query);
   return CATALOG.flatMap((emoji) => {

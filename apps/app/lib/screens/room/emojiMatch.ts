@@ -19,6 +19,8 @@ const WEIGHT: Record<keyof EmojiKeys, number> = {
 /** Against the whole word, what another form of it earns, and at most its start. */
 const INFLECTED = 0.9;
 const UNFINISHED = 0.5;
+/** Part of what people say, as in "thank you", and of hardly any tag. */
+const FILLERS = new Set("a an the i im you so very much".split(" "));
 
 /** Without case, accents or punctuation, except what names an emoji, such as "+1". */
 export const wordsOf = (text: string): string[] =>
@@ -65,11 +67,13 @@ function bestScore(term: string, keys: EmojiKeys, kinds: (keyof EmojiKeys)[]) {
   return best;
 }
 
-/** Zero unless the terms spell one of the emoji's phrases, or each matches one of its words. */
+/** Zero unless the terms spell one of the emoji's phrases, or each that tells anything matches one of its words. */
 export function matchScore(terms: string[], keys: EmojiKeys): number {
   if (terms.length === 0) return 0;
+  const telling = terms.filter((term) => !FILLERS.has(term));
+  const needed = telling.length > 0 ? telling : terms;
   return Math.max(
     bestScore(terms.join(""), keys, ["name", "subject", "shortcodes"]),
-    Math.min(...terms.map((term) => bestScore(term, keys, ["words", "tags"]))),
+    Math.min(...needed.map((term) => bestScore(term, keys, ["words", "tags"]))),
   );
 }
