@@ -4,14 +4,20 @@ import { account } from "../../state/account";
 import { editDraft, saveDrafts } from "../../state/drafts";
 import { useLifecycle } from "../../state/lifecycle";
 import { useChat } from "./chat";
+import type { Conversation } from "@alcove/client";
 
 /** Counted from the first unsaved change, so that steady typing is saved too. */
 const SAVE_WITHIN_MS = 250;
 
+/** `savedText` is from when the room opened, and the composer goes while it is read-only. */
+const typedIn = new WeakMap<Conversation, string>();
+
 /** The composer's text, saved as the room's draft while it changes and on leaving. */
 export function useDraft() {
   const { messenger, room, conversation } = useChat();
-  const [text, setText] = useState(conversation.store.getState().savedText);
+  const [text, setText] = useState(
+    typedIn.get(conversation) ?? conversation.store.getState().savedText,
+  );
   const latest = useRef(text);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isActive = useLifecycle((state) => state.isActive);
@@ -28,6 +34,7 @@ export function useDraft() {
 
   function show(typed: string): void {
     latest.current = typed;
+    typedIn.set(conversation, typed);
     setText(typed);
   }
 
