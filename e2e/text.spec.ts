@@ -138,6 +138,7 @@ test("dates follow a change of time zone, and midnight", async ({
   await sara.say(roomId, "hello");
   const [{ sentAt }] = await sara.messages(roomId);
   await page.clock.setFixedTime(sentAt);
+  await ann.choose("hello", "Info");
 
   // These are 25 hours apart, so the message moves to another day.
   for (const timeZone of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
@@ -147,6 +148,7 @@ test("dates follow a change of time zone, and midnight", async ({
     });
     await expect(ann.message("hello")).toContainText(time);
     await expect(row).toContainText(time);
+    await expect(page.getByRole("dialog")).toContainText(time);
     await ann.sees("Today");
   }
 

@@ -10,6 +10,7 @@ import {
 } from "../../components/layout";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
+import { useCalendar } from "../../state/calendar";
 import { explain, moment, timeOfDay, who } from "../../wording";
 import { reportReads } from "./readReport";
 import { useMessage } from "./useMessage";
@@ -113,6 +114,7 @@ function ReadBy({
 
 export function MessageInfo({ chat, id }: Props) {
   const row = useMessage(chat, id);
+  useCalendar();
   if (!row)
     return (
       <Dialog isSheet title="Message info">
