@@ -100,6 +100,9 @@ test("a finger scrolls onboarding, restore, the lock and settings", async ({
   await bo.press("Create identity");
   await dragFrom(bo, bo.button("I've written them down"));
   await page.setViewportSize(ON_ITS_SIDE);
+  await bo.press("Change");
+  await dragFrom(bo, bo.text("Choose your server"));
+  await bo.press("Continue");
   const asked = await bo.writeDownPhrase();
   await dragFrom(bo, bo.field(`Word ${asked[1]}`));
   for (const number of asked)
@@ -107,6 +110,7 @@ test("a finger scrolls onboarding, restore, the lock and settings", async ({
   await bo.press("Continue");
   await bo.choosePin();
   await bo.sees("Join this room?");
+  await dragFrom(bo, bo.text(/^Only this room's members/));
   await bo.press("Close");
   await expect(page).toHaveURL(`${bo.server}/`);
   await dragFrom(bo, bo.button("Paste invite"));
@@ -146,6 +150,11 @@ test("a finger scrolls the room list, and every screen and sheet of a room", asy
 
   await expect(me.text(/^Restoring/)).toHaveCount(0);
   await dragFrom(me, page.getByTestId("room-row").nth(2));
+  await page.setViewportSize(ON_ITS_SIDE);
+  await me.press("New room");
+  await dragFrom(me, me.button("New one-to-one"));
+  await me.press("Close");
+  await page.setViewportSize(UPRIGHT);
   await ann.say(roomId, "hello");
   await me.openRoom("Garden");
   await me.press("Invite");
