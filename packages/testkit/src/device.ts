@@ -225,6 +225,7 @@ export class Device {
       viewportHeight: SCREEN_HEIGHT,
     };
     position.scrolled(-position.laidOut(layout));
+    position.laidOut(layout);
     position.painted();
     conversation.attend("away");
     await this.room(roomId).transact(() => undefined, "quietly");
