@@ -1,10 +1,11 @@
 // More seeds: SEEDS=100 pnpm run test:e2e seededReading
 import { createHash } from "node:crypto";
+import { sealByHand, sendByHand } from "@alcove/testkit";
 import { expect } from "./support/fixtures";
 import { test } from "./support/reader";
 
 const SEEDS = Number(process.env.SEEDS ?? 3);
-const STEPS_PER_SEED = 12;
+const STEPS_PER_SEED = 14;
 
 function dice(seed) {
   let draws = 0;
@@ -44,6 +45,35 @@ const STEPS = {
   async arrive(reading, roll) {
     await reading.write([1, 1, 4, 50][roll(4)]);
     return "watched";
+  },
+  async delete(reading) {
+    const { ann, roomId } = reading;
+    const ref = await ann.say(roomId, "oops");
+    await reading.write(2);
+    await ann.in(roomId).deleteMessage(ref);
+    await ann.settled(roomId);
+    return "watched";
+  },
+  async expire(reading) {
+    const { ann, bo, roomId } = reading;
+    const body = { type: "text", text: "brief" };
+    const expiry = { expiresAt: Date.now() + 1500 };
+    const { bytes } = await sealByHand(ann, roomId, body, expiry);
+    await sendByHand(ann, roomId, bytes);
+    await reading.write(2);
+    await bo.page.waitForTimeout(1500);
+    await expect(bo.message("brief")).toHaveCount(0);
+    return "watched";
+  },
+  async wipe(reading) {
+    const { ann, bo, roomId } = reading;
+    await ann.in(roomId).wipe();
+    reading.wiped = reading.last;
+    await bo.seesTexts([]);
+    await bo.page.context().setOffline(true);
+    await reading.write(2000);
+    await bo.page.context().setOffline(false);
+    return "returned";
   },
   async goToLatest(reading) {
     if (!(await reading.button.isVisible())) return "watched";
@@ -96,6 +126,13 @@ const STEPS = {
     ({ bo }) => bo.page.reload(),
     ({ bo }) => bo.enterPin(),
   ),
+  restore: absence(
+    ({ bo }) => bo.page.goto("about:blank"),
+    async (reading) => {
+      await reading.restore();
+      await reading.bo.finger.tap(reading.bo.page.getByTestId("room-row"));
+    },
+  ),
 };
 const CHOICES = [
   ...Object.keys(STEPS),
@@ -105,7 +142,7 @@ const CHOICES = [
   "goToLatest",
 ];
 const STAYS = ["offline", "menu"];
-const REOPENS = ["list", "locked"];
+const REOPENS = ["list", "locked", "restore", "wipe"];
 
 for (let seed = 1; seed <= SEEDS; seed++)
   test(`the sender is told what was in the viewport, seed ${seed}`, async ({
@@ -131,6 +168,7 @@ for (let seed = 1; seed <= SEEDS; seed++)
           .toBe(reading.last);
         const now = await reading.atRest();
 
+        told = Math.max(told, reading.wiped);
         const reopened = REOPENS.includes(name);
         if (did === "returned" && (wasAtEnd || reopened))
           await reading.expectUnreadLineAt(told + 1);
@@ -138,6 +176,8 @@ for (let seed = 1; seed <= SEEDS; seed++)
           did === "passed" ||
           (did === "watched" && mayBeAtEnd) ||
           (did === "returned" && (mayBeAtEnd || !STAYS.includes(name)));
+        if (did === "returned" && !reopened && before.inView.at(-1) < told - 1)
+          expect(now.inView).toEqual(before.inView);
         if (!mayMove) expect(now.jumps).toEqual([]);
         if (did === "passed" || (did === "watched" && wasAtEnd))
           expect(await reading.isAtEnd()).toBe(true);

@@ -20,6 +20,8 @@ export function uneven(number: number): string {
 export class Reading {
   /** By number. */
   readonly refs: MessageRef[] = [];
+  /** The last number that a wipe has taken. */
+  wiped = -1;
 
   constructor(
     readonly ann: Device,
@@ -56,20 +58,46 @@ export class Reading {
   }
 
   /** Bo opens the invite, with no identity yet. */
-  async join(): Promise<void> {
+  async join(beforeEntering = () => {}): Promise<void> {
     const { bo } = this;
     const invite = { ...this.ann.invite(this.roomId), server: this.link.url };
     await bo.page.goto(writeInvite(invite, "web"));
     await bo.press("Continue in the browser");
     await bo.finishCreating();
+    await expect(bo.field("Your name in this room")).toBeVisible();
+    beforeEntering();
     await bo.acceptInvite("Bo");
+  }
+
+  /** Bo joins, reads `count` messages as they arrive, and is at the end. */
+  async catchUp(count = 30): Promise<void> {
+    await this.join();
+    await this.bo.sees("You joined");
+    await this.write(count);
+    await expect.poll(() => this.told()).toBe(this.last);
+    await this.atRest();
+  }
+
+  /** Bo's browser loses its data, and he restores from the phrase. */
+  async restore(): Promise<void> {
+    const { page, server, words } = this.bo;
+    await page.goto(`${server}/manifest.json`);
+    const session = await page.context().newCDPSession(page);
+    await session.send("Storage.clearDataForOrigin", {
+      origin: server,
+      storageTypes: "indexeddb,local_storage",
+    });
+    await this.bo.restore(words);
   }
 
   /** The last message that Ann is told Bo has read; -1 for none. */
   async told(): Promise<number> {
     const { markers } = await this.ann.room(this.roomId).state();
     const seq = Object.values(markers.value)[0]?.seq ?? 0;
-    return this.refs.findLastIndex((ref) => ref.seq <= seq);
+    return Math.max(
+      this.wiped,
+      this.refs.findLastIndex((ref) => ref.seq <= seq),
+    );
   }
 
   /** The number on the button. */

@@ -10,12 +10,12 @@ import { TimelineWindow } from "./window";
 import type { Draft } from "../room/model";
 import type { Room } from "../room/room";
 import type { RoomState } from "../room/state";
-import type { Attention } from "./position";
+import type { Attention, Destination } from "./position";
 import type { Quote, Row } from "./rows";
 import type { MessageRef } from "@alcove/protocol";
 
-/** A message that took longer was held up, as by a frozen tab, and is not live. */
-const FRESH_MS = 10_000;
+/** A message that took longer to arrive is not live. */
+const LATE_MS = 4000;
 /** Scrolling reads something in every frame, and each save builds the rows again. */
 const MARK_EVERY_MS = 200;
 
@@ -26,9 +26,11 @@ export interface ConversationView {
   hasNewer: boolean;
   /** Older history is still on its way from the server. */
   isBackfilling: boolean;
-  isAtEnd: boolean;
-  /** The reply that the last jump to a quote started from. */
-  returnTo: MessageRef | null;
+  /** Some unread messages may be among it, so the count is not known. */
+  isIncomplete: boolean;
+  /** A jump is waiting for it. */
+  isSeeking: boolean;
+  destination: Destination | null;
   /** Grows whenever the list must ask `position` again where it stands. */
   revision: number;
   /** As it was stored when the room was opened. */
@@ -44,8 +46,9 @@ export class Conversation {
     hasOlder: false,
     hasNewer: false,
     isBackfilling: false,
-    isAtEnd: true,
-    returnTo: null,
+    isIncomplete: false,
+    isSeeking: false,
+    destination: null,
     revision: 0,
     savedText: "",
     replyTo: null,
@@ -56,6 +59,7 @@ export class Conversation {
   private attention: Attention = "away";
   private isLoading = false;
   private isMarking = false;
+  private latestSeq = 0;
   private marked: MessageRef | null = null;
   private readonly asked = new Set<number>();
   private readonly observer = (state: RoomState) => this.refresh(state);
@@ -103,22 +107,37 @@ export class Conversation {
     }, "quietly");
   }
 
-  /** Shows a message. `from` is the reply whose quote led there. */
-  async jumpTo(ref: MessageRef, from?: MessageRef): Promise<void> {
+  /** `from` is the reply whose quote led there. False if the reader moved on first. */
+  async jumpTo(ref: MessageRef, from?: MessageRef): Promise<boolean> {
     const { room, position } = this;
     const seq = ref.seq || Infinity;
     const go = () => position.goTo(ref, from);
-    if (position.rows.some((row) => row.key === ref.id)) return go();
-    while (seq <= room.summary.value.backfill) {
-      if (!room.session?.isLive) throw new Problem("unreachable");
-      await room.session.pager.fetchOlder();
+    if (position.rows.some((row) => row.key === ref.id)) {
+      go();
+      return true;
     }
-    await room.transact((state) => this.refresh(state, seq, go), "quietly");
+    const sought = { ...ref };
+    const isSought = () => position.sought === sought;
+    position.seek(sought);
+    try {
+      while (isSought() && seq <= room.summary.value.backfill) {
+        if (!room.session?.isLive) throw new Problem("unreachable");
+        await room.session.pager.fetchOlder();
+      }
+      return await room.transact(async (state) => {
+        if (!isSought()) return false;
+        await this.refresh(state, seq, go);
+        return true;
+      }, "quietly");
+    } finally {
+      if (isSought()) position.seek(null);
+    }
   }
 
   /** Shows the end, and counts all before it as read. */
   async goToLatest(): Promise<void> {
     const go = () => this.position.goToLatest();
+    this.position.seek(null);
     if (!this.store.getState().hasNewer) return go();
     await this.room.transact(
       (state) => this.refresh(state, Infinity, go),
@@ -163,6 +182,8 @@ export class Conversation {
     const link = session?.isLive ? "live" : isSyncing ? "syncing" : "offline";
 
     const unread = await findFirstUnread(state, position.read?.seq ?? 0);
+    const news = await findFirstUnread(state, this.latestSeq);
+    this.latestSeq = latest?.seq ?? 0;
     const isWhole = backfill <= (read?.seq ?? 0);
     if (!view.isReady || position.isWaiting)
       around ??= (isWhole && unread?.seq) || Infinity;
@@ -185,10 +206,8 @@ export class Conversation {
       backfill,
       latest,
       readSeq: read?.seq ?? 0,
-      firstUnread: unread && {
-        seq: unread.seq,
-        isFresh: state.serverNow() - unread.sentAt < FRESH_MS,
-      },
+      firstUnread: unread?.seq ?? null,
+      isLate: !!news && state.serverNow() - news.sentAt > LATE_MS,
       link,
     });
     then?.();
@@ -204,10 +223,18 @@ export class Conversation {
 
   /** Shows, saves and loads what the position has decided. */
   private obey(): void {
-    const { rows, isAtEnd, trail, revision } = this.position;
+    const { rows, isIncomplete, sought, destination, revision } = this.position;
     const view = this.store.getState();
-    const returnTo = trail.at(-1) ?? null;
-    const next = { ...view, rows, isAtEnd, returnTo, revision };
+    const isSeeking =
+      sought !== null && sought.seq <= this.room.summary.value.backfill;
+    const next = {
+      ...view,
+      rows,
+      isIncomplete,
+      isSeeking,
+      destination,
+      revision,
+    };
     if (!shallowEqual(next, view)) this.store.setState(next);
     this.saveMarker();
     this.loadWanted();

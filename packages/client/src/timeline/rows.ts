@@ -74,6 +74,9 @@ export type Row =
 
 export const UNREAD_KEY = "unread";
 
+export const isSent = (row: Row): row is MessageRow =>
+  row.kind === "message" && row.ref.seq > 0;
+
 /** Where a row stands in the log: after it all if queued, and null for a header. */
 export function seqOf(row: Row): number | null {
   if (row.kind === "message") return row.ref.seq || Infinity;

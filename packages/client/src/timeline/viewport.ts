@@ -69,6 +69,12 @@ export class Viewport {
     return this.layout.boxes.slice(this.first, this.last + 1);
   }
 
+  get isDrawn(): boolean {
+    return this.boxes.every(
+      (box) => box.isMeasured || this.heightShown(box) <= 0,
+    );
+  }
+
   /** The rows that show enough to be read. */
   get legible(): Row[] {
     const most = Math.min(GLIMPSE, this.layout.viewportHeight / 2);
@@ -80,16 +86,22 @@ export class Viewport {
       .map(({ row }) => row);
   }
 
+  /** The `seq` from which rows can be read. */
+  get firstLegible(): number | undefined {
+    return this.legible.map(seqOf).find((seq) => seq !== null);
+  }
+
   /** The rows to hold on to, the steadiest first. */
   get anchors(): Anchor[] {
     const eye = this.top + this.layout.viewportHeight / 4;
-    // Messages arrive above a queued one.
-    const rank = ({ row, top, height }: Box) =>
-      Number(top + height < eye) + 2 * Number(seqOf(row) === Infinity);
+    // Messages arrive above a queued one, and a guessed height will change.
+    const rank = ({ row, top, height, isMeasured }: Box) =>
+      Number(top + height < eye) +
+      2 * Number(seqOf(row) === Infinity) +
+      4 * Number(!isMeasured);
     // Headers come and go, so where only they show, the next rows serve.
     return this.layout.boxes
       .slice(this.first, Math.max(this.last, this.first + 3) + 1)
-      .filter((box) => box.isMeasured)
       .sort((a, b) => rank(a) - rank(b))
       .flatMap(({ row, top }) => {
         const seq = seqOf(row);

@@ -5,27 +5,47 @@ import { Badge } from "../../components/layout";
 import { useMessengerView } from "../../state/account";
 import { radius, space, themedStyles } from "../../theme";
 import { useChat } from "./chat";
+import type { IconName } from "../../components/Icon";
 
-/** Leads back to the reply that a jump started from, or else to the latest message. */
+interface Way {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+/** Leads to the latest message, to unread ones above, or back to a reply. */
 export function ReturnButton() {
   const styles = useStyles();
   const chat = useChat();
-  const isAtEnd = useStore(chat.conversation.store, (view) => view.isAtEnd);
-  const reply = useStore(chat.conversation.store, (view) => view.returnTo);
-  const unread = useMessengerView(
-    (view) => view.rooms.find(({ id }) => id === chat.room.id)?.unread ?? 0,
+  const { store, position } = chat.conversation;
+  const destination = useStore(store, (view) => view.destination);
+  const isCounted = useStore(store, (view) => !view.isIncomplete);
+  const unread = useMessengerView(({ rooms }) =>
+    isCounted ? (rooms.find(({ id }) => id === chat.room.id)?.unread ?? 0) : 0,
   );
-  if (isAtEnd) return null;
-  const latest = unread > 0 ? `Go to latest, ${unread} unread` : "Go to latest";
+  if (!destination) return null;
+  const count = unread > 0 ? `, ${unread} unread` : "";
+  const way: Way =
+    destination === "latest"
+      ? {
+          icon: "chevron-down",
+          label: `Go to latest${count}`,
+          onPress: () => chat.goToLatest(),
+        }
+      : destination === "unread"
+        ? {
+            icon: "chevron-up",
+            label: `Go to the first unread${count}`,
+            onPress: () => position.goToUnread(),
+          }
+        : {
+            icon: "return-down-back",
+            label: "Back to the reply",
+            onPress: () => chat.show(destination),
+          };
   return (
     <View style={styles.return}>
-      <IconButton
-        icon={reply ? "return-down-back" : "chevron-down"}
-        tone="ink"
-        label={reply ? "Back to the reply" : latest}
-        onPress={() => (reply ? chat.show(reply) : chat.goToLatest())}
-        style={styles.wash}
-      />
+      <IconButton {...way} tone="ink" style={styles.wash} />
       {unread > 0 && (
         <View aria-hidden style={styles.count}>
           <Badge count={unread} />

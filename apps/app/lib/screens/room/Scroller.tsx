@@ -12,7 +12,10 @@ const FOLLOW_MARKER = { minIndexForVisible: 0 };
 
 export const DriverContext = createContext<ListDriver | null>(null);
 
-/** The timeline's scroll view. Its height and the rows' place in it are the driver's. */
+/**
+ * The timeline's scroll view. Its height and the rows' place in it are the
+ * driver's, so FlashList gets neither its events nor its ref.
+ */
 export function Scroller({ children }: ScrollViewProps) {
   const driver = useContext(DriverContext);
   if (!driver) throw new Error("This part belongs inside a timeline.");
@@ -30,6 +33,10 @@ export function Scroller({ children }: ScrollViewProps) {
       ref={view}
       testID="timeline"
       onScroll={({ nativeEvent }) => driver.scrolled(nativeEvent)}
+      onTouchStart={() => driver.touched(true)}
+      onTouchEnd={() => driver.touched(false)}
+      onTouchCancel={() => driver.touched(false)}
+      onFocus={driver.focused}
       scrollEventThrottle={1}
       maintainVisibleContentPosition={FOLLOW_MARKER}
       // The top of the area is empty space, not the first message.

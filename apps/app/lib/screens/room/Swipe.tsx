@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Animated, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Icon } from "../../components/Icon";
@@ -19,17 +19,20 @@ interface Props {
 export function Swipe({ id, isEnabled, onSwipe, children }: Props) {
   const styles = useStyles();
   const [pull] = useState(() => new Animated.Value(0));
+  // The list may give this row another message before the finger lifts.
+  const begun = useRef(onSwipe);
   const gesture = usePanGesture({
     testID: `swipe-${id}`,
     enabled: isEnabled,
     disableReanimated: true,
     activeOffsetX: space.lg,
     failOffsetY: [-space.md, space.md],
+    onBegin: () => void (begun.current = onSwipe),
     onUpdate: ({ translationX }) =>
       pull.setValue(Math.max(0, Math.min(translationX, FURTHEST))),
     onDeactivate({ translationX, canceled }) {
       springTo(pull, 0);
-      if (!canceled && translationX >= TRIGGER) onSwipe();
+      if (!canceled && translationX >= TRIGGER) begun.current();
     },
   });
   const opacity = pull.interpolate({

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { EmptyState, Waiting } from "../../components/layout";
+import { radius, space, themedStyles } from "../../theme";
 import { useChat } from "./chat";
 import { HEADER_HEIGHT, ListDriver } from "./listDriver";
 import { ReturnButton } from "./ReturnButton";
@@ -75,12 +76,36 @@ function NoRows() {
   );
 }
 
+function Seeking() {
+  const styles = useStyles();
+  return (
+    useStore(useChat().conversation.store, (view) => view.isSeeking) && (
+      <View style={styles.seeking}>
+        <Waiting label="Fetching the original…" />
+      </View>
+    )
+  );
+}
+
 export function Timeline() {
   const rows = useStore(useChat().conversation.store, (view) => view.rows);
   return (
     <>
       {rows.length > 0 ? <List rows={rows} /> : <NoRows />}
+      <Seeking />
       <ReturnButton />
     </>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  seeking: {
+    position: "absolute",
+    top: space.md,
+    alignSelf: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: palette.page,
+    boxShadow: `0 4px 16px -4px ${palette.scrim}`,
+  },
+}));

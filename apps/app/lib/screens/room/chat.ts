@@ -44,7 +44,7 @@ export class Chat {
   /** Jumps to a message and lights it up. `from` is the reply whose quote led there. */
   async show(ref: MessageRef, from?: MessageRef): Promise<void> {
     try {
-      await this.conversation.jumpTo(ref, from);
+      if (!(await this.conversation.jumpTo(ref, from))) return;
     } catch (error) {
       return toastFailure(error);
     }
