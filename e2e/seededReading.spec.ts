@@ -16,11 +16,14 @@ function dice(seed) {
 
 const tap = ({ bo }, name) => bo.finger.tap(bo.button(name).last());
 
+/** What is still on its way when the reader returns is live, and not missed. */
+const arrived = ({ bo }) => bo.page.waitForTimeout(1500);
+
 /** Leaves, lets messages arrive, and returns. */
 const absence = (leave, back) => async (reading, roll) => {
   await leave(reading);
   await reading.write([1, 3, 25, 300][roll(4)]);
-  await reading.bo.page.waitForTimeout(roll(600));
+  await arrived(reading);
   await back(reading);
   return "returned";
 };
@@ -96,7 +99,7 @@ const STEPS = {
     );
     await expect(reading.bo.button("Reply")).toBeVisible();
     await reading.write([1, 30][roll(2)]);
-    await reading.bo.page.waitForTimeout(400);
+    await arrived(reading);
     await reading.bo.page.keyboard.press("Escape");
     return "returned";
   },

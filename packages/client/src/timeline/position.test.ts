@@ -1,27 +1,21 @@
 import * as fc from "fast-check";
 import { Scene } from "./test/scene";
 
-const sync = (scene, work) => {
-  scene.link = "syncing";
-  work();
-  scene.refresh();
-  scene.link = "live";
-};
-
 /**
  * Each returns what the screen may do: "moves" as the reader asked, "returns"
  * to what they missed, "follows" the end, or else stay still.
  */
 const STEPS = {
   arrive(scene, amount) {
+    if (scene.link !== "live") return;
     const follows = scene.isAtEnd;
     const losesHold = scene.isAmongQueued;
-    scene.link = "live";
     scene.add(amount % 7 ? 1 + (amount % 3) : amount % 150);
     scene.refresh();
     return follows ? "follows" : losesHold && "moves";
   },
   arriveLate(scene, amount) {
+    if (scene.link !== "live") return;
     const returns = scene.isAtEnd || scene.isAmongQueued;
     scene.isLate = true;
     scene.add(1 + (amount % 60));
@@ -31,8 +25,13 @@ const STEPS = {
   },
   catchUp(scene, amount) {
     const returns = scene.isAtEnd || scene.isAmongQueued;
-    sync(scene, () => scene.add(1 + (amount % 400)));
-    return returns && "returns";
+    const wasInSync = scene.link === "live";
+    scene.link = "syncing";
+    scene.add(1 + (amount % 400));
+    scene.refresh();
+    scene.link = "live";
+    scene.refresh();
+    return wasInSync ? returns && "returns" : "moves";
   },
   arriveUnderFinger(scene, amount) {
     const { isAtEnd, screen } = scene;
@@ -316,4 +315,18 @@ test("scrolling before a jump passes nothing after it", () => {
   position.goTo(scene.messages[35]);
   scene.settle();
   expect([scene.marker, position.destination]).toEqual([marker, "unread"]);
+});
+
+test("opened before sync ends, the line stays above the few that were here first", () => {
+  const scene = roomWith(96, 0);
+  scene.add(2);
+  const [first] = scene.unread;
+  scene.link = "offline";
+  take(scene, "lock");
+  scene.link = "syncing";
+  scene.add(50);
+  scene.refresh();
+  scene.settle();
+  expect(underLine(scene)).toBe(first.id);
+  expect(scene.screen.get("unread")).toBe(96);
 });

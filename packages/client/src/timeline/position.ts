@@ -162,7 +162,10 @@ export class ReadingPosition {
     this.trail = this.trail.filter(({ id }) =>
       legible.every((row) => row.key !== id),
     );
-    const isDone = !this.hasUnread && !this.snapshot.hasNewer;
+    const { hasNewer, link } = this.snapshot;
+    // Until the room is in sync, more may belong under the same line.
+    const awaitsMore = this.target === "unread" && link !== "live";
+    const isDone = !this.hasUnread && !hasNewer && !awaitsMore;
     if (this.target === "end") {
       // A burst goes on by another screenful.
       if (this.readSeq > readSeq && distanceToEnd > this.endGap)
@@ -335,7 +338,11 @@ export class ReadingPosition {
       return Math.min(endOf(layout) - this.endGap, unseen ?? Infinity);
     }
     const line = topOf((row) => row.key === UNREAD_KEY);
-    return this.target === "unread" && this.isMoving && line !== undefined
+    // A line that the end kept low rises as the rest comes in.
+    const isLow = mayFollow && (this.viewport?.distanceToEnd ?? 0) <= 0;
+    return this.target === "unread" &&
+      (this.isMoving || isLow) &&
+      line !== undefined
       ? line - Math.min(ABOVE_LINE, Math.round(layout.viewportHeight / 5))
       : topFor(layout, this.anchors);
   }
