@@ -17,11 +17,19 @@ test("arrivals take no message from under a finger", async ({ reading }) => {
   await expect(reading.message(105)).toBeInViewport();
 });
 
-test("Go to latest outlasts a fling, and a stalled link's backlog is not live", async ({
+test("Go to latest outlasts a fling but not the wheel, and a stalled link's backlog is not live", async ({
   reading,
 }) => {
   await reading.catchUp(100);
-  await reading.scroll(-400);
+  const { mouse } = reading.bo.page;
+  await mouse.move(70, 400);
+  for (let turn = 0; turn < 20; turn++) {
+    await mouse.wheel(0, -40);
+    if (turn === 9) await reading.button.dispatchEvent("click");
+  }
+  await reading.atRest();
+  expect(await reading.isAtEnd()).toBe(false);
+
   await reading.scroll(-540, { flings: true, stride: 90 });
   // A tap would stop the fling in Chromium, which it does not on iOS.
   await reading.button.dispatchEvent("click");
@@ -45,6 +53,9 @@ test("a room that is loading shows no count, and a send calls off a jump that wa
   await reading.join(() => (link.roundTripMs = 1500));
   await bo.sees("Loading messages…");
   await expect(reading.button).toHaveAccessibleName("Go to latest");
+  await expect(
+    bo.page.getByTestId("room-row").locator("[aria-label^='At least']"),
+  ).toBeAttached();
   await bo.finger.tap(reading.button);
   await bo.finger.tap(bo.button(/^Go to the original/));
   await bo.sees("Fetching the original…");
@@ -62,7 +73,10 @@ test("focus that leaps ahead reads nothing, and the button leads back up", async
   await reading.write(200, () => "");
   await reading.join();
   await reading.expectUnreadLineAt(0);
-  await reading.scroll(40);
+  await reading.bo.finger.tap(reading.message(3));
+  await reading.atRest();
+  await bo.page.mouse.move(70, 400);
+  await bo.page.mouse.wheel(0, 1100);
   const told = await reading.expectReadToTheFold();
   await bo.page.setViewportSize({ width: 390, height: 260 });
   await reading.atRest();

@@ -14,6 +14,8 @@ export interface RoomListing {
   title: string;
   preview: Preview | null;
   unread: number;
+  /** More may be among the history that has yet to be fetched. */
+  isUnreadPartial: boolean;
   activityAt: number;
   /** Why the room is read-only. */
   refusal: ProblemCode | null;
@@ -34,6 +36,7 @@ function listingOf({ id, server, summary, host, session }: Room): RoomListing {
     title: title ?? host.backupEntry()?.title.text ?? "",
     preview: preview && !isPastExpiry(host, preview.expiresAt) ? preview : null,
     unread,
+    isUnreadPartial: progress.backfill > (progress.read?.seq ?? 0),
     activityAt,
     refusal,
     callers: session?.isLive ? session.callers.length : 0,

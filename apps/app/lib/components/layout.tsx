@@ -69,11 +69,21 @@ export function Avatar({ name }: { name: string }) {
   );
 }
 
-export function Badge({ count }: { count: number }) {
+export function Badge({
+  count,
+  isPartial,
+}: {
+  count: number;
+  isPartial?: boolean;
+}) {
   return (
-    <View role="img" aria-label={`${count} unread`} style={useStyles().badge}>
+    <View
+      role="img"
+      aria-label={`${isPartial ? "At least " : ""}${count} unread`}
+      style={useStyles().badge}
+    >
       <Text variant="tag" style={{ color: usePalette().page }}>
-        {count > 999 ? "999+" : count}
+        {count > 999 || isPartial ? `${Math.min(count, 999)}+` : count}
       </Text>
     </View>
   );

@@ -16,6 +16,8 @@ import type { MessageRef } from "@alcove/protocol";
 
 /** A message that took longer to arrive is not live. */
 const LATE_MS = 4000;
+/** After this long without a late message, their backlog is all in. */
+const BACKLOG_GAP_MS = 1500;
 /** Scrolling reads something in every frame, and each save builds the rows again. */
 const MARK_EVERY_MS = 200;
 
@@ -26,8 +28,6 @@ export interface ConversationView {
   hasNewer: boolean;
   /** Older history is still on its way from the server. */
   isBackfilling: boolean;
-  /** Some unread messages may be among it, so the count is not known. */
-  isIncomplete: boolean;
   /** A jump is waiting for it. */
   isSeeking: boolean;
   destination: Destination | null;
@@ -46,7 +46,6 @@ export class Conversation {
     hasOlder: false,
     hasNewer: false,
     isBackfilling: false,
-    isIncomplete: false,
     isSeeking: false,
     destination: null,
     revision: 0,
@@ -60,6 +59,7 @@ export class Conversation {
   private isLoading = false;
   private isMarking = false;
   private latestSeq = 0;
+  private backlogTimer: ReturnType<typeof setTimeout> | undefined;
   private marked: MessageRef | null = null;
   private readonly asked = new Set<number>();
   private readonly observer = (state: RoomState) => this.refresh(state);
@@ -182,8 +182,7 @@ export class Conversation {
     const link = session?.isLive ? "live" : isSyncing ? "syncing" : "offline";
 
     const unread = await findFirstUnread(state, position.read?.seq ?? 0);
-    const news = await findFirstUnread(state, this.latestSeq);
-    this.latestSeq = latest?.seq ?? 0;
+    await this.timeArrivals(state);
     const isWhole = backfill <= (read?.seq ?? 0);
     if (!view.isReady || position.isWaiting)
       around ??= (isWhole && unread?.seq) || Infinity;
@@ -207,7 +206,7 @@ export class Conversation {
       latest,
       readSeq: read?.seq ?? 0,
       firstUnread: unread?.seq ?? null,
-      isLate: !!news && state.serverNow() - news.sentAt > LATE_MS,
+      isLate: this.backlogTimer !== undefined,
       link,
     });
     then?.();
@@ -221,20 +220,29 @@ export class Conversation {
     });
   }
 
+  /** A link that stalled without closing delivers its backlog as if it were live. */
+  private async timeArrivals(state: RoomState): Promise<void> {
+    const isLive = this.phase === "open" && this.room.session?.isLive;
+    const news = isLive && (await findFirstUnread(state, this.latestSeq));
+    this.latestSeq = state.summary.value.latest?.seq ?? 0;
+    if (!news) return;
+    clearTimeout(this.backlogTimer);
+    this.backlogTimer =
+      state.serverNow() - news.sentAt > LATE_MS
+        ? setTimeout(() => {
+            this.backlogTimer = undefined;
+            this.room.redraw();
+          }, BACKLOG_GAP_MS)
+        : undefined;
+  }
+
   /** Shows, saves and loads what the position has decided. */
   private obey(): void {
-    const { rows, isIncomplete, sought, destination, revision } = this.position;
+    const { rows, sought, destination, revision } = this.position;
     const view = this.store.getState();
-    const isSeeking =
-      sought !== null && sought.seq <= this.room.summary.value.backfill;
-    const next = {
-      ...view,
-      rows,
-      isIncomplete,
-      isSeeking,
-      destination,
-      revision,
-    };
+    const { backfill } = this.room.summary.value;
+    const isSeeking = (sought?.seq || Infinity) <= backfill;
+    const next = { ...view, rows, isSeeking, destination, revision };
     if (!shallowEqual(next, view)) this.store.setState(next);
     this.saveMarker();
     this.loadWanted();

@@ -21,6 +21,7 @@ const STEPS = {
     scene.add(1 + (amount % 60));
     scene.refresh();
     scene.isLate = false;
+    scene.refresh();
     return returns && "returns";
   },
   catchUp(scene, amount) {
@@ -329,4 +330,34 @@ test("opened before sync ends, the line stays above the few that were here first
   scene.settle();
   expect(underLine(scene)).toBe(first.id);
   expect(scene.screen.get("unread")).toBe(96);
+});
+
+test("a late backlog that comes in pieces stays under one line", () => {
+  const scene = roomWith(96, 0);
+  scene.isLate = true;
+  for (let pieces = 0; pieces < 60; pieces++) {
+    scene.add(1);
+    scene.refresh();
+    scene.settle();
+  }
+  expect(underLine(scene)).toBe(scene.messages[96].id);
+  expect(scene.unread.length).toBeGreaterThan(50);
+});
+
+test("focus passes nothing, and any scrolling calls off a jump that waits", () => {
+  const scene = roomWith(0, 300);
+  const { marker, position } = scene;
+  position.seek(scene.messages[200]);
+  position.scrolled(3000, "focus");
+  scene.settle();
+  expect([scene.marker, position.sought]).toEqual([marker, null]);
+});
+
+test("scrolling back to a reply forgets the way back to it", () => {
+  const scene = roomWith(200, 0);
+  const { position, messages } = scene;
+  position.goTo(messages[160], messages[170]);
+  scene.settle();
+  for (let drags = 0; drags < 10; drags++) take(scene, "scroll", 151);
+  expect(position.destination).toBe("latest");
 });

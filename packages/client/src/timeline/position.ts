@@ -162,9 +162,9 @@ export class ReadingPosition {
     this.trail = this.trail.filter(({ id }) =>
       legible.every((row) => row.key !== id),
     );
-    const { hasNewer, link } = this.snapshot;
-    // Until the room is in sync, more may belong under the same line.
-    const awaitsMore = this.target === "unread" && link !== "live";
+    const { hasNewer, link, isLate } = this.snapshot;
+    // Until a backlog is all in, more may belong under the same line.
+    const awaitsMore = this.target === "unread" && (link !== "live" || isLate);
     const isDone = !this.hasUnread && !hasNewer && !awaitsMore;
     if (this.target === "end") {
       // A burst goes on by another screenful.
@@ -176,11 +176,6 @@ export class ReadingPosition {
       this.trail = [];
     }
     this.changed();
-  }
-
-  /** Some of what follows the marker is not on this device yet. */
-  get isIncomplete(): boolean {
-    return this.snapshot.backfill > this.readSeq;
   }
 
   /** The first unread message is still on its way, and nothing is shown before it. */
@@ -225,6 +220,11 @@ export class ReadingPosition {
 
   private get isLooking(): boolean {
     return this.attention === "looking";
+  }
+
+  /** Some of what follows the marker is not on this device yet. */
+  private get isIncomplete(): boolean {
+    return this.snapshot.backfill > this.readSeq;
   }
 
   private get firstUnread(): number | null {

@@ -22,7 +22,7 @@ export interface Snapshot {
   readSeq: number;
   firstUnread: number | null;
   link: "live" | "syncing" | "offline";
-  /** What is new in it was held up on the way, as by a tunnel or a frozen tab. */
+  /** What has been arriving was held up on the way, as by a tunnel or a frozen tab. */
   isLate: boolean;
 }
 

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
 import { Badge } from "../../components/layout";
-import { useMessengerView } from "../../state/account";
+import { useRoom } from "../../state/useRoom";
 import { radius, space, themedStyles } from "../../theme";
 import { useChat } from "./chat";
 import type { IconName } from "../../components/Icon";
@@ -19,10 +19,8 @@ export function ReturnButton() {
   const chat = useChat();
   const { store, position } = chat.conversation;
   const destination = useStore(store, (view) => view.destination);
-  const isCounted = useStore(store, (view) => !view.isIncomplete);
-  const unread = useMessengerView(({ rooms }) =>
-    isCounted ? (rooms.find(({ id }) => id === chat.room.id)?.unread ?? 0) : 0,
-  );
+  const { listing } = useRoom(chat.room);
+  const unread = listing && !listing.isUnreadPartial ? listing.unread : 0;
   if (!destination) return null;
   const count = unread > 0 ? `, ${unread} unread` : "";
   const way: Way =
@@ -44,7 +42,12 @@ export function ReturnButton() {
             onPress: () => chat.show(destination),
           };
   return (
-    <View style={styles.return}>
+    <View
+      style={[
+        styles.return,
+        destination === "unread" ? styles.high : styles.low,
+      ]}
+    >
       <IconButton {...way} tone="ink" style={styles.wash} />
       {unread > 0 && (
         <View aria-hidden style={styles.count}>
@@ -59,11 +62,12 @@ const useStyles = themedStyles((palette) => ({
   return: {
     position: "absolute",
     right: space.lg,
-    bottom: space.md,
     borderRadius: radius.round,
     backgroundColor: palette.page,
     boxShadow: `0 4px 16px -4px ${palette.scrim}`,
   },
+  high: { top: space.xl },
+  low: { bottom: space.md },
   wash: { backgroundColor: palette.wash },
   count: {
     position: "absolute",

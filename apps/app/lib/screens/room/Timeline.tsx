@@ -104,6 +104,8 @@ const useStyles = themedStyles((palette) => ({
     top: space.md,
     alignSelf: "center",
     paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderColor: palette.border,
     borderRadius: radius.round,
     backgroundColor: palette.page,
     boxShadow: `0 4px 16px -4px ${palette.scrim}`,

@@ -52,8 +52,9 @@ export class ListDriver {
   private restTimer: ReturnType<typeof setTimeout> | undefined;
   private touchTimer: ReturnType<typeof setTimeout> | undefined;
   private isPainting = false;
-  /** Who the next scroll event is from. A fling that a jump overtook is from nobody. */
-  private scrolledBy: "reader" | "focus" | null = "reader";
+  private scrolledBy: "reader" | "focus" = "reader";
+  /** What a finger left running. Once a jump has overtaken it, it moves nothing. */
+  private fling: "none" | "running" | "overtaken" = "none";
 
   constructor(private readonly conversation: Conversation) {}
 
@@ -62,7 +63,8 @@ export class ListDriver {
     const { store, position } = this.conversation;
     const unsubscribe = store.subscribe((now, before) => {
       if (now.revision === before.revision) return;
-      if (position.isMoving && this.motion === "moving") this.scrolledBy = null;
+      if (position.isMoving && this.fling === "running")
+        this.fling = "overtaken";
       // Not at once: a frame that has just been counted as read must be drawn.
       setTimeout(() => this.sync());
     });
@@ -81,7 +83,11 @@ export class ListDriver {
 
   readonly loaded = (): void => this.rest();
 
-  readonly focused = (): void => void (this.scrolledBy &&= "focus");
+  /** A browser reports the scrolling that shows a focused control before the next frame. */
+  readonly focused = (): void => {
+    this.scrolledBy = "focus";
+    requestAnimationFrame(() => (this.scrolledBy = "reader"));
+  };
 
   readonly committed = (): void => {
     const list = this.list.current;
@@ -114,24 +120,22 @@ export class ListDriver {
     this.awaitRest();
     if (distance === 0) return;
     this.motion = "moving";
-    if (this.scrolledBy) {
+    if (this.fling !== "overtaken")
       this.conversation.position.scrolled(distance, this.scrolledBy);
-      this.scrolledBy = "reader";
-    }
     this.sync(distance > 0 ? "forward" : "backward");
   }
 
   touched(isDown: boolean): void {
     clearTimeout(this.touchTimer);
     this.conversation.position.touched(isDown);
+    this.fling = !isDown && this.motion === "moving" ? "running" : "none";
     if (!isDown) return this.sync();
-    this.scrolledBy = "reader";
     this.touchTimer = setTimeout(() => this.touched(false), LONGEST_TOUCH_MS);
   }
 
   private rest(): void {
     this.motion = "resting";
-    this.scrolledBy ??= "reader";
+    this.fling = "none";
     const distance = this.scroller.rest();
     if (distance !== 0) this.conversation.position.scrolled(distance);
     this.sync();

@@ -105,7 +105,9 @@ export const RoomRow = memo(function RoomRow({
               </Text>
             </Line>
           )}
-          {room.unread > 0 && <Badge count={room.unread} />}
+          {room.unread > 0 && (
+            <Badge count={room.unread} isPartial={room.isUnreadPartial} />
+          )}
         </Line>
       </Column>
     </Tap>
