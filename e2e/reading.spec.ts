@@ -126,6 +126,9 @@ for (const loss of ["is wiped", "all expires"])
     await reading.join();
     await bo.press("Back");
     await actions.changeSetting({ type: "retention", value: "1d" });
+    // Leaves no line that would outlast the messages.
+    await ann.settled(roomId);
+    await actions.wipe();
     for (let number = 0; number < 60; number++) {
       reading.refs.push(await ann.say(roomId, `#${number}`));
       if (number !== 29) continue;
