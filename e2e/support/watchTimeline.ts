@@ -2,6 +2,8 @@
 export interface TimelineLog {
   /** Those whose text was in the viewport while the page was in front and uncovered. */
   seen: number[];
+  /** Those that a fling carried past between two frames, more than a screen apart. */
+  outrun: number[];
   /** Those in the viewport now, top first. */
   inView: number[];
   /** Each time that rows moved by more than the scroller was moved from outside. */
@@ -19,6 +21,7 @@ declare global {
 /** Runs in the page. It goes by the DOM alone, and shares nothing with the app. */
 export function watchTimeline(): void {
   const seen = new Set<number>();
+  const outrun = new Set<number>();
   const jumps: string[] = [];
   let stillFor = 0;
   let before = { places: new Map<number, number>(), offset: 0 };
@@ -53,6 +56,11 @@ export function watchTimeline(): void {
 
     const offset = (list?.scrollTop ?? 0) - scripted;
     const pushed = offset - before.offset;
+    if (Math.abs(pushed) >= port.height && before.places.size && places.size) {
+      const ends = [...before.places.keys(), ...places.keys()];
+      for (let at = Math.min(...ends); at < Math.max(...ends); at++)
+        outrun.add(at);
+    }
     let isStill = places.size === before.places.size;
     let isKept = Math.abs(pushed) > port.height / 2 || before.places.size === 0;
     for (const [number, y] of places) {
@@ -70,6 +78,7 @@ export function watchTimeline(): void {
 
   window.timelineLog = () => ({
     seen: [...seen],
+    outrun: [...outrun],
     inView: [...before.places].sort((a, b) => a[1] - b[1]).map(([it]) => it),
     jumps: jumps.splice(0),
     stillFor,
