@@ -36,7 +36,6 @@ test("Go to latest outlasts a fling but not the wheel, and a stalled link's back
   await reading.atRest();
   expect(await reading.isAtEnd()).toBe(true);
 
-  // Well past the limit, since a busy browser learns the server's time late.
   reading.link.roundTripMs = 18_000;
   const first = await reading.write(300);
   await reading.bo.page.waitForTimeout(500);

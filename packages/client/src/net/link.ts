@@ -38,7 +38,11 @@ const REPLIES = {
 type WithoutRef<E> = E extends unknown ? Omit<E, "ref"> : never;
 type Question = WithoutRef<ClientEvent>;
 
+/** The time in a pong that took longer is too old to set a clock by. */
+const TIMELY_PONG_MS = 2000;
+
 interface Pending {
+  askedAt: number;
   expects: ServerEvent["type"];
   beat: number;
   resolve(event: ServerEvent): void;
@@ -72,7 +76,7 @@ export class Link {
   private answeredAt = 0;
 
   constructor(
-    ports: Ports,
+    private readonly ports: Ports,
     private readonly server: string,
     private readonly events: LinkEvents,
   ) {
@@ -103,7 +107,14 @@ export class Link {
       if (this.isClosed) return reject(new Problem("unreachable"));
       const ref = ++this.lastRef;
       const expects = REPLIES[question.type];
-      this.pending.set(ref, { expects, beat: this.beat, resolve, reject });
+      const askedAt = this.ports.clock.elapsed();
+      this.pending.set(ref, {
+        askedAt,
+        expects,
+        beat: this.beat,
+        resolve,
+        reject,
+      });
       if (this.outgoing.push(pack({ ...question, ref })) === 1)
         queueMicrotask(() => this.flush());
     }) as Promise<EventOf<(typeof REPLIES)[Q["type"]]>>;
@@ -175,13 +186,20 @@ export class Link {
   }
 
   private handle(event: ServerEvent): void {
-    if ("time" in event) this.events.time(event.time);
+    if ("time" in event && !this.wasHeldUp(event)) this.events.time(event.time);
     if (event.type === "hello") {
       if (this.challenge) return;
       this.challenge = event.challenge;
       this.events.opened();
     } else if ("ref" in event) this.settle(event);
     else this.events.news(event);
+  }
+
+  private wasHeldUp(event: EventOf<"hello" | "pong">): boolean {
+    const asked = event.type === "pong" && this.pending.get(event.ref);
+    return (
+      !!asked && this.ports.clock.elapsed() - asked.askedAt > TIMELY_PONG_MS
+    );
   }
 
   private settle(event: Extract<ServerEvent, { ref: unknown }>): void {

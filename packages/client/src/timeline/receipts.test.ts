@@ -149,3 +149,16 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
     world.server.rows("SELECT id FROM records WHERE kind = 'content'"),
   ).toHaveLength(1000);
 });
+
+test("a pong that was held up does not set the server's time back", async () => {
+  let wasHeld = false;
+  bo.wire.incoming = (event) => {
+    if (event.type !== "pong") return [event];
+    bo.elapsedOffsetMs += 9000;
+    wasHeld = true;
+    return [{ ...event, time: event.time - 9000 }];
+  };
+  await until(() => wasHeld);
+  const behindMs = Date.now() - bo.messenger.servers.now(world.server.url);
+  expect(behindMs).toBeLessThan(8000);
+});
