@@ -1,5 +1,5 @@
-import { problemCode } from "@alcove/client";
-import { isolate, LIMITS, tameLine } from "@alcove/protocol";
+import { errorCode } from "@alcove/client";
+import { isolate, LIMITS, sanitizeLine } from "@alcove/protocol";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
@@ -8,7 +8,7 @@ import { recordCrash } from "./state/crashLog";
 import type {
   LineRow,
   MessageRow,
-  ProblemCode,
+  ErrorCode,
   RoomListing,
 } from "@alcove/client";
 import type {
@@ -19,7 +19,7 @@ import type {
   Retention,
 } from "@alcove/protocol";
 
-export const PROBLEMS: Record<ProblemCode, string> = {
+export const ERROR_TEXT: Record<ErrorCode, string> = {
   unreachable: "Server unreachable",
   "not-alcove": "That address answers, but it isn't an Alcove server.",
   refused:
@@ -78,12 +78,12 @@ export const PROBLEMS: Record<ProblemCode, string> = {
 };
 
 /** A failure that is already in words for the user. */
-export class Complaint extends Error {}
+export class UserFacingError extends Error {}
 
 export function explain(error: unknown): string {
-  if (error instanceof Complaint) return error.message;
-  const code = problemCode(error);
-  if (code) return PROBLEMS[code];
+  if (error instanceof UserFacingError) return error.message;
+  const code = errorCode(error);
+  if (code) return ERROR_TEXT[code];
   recordCrash(error);
   return "Something went wrong. Please try again.";
 }
@@ -186,7 +186,7 @@ export function describeLine({ actor, subject, event }: LineRow): string {
   }
 }
 
-const quoted = (text: string) => `“${isolate(tameLine(text))}”`;
+const quoted = (text: string) => `“${isolate(sanitizeLine(text))}”`;
 
 // A formatter keeps the zone that it was made in, so this one is given local time as UTC.
 const clock = new Intl.DateTimeFormat(undefined, {

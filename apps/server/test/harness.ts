@@ -12,7 +12,7 @@ import type {
   Body,
   Bytes,
   EventOf,
-  Letter,
+  EnvelopeInput,
   MemberKeys,
   ServerEvent,
 } from "@alcove/protocol";
@@ -152,7 +152,7 @@ export async function foundedRoom(url: string, address?: string) {
   const seal = (
     sender: MemberKeys,
     body: Body,
-    changes: Partial<Letter> = {},
+    changes: Partial<EnvelopeInput> = {},
   ) =>
     protocol.sealEnvelope(crypto, {
       ...{ roomId, sender, epoch, body, salt: crypto.random(16) },
@@ -227,7 +227,7 @@ export async function foundedRoom(url: string, address?: string) {
   const attach = (
     sender: MemberKeys,
     blobId: string,
-    changes?: Partial<Letter>,
+    changes?: Partial<EnvelopeInput>,
   ) =>
     seal(
       sender,

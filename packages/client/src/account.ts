@@ -1,5 +1,5 @@
 import {
-  createLane,
+  createMutex,
   deriveBackupKeys,
   deriveMaster,
   emptyBackup,
@@ -12,7 +12,7 @@ import { keptBackupCell } from "./backup/keeper";
 import { fetchBackup } from "./backup/remote";
 import { homeShelf, Messenger } from "./messenger";
 import { Rest } from "./net/rest";
-import { Problem } from "./problems";
+import { ClientError } from "./problems";
 import { Alarm } from "./scheduling";
 import { save } from "./store/shelf";
 import { Lockout } from "./vault/lockout";
@@ -48,7 +48,7 @@ export class Account {
   readonly lockout: Lockout;
   private readonly vault: Vault;
   private readonly autoLock: Alarm;
-  private readonly lane = createLane();
+  private readonly mutex = createMutex();
   private opened: OpenVault | null = null;
   private leftAt: { date: number; elapsed: number } | null = null;
 
@@ -94,7 +94,7 @@ export class Account {
     server: string,
     backup?: Backup | null,
   ) {
-    return this.lane(async () => {
+    return this.mutex(async () => {
       const { ports, vault } = this;
       checkPin(pin);
       let opened = vault.openWithPhrase(identity.master);
@@ -119,7 +119,7 @@ export class Account {
 
   async unlock(pin: string): Promise<void> {
     const opened = await this.verifyPin(pin);
-    await this.lane(() => this.open(opened));
+    await this.mutex(() => this.open(opened));
   }
 
   /** False if the user declined, or was not recognised. */
@@ -131,7 +131,7 @@ export class Account {
       const opened = this.opened
         ? (await ports.biometrics.confirm()) && this.opened
         : await vault.openWithBiometrics();
-      if (opened) await this.lane(() => this.open(opened));
+      if (opened) await this.mutex(() => this.open(opened));
       return Boolean(opened);
     } finally {
       this.update({});
@@ -178,13 +178,13 @@ export class Account {
   /** `proof` comes from `verifyPin`. */
   async changePin(proof: OpenVault, pin: string): Promise<void> {
     checkPin(pin);
-    await this.lane(() => this.vault.setPin(proof.vaultKey, pin));
+    await this.mutex(() => this.vault.setPin(proof.vaultKey, pin));
   }
 
   async setBiometrics(on: boolean): Promise<void> {
     const { opened } = this;
     if (opened)
-      await this.lane(() =>
+      await this.mutex(() =>
         this.vault.setBiometrics(on ? opened.vaultKey : null),
       );
     this.update({});
@@ -192,7 +192,7 @@ export class Account {
 
   /** Removes the identity from this device. Rooms and backup stay on the server. */
   erase(): Promise<void> {
-    return this.lane(async () => {
+    return this.mutex(async () => {
       await this.wipeDevice();
       await this.lockout.reset();
     });
@@ -228,5 +228,6 @@ export class Account {
 }
 
 function checkPin(pin: string): void {
-  if (pin.length !== PIN_DIGITS || /\D/.test(pin)) throw new Problem("bad-pin");
+  if (pin.length !== PIN_DIGITS || /\D/.test(pin))
+    throw new ClientError("bad-pin");
 }

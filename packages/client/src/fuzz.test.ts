@@ -27,7 +27,7 @@ import { damaged, misshapen } from "@alcove/testkit/fuzz";
 import * as fc from "fast-check";
 import { readPreferences } from "./backup/preferences";
 import { Link } from "./net/link";
-import { problemCode } from "./problems";
+import { errorCode } from "./problems";
 
 let world, roomId, ann, bo, first;
 beforeEach(async () => {
@@ -104,7 +104,7 @@ describe("a member's signed and sealed, but spoiled", () => {
     return cy.info(roomId).members;
   }
 
-  async function letterWith(body) {
+  async function inputWith(body) {
     const { me, ledger } = await bo.room(roomId).state();
     return {
       ...{ roomId, sender: me, epoch: ledger.value.epochs.at(-1), body },
@@ -130,9 +130,9 @@ describe("a member's signed and sealed, but spoiled", () => {
     const plains = await fc.sample(spoiled(...bodies), { seed: 12, numRuns });
     const members = await expectNobodyHarmedBy(async () => {
       for (const plain of plains) {
-        const letter = await letterWith(bodies[0]);
-        const fields = envelopeFields(sealing(plain), letter);
-        const { bytes } = writeRecord("envelope", fields, letter.sender);
+        const input = await inputWith(bodies[0]);
+        const fields = envelopeFields(sealing(plain), input);
+        const { bytes } = writeRecord("envelope", fields, input.sender);
         await sendByHand(bo, roomId, bytes);
       }
     });
@@ -161,13 +161,13 @@ describe("a member's signed and sealed, but spoiled", () => {
     let taken = 0;
     await expectNobodyHarmedBy(async () => {
       for (const [body, odd] of cases) {
-        const letter = await letterWith(body);
+        const input = await inputWith(body);
         const fields = {
-          ...envelopeFields(crypto, letter),
+          ...envelopeFields(crypto, input),
           blobIds: [],
           ...odd,
         };
-        taken += await offer(writeRecord("envelope", fields, letter.sender));
+        taken += await offer(writeRecord("envelope", fields, input.sender));
       }
     });
     expect(taken).toBeGreaterThan(50);
@@ -176,7 +176,7 @@ describe("a member's signed and sealed, but spoiled", () => {
   test("deletes, piled on one place, hide nothing there or before", async () => {
     const { seq } = await bo.say(roomId, "second");
     for (let n = 0; n < 450; n++) {
-      const { sender, salt } = await letterWith(null);
+      const { sender, salt } = await inputWith(null);
       const target = { id: envelopeId(crypto, roomId, sender.id, salt), seq };
       const body = { type: "delete", target, salt, sentAt: 1 };
       await offer(await sealByHand(bo, roomId, body));
@@ -190,7 +190,7 @@ describe("a member's signed and sealed, but spoiled", () => {
 
   test("join breaks the room for nobody", async () => {
     const { secret } = ann.invite(roomId);
-    const { epoch } = await letterWith(null);
+    const { epoch } = await inputWith(null);
     const odds = fc.record(
       {
         joinedAt: oddNumber,
@@ -262,7 +262,7 @@ describe("a server's spoiled frames", () => {
         const link = new Link({ ...ann.ports, openSocket }, ann.server, events);
         const outcome = link.ask({ type: "unsubscribe", roomId }).then(
           ({ seq }) => Number.isSafeInteger(seq) && seq >= 0,
-          (error) => problemCode(error) !== null,
+          (error) => errorCode(error) !== null,
         );
         try {
           handlers.frame(frame);

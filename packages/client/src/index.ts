@@ -1,7 +1,7 @@
 export { Account, LOCK_AFTER_MS, PIN_DIGITS } from "./account";
 export { Messenger } from "./messenger";
 export { DEFAULT_PACE } from "./ports";
-export { Problem, problemCode } from "./problems";
+export { ClientError, errorCode } from "./problems";
 export { RoomActions } from "./room/actions";
 export { randomNickname } from "./room/names";
 export { standardPorts } from "./standardPorts";
@@ -12,7 +12,7 @@ export type { RoomListing } from "./listing";
 export type { InvitePreview } from "./membership";
 export type { MessengerView } from "./messenger";
 export type * from "./ports";
-export type { ProblemCode } from "./problems";
+export type { ErrorCode } from "./problems";
 export type { PushGateway } from "./push";
 export type { MemberInfo, RoomInfo } from "./room/info";
 export type { Preview } from "./room/model";

@@ -1,6 +1,6 @@
 import { deepEqual } from "fast-equals";
 import { isPastExpiry } from "./room/state";
-import type { ProblemCode } from "./problems";
+import type { ErrorCode } from "./problems";
 import type { Preview } from "./room/model";
 import type { Room } from "./room/room";
 import type { RoomKind } from "@alcove/protocol";
@@ -18,7 +18,7 @@ export interface RoomListing {
   isUnreadPartial: boolean;
   activityAt: number;
   /** Why the room is read-only. */
-  refusal: ProblemCode | null;
+  refusal: ErrorCode | null;
   /** How many people are in voice. */
   callers: number;
   isEntering: boolean;

@@ -3,16 +3,16 @@ import {
   isRefusal,
   memberIdOf,
   Refusal,
-  tameLine,
+  sanitizeLine,
   writeLeave,
 } from "@alcove/protocol";
-import { Problem } from "./problems";
+import { ClientError } from "./problems";
 import { checkedNickname, checkedRoomName } from "./room/actions";
 import { openInvite } from "./room/invitation";
 import { coalesce } from "./scheduling";
 import type { Messenger } from "./messenger";
 import type { Entrance } from "./room/model";
-import type { Invite, RoomKind, RoomSketch } from "@alcove/protocol";
+import type { Invite, RoomKind, RoomOptions } from "@alcove/protocol";
 
 export interface InvitePreview {
   kind: RoomKind;
@@ -25,10 +25,10 @@ export class Membership {
   constructor(private readonly messenger: Messenger) {}
 
   /** Works offline: the room is saved first, and founded when it can be. */
-  async create({ kind, name, nickname }: RoomSketch): Promise<string> {
+  async create({ kind, name, nickname }: RoomOptions): Promise<string> {
     const { ports, master, servers, keeper } = this.messenger;
     const { server } = keeper.preferences;
-    const sketch = {
+    const options = {
       kind,
       name: kind === "direct" ? "" : checkedRoomName(name),
       nickname: checkedNickname(nickname),
@@ -36,12 +36,12 @@ export class Membership {
     const epoch = await foundRoom(
       ports.crypto,
       master,
-      sketch,
+      options,
       servers.now(server),
     );
     const entrance: Entrance = { by: "founding", record: epoch.bytes };
     const { roomId } = epoch.fields;
-    await this.enter(roomId, server, entrance, { kind, name: sketch.name });
+    await this.enter(roomId, server, entrance, { kind, name: options.name });
     return roomId;
   }
 
@@ -74,8 +74,8 @@ export class Membership {
     const inviter = details.nicknames[memberIdOf(ports.crypto, adminKey)] ?? "";
     return {
       kind: fields.kind,
-      name: tameLine(details.name),
-      inviter: tameLine(inviter),
+      name: sanitizeLine(details.name),
+      inviter: sanitizeLine(inviter),
     };
   }
 
@@ -105,7 +105,7 @@ export class Membership {
     const { governance } = ledger.value;
     const stay = governance?.members[me.id]?.stay;
     if (!summary.value.refusal) {
-      if (!stay || summary.value.entrance) throw new Problem("unreachable");
+      if (!stay || summary.value.entrance) throw new ClientError("unreachable");
       if (
         governance.adminId === me.id &&
         Object.keys(governance.members).length > 1
@@ -154,7 +154,7 @@ export class Membership {
     return servers.visit(server, async (link) => {
       await this.sendFarewells();
       if (device.value.farewells.some((it) => it.roomId === roomId))
-        throw new Problem("unreachable");
+        throw new ClientError("unreachable");
       const room = await this.enter(roomId, server, entrance, preview);
       const { standing } = keeper.backup.rooms[roomId] ?? {};
       // If the link drops first, the room stays in the list and joins later.

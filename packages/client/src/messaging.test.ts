@@ -139,8 +139,8 @@ test("a marker is in no server file or log, and not in clear on a device", async
 test("a room made offline, its messages and a draft outlast a restart", async () => {
   const ann = await world.person();
   ann.setOffline(true);
-  const sketch = { kind: "group", name: "Shed", nickname: "Ann" };
-  const roomId = await ann.messenger.membership.create(sketch);
+  const options = { kind: "group", name: "Shed", nickname: "Ann" };
+  const roomId = await ann.messenger.membership.create(options);
   await ann.in(roomId).sendText("first");
   await ann.in(roomId).saveDraft("half a thou");
   await ann.restart();

@@ -1,4 +1,4 @@
-import { createLane, deriveBackupKeys, Refusal } from "@alcove/protocol";
+import { createMutex, deriveBackupKeys, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { BackupKeeper, keptBackupCell } from "./backup/keeper";
@@ -65,7 +65,7 @@ export class Messenger {
   private isClosed = false;
   private reconciled: Backup | undefined;
   private readonly listings = new Listings(this.rooms);
-  private readonly roster = createLane();
+  private readonly roster = createMutex();
   private readonly slices: Slices;
   private readonly publisher: Alarm;
   private readonly expiry: Alarm;

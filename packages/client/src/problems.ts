@@ -26,15 +26,15 @@ type ClientCode =
   | "file-gone"
   | "cancelled";
 
-export type ProblemCode = ClientCode | RefusalCode;
+export type ErrorCode = ClientCode | RefusalCode;
 
-export class Problem extends Error {
+export class ClientError extends Error {
   constructor(readonly code: ClientCode) {
     super(code);
-    this.name = "Problem";
+    this.name = "ClientError";
   }
 }
 
 /** The code of an expected failure, or null for a fault in the program. */
-export const problemCode = (error: unknown): ProblemCode | null =>
-  error instanceof Problem || isRefusal(error) ? error.code : null;
+export const errorCode = (error: unknown): ErrorCode | null =>
+  error instanceof ClientError || isRefusal(error) ? error.code : null;

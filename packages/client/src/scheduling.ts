@@ -1,12 +1,12 @@
-import { createLane, isRefusal } from "@alcove/protocol";
+import { createMutex, isRefusal } from "@alcove/protocol";
 import type { Ports } from "./ports";
 
 /** Calls made while a run is waiting to start share that run. */
 export function coalesce(task: () => Promise<void>): () => Promise<void> {
-  const lane = createLane();
+  const mutex = createMutex();
   let waiting: Promise<void> | undefined;
   return () =>
-    (waiting ??= lane(() => {
+    (waiting ??= mutex(() => {
       waiting = undefined;
       return task();
     }));

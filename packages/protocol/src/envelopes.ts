@@ -40,7 +40,7 @@ function classOf({ type }: Body): Envelope["class"] {
     : "content";
 }
 
-export interface Letter {
+export interface EnvelopeInput {
   roomId: string;
   sender: MemberKeys;
   epoch: EpochKey;
@@ -53,7 +53,16 @@ export interface Letter {
 
 export function envelopeFields(
   crypto: Primitives,
-  { roomId, sender, epoch, salt, after, sentAt, expiresAt, body }: Letter,
+  {
+    roomId,
+    sender,
+    epoch,
+    salt,
+    after,
+    sentAt,
+    expiresAt,
+    body,
+  }: EnvelopeInput,
 ): Envelope {
   const id = envelopeId(crypto, roomId, sender.id, salt);
   const address = { id, roomId, senderMemberId: sender.id };
@@ -81,8 +90,8 @@ export function envelopeFields(
   };
 }
 
-export const sealEnvelope = (crypto: Primitives, letter: Letter) =>
-  writeRecord("envelope", envelopeFields(crypto, letter), letter.sender);
+export const sealEnvelope = (crypto: Primitives, input: EnvelopeInput) =>
+  writeRecord("envelope", envelopeFields(crypto, input), input.sender);
 
 /** Throws a `Refusal` unless the holder of `senderKey` wrote this envelope. */
 export async function checkEnvelope(

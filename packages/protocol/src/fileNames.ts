@@ -1,5 +1,5 @@
 import { charactersOf, countBytes } from "./characters";
-import { tameText } from "./text";
+import { sanitizeText } from "./text";
 
 const MOST_BYTES = 200;
 const RESERVED =
@@ -13,7 +13,7 @@ export function safeFileName(name: string): string {
       .split(/[\\/]/)
       .filter((part) => part.trim())
       .at(-1) ?? "";
-  const clean = tameText(last.normalize("NFC"))
+  const clean = sanitizeText(last.normalize("NFC"))
     // Joiners stay: Persian and emoji need them.
     .replace(/(?!\u200c|\u200d)[\p{Cf}\p{Cs}]/gu, "")
     .replace(/[<>:"|?*]/g, "_")

@@ -49,7 +49,7 @@ async function compute() {
     nickname: "Bo",
     now: time,
   });
-  const letter = {
+  const input = {
     roomId,
     sender: ann,
     epoch,
@@ -103,7 +103,7 @@ async function compute() {
     ),
     envelope: toHex(
       protocol.sealEnvelope(crypto, {
-        ...letter,
+        ...input,
         body: { type: "text", text: "Hello" },
       }).bytes,
     ),

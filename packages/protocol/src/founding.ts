@@ -7,7 +7,7 @@ import type { Bytes } from "./encoding";
 import type { Primitives } from "./primitives";
 import type { RoomKind, Signed } from "./records";
 
-export interface RoomSketch {
+export interface RoomOptions {
   kind: RoomKind;
   name: string;
   nickname: string;
@@ -28,7 +28,7 @@ export function planInvite(
 export async function foundRoom(
   crypto: Primitives,
   master: Bytes,
-  { kind, name, nickname }: RoomSketch,
+  { kind, name, nickname }: RoomOptions,
   now: number,
 ): Promise<Signed<"epoch">> {
   const founding = signingKeys(crypto.random(32));

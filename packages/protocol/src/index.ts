@@ -14,7 +14,7 @@ export * from "./governance";
 export * from "./ice";
 export * from "./invites";
 export * from "./keys";
-export * from "./lane";
+export * from "./mutex";
 export * from "./limits";
 export * from "./membership";
 export * from "./phrase";

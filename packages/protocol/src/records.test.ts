@@ -213,7 +213,7 @@ test("a key that is not the committed one does not unwrap", async () => {
 
 test("short texts, reactions and receipts are one size, and nobody can take another's id", async () => {
   const { roomId, ann, bo, epoch } = await founded();
-  const letter = {
+  const input = {
     roomId,
     sender: ann,
     epoch,
@@ -227,7 +227,7 @@ test("short texts, reactions and receipts are one size, and nobody can take anot
     { type: "text", text: "ok" },
     { type: "reaction", target, emoji: "👩🏽‍❤️‍💋‍👨🏿", on: true },
     { type: "receipt", readUpTo: target },
-  ].map((body) => protocol.sealEnvelope(crypto, { ...letter, body }).fields);
+  ].map((body) => protocol.sealEnvelope(crypto, { ...input, body }).fields);
   expect(others.map((it) => it.ciphertext.length)).toEqual([272, 272]);
   expect([text.ciphertext.length, others[0].class, others[1].after]).toEqual([
     272,

@@ -3,14 +3,18 @@ import {
   initialOf,
   isBlank,
   isolate,
-  tameLine,
-  tameText,
+  sanitizeLine,
+  sanitizeText,
 } from ".";
 
 test("overrides and piles of marks go; real scripts and markup stay as they are", () => {
-  expect(tameText("a\u202egnp.exe\u202c\u0007")).toBe("agnp.exe");
-  expect(tameText(`e${"\u0301".repeat(500)}!`)).toBe(`e${"\u0301".repeat(5)}!`);
-  expect(tameText(`e${"\u0301\u200d".repeat(500)}`).length).toBeLessThan(12);
+  expect(sanitizeText("a\u202egnp.exe\u202c\u0007")).toBe("agnp.exe");
+  expect(sanitizeText(`e${"\u0301".repeat(500)}!`)).toBe(
+    `e${"\u0301".repeat(5)}!`,
+  );
+  expect(sanitizeText(`e${"\u0301\u200d".repeat(500)}`).length).toBeLessThan(
+    12,
+  );
   for (const text of [
     "مَرْحَبًا",
     "שָׁלוֹם",
@@ -20,8 +24,8 @@ test("overrides and piles of marks go; real scripts and markup stay as they are"
     "👩🏽‍🔬🏴󠁧󠁢󠁳󠁣󠁴󠁿",
     "<b>x</b>\n\ty",
   ])
-    expect(tameText(text)).toBe(text);
-  expect(tameLine(" a\n b ")).toBe("a b");
+    expect(sanitizeText(text)).toBe(text);
+  expect(sanitizeLine(" a\n b ")).toBe("a b");
 });
 
 test("only a right-to-left name is isolated", () => {
@@ -71,6 +75,6 @@ test.each([
   "\u{1d159}",
 ])("%j draws nothing, as a message or as a name", (text) => {
   expect(isBlank(text)).toBe(true);
-  expect(tameLine(text)).toBe("");
+  expect(sanitizeLine(text)).toBe("");
   expect(isBlank(`${text}ﾡ`)).toBe(false);
 });

@@ -6,7 +6,7 @@ const CONTROLS = /(?![\n\t])\p{Cc}/gu;
 const MARK_PILE = /((?:\p{Cf}*\p{M}){5})[\p{M}\p{Cf}]+/gu;
 
 /** Text as it is drawn: it cannot reorder or overprint what is around it. */
-export const tameText = (text: string) =>
+export const sanitizeText = (text: string) =>
   text
     .replace(DIRECTION_CONTROLS, "")
     .replace(CONTROLS, "")
@@ -18,9 +18,9 @@ const VISIBLE =
 
 export const isBlank = (text: string) => !VISIBLE.test(text);
 
-/** Tame text on one line. Empty if it would draw nothing. */
-export const tameLine = (text: string) =>
-  isBlank(text) ? "" : tameText(text).replace(/\s+/g, " ").trim();
+/** Sanitized text on one line. Empty if it would draw nothing. */
+export const sanitizeLine = (text: string) =>
+  isBlank(text) ? "" : sanitizeText(text).replace(/\s+/g, " ").trim();
 
 /** The character that stands for a name on an avatar, if it has one. */
 export const initialOf = (name: string) =>

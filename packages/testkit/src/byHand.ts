@@ -12,16 +12,16 @@ import type { Device } from "./device";
 import type {
   Body,
   Bytes,
-  Letter,
+  EnvelopeInput,
   MessageRef,
   SigningKeys,
 } from "@alcove/protocol";
 
-async function letterFrom(
+async function envelopeInput(
   device: Device,
   roomId: string,
   body: unknown,
-): Promise<Letter> {
+): Promise<EnvelopeInput> {
   const { me, ledger, summary, serverNow } = await device.room(roomId).state();
   const { number = 0, hash = "", key } = ledger.value.epochs.at(-1) ?? {};
   if (!key) throw new Error("The device has no key for the current epoch.");
@@ -42,10 +42,10 @@ export const sealByHand = async (
   device: Device,
   roomId: string,
   body: unknown,
-  changes: Partial<Letter> = {},
+  changes: Partial<EnvelopeInput> = {},
 ) =>
   sealEnvelope(nodePrimitives, {
-    ...(await letterFrom(device, roomId, body)),
+    ...(await envelopeInput(device, roomId, body)),
     ...changes,
   });
 
@@ -65,7 +65,7 @@ export async function joinByHand(
   roomId: string,
   nickname: string,
 ) {
-  const { epoch, sentAt: now } = await letterFrom(admin, roomId, null);
+  const { epoch, sentAt: now } = await envelopeInput(admin, roomId, null);
   const { secret } = admin.invite(roomId);
   const master = nodePrimitives.random(32);
   const keys = await deriveMemberKeys(nodePrimitives, master, roomId);
@@ -84,9 +84,12 @@ export function quickSealer({ signingSecret, signingKey }: SigningKeys) {
     format: "jwk",
     key: { kty: "OKP", crv: "Ed25519", d, x },
   });
-  return (letter: Omit<Letter, "salt">, salt = nodePrimitives.random(16)) => {
+  return (
+    input: Omit<EnvelopeInput, "salt">,
+    salt = nodePrimitives.random(16),
+  ) => {
     const fields = envelopeFields(nodePrimitives, {
-      ...letter,
+      ...input,
       salt,
     });
     const body = pack(fields);
@@ -109,15 +112,15 @@ export async function flood(
   count: number,
   text = (index: number) => `message ${index}`,
 ): Promise<MessageRef[]> {
-  const letter = await letterFrom(device, roomId, null);
-  const seal = quickSealer(letter.sender);
+  const input = await envelopeInput(device, roomId, null);
+  const seal = quickSealer(input.sender);
   const refs: MessageRef[] = [];
   while (refs.length < count) {
     const batch = Array.from(
       { length: Math.min(500, count - refs.length) },
       async (_, index) => {
         const { id, bytes } = seal({
-          ...letter,
+          ...input,
           body: { type: "text", text: text(refs.length + index) },
         });
         return { id, seq: await sendByHand(device, roomId, bytes) };

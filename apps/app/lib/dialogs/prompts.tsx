@@ -4,7 +4,7 @@ import { Field } from "../components/Field";
 import { ErrorText, Line } from "../components/layout";
 import { Text } from "../components/Text";
 import { useTask } from "../state/useTask";
-import { PROBLEMS } from "../wording";
+import { ERROR_TEXT } from "../wording";
 import { Dialog } from "./Dialog";
 import { useCloseDialog } from "./DialogHost";
 import { openDialog } from "./stack";
@@ -85,7 +85,7 @@ function TextPrompt({
       await onSubmit(text);
       close();
     });
-  const label = task.error === PROBLEMS.unreachable ? "Retry" : action;
+  const label = task.error === ERROR_TEXT.unreachable ? "Retry" : action;
   return (
     <Dialog
       title={title}

@@ -1,4 +1,4 @@
-import { Account, problemCode, standardPorts } from "@alcove/client";
+import { Account, errorCode, standardPorts } from "@alcove/client";
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 import { audio } from "../platform/audio";
@@ -18,7 +18,7 @@ export const account = new Account({
   secrets,
   biometrics,
   report(error) {
-    if (!problemCode(error)) recordCrash(error);
+    if (!errorCode(error)) recordCrash(error);
   },
 });
 

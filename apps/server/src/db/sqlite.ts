@@ -1,6 +1,6 @@
 import { closeSync, fdatasync, openSync } from "node:fs";
 import { promisify } from "node:util";
-import { createLane } from "@alcove/protocol";
+import { createMutex } from "@alcove/protocol";
 import { reportFailure } from "../report";
 import { connect } from "./sqliteConnection";
 import { sqliteThread } from "./sqliteThread";
@@ -22,7 +22,7 @@ export function openSqlite(path: string): Sql {
   const writer = sqliteThread(path);
   const checkpointer = sqliteThread(path);
   // SQLite would make a second writer sleep, and this thread with it.
-  const inTurn = createLane();
+  const inTurn = createMutex();
   let busyUntil = 0;
   let uncopiedRows = 0;
   let copying: Promise<void> | undefined;

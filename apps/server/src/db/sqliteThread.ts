@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
-import { createLane } from "@alcove/protocol";
+import { createMutex } from "@alcove/protocol";
 import type { Statement } from "./sql";
 
 type CheckpointMode = "PASSIVE" | "TRUNCATE";
@@ -12,7 +12,7 @@ export type Job =
 
 /** A connection on a thread of its own, which starts with the first job. */
 export function sqliteThread(path: string) {
-  const inTurn = createLane();
+  const inTurn = createMutex();
   let worker: Worker | undefined;
 
   const ask = (job: Job) =>

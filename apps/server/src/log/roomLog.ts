@@ -1,5 +1,5 @@
 import {
-  createLane,
+  createMutex,
   isRefusal,
   LIMITS,
   readRecord,
@@ -26,7 +26,7 @@ export interface Submission extends Offer {
 export class RoomLog {
   readonly states: RoomStates;
   /** Runs between this process's commits, when nothing is half delivered. */
-  readonly between = createLane();
+  readonly between = createMutex();
   private readonly rules: BatchRules;
   private readonly held = new LRUCache<string, true>({
     max: 1000,

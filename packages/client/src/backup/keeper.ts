@@ -1,13 +1,13 @@
 import { emptyBackup, mergeBackups } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { Problem, problemCode } from "../problems";
+import { ClientError, errorCode } from "../problems";
 import { Alarm, coalesce, retryDelay, waitAsked } from "../scheduling";
 import { save } from "../store/shelf";
 import { readPreferences } from "./preferences";
 import { fetchBackup, putBackup } from "./remote";
 import type { Rest } from "../net/rest";
 import type { Ports } from "../ports";
-import type { ProblemCode } from "../problems";
+import type { ErrorCode } from "../problems";
 import type { Cell, Shelf } from "../store/shelf";
 import type { Preferences } from "./preferences";
 import type { Backup, BackupKeys, RoomEntry } from "@alcove/protocol";
@@ -32,7 +32,7 @@ export const keptBackupCell = (home: Shelf) =>
   }));
 
 export type BackupStatus =
-  { state: "current" | "pending" } | { state: "failed"; problem: ProblemCode };
+  { state: "current" | "pending" } | { state: "failed"; problem: ErrorCode };
 
 export interface KeeperHost {
   rest(server: string): Rest;
@@ -42,7 +42,7 @@ export interface KeeperHost {
 
 /** The device's copy of the backup, and the work of keeping the server's equal. */
 export class BackupKeeper {
-  private failure: ProblemCode | null = null;
+  private failure: ErrorCode | null = null;
   private failures = 0;
   private isStopped = false;
   private readonly alarm: Alarm;
@@ -123,8 +123,8 @@ export class BackupKeeper {
       this.failures = 0;
       this.alarm.within(this.ports.pace.backupPollMs);
     } catch (error) {
-      if (!problemCode(error)) this.ports.report(error);
-      this.failure = problemCode(error) ?? "server-failed";
+      if (!errorCode(error)) this.ports.report(error);
+      this.failure = errorCode(error) ?? "server-failed";
       this.alarm.within(
         waitAsked(error) || retryDelay(this.ports, this.failures++),
       );
@@ -167,13 +167,13 @@ export class BackupKeeper {
       if (await putBackup(crypto, rest, this.keys, backup, replaces))
         return backup;
     }
-    throw new Problem("server-failed");
+    throw new ClientError("server-failed");
   }
 
   private async pull(server: string) {
     const rest = this.host.rest(server);
     const remote = await fetchBackup(this.ports.crypto, rest, this.keys);
-    if (this.isStopped) throw new Problem("unreachable");
+    if (this.isStopped) throw new ClientError("unreachable");
     if (remote && this.absorb(remote.backup)) {
       this.host.changed();
       await this.save();

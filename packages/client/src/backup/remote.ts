@@ -1,6 +1,6 @@
 import { openBackup, pack, sealBackup } from "@alcove/protocol";
 import { failureOf } from "../net/rest";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import type { Rest } from "../net/rest";
 import type { Backup, BackupKeys, Bytes, Primitives } from "@alcove/protocol";
 
@@ -19,7 +19,7 @@ export async function fetchBackup(
   if (answer.status === 404) return null;
   if (answer.status !== 200) throw failureOf(answer);
   const backup = openBackup(crypto, keys, answer.body);
-  if (!backup) throw new Problem("backup-unreadable");
+  if (!backup) throw new ClientError("backup-unreadable");
   return { backup, hash: crypto.sha256(answer.body) };
 }
 

@@ -13,7 +13,7 @@ import {
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { failureOf, readJson } from "../net/rest";
-import { Problem, problemCode } from "../problems";
+import { ClientError, errorCode } from "../problems";
 import { pause, retryDelay, waitAsked } from "../scheduling";
 import { decryptFile, encryptFile, isIntact } from "./cipher";
 import { attachmentIn, fileNameOf } from "./naming";
@@ -56,7 +56,7 @@ export class Attachments {
   ): Promise<StagedFile> {
     const { crypto, files } = this.room.ports;
     const { size } = source;
-    if (size > LIMITS.fileBytes) throw new Problem("file-too-large");
+    if (size > LIMITS.fileBytes) throw new ClientError("file-too-large");
     const fileKey = crypto.random(32);
     const place = this.place(fileNameOf({ fileKey }));
     this.staged.add(place.name);
@@ -125,13 +125,13 @@ export class Attachments {
         signal: new AbortController().signal,
         onProgress() {},
       }).then((isRead) => {
-        if (!isRead) throw new Problem("cancelled");
+        if (!isRead) throw new ClientError("cancelled");
       });
     return this.track(place.name, async (watcher) => {
       if (await deliver(watcher)) return;
       try {
         await this.download(attachment, part(watcher, 0, 0.7));
-        if (!(await deliver(watcher))) throw new Problem("file-damaged");
+        if (!(await deliver(watcher))) throw new ClientError("file-damaged");
       } catch (error) {
         await files.remove(place);
         throw error;
@@ -166,7 +166,7 @@ export class Attachments {
               ({ outbox }) =>
                 void (
                   outbox.edit(),
-                  (entry.failure = problemCode(error) ?? "unreachable")
+                  (entry.failure = errorCode(error) ?? "unreachable")
                 ),
             );
           await pause(
@@ -211,7 +211,7 @@ export class Attachments {
         this.place(fileNameOf(attachment)),
         await this.transfer("POST", path, cipherHash, attachment, watcher),
       )
-      .catch(() => Promise.reject(new Problem("unreachable")));
+      .catch(() => Promise.reject(new ClientError("unreachable")));
     const uploaded = uploadedSchema.safeParse(readJson(answer.body));
     if (answer.status !== 201 || !uploaded.success) throw failureOf(answer);
     return uploaded.data.blobId;
@@ -241,10 +241,10 @@ export class Attachments {
     const status = await files
       .download(this.place(name), { ...transfer, onProgress })
       .catch(() => 0);
-    if (isOversized) throw new Problem("file-damaged");
-    if (watcher.signal.aborted) throw new Problem("cancelled");
-    if (status === 0) throw new Problem("unreachable");
-    if (status === 404) throw new Problem("file-gone");
+    if (isOversized) throw new ClientError("file-damaged");
+    if (watcher.signal.aborted) throw new ClientError("cancelled");
+    if (status === 0) throw new ClientError("unreachable");
+    if (status === 404) throw new ClientError("file-gone");
     if (status === 429) throw new Refusal("slow-down");
     if (status !== 200) throw failureOf({ status, body: new Uint8Array() });
   }

@@ -6,7 +6,7 @@ import {
   sealChunk,
   TAG_BYTES,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import type { Sink, Source } from "../ports";
 import type { Attachment, Bytes, Chunk, Primitives } from "@alcove/protocol";
 
@@ -22,7 +22,7 @@ async function eachChunk(
 ) {
   const chunks = chunksOf(size);
   for (const chunk of chunks) {
-    if (signal.aborted) throw new Problem("cancelled");
+    if (signal.aborted) throw new ClientError("cancelled");
     await work(chunk);
     onProgress((chunk.index + 1) / chunks.length);
   }
@@ -54,7 +54,7 @@ export async function encryptFile(
         chunk.length > 0
           ? await source.read(chunk.start, chunk.length)
           : new Uint8Array();
-      if (plain.length !== chunk.length) throw new Problem("file-gone");
+      if (plain.length !== chunk.length) throw new ClientError("file-gone");
       const sealed = sealChunk(crypto, fileKey, chunk, plain);
       hasher.update(sealed);
       await sink.write(sealed);
@@ -95,7 +95,7 @@ export const decryptFile = (
         chunk,
         await sealedPart(source, chunk),
       );
-      if (!plain) throw new Problem("file-damaged");
+      if (!plain) throw new ClientError("file-damaged");
       if (plain.length > 0) await sink.write(plain);
     }),
   );

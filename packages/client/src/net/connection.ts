@@ -1,4 +1,4 @@
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { Alarm, retryDelay } from "../scheduling";
 import { Link } from "./link";
 import type { Ports } from "../ports";
@@ -59,7 +59,7 @@ export class Connection {
         this.waiting.push(resolve);
         this.dial();
       }));
-    if (!link) throw new Problem("unreachable");
+    if (!link) throw new ClientError("unreachable");
     return link;
   }
 

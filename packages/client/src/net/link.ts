@@ -11,7 +11,7 @@ import {
   splitFrame,
   tryParse,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { pause, waitAsked } from "../scheduling";
 import type { Ports, Socket } from "../ports";
 import type {
@@ -104,7 +104,7 @@ export class Link {
 
   private askOnce<Q extends Question>(question: Q) {
     return new Promise<ServerEvent>((resolve, reject) => {
-      if (this.isClosed) return reject(new Problem("unreachable"));
+      if (this.isClosed) return reject(new ClientError("unreachable"));
       const ref = ++this.lastRef;
       const expects = REPLIES[question.type];
       const askedAt = this.ports.clock.elapsed();
@@ -143,7 +143,7 @@ export class Link {
     clearInterval(this.heartbeat);
     this.socket.close();
     for (const { reject } of this.pending.values())
-      reject(new Problem("unreachable"));
+      reject(new ClientError("unreachable"));
     this.pending.clear();
     this.markEnded();
     this.events.closed();
@@ -211,6 +211,6 @@ export class Link {
     if (event.type !== "pong") this.answeredAt = this.beat;
     if (event.type === pending.expects) pending.resolve(event);
     else if (event.type === "refused") pending.reject(refusalIn(event));
-    else pending.reject(new Problem("false-answer"));
+    else pending.reject(new ClientError("false-answer"));
   }
 }

@@ -1,5 +1,5 @@
 import { authorize, healthSchema, Refusal, REFUSALS } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import type { HttpAnswer, Ports } from "../ports";
 import type { Bytes, SigningKeys } from "@alcove/protocol";
 import type { AxiosRequestConfig } from "axios";
@@ -14,7 +14,7 @@ export function readJson(body: Bytes): unknown {
 
 /** The error that an unwanted answer stands for. */
 export function failureOf({ status, body }: HttpAnswer): Error {
-  if (status === 401 || status === 403) return new Problem("refused");
+  if (status === 401 || status === 403) return new ClientError("refused");
   const { code, retryAfterMs } = Object(readJson(body)) as Record<
     string,
     unknown
@@ -22,7 +22,7 @@ export function failureOf({ status, body }: HttpAnswer): Error {
   const known = REFUSALS.find((refusal) => refusal === code);
   return known
     ? new Refusal(known, Number(retryAfterMs) || undefined)
-    : new Problem("server-failed");
+    : new ClientError("server-failed");
 }
 
 /** The HTTP side of one server. */
@@ -38,7 +38,7 @@ export class Rest {
     const answer = await this.exchange({ method: "GET", url: "/health" });
     if (answer.status !== 200 && answer.status !== 404) throw failureOf(answer);
     const health = healthSchema.safeParse(readJson(answer.body));
-    if (!health.success) throw new Problem("not-alcove");
+    if (!health.success) throw new ClientError("not-alcove");
     this.offsetMs = health.data.time - this.ports.clock.now();
     return health.data;
   }
@@ -108,7 +108,7 @@ export class Rest {
       });
       return { status, body: new Uint8Array(data) };
     } catch {
-      throw new Problem("unreachable");
+      throw new ClientError("unreachable");
     }
   }
 }

@@ -4,11 +4,11 @@ import {
   LIMITS,
   reactionKey,
   Refusal,
-  tameLine,
+  sanitizeLine,
   TEXT_LIMITS,
   toHex,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { effectiveVotes } from "../timeline/chips";
 import { cancelEntry, dropEntries, enqueue } from "./outbox";
 import { emptyDraft } from "./state";
@@ -25,16 +25,16 @@ import type {
 } from "@alcove/protocol";
 
 function checked(text: string, limit: TextLimit): string {
-  if (isBlank(text)) throw new Problem("blank");
-  if (excessOf(text, limit)) throw new Problem("too-long");
+  if (isBlank(text)) throw new ClientError("blank");
+  if (excessOf(text, limit)) throw new ClientError("too-long");
   return text;
 }
 
 export const checkedNickname = (text: string) =>
-  checked(tameLine(text), TEXT_LIMITS.nickname);
+  checked(sanitizeLine(text), TEXT_LIMITS.nickname);
 
 export const checkedRoomName = (text: string) =>
-  checked(tameLine(text), TEXT_LIMITS.roomName);
+  checked(sanitizeLine(text), TEXT_LIMITS.roomName);
 
 /** A row drawn while its message was queued may outlive the ack. */
 async function locate(state: RoomState, ref: MessageRef): Promise<MessageRef> {
@@ -46,7 +46,7 @@ async function locate(state: RoomState, ref: MessageRef): Promise<MessageRef> {
     if (entry.id === id) seq = entry.seq;
     return seq === 0;
   });
-  if (seq === 0) throw new Problem("message-gone");
+  if (seq === 0) throw new ClientError("message-gone");
   return { id, seq };
 }
 
@@ -101,11 +101,11 @@ export class RoomActions {
   react(ref: MessageRef, spelling: string, wanted?: boolean): Promise<void> {
     return this.write(async (state) => {
       const emoji = reactionKey(spelling);
-      if (!emoji) throw new Problem("not-an-emoji");
+      if (!emoji) throw new ClientError("not-an-emoji");
       const target = await locate(state, ref);
       const held = await state.history.message(target);
       if (target.seq > 0 && (!held || held.entry.body.type === "deleted"))
-        throw new Problem("message-gone");
+        throw new ClientError("message-gone");
       const mine = effectiveVotes(state, target.id, held?.votes ?? []).filter(
         (vote) => vote.memberId === state.me.id,
       );
@@ -113,7 +113,7 @@ export class RoomActions {
       const on = wanted ?? !isOn;
       if (on === isOn) return;
       if (on && mine.length >= LIMITS.reactionsPerPerson)
-        throw new Problem("too-many-reactions");
+        throw new ClientError("too-many-reactions");
       dropEntries(
         state,
         ({ body, wasTransmitted, failure }) =>
@@ -130,10 +130,11 @@ export class RoomActions {
     return this.room.transact(async (state) => {
       const queued = state.outbox.value.find(({ id }) => id === ref.id);
       if (queued) return cancelEntry(state, queued);
-      if (state.summary.value.refusal) throw new Problem("read-only");
+      if (state.summary.value.refusal) throw new ClientError("read-only");
       const target = await locate(state, ref);
       const message = (await state.history.message(target))?.entry;
-      if (message?.senderId !== state.me.id) throw new Problem("message-gone");
+      if (message?.senderId !== state.me.id)
+        throw new ClientError("message-gone");
       const { salt, sentAt } = message;
       enqueue(state, { type: "delete", target, salt, sentAt });
     });
@@ -170,7 +171,7 @@ export class RoomActions {
   makeInvite(): Promise<void> {
     return this.pursue(() => {
       if (this.room.info.getState()?.isPaired)
-        throw new Problem("already-paired");
+        throw new ClientError("already-paired");
       return { type: "invite" };
     });
   }
@@ -203,7 +204,7 @@ export class RoomActions {
 
   private write<T>(work: (state: RoomState) => Promise<T> | T): Promise<T> {
     return this.room.transact((state) => {
-      if (state.summary.value.refusal) throw new Problem("read-only");
+      if (state.summary.value.refusal) throw new ClientError("read-only");
       return work(state);
     });
   }
@@ -213,7 +214,7 @@ export class RoomActions {
     const { room } = this;
     const id = toHex(room.ports.crypto.random(8));
     if (!room.session || room.session.link.isClosed)
-      throw new Problem("unreachable");
+      throw new ClientError("unreachable");
     await this.write((state) => {
       const aim = { id, ...plan(adminView(state)) };
       state.agenda.edit().aims.push(aim);
@@ -226,7 +227,7 @@ export class RoomActions {
     const failure = room.abandoned.get(id);
     room.abandoned.delete(id);
     if (failure) throw failure;
-    if (room.summary.value.refusal) throw new Problem("read-only");
+    if (room.summary.value.refusal) throw new ClientError("read-only");
   }
 }
 
@@ -234,7 +235,7 @@ type Wish<A = Aim> = A extends unknown ? Omit<A, "id"> : never;
 
 function adminView({ ledger, me }: RoomState): Governance {
   const { governance } = ledger.value;
-  if (governance?.adminId !== me.id) throw new Problem("not-admin");
+  if (governance?.adminId !== me.id) throw new ClientError("not-admin");
   return governance;
 }
 

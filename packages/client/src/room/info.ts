@@ -1,4 +1,4 @@
-import { deriveInviteSecret, tameLine } from "@alcove/protocol";
+import { deriveInviteSecret, sanitizeLine } from "@alcove/protocol";
 import type { Names } from "./names";
 import type { RoomState } from "./state";
 import type { Bytes, Details, RoomKind } from "@alcove/protocol";
@@ -41,7 +41,7 @@ export function describeRoom(room: RoomState, names: Names): RoomInfo | null {
   return {
     ...shared,
     kind,
-    title: tameLine(shared.name) || (partnerId && names[partnerId]) || "",
+    title: sanitizeLine(shared.name) || (partnerId && names[partnerId]) || "",
     myNickname: nickname,
     isAdmin: adminId === myId,
     members: Object.values(governance.members).map(({ id, joinedAt }) => ({

@@ -6,7 +6,7 @@ import {
   recordHash,
   unwrapAsInvitee,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import type { Link } from "../net/link";
 import type { Invite, Primitives } from "@alcove/protocol";
 
@@ -32,5 +32,5 @@ export async function openInvite(
   } catch {
     // A record that fails its checks is a false answer like any other.
   }
-  throw new Problem("false-answer");
+  throw new ClientError("false-answer");
 }

@@ -1,4 +1,4 @@
-import type { ProblemCode } from "../problems";
+import type { ErrorCode } from "../problems";
 import type { ShelfKey } from "../store/shelf";
 import type {
   Bytes,
@@ -70,7 +70,7 @@ export interface OutboxEntry {
   wasTransmitted: boolean;
   /** Deleted after it was transmitted: if it landed, a delete must follow. */
   isCancelled: boolean;
-  failure: ProblemCode | null;
+  failure: ErrorCode | null;
 }
 
 export interface Draft {

@@ -1,4 +1,4 @@
-import { tameLine } from "@alcove/protocol";
+import { sanitizeLine } from "@alcove/protocol";
 import type { Ledger } from "./ledger";
 
 export type Names = Record<string, string>;
@@ -12,7 +12,7 @@ export function displayNames({ people }: Ledger): Names {
       .trim()
       .toLowerCase();
   const named = Object.entries(people).map(([id, { nickname }]) => {
-    const name = tameLine(nickname);
+    const name = sanitizeLine(nickname);
     return { id, name, look: likeness(name) };
   });
   const uses = new Map([["you", 1]]);

@@ -1,4 +1,4 @@
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { coalesce } from "../scheduling";
 import { takeEntries } from "./intake";
 import { firstReadableEpoch } from "./ledger";
@@ -119,7 +119,7 @@ export class Pager {
       ...range,
     });
     // What follows a catch-up counts on it being whole.
-    if (session.phase === "ended") throw new Problem("unreachable");
+    if (session.phase === "ended") throw new ClientError("unreachable");
     const entries = answer.entries
       .filter(({ seq }) => seq > after && seq <= through)
       .sort((a, b) => a.seq - b.seq);

@@ -3,7 +3,7 @@ import {
   joinLines,
   linesOf,
   safeFileName,
-  tameLine,
+  sanitizeLine,
 } from "@alcove/protocol";
 import { queuedMessages, shownBody } from "./outbox";
 import type { Preview, StoredMessage } from "./model";
@@ -17,7 +17,7 @@ export function excerptOf(body: StoredMessage["body"]): string {
     ("text" in body && body.text) ||
     (body.type === "file" ? safeFileName(body.attachment.name) : "");
   const lines = linesOf(firstCharacters(text, 4 * EXCERPT_CHARACTERS))
-    .map(tameLine)
+    .map(sanitizeLine)
     .filter(Boolean);
   return joinLines(firstCharacters(lines.join("\n"), EXCERPT_CHARACTERS));
 }

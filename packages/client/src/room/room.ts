@@ -1,8 +1,8 @@
-import { createLane } from "@alcove/protocol";
+import { createMutex } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { Attachments } from "../files/attachments";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { save } from "../store/shelf";
 import { sweep } from "./content";
 import { describeRoom } from "./info";
@@ -54,7 +54,7 @@ export class Room {
   private loading: Promise<RoomState> | undefined;
   private isClosed = false;
   private hasUnsaved = false;
-  private readonly lane = createLane();
+  private readonly mutex = createMutex();
 
   constructor(
     readonly id: string,
@@ -165,7 +165,7 @@ export class Room {
 
   close(): Promise<void> {
     this.session?.end();
-    return this.lane(async () => void (this.isClosed = true));
+    return this.mutex(async () => void (this.isClosed = true));
   }
 
   async erase(): Promise<void> {
@@ -182,9 +182,9 @@ export class Room {
   }
 
   private alone<T>(work: (state: RoomState) => Promise<T>): Promise<T> {
-    return this.lane(async () => {
+    return this.mutex(async () => {
       const state = await this.state();
-      if (this.isClosed) throw new Problem("read-only");
+      if (this.isClosed) throw new ClientError("read-only");
       return work(state);
     });
   }

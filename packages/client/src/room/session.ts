@@ -1,5 +1,5 @@
 import { isRefusal, writeJoin } from "@alcove/protocol";
-import { problemCode } from "../problems";
+import { errorCode } from "../problems";
 import { Alarm, retryDelay } from "../scheduling";
 import { keptRecords } from "./control";
 import { Courier } from "./courier";
@@ -66,7 +66,7 @@ export class RoomSession {
   fail(error: unknown): void {
     if (this.phase === "ended") return;
     this.phase = "ended";
-    const code = problemCode(error);
+    const code = errorCode(error);
     if (!code) this.room.ports.report(error);
     if (isRefusal(error) && !PASSING.includes(error.code))
       return void this.room.refuse(error.code).catch(this.room.ports.report);

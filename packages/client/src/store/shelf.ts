@@ -7,7 +7,7 @@ import {
   unpack,
   unseal,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import type { DiskChange, Ports } from "../ports";
 import type { Slices } from "../slices";
 import type { Bytes } from "@alcove/protocol";
@@ -121,7 +121,7 @@ export class Shelf {
       const [version, held] = plain ? unpack<[number, unknown]>(plain) : [];
       if (version === AS_IS) value = held as T;
       else if (version === FLATTENED && layout) value = layout.expand(held);
-      else throw new Problem("device-storage");
+      else throw new ClientError("device-storage");
     } else value = empty();
     const cell =
       this.cells.get(name) ?? new Cell(diskName, value, this.changed, layout);
@@ -159,6 +159,6 @@ export async function save(
     await disk.write([...changes, ...also], erase);
   } catch {
     for (const { shelf, cell } of taken) shelf.changed.add(cell);
-    throw new Problem("device-storage");
+    throw new ClientError("device-storage");
   }
 }

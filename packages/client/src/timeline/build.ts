@@ -7,7 +7,7 @@ import { chipsFor } from "./chips";
 import { foldRuns } from "./folds";
 import { resolveQuote } from "./quotes";
 import { audienceOf } from "./readers";
-import type { ProblemCode } from "../problems";
+import type { ErrorCode } from "../problems";
 import type { Held } from "../room/history";
 import type { StoredLine, StoredMessage } from "../room/model";
 import type { Names } from "../room/names";
@@ -79,7 +79,7 @@ export async function buildRows(
 
   async function addMessage(
     { entry, votes }: Held<StoredMessage>,
-    queuedFailure: ProblemCode | null = null,
+    queuedFailure: ErrorCode | null = null,
   ): Promise<void> {
     const { id, seq, senderId, sentAt, expiresAt } = entry;
     const isMine = senderId === state.me.id;

@@ -1,6 +1,6 @@
 import { deepEqual, shallowEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { findFirstUnread, markRead } from "../room/reading";
 import { buildRows } from "./build";
 import { ReadingPosition } from "./position";
@@ -121,7 +121,7 @@ export class Conversation {
     position.seek(sought);
     try {
       while (isSought() && seq <= room.summary.value.backfill) {
-        if (!room.session?.isLive) throw new Problem("unreachable");
+        if (!room.session?.isLive) throw new ClientError("unreachable");
         await room.session.pager.fetchOlder();
       }
       return await room.transact(async (state) => {

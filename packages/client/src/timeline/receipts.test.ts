@@ -118,7 +118,7 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
           type: "receipt",
           readUpTo: { id: texts[at].fields.id, seq: seqs[at] },
         };
-        const letter = {
+        const input = {
           roomId,
           sender,
           epoch,
@@ -130,7 +130,7 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
         };
         await link.ask({
           type: "send",
-          record: sealEnvelope(crypto, letter).bytes,
+          record: sealEnvelope(crypto, input).bytes,
         });
       }
     }

@@ -1,5 +1,5 @@
 import { deepEqual } from "fast-equals";
-import type { ProblemCode } from "../problems";
+import type { ErrorCode } from "../problems";
 import type { RoomEvent, StoredMessage } from "../room/model";
 import type { Chip } from "./chips";
 import type { Attachment, MessageRef } from "@alcove/protocol";
@@ -30,14 +30,14 @@ export interface MessageRow {
   sentAt: number;
   expiresAt: number | null;
   type: StoredMessage["body"]["type"];
-  /** As it was written. Screens draw it through `tameText`. */
+  /** As it was written. Screens draw it through `sanitizeText`. */
   text: string;
   attachment: Attachment | null;
   quote: Quote | null;
   chips: Chip[];
   /** On my own messages only. */
   tick: Tick | null;
-  failure: ProblemCode | null;
+  failure: ErrorCode | null;
   startsRun: boolean;
 }
 

@@ -1,6 +1,6 @@
-import { createLane } from "@alcove/protocol";
+import { createMutex } from "@alcove/protocol";
 import { createStore } from "zustand/vanilla";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { Alarm } from "../scheduling";
 import type { Ports } from "../ports";
 
@@ -25,12 +25,12 @@ export class Lockout {
   readonly store = createStore(() => ({ failures: 0, waitSeconds: 0 }));
   private failures = 0;
   private endsAt = 0;
-  private readonly lane = createLane();
+  private readonly mutex = createMutex();
   private readonly ticker: Alarm;
 
   constructor(private readonly ports: Ports) {
     this.ticker = new Alarm(ports, () => {
-      this.lane(() => this.persist()).catch(ports.report);
+      this.mutex(() => this.persist()).catch(ports.report);
     });
   }
 
@@ -44,8 +44,8 @@ export class Lockout {
 
   /** Runs `check` as one try, which counts as wrong unless it finds a value. */
   attempt<T>(check: () => Promise<T | null>): Promise<T> {
-    return this.lane(async () => {
-      if (this.waitMs() > 0) throw new Problem("must-wait");
+    return this.mutex(async () => {
+      if (this.waitMs() > 0) throw new ClientError("must-wait");
       // Written first: killing the app during the check must not undo the try.
       this.start(this.failures + 1, waitAfter(this.failures + 1));
       await this.write();
@@ -53,7 +53,7 @@ export class Lockout {
       if (found === null) {
         this.start(this.failures, waitAfter(this.failures));
         this.publish();
-        throw new Problem("wrong-pin");
+        throw new ClientError("wrong-pin");
       }
       this.start(0, 0);
       await this.persist();
@@ -62,7 +62,7 @@ export class Lockout {
   }
 
   reset(): Promise<void> {
-    return this.lane(() => {
+    return this.mutex(() => {
       this.start(0, 0);
       return this.persist();
     });

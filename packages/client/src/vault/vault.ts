@@ -11,7 +11,7 @@ import {
   unpack,
   unseal,
 } from "@alcove/protocol";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { HOME_SHELF } from "../store/shelf";
 import type { DiskChange, Ports } from "../ports";
 import type { Argon2Cost, Bytes } from "@alcove/protocol";
@@ -59,7 +59,7 @@ export class Vault {
     const stored = await this.ports.disk.read(HOME_SHELF, RECORD_NAME);
     this.record = stored && unpack<VaultRecord>(stored);
     if (!this.record) return "empty";
-    if (this.record.version !== 1) throw new Problem("device-storage");
+    if (this.record.version !== 1) throw new ClientError("device-storage");
     const secret = await this.secret();
     return secret && equalBytes(this.checkOf(secret), this.record.secretCheck)
       ? "locked"
@@ -110,7 +110,7 @@ export class Vault {
     const vault = this.open(kept === null ? null : fromHex(kept));
     if (vault) return vault;
     await this.setBiometrics(null);
-    throw new Problem("biometrics-changed");
+    throw new ClientError("biometrics-changed");
   }
 
   /** One write, so a crash leaves either the old PIN or the new one. */
@@ -146,7 +146,7 @@ export class Vault {
     if (!this.record) return;
     const record = { ...this.record, ...changes };
     await this.ports.disk.write([changeOf(record)], true).catch(() => {
-      throw new Problem("device-storage");
+      throw new ClientError("device-storage");
     });
     this.record = record;
   }

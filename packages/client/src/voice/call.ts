@@ -1,5 +1,5 @@
 import {
-  createLane,
+  createMutex,
   isRefusal,
   openSignal,
   sealSignal,
@@ -31,7 +31,7 @@ export class Call {
   readonly peers = new Map<string, Peer>();
   readonly me: Caller;
   private readonly ports: Ports;
-  private readonly signals = createLane();
+  private readonly signals = createMutex();
   /** Call ids that said goodbye, which the server's list must not bring back. */
   private readonly departed = new Set<string>();
   private seatedOn: RoomSession | null = null;

@@ -1,4 +1,4 @@
-import { createLane } from "@alcove/protocol";
+import { createMutex } from "@alcove/protocol";
 import type { Ports } from "../ports";
 import type { Caller, SignalBody, SignalContent } from "@alcove/protocol";
 
@@ -30,7 +30,7 @@ export class Peer {
   private track: MediaStreamTrack | undefined;
   private stopPlaying = () => {};
   private readonly connection: RTCPeerConnection;
-  private readonly lane = createLane();
+  private readonly mutex = createMutex();
   private readonly watchdog: ReturnType<typeof setInterval>;
 
   constructor(
@@ -50,7 +50,7 @@ export class Peer {
     connection.onicecandidate = ({ candidate: found }) => {
       if (!found) return;
       const { candidate, sdpMid = null, sdpMLineIndex = null } = found;
-      // In the lane, so that it follows the description that it belongs to.
+      // In turn, so that it follows the description that it belongs to.
       this.act(async () =>
         this.send({ type: "candidate", candidate, sdpMid, sdpMLineIndex }),
       );
@@ -170,6 +170,6 @@ export class Peer {
   private act(step: () => Promise<void>): void {
     // On Android, an offer made or taken on a closed connection crashes the app.
     const unlessClosed = async () => (this.isClosed ? undefined : step());
-    this.lane(unlessClosed).catch(() => undefined);
+    this.mutex(unlessClosed).catch(() => undefined);
   }
 }

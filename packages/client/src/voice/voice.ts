@@ -1,7 +1,7 @@
 import { LIMITS, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
-import { Problem } from "../problems";
+import { ClientError } from "../problems";
 import { Call } from "./call";
 import { orderIceServers } from "./iceServers";
 import type { Messenger } from "../messenger";
@@ -63,7 +63,7 @@ export class Voice {
       room.session?.callers.filter(
         ({ memberId }) => memberId !== state.me.id,
       ) ?? [];
-    if (!room.session?.isLive) throw new Problem("unreachable");
+    if (!room.session?.isLive) throw new ClientError("unreachable");
     if (others.length >= LIMITS.voiceSeats) throw new Refusal("voice-full");
     this.leave();
     const attempt = this.attempt;

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
-import { problemCode } from "@alcove/client";
+import { errorCode } from "@alcove/client";
 import { until } from "../until";
 import { judge } from "./verdict";
 import { ExposedDevice, ExposedServer } from "./weather";
@@ -217,7 +217,7 @@ function isBusy({ messenger }: ExposedDevice, state?: RoomState): boolean {
 
 /** Besides what the app has words for: acting on a room that has just gone. */
 const isExpected = (error: unknown) =>
-  problemCode(error) || /no such room|Never became true/.test(String(error));
+  errorCode(error) || /no such room|Never became true/.test(String(error));
 
 /** Throws if any promise to users was broken. */
 export async function simulate(seed: number): Promise<void> {

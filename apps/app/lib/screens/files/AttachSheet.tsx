@@ -1,4 +1,4 @@
-import { problemCode } from "@alcove/client";
+import { errorCode } from "@alcove/client";
 import { useEffect, useRef, useState } from "react";
 import { Button } from "../../components/Button";
 import { ErrorText, Waiting } from "../../components/layout";
@@ -48,7 +48,7 @@ export function AttachSheet({
       );
       close();
     } catch (error) {
-      if (problemCode(error) !== "cancelled") throw error;
+      if (errorCode(error) !== "cancelled") throw error;
     } finally {
       source.close();
       plaintext.discard(uri);

@@ -1,4 +1,4 @@
-import { fileNameOf, problemCode } from "@alcove/client";
+import { fileNameOf, errorCode } from "@alcove/client";
 import { concatBytes, safeFileName } from "@alcove/protocol";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -46,7 +46,7 @@ function useFile({ chat: { room, conversation }, id, attachment }: Props) {
   const run = (work: (decrypt: Decrypt) => Promise<void>) =>
     task.run(() =>
       work(decrypt).catch((error: unknown) =>
-        problemCode(error) === "cancelled" ? undefined : Promise.reject(error),
+        errorCode(error) === "cancelled" ? undefined : Promise.reject(error),
       ),
     );
   const name = safeFileName(attachment.name);

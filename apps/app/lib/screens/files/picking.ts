@@ -1,4 +1,4 @@
-import { Problem } from "@alcove/client";
+import { ClientError } from "@alcove/client";
 import { LIMITS } from "@alcove/protocol";
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
@@ -57,7 +57,7 @@ export const isPhoto = ({ mime, name }: Picked) =>
   PHOTO_NAME.test(name) || /^image\/(?!svg|gif)/.test(mime);
 
 export function checkSize({ size = 0 }: Picked): void {
-  if (size > LIMITS.fileBytes) throw new Problem("file-too-large");
+  if (size > LIMITS.fileBytes) throw new ClientError("file-too-large");
 }
 
 async function render(context: ImageManipulatorContext, options: SaveOptions) {

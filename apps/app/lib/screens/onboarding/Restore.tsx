@@ -9,7 +9,7 @@ import { Text } from "../../components/Text";
 import { askToConfirm } from "../../dialogs/prompts";
 import { account, useAccount } from "../../state/account";
 import { useTask } from "../../state/useTask";
-import { phraseCause, PROBLEMS } from "../../wording";
+import { phraseCause, ERROR_TEXT } from "../../wording";
 import { PhraseFields, Suggestions, usePhraseFields } from "./PhraseFields";
 import { PinSetup } from "./PinSetup";
 import { SERVER_FIELD, serverIn, suggestedServer } from "./server";
@@ -94,7 +94,7 @@ export function Restore({ onBack = () => goBack("/welcome") }) {
     );
 
   const situation = SITUATIONS[phase];
-  const mayRetry = notFound || task.error === PROBLEMS.unreachable;
+  const mayRetry = notFound || task.error === ERROR_TEXT.unreachable;
   return (
     <Step
       icon="refresh-outline"

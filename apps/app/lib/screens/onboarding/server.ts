@@ -2,7 +2,11 @@ import { readInvite, readServerAddress } from "@alcove/protocol";
 import { VERBATIM } from "../../components/Field";
 import { host } from "../../platform/host";
 import { usePendingInvite } from "../../state/pendingInvite";
-import { ADDRESS_PROBLEMS, Complaint, INVITE_PROBLEMS } from "../../wording";
+import {
+  ADDRESS_PROBLEMS,
+  UserFacingError,
+  INVITE_PROBLEMS,
+} from "../../wording";
 
 export const SERVER_FIELD = {
   ...VERBATIM,
@@ -16,9 +20,9 @@ export function serverIn(text: string): string {
   const invite = readInvite(text);
   if (invite.ok) return invite.server;
   if (invite.reason !== "not-an-invite")
-    throw new Complaint(INVITE_PROBLEMS[invite.reason]);
+    throw new UserFacingError(INVITE_PROBLEMS[invite.reason]);
   const address = readServerAddress(text);
-  if (!address.ok) throw new Complaint(ADDRESS_PROBLEMS[address.reason]);
+  if (!address.ok) throw new UserFacingError(ADDRESS_PROBLEMS[address.reason]);
   return address.server;
 }
 

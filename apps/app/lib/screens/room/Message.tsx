@@ -9,7 +9,7 @@ import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { useCalendar } from "../../state/calendar";
 import { space, themedStyles, width } from "../../theme";
-import { PROBLEMS } from "../../wording";
+import { ERROR_TEXT } from "../../wording";
 import { Bubble } from "./Bubble";
 import { useChat } from "./chat";
 import { Chips } from "./Chips";
@@ -132,7 +132,7 @@ export function Message({ row }: { row: MessageRow }) {
       {row.chips.length > 0 && <Chips row={row} />}
       {row.failure && (
         <Line style={styles.failure}>
-          <ErrorText>{`Not sent. ${PROBLEMS[row.failure]}`}</ErrorText>
+          <ErrorText>{`Not sent. ${ERROR_TEXT[row.failure]}`}</ErrorText>
           <Button
             kind="quiet"
             label="Retry"

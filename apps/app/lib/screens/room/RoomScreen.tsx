@@ -11,7 +11,7 @@ import { useMessenger, useMessengerView } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { space, themedStyles, useIsWide, width } from "../../theme";
-import { count, PROBLEMS, RETENTION_LABELS, roomTitle } from "../../wording";
+import { count, ERROR_TEXT, RETENTION_LABELS, roomTitle } from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
 import { RefusalNotice } from "../rooms/RefusalNotice";
 import { CallBar } from "../voice/CallBar";
@@ -94,7 +94,7 @@ function Body() {
             icon="cloud-offline-outline"
             text={
               reach === "waiting"
-                ? PROBLEMS["slow-down"]
+                ? ERROR_TEXT["slow-down"]
                 : "Offline. Messages will send when you reconnect."
             }
           />

@@ -1,4 +1,4 @@
-import { tameText } from "@alcove/protocol";
+import { sanitizeText } from "@alcove/protocol";
 import { splitLinks } from "./links";
 
 const hrefs = (text: string) =>
@@ -89,6 +89,6 @@ test("the parts spell the text as it is drawn", () => {
     texts.flatMap((text) => pieces.map((piece) => text + piece));
   for (const text of longer(longer(pieces))) {
     const parts = splitLinks(text).map((part) => part.text);
-    expect(parts.join("")).toBe(tameText(text));
+    expect(parts.join("")).toBe(sanitizeText(text));
   }
 });

@@ -1,4 +1,4 @@
-import { tameText } from "@alcove/protocol";
+import { sanitizeText } from "@alcove/protocol";
 import { find, registerCustomProtocol } from "linkifyjs";
 import { maskForLinks } from "./linkMask";
 
@@ -17,11 +17,12 @@ export function splitLinks(text: string): Part[] {
   const parts: Part[] = [];
   let done = 0;
   function takeUpTo(end: number, href: string | null): void {
-    if (end > done) parts.push({ text: tameText(text.slice(done, end)), href });
+    if (end > done)
+      parts.push({ text: sanitizeText(text.slice(done, end)), href });
     done = end;
   }
 
-  // Searched before it is tamed, which would join what an invisible mark parts.
+  // Searched before it is sanitized, which would join what an invisible mark parts.
   const found = /[.:]\S/.test(text)
     ? find(maskForLinks(text), { defaultProtocol: "https" })
     : [];

@@ -1,4 +1,4 @@
-import { directionOf, linesOf, tameText } from "@alcove/protocol";
+import { directionOf, linesOf, sanitizeText } from "@alcove/protocol";
 import type { Direction } from "@alcove/protocol";
 
 /** Neighbouring lines that run the same way. */
@@ -7,7 +7,7 @@ export interface Passage {
   text: string;
 }
 
-const directionIn = (text: string) => directionOf(tameText(text));
+const directionIn = (text: string) => directionOf(sanitizeText(text));
 
 /** Each line runs as its first letter does. One without letters goes with its neighbour. */
 export function splitPassages(text: string): Passage[] {

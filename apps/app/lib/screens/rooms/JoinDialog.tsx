@@ -1,4 +1,4 @@
-import { problemCode } from "@alcove/client";
+import { errorCode } from "@alcove/client";
 import { hostOf, isolate, readInvite } from "@alcove/protocol";
 import { getStringAsync } from "expo-clipboard";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -10,7 +10,7 @@ import { Dialog } from "../../dialogs/Dialog";
 import { useCloseDialog } from "../../dialogs/DialogHost";
 import { useMessenger } from "../../state/account";
 import { useTask } from "../../state/useTask";
-import { Complaint, INVITE_PROBLEMS, PROBLEMS } from "../../wording";
+import { UserFacingError, INVITE_PROBLEMS, ERROR_TEXT } from "../../wording";
 import { NICKNAME_FIELD, nicknameProblem, offerNickname } from "./nameFields";
 import { openRoom } from "./navigation";
 import type { InvitePreview } from "@alcove/client";
@@ -42,14 +42,14 @@ export function JoinDialog({ link = "" }: { link?: string }) {
         preview: await membership.preview(invite),
       });
     } catch (error) {
-      if (problemCode(error) !== "invite-ended") throw error;
+      if (errorCode(error) !== "invite-ended") throw error;
       setStage({ at: "ended", invite });
     }
   }
 
   async function read(typed: string) {
     const invite = readInvite(typed);
-    if (!invite.ok) throw new Complaint(INVITE_PROBLEMS[invite.reason]);
+    if (!invite.ok) throw new UserFacingError(INVITE_PROBLEMS[invite.reason]);
     if (membership.isMember(invite.roomId)) arrive(invite.roomId);
     else if (membership.leadsToNewServer(invite))
       setStage({ at: "new-server", invite });
@@ -68,7 +68,7 @@ export function JoinDialog({ link = "" }: { link?: string }) {
   ) => (
     <Button
       kind={kind}
-      label={task.error === PROBLEMS.unreachable ? "Retry" : label}
+      label={task.error === ERROR_TEXT.unreachable ? "Retry" : label}
       isBusy={task.isBusy}
       onPress={() => task.run(act)}
     />
@@ -79,7 +79,7 @@ export function JoinDialog({ link = "" }: { link?: string }) {
       // A browser rejects when it may not read; a phone answers with nothing.
       const pasted = await getStringAsync().catch(() => "");
       if (!pasted)
-        throw new Complaint(
+        throw new UserFacingError(
           "The clipboard is empty or blocked. Copy the link, then paste it into this field.",
         );
       setText(pasted);
@@ -127,7 +127,7 @@ export function JoinDialog({ link = "" }: { link?: string }) {
       >
         <Text variant="small" tone="secondary" centred>
           {isEnded
-            ? PROBLEMS["invite-ended"]
+            ? ERROR_TEXT["invite-ended"]
             : `This room is on ${server}, which you haven't used before. It will see your network address, and none of your messages.`}
         </Text>
         <ErrorText centred>{task.error}</ErrorText>
@@ -138,7 +138,7 @@ export function JoinDialog({ link = "" }: { link?: string }) {
   const { kind, name, inviter } = stage.preview;
   async function join() {
     const problem = nicknameProblem(nickname);
-    if (problem) throw new Complaint(problem);
+    if (problem) throw new UserFacingError(problem);
     arrive(await membership.join(invite, nickname));
   }
   return (

@@ -1,11 +1,11 @@
-import { problemCode } from "@alcove/client";
+import { errorCode } from "@alcove/client";
 import { hostOf } from "@alcove/protocol";
 import { Button } from "../../components/Button";
 import { VERBATIM } from "../../components/Field";
 import { Banner } from "../../components/layout";
 import { askForText } from "../../dialogs/prompts";
 import { useMessenger } from "../../state/account";
-import { Complaint, PROBLEMS } from "../../wording";
+import { UserFacingError, ERROR_TEXT } from "../../wording";
 import type { Room, RoomListing } from "@alcove/client";
 
 /** Says why a server has turned a room away, and what can be done about it. */
@@ -30,8 +30,8 @@ export function RefusalNotice({
       },
       onSubmit: (token) =>
         messenger.offerToken(room, token).catch((error: unknown) => {
-          throw problemCode(error) === "token-needed"
-            ? new Complaint(
+          throw errorCode(error) === "token-needed"
+            ? new UserFacingError(
                 "The server didn't accept that token. Check it with the host.",
               )
             : error;
@@ -42,8 +42,8 @@ export function RefusalNotice({
       icon="lock-closed-outline"
       text={
         isEntering
-          ? PROBLEMS[refusal]
-          : `${PROBLEMS[refusal]} What is on this device stays, read-only.`
+          ? ERROR_TEXT[refusal]
+          : `${ERROR_TEXT[refusal]} What is on this device stays, read-only.`
       }
     >
       {refusal === "token-needed" && (

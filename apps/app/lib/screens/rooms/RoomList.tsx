@@ -9,7 +9,7 @@ import { host } from "../../platform/host";
 import { useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
 import { radius, size, space, themedStyles } from "../../theme";
-import { PROBLEMS } from "../../wording";
+import { ERROR_TEXT } from "../../wording";
 import { CallBar } from "../voice/CallBar";
 import { JoinDialog } from "./JoinDialog";
 import { openFromList } from "./navigation";
@@ -56,7 +56,7 @@ function Notices() {
         <Banner
           isWarning
           icon="hourglass-outline"
-          text={PROBLEMS["slow-down"]}
+          text={ERROR_TEXT["slow-down"]}
         />
       )}
       {!isOffline && backup.state === "failed" && (

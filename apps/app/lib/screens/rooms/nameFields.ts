@@ -1,5 +1,5 @@
 import { randomNickname } from "@alcove/client";
-import { excessOf, tameLine, TEXT_LIMITS } from "@alcove/protocol";
+import { excessOf, sanitizeLine, TEXT_LIMITS } from "@alcove/protocol";
 import { account } from "../../state/account";
 import { describeLength } from "../../wording";
 import type { TextLimit } from "@alcove/protocol";
@@ -15,7 +15,7 @@ export const offerNickname = () =>
   randomNickname(account.ports.crypto.random(2));
 
 function problemWith(typed: string, limit: TextLimit): string | null {
-  const name = tameLine(typed);
+  const name = sanitizeLine(typed);
   if (!name) return "Enter a name.";
   const excess = excessOf(name, limit);
   if (!excess) return null;

@@ -13,7 +13,7 @@ import { useMessenger, useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
 import { useTask } from "../../state/useTask";
 import { THEME_NAMES, useIsWide, width } from "../../theme";
-import { Complaint, count, moment, PROBLEMS } from "../../wording";
+import { UserFacingError, count, moment, ERROR_TEXT } from "../../wording";
 import { SERVER_FIELD, serverIn } from "../onboarding/server";
 import { CallBar } from "../voice/CallBar";
 import { IceServersCard } from "./IceCards";
@@ -56,7 +56,7 @@ function ServerCard() {
       />
       {backup.state === "failed" ? (
         <>
-          <ErrorText>{`Backup failed: ${PROBLEMS[backup.problem]}`}</ErrorText>
+          <ErrorText>{`Backup failed: ${ERROR_TEXT[backup.problem]}`}</ErrorText>
           <Button
             kind="outline"
             label="Retry backup"
@@ -75,7 +75,7 @@ function ServerCard() {
 
 async function setNotifications(on: boolean) {
   if (on && !(await notifier.askPermission()))
-    throw new Complaint(
+    throw new UserFacingError(
       "Notifications are blocked for Alcove. Allow them in the system's or browser's settings.",
     );
   useDevice.setState({ notifications: on });

@@ -11,7 +11,7 @@ import { useCloseDialog } from "../../dialogs/DialogHost";
 import { openDialog } from "../../dialogs/stack";
 import { useMessenger, useMessengerView } from "../../state/account";
 import { useTask } from "../../state/useTask";
-import { Complaint } from "../../wording";
+import { UserFacingError } from "../../wording";
 import type { RoomActions } from "@alcove/client";
 import type { IceProblem, IceServer } from "@alcove/protocol";
 
@@ -34,7 +34,7 @@ function withServers(list: IceServer[], added: IceServer[]): IceServer[] {
     ...added,
   ];
   if (all.length > LIMITS.iceServers)
-    throw new Complaint(
+    throw new UserFacingError(
       `There is room for ${LIMITS.iceServers} servers. Remove one first.`,
     );
   return all;
@@ -72,7 +72,7 @@ function AddServer() {
   const add = () =>
     task.run(async () => {
       const reading = readIceServer(typed.url, typed.username, typed.password);
-      if (!reading.ok) throw new Complaint(ICE_PROBLEMS[reading.reason]);
+      if (!reading.ok) throw new UserFacingError(ICE_PROBLEMS[reading.reason]);
       await messenger.setPreference(
         "ice",
         withServers(messenger.keeper.preferences.ice, [reading.server]),
@@ -140,7 +140,7 @@ export function SharedIceCard({
     actions.changeSetting({ type: "ice", value });
   async function share() {
     if (relays.length === 0)
-      throw new Complaint(
+      throw new UserFacingError(
         "Add a TURN server first, in Settings under ICE servers.",
       );
     await change(withServers(shared, relays));

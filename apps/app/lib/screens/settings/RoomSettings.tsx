@@ -11,8 +11,8 @@ import { useMessenger, useMessengerView } from "../../state/account";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { width } from "../../theme";
 import {
-  Complaint,
-  PROBLEMS,
+  UserFacingError,
+  ERROR_TEXT,
   RETENTION_LABELS,
   roomTitle,
 } from "../../wording";
@@ -44,7 +44,7 @@ function NamesCard({ room, info, actions }: Props) {
       field: isRoom ? { label: "Room name" } : NICKNAME_FIELD,
       onSubmit(value) {
         const problem = (isRoom ? roomNameProblem : nicknameProblem)(value);
-        if (problem) throw new Complaint(problem);
+        if (problem) throw new UserFacingError(problem);
         return actions.changeSetting({ type, value });
       },
     });
@@ -152,7 +152,7 @@ function Sections({ room }: { room: Room }) {
     });
   const leave = () =>
     mayManage && (info?.members.length ?? 0) > 1
-      ? toastFailure(new Complaint(PROBLEMS["hand-over-first"]))
+      ? toastFailure(new UserFacingError(ERROR_TEXT["hand-over-first"]))
       : askToConfirm({
           title: "Leave this room?",
           message: mayManage
@@ -166,7 +166,7 @@ function Sections({ room }: { room: Room }) {
   return (
     <Scroller maxWidth={width.settings}>
       {refusal && (
-        <Banner icon="lock-closed-outline" text={PROBLEMS[refusal]} />
+        <Banner icon="lock-closed-outline" text={ERROR_TEXT[refusal]} />
       )}
       {!info && !refusal && (
         <Banner

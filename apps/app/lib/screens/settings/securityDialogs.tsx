@@ -12,7 +12,7 @@ import { useCloseDialog } from "../../dialogs/DialogHost";
 import { account, useMessengerView } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useTask } from "../../state/useTask";
-import { Complaint } from "../../wording";
+import { UserFacingError } from "../../wording";
 import { PhraseCard } from "../onboarding/PhraseCard";
 import {
   PhraseFields,
@@ -101,7 +101,7 @@ export function CheckPhrase() {
       phrase.setProblem(reading.ok ? null : reading);
       if (!reading.ok) return;
       if (!account.isOwnPhrase(reading.words))
-        throw new Complaint(
+        throw new UserFacingError(
           "That is a valid phrase, but not this identity's. Use Show recovery phrase, and write it down again.",
         );
       close();

@@ -16,7 +16,7 @@ import { useMessenger } from "../../state/account";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { useTask } from "../../state/useTask";
 import { radius, size, space, themedStyles, width } from "../../theme";
-import { PROBLEMS, roomTitle } from "../../wording";
+import { ERROR_TEXT, roomTitle } from "../../wording";
 import { ParticipantTile } from "./ParticipantTile";
 import type { IconName } from "../../components/Icon";
 import type { Room } from "@alcove/client";
@@ -24,7 +24,7 @@ import type { Room } from "@alcove/client";
 const ADDRESSES =
   "Audio is end-to-end encrypted. People in a call can see each other's network address.";
 const ENDINGS = {
-  ...PROBLEMS,
+  ...ERROR_TEXT,
   elsewhere: "You joined this call on another device.",
 };
 

@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in the order they came. */
-export function createLane() {
+export function createMutex() {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(task: () => T | Promise<T>): Promise<T> => {
     const result = last.then(task);
