@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { messageRefSchema } from "./bodies";
 import { field, labelled, pack, pad, tryParse, unpad } from "./encoding";
+import { keySchema } from "./keyTypes";
 import { LIMITS } from "./limits";
 import { seal, unseal } from "./primitives";
 import type { Bytes } from "./encoding";
 import type { BackupKeys } from "./keys";
+import type { RoomKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 const SMALLEST_BACKUP = 4096;
@@ -26,7 +28,7 @@ const roomEntry = z.object({
     .object({
       number: field.count,
       hash: field.hash,
-      key: field.bytes(32),
+      key: keySchema<RoomKey>(),
       adminLink: field.bytes(64),
     })
     .optional(),

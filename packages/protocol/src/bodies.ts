@@ -2,7 +2,9 @@ import { z } from "zod";
 import { excessOf } from "./characters";
 import { field } from "./encoding";
 import { iceServerSchema } from "./ice";
+import { keySchema } from "./keyTypes";
 import { LIMITS, RETENTION_MS, TEXT_LIMITS } from "./limits";
+import type { FileKey } from "./keyTypes";
 import type { Retention, TextLimit } from "./limits";
 
 /** Names a message, and says where in the log to find it. */
@@ -19,7 +21,7 @@ const ice = z.array(iceServerSchema).max(LIMITS.iceServers);
 
 const attachment = z.object({
   blobId: field.id,
-  fileKey: field.bytes(32),
+  fileKey: keySchema<FileKey>(),
   cipherHash: field.bytes(32),
   mime: field.text(255),
   size: field.count.max(LIMITS.fileBytes),

@@ -2,23 +2,29 @@ import * as ed25519 from "@noble/ed25519";
 import { sha512 } from "@noble/hashes/sha2.js";
 import { fromHex } from "./encoding";
 import type { Bytes } from "./encoding";
+import type {
+  ExchangeKey,
+  ExchangeSecret,
+  SigningKey,
+  SigningSecret,
+} from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 ed25519.hashes.sha512 = sha512;
 
 export interface SigningKeys {
-  signingSecret: Bytes;
-  signingKey: Bytes;
+  signingSecret: SigningSecret;
+  signingKey: SigningKey;
 }
 
 export interface ExchangeKeys {
-  exchangeSecret: Bytes;
-  exchangeKey: Bytes;
+  exchangeSecret: ExchangeSecret;
+  exchangeKey: ExchangeKey;
 }
 
-export const signingKeys = (signingSecret: Bytes): SigningKeys => ({
-  signingSecret,
-  signingKey: ed25519.getPublicKey(signingSecret),
+export const signingKeys = (secret: Bytes): SigningKeys => ({
+  signingSecret: secret as SigningSecret,
+  signingKey: ed25519.getPublicKey(secret) as Bytes as SigningKey,
 });
 
 export const sign = (keys: SigningKeys, message: Bytes): Bytes =>
@@ -28,10 +34,10 @@ const X25519_BASE_POINT = fromHex("09".padEnd(64, "0"));
 
 export const exchangeKeys = async (
   crypto: Primitives,
-  exchangeSecret: Bytes,
+  secret: Bytes,
 ): Promise<ExchangeKeys> => ({
-  exchangeSecret,
-  exchangeKey: await crypto.x25519(exchangeSecret, X25519_BASE_POINT),
+  exchangeSecret: secret as ExchangeSecret,
+  exchangeKey: (await crypto.x25519(secret, X25519_BASE_POINT)) as ExchangeKey,
 });
 
 // Little-endian, as on the wire: the field's prime, the group's order, and the
@@ -63,7 +69,7 @@ const isPlainPoint = (point: Bytes) =>
  */
 export async function verify(
   crypto: Primitives,
-  publicKey: Bytes,
+  publicKey: SigningKey,
   message: Bytes,
   signature: Bytes | undefined,
 ): Promise<boolean> {
@@ -80,7 +86,7 @@ export async function verify(
 /** Too slow for every envelope, so it runs once, when a member joins. */
 export async function areStrongKeys(
   crypto: Primitives,
-  keys: { signingKey: Bytes; exchangeKey: Bytes },
+  keys: { signingKey: SigningKey; exchangeKey: ExchangeKey },
 ): Promise<boolean> {
   try {
     await crypto.x25519(X25519_BASE_POINT, keys.exchangeKey);

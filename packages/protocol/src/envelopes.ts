@@ -5,13 +5,14 @@ import { Refusal } from "./refusals";
 import type { Body } from "./bodies";
 import type { Bytes } from "./encoding";
 import type { MemberKeys } from "./keys";
+import type { RoomKey, SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type { Envelope, Signed } from "./records";
 
 export interface EpochKey {
   number: number;
   hash: string;
-  key: Bytes;
+  key: RoomKey;
 }
 
 export const envelopeId = (
@@ -97,7 +98,7 @@ export const sealEnvelope = (crypto: Primitives, input: EnvelopeInput) =>
 export async function checkEnvelope(
   crypto: Primitives,
   record: Signed<"envelope">,
-  senderKey: Bytes,
+  senderKey: SigningKey,
 ): Promise<void> {
   const { fields } = record;
   const { id, roomId, senderMemberId, salt, after } = fields;

@@ -10,6 +10,7 @@ import {
   unpad,
 } from "./encoding";
 import { deriveInviteKeys, memberIdOf, roomIdOf } from "./keys";
+import { randomKey } from "./keyTypes";
 import { derive, hash, seal, unseal } from "./primitives";
 import { isSignedBy, writeRecord } from "./records";
 import { Refusal } from "./refusals";
@@ -17,6 +18,7 @@ import { epochSigner } from "./succession";
 import type { Details } from "./bodies";
 import type { Bytes } from "./encoding";
 import type { MemberKeys } from "./keys";
+import type { ExchangeKey, InviteSecret, RoomKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type { Epoch, LiveInvite, Member, Signed } from "./records";
 
@@ -27,7 +29,7 @@ export interface EpochPlan extends Omit<
   "roster" | "invites" | "accounts" | "ephemeralKey" | "commitment" | "details"
 > {
   roster: Member[];
-  invites: (Omit<LiveInvite, "key"> & { secret: Bytes })[];
+  invites: (Omit<LiveInvite, "key"> & { secret: InviteSecret })[];
   accounts: string[];
   details: Details;
 }
@@ -38,17 +40,17 @@ const wrapContext = ({ roomId, number }: Place, recipientId: string) =>
 const detailsContext = ({ roomId, number }: Place) =>
   labelled("details", roomId, number);
 
-const commitmentTo = (crypto: Primitives, place: Place, key: Bytes) =>
+const commitmentTo = (crypto: Primitives, place: Place, key: RoomKey) =>
   hash(crypto, "key-commitment", place.roomId, place.number, key);
 
-const inviteWrapKey = (crypto: Primitives, secret: Bytes) =>
+const inviteWrapKey = (crypto: Primitives, secret: InviteSecret) =>
   derive(crypto, secret, "invite-wrap");
 
 const memberWrapKey = (
   crypto: Primitives,
   shared: Bytes,
-  ephemeralKey: Bytes,
-  exchangeKey: Bytes,
+  ephemeralKey: ExchangeKey,
+  exchangeKey: ExchangeKey,
 ) => derive(crypto, shared, "member-wrap", ephemeralKey, exchangeKey);
 
 /** Makes a fresh room key, and wraps it for everyone in the plan. */
@@ -57,7 +59,7 @@ export async function writeEpoch(
   plan: EpochPlan,
   admin: MemberKeys,
 ): Promise<Signed<"epoch">> {
-  const key = crypto.random(32);
+  const key = randomKey<RoomKey>(crypto);
   const { exchangeSecret, exchangeKey: ephemeralKey } = await exchangeKeys(
     crypto,
     crypto.random(32),
@@ -120,7 +122,7 @@ export async function checkEpoch(
 }
 
 /** Without this check an admin could give each member a different key. */
-export const isKeyOf = (crypto: Primitives, epoch: Epoch, key: Bytes) =>
+export const isKeyOf = (crypto: Primitives, epoch: Epoch, key: RoomKey) =>
   equalBytes(commitmentTo(crypto, epoch, key), epoch.commitment);
 
 function unwrap(
@@ -128,8 +130,13 @@ function unwrap(
   epoch: Epoch,
   wrapKey: Bytes,
   { id, wrap }: { id: string; wrap: Bytes },
-): Bytes | null {
-  const key = unseal(crypto, wrapKey, wrapContext(epoch, id), wrap);
+): RoomKey | null {
+  const key = unseal(
+    crypto,
+    wrapKey,
+    wrapContext(epoch, id),
+    wrap,
+  ) as RoomKey | null;
   return key && isKeyOf(crypto, epoch, key) ? key : null;
 }
 
@@ -137,7 +144,7 @@ export async function unwrapAsMember(
   crypto: Primitives,
   epoch: Epoch,
   me: MemberKeys,
-): Promise<Bytes | null> {
+): Promise<RoomKey | null> {
   const entry = epoch.roster.find((member) => member.id === me.id);
   if (!entry) return null;
   const { ephemeralKey } = epoch;
@@ -152,8 +159,8 @@ export async function unwrapAsMember(
 export function unwrapAsInvitee(
   crypto: Primitives,
   epoch: Epoch,
-  secret: Bytes,
-): Bytes | null {
+  secret: InviteSecret,
+): RoomKey | null {
   const wrapKey = inviteWrapKey(crypto, secret);
   for (const invite of epoch.invites) {
     const key = unwrap(crypto, epoch, wrapKey, invite);
@@ -162,7 +169,7 @@ export function unwrapAsInvitee(
   return null;
 }
 
-export const openDetails = (crypto: Primitives, epoch: Epoch, key: Bytes) =>
+export const openDetails = (crypto: Primitives, epoch: Epoch, key: RoomKey) =>
   tryParse(
     detailsSchema,
     unpad(unseal(crypto, key, detailsContext(epoch), epoch.details)),

@@ -9,6 +9,7 @@ import {
   unseal,
 } from "./primitives";
 import type { Bytes } from "./encoding";
+import type { FileKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 export const CHUNK_BYTES = 256 * 1024;
@@ -64,7 +65,7 @@ function nonceOf({ index, isLast }: Chunk): Bytes {
 
 export function sealChunk(
   crypto: Primitives,
-  fileKey: Bytes,
+  fileKey: FileKey,
   chunk: Chunk,
   plain: Bytes,
 ): Bytes {
@@ -76,7 +77,7 @@ export function sealChunk(
 
 export const openChunk = (
   crypto: Primitives,
-  fileKey: Bytes,
+  fileKey: FileKey,
   chunk: Chunk,
   sealed: Bytes,
 ) =>
@@ -87,13 +88,13 @@ export const openChunk = (
 
 export const sealThumbnail = (
   crypto: Primitives,
-  fileKey: Bytes,
+  fileKey: FileKey,
   jpeg: Bytes,
 ) => seal(crypto, derive(crypto, fileKey, "thumbnail-key"), THUMBNAIL, jpeg);
 
 export const openThumbnail = (
   crypto: Primitives,
-  fileKey: Bytes,
+  fileKey: FileKey,
   sealed: Bytes,
 ) =>
   unseal(crypto, derive(crypto, fileKey, "thumbnail-key"), THUMBNAIL, sealed);

@@ -3,7 +3,7 @@ import { toHex } from "./encoding";
 import { writeEpoch } from "./epochs";
 import { deriveInviteSecret, deriveMemberKeys, roomIdOf } from "./keys";
 import { nameAdmin } from "./succession";
-import type { Bytes } from "./encoding";
+import type { MasterKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type { RoomKind, Signed } from "./records";
 
@@ -15,7 +15,7 @@ export interface RoomOptions {
 
 export function planInvite(
   crypto: Primitives,
-  master: Bytes,
+  master: MasterKey,
   roomId: string,
   createdAt: number,
   id = toHex(crypto.random(16)),
@@ -27,7 +27,7 @@ export function planInvite(
 /** A room's first epoch, with one live invite. The founding key dies here. */
 export async function foundRoom(
   crypto: Primitives,
-  master: Bytes,
+  master: MasterKey,
   { kind, name, nickname }: RoomOptions,
   now: number,
 ): Promise<Signed<"epoch">> {

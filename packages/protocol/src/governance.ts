@@ -6,7 +6,7 @@ import { LIMITS } from "./limits";
 import { isSignedBy, recordHash } from "./records";
 import { Refusal } from "./refusals";
 import { holdsLink } from "./succession";
-import type { Bytes } from "./encoding";
+import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type {
   ControlRecord,
@@ -24,7 +24,7 @@ export interface Governance {
   number: number;
   hash: string;
   kind: RoomKind;
-  foundingKey: Bytes;
+  foundingKey: SigningKey;
   succession: SuccessionLink[];
   adminId: string;
   members: Record<string, Member>;
@@ -51,14 +51,15 @@ export async function checkControl(
     throw new Refusal("malformed");
 }
 
-function follows(room: Governance | null, epoch: Epoch): boolean {
-  if (!room) return epoch.number === 1 || epoch.wipe;
-  const adminLink = room.succession.at(-1);
+function follows(governance: Governance | null, epoch: Epoch): boolean {
+  if (!governance) return epoch.number === 1 || epoch.wipe;
+  const adminLink = governance.succession.at(-1);
   const isNext =
-    epoch.number === room.number + 1 && epoch.previous === room.hash;
+    epoch.number === governance.number + 1 &&
+    epoch.previous === governance.hash;
   return (
-    (isNext || (epoch.wipe && epoch.number > room.number)) &&
-    epoch.kind === room.kind &&
+    (isNext || (epoch.wipe && epoch.number > governance.number)) &&
+    epoch.kind === governance.kind &&
     adminLink !== undefined &&
     holdsLink(epoch.succession, adminLink.signature)
   );
@@ -89,43 +90,44 @@ export function afterEpoch(
 
 function afterJoin(
   crypto: Primitives,
-  room: Governance,
+  governance: Governance,
   record: Signed<"join">,
 ): Governance {
   const { epochHash, inviteKey, signingKey, exchangeKey, joinedAt } =
     record.fields;
   const id = memberIdOf(crypto, signingKey);
   const hash = recordHash(crypto, record);
-  if (room.members[id] || room.unsettled.includes(hash)) return room;
-  if (epochHash !== room.hash) throw new Refusal("stale-epoch");
-  if (!isLiveInvite(room, inviteKey)) throw new Refusal("invite-ended");
-  if (Object.keys(room.members).length >= LIMITS.members)
+  if (governance.members[id] || governance.unsettled.includes(hash))
+    return governance;
+  if (epochHash !== governance.hash) throw new Refusal("stale-epoch");
+  if (!isLiveInvite(governance, inviteKey)) throw new Refusal("invite-ended");
+  if (Object.keys(governance.members).length >= LIMITS.members)
     throw new Refusal("room-full");
   const stay = hash.slice(0, 32);
-  const isDirect = room.kind === "direct";
+  const isDirect = governance.kind === "direct";
   return {
-    ...withUnsettled(room, hash),
+    ...withUnsettled(governance, hash),
     members: {
-      ...room.members,
+      ...governance.members,
       [id]: { id, signingKey, exchangeKey, joinedAt, stay },
     },
-    invites: isDirect ? [] : room.invites,
-    rotationDue: room.rotationDue || isDirect,
+    invites: isDirect ? [] : governance.invites,
+    rotationDue: governance.rotationDue || isDirect,
   };
 }
 
 function afterLeave(
   crypto: Primitives,
-  room: Governance,
+  governance: Governance,
   record: Signed<"leave">,
 ): Governance {
   const id = memberIdOf(crypto, record.fields.signingKey);
-  const { [id]: leaver, ...members } = room.members;
-  if (leaver?.stay !== record.fields.stay) return room;
-  if (id === room.adminId && Object.keys(members).length > 0)
+  const { [id]: leaver, ...members } = governance.members;
+  if (leaver?.stay !== record.fields.stay) return governance;
+  if (id === governance.adminId && Object.keys(members).length > 0)
     throw new Refusal("hand-over-first");
   const hash = recordHash(crypto, record);
-  return { ...withUnsettled(room, hash), members, rotationDue: true };
+  return { ...withUnsettled(governance, hash), members, rotationDue: true };
 }
 
 /**
@@ -134,32 +136,35 @@ function afterLeave(
  */
 export function advance(
   crypto: Primitives,
-  room: Governance | null,
+  governance: Governance | null,
   record: ControlRecord,
 ): Governance {
-  if (room && room.roomId !== record.fields.roomId)
+  if (governance && governance.roomId !== record.fields.roomId)
     throw new Refusal("unknown-room");
   if (record.type === "epoch") {
-    if (!follows(room, record.fields))
-      throw new Refusal(room ? "stale-epoch" : "unknown-room");
+    if (!follows(governance, record.fields))
+      throw new Refusal(governance ? "stale-epoch" : "unknown-room");
     return afterEpoch(crypto, record);
   }
-  if (!room) throw new Refusal("unknown-room");
+  if (!governance) throw new Refusal("unknown-room");
   return record.type === "join"
-    ? afterJoin(crypto, room, record)
-    : afterLeave(crypto, room, record);
+    ? afterJoin(crypto, governance, record)
+    : afterLeave(crypto, governance, record);
 }
 
-export const withUnsettled = (room: Governance, hash: string): Governance => ({
-  ...room,
-  unsettled: [...room.unsettled, hash],
+export const withUnsettled = (
+  governance: Governance,
+  hash: string,
+): Governance => ({
+  ...governance,
+  unsettled: [...governance.unsettled, hash],
 });
 
-export const isLiveInvite = (room: Governance, inviteKey: Bytes) =>
-  room.invites.some((invite) => equalBytes(invite.key, inviteKey));
+export const isLiveInvite = (governance: Governance, inviteKey: SigningKey) =>
+  governance.invites.some((invite) => equalBytes(invite.key, inviteKey));
 
 /** Whether the admin had seen everything that happened since the last epoch. */
-export function accountsForAll(room: Governance, epoch: Epoch): boolean {
+export function accountsForAll(governance: Governance, epoch: Epoch): boolean {
   const accounted = new Set(epoch.accounts.map(toHex));
-  return room.unsettled.every((hash) => accounted.has(hash));
+  return governance.unsettled.every((hash) => accounted.has(hash));
 }

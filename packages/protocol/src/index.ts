@@ -14,6 +14,7 @@ export * from "./governance";
 export * from "./ice";
 export * from "./invites";
 export * from "./keys";
+export * from "./keyTypes";
 export * from "./mutex";
 export * from "./limits";
 export * from "./membership";

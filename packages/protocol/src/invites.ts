@@ -3,11 +3,12 @@ import { base32nopad, utf8 } from "@scure/base";
 import { readServerAddress } from "./address";
 import { concatBytes, formatUuid, labelled, uuidBytes } from "./encoding";
 import type { Bytes } from "./encoding";
+import type { InviteSecret } from "./keyTypes";
 
 export interface Invite {
   server: string;
   roomId: string;
-  secret: Bytes;
+  secret: InviteSecret;
 }
 
 export type InviteProblem =
@@ -68,7 +69,10 @@ function readToken(token: string, origin: string | undefined): InviteReading {
     const invite = {
       server: embedded || (origin ?? ""),
       roomId: formatUuid(bytes.subarray(HEADER_BYTES, HEADER_BYTES + 16)),
-      secret: bytes.slice(HEADER_BYTES + 16, SECRET_END),
+      secret: bytes.slice(
+        HEADER_BYTES + 16,
+        SECRET_END,
+      ) as Bytes as InviteSecret,
     };
     if (writeToken(invite, embedded) !== written.toLowerCase())
       return { ok: false, reason: "damaged" };

@@ -3,16 +3,18 @@ import { labelled, pack, pad, tryParse, unpad } from "./encoding";
 import { deriveInviteKeys } from "./keys";
 import { derive, seal, unseal } from "./primitives";
 import { writeRecord } from "./records";
-import type { Bytes } from "./encoding";
 import type { EpochKey } from "./envelopes";
 import type { MemberKeys } from "./keys";
+import type { InviteSecret, RoomKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type { Join } from "./records";
 
-type Seat = Pick<Join, "roomId" | "epochHash" | "signingKey">;
+type JoinAddress = Pick<Join, "roomId" | "epochHash" | "signingKey">;
 
-const context = (label: string, { roomId, epochHash, signingKey }: Seat) =>
-  labelled(label, roomId, epochHash, signingKey);
+const context = (
+  label: string,
+  { roomId, epochHash, signingKey }: JoinAddress,
+) => labelled(label, roomId, epochHash, signingKey);
 
 const keepingKey = (crypto: Primitives, me: MemberKeys) =>
   derive(crypto, me.exchangeSecret, "join-secret-key");
@@ -20,7 +22,7 @@ const keepingKey = (crypto: Primitives, me: MemberKeys) =>
 export interface Arrival {
   roomId: string;
   epoch: EpochKey;
-  secret: Bytes;
+  secret: InviteSecret;
   nickname: string;
   now: number;
 }
@@ -31,9 +33,9 @@ export function writeJoin(
   { roomId, epoch, secret, nickname, now }: Arrival,
 ) {
   const invite = deriveInviteKeys(crypto, secret, roomId);
-  const seat = { roomId, epochHash: epoch.hash, signingKey: me.signingKey };
+  const address = { roomId, epochHash: epoch.hash, signingKey: me.signingKey };
   const fields: Join = {
-    ...seat,
+    ...address,
     inviteKey: invite.signingKey,
     exchangeKey: me.exchangeKey,
     joinedAt: now,
@@ -41,13 +43,13 @@ export function writeJoin(
     sealedSecret: seal(
       crypto,
       keepingKey(crypto, me),
-      context("join-secret", seat),
+      context("join-secret", address),
       secret,
     ),
     sealedNickname: seal(
       crypto,
       epoch.key,
-      context("join-nickname", seat),
+      context("join-nickname", address),
       pad(pack(nickname)),
     ),
   };
@@ -64,9 +66,13 @@ export const openJoinSecret = (
     keepingKey(crypto, me),
     context("join-secret", join),
     join.sealedSecret,
-  );
+  ) as InviteSecret | null;
 
-export const openJoinNickname = (crypto: Primitives, join: Join, key: Bytes) =>
+export const openJoinNickname = (
+  crypto: Primitives,
+  join: Join,
+  key: RoomKey,
+) =>
   tryParse(
     nicknameSchema,
     unpad(

@@ -2,6 +2,7 @@ import { entropyToMnemonic, mnemonicToEntropy } from "@scure/bip39";
 import { wordlist } from "@scure/bip39/wordlists/english.js";
 import { distance } from "fastest-levenshtein";
 import type { Bytes } from "./encoding";
+import type { Seed } from "./keyTypes";
 
 export const PHRASE_WORDS = 24;
 const STEM_LETTERS = 4;
@@ -16,11 +17,11 @@ export type PhraseProblem =
 export type PhraseReading =
   { ok: true; words: string[] } | ({ ok: false } & PhraseProblem);
 
-export const phraseFromSeed = (seed: Bytes) =>
+export const phraseFromSeed = (seed: Seed) =>
   entropyToMnemonic(seed, wordlist).split(" ");
 
-export const seedFromPhrase = (words: string[]): Bytes =>
-  mnemonicToEntropy(words.join(" "), wordlist);
+export const seedFromPhrase = (words: string[]): Seed =>
+  mnemonicToEntropy(words.join(" "), wordlist) as Bytes as Seed;
 
 /** The list is sorted, so an exact match comes first. */
 export const wordsStartingWith = (letters: string) =>

@@ -1,20 +1,24 @@
 import { z } from "zod";
 import { sign, verify } from "./curves";
 import { field, labelled, pack, parse, toHex } from "./encoding";
+import { keySchema } from "./keyTypes";
 import { LIMITS } from "./limits";
 import { hash, NONCE_BYTES, SEALED_KEY_BYTES } from "./primitives";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
+import type { ExchangeKey, SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 const RECORD_VERSION = 1;
-const key = field.bytes(32);
+const digest = field.bytes(32);
+const key = keySchema<SigningKey>();
+const exchangeKey = keySchema<ExchangeKey>();
 const wrap = field.bytes(SEALED_KEY_BYTES);
 
 const member = z.object({
   id: field.id,
   signingKey: key,
-  exchangeKey: key,
+  exchangeKey,
   joinedAt: field.time,
   /** Names one unbroken membership; a leave ends exactly this one. */
   stay: field.id,
@@ -37,9 +41,9 @@ const bodies = {
     kind: roomKindSchema,
     roster: z.array(member.extend({ wrap })).max(LIMITS.members),
     invites: z.array(invite.extend({ wrap })).max(LIMITS.liveInvites),
-    accounts: z.array(key),
-    ephemeralKey: key,
-    commitment: key,
+    accounts: z.array(digest),
+    ephemeralKey: exchangeKey,
+    commitment: digest,
     details: field.bytesUpTo(LIMITS.frameBytes),
     wipe: z.boolean(),
     madeAt: field.time,
@@ -49,7 +53,7 @@ const bodies = {
     epochHash: field.hash,
     inviteKey: key,
     signingKey: key,
-    exchangeKey: key,
+    exchangeKey,
     joinedAt: field.time,
     sealedSecret: wrap,
     sealedNickname: field.bytesUpTo(512),
@@ -129,7 +133,7 @@ export const recordHash = (crypto: Primitives, record: LogRecord) =>
 export async function isSignedBy(
   crypto: Primitives,
   record: LogRecord,
-  ...publicKeys: Bytes[]
+  ...publicKeys: SigningKey[]
 ): Promise<boolean> {
   if (record.signatures.length !== publicKeys.length) return false;
   const message = labelled(record.type, record.body);

@@ -3,6 +3,7 @@ import { fromHex, labelled, toHex } from "./encoding";
 import { LIMITS } from "./limits";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
+import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 export interface RestCall {
@@ -29,13 +30,13 @@ export async function authenticate(
   call: Omit<RestCall, "origin">,
   origins: string[],
   now: number,
-): Promise<Bytes | null> {
+): Promise<SigningKey | null> {
   const [, keyHex, digits, signatureHex] =
     /^Alcove ([0-9a-f]{64})\.(\d{1,15})\.([0-9a-f]{128})$/.exec(header) ?? [];
   const time = Number(digits);
   if (!keyHex || !signatureHex || Math.abs(now - time) > LIMITS.requestSkewMs)
     return null;
-  const key = fromHex(keyHex);
+  const key = fromHex(keyHex) as Bytes as SigningKey;
   for (const origin of origins) {
     const message = statement({ ...call, origin }, time);
     if (await verify(crypto, key, message, fromHex(signatureHex))) return key;

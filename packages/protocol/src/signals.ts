@@ -6,6 +6,7 @@ import { seal, unseal } from "./primitives";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
 import type { EpochKey } from "./envelopes";
+import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
 /** One seat in a call. Each entry into voice has a new `callId`. */
@@ -73,7 +74,7 @@ export function sealSignal(
 
 export async function openSignal(
   crypto: Primitives,
-  senderKey: Bytes,
+  senderKey: SigningKey,
   route: SignalRoute,
   epochNumbered: (number: number) => EpochKey | null,
   bytes: Bytes,

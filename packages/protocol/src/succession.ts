@@ -2,13 +2,14 @@ import { sign, verify } from "./curves";
 import { equalBytes, labelled } from "./encoding";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
+import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 import type { Epoch, SuccessionLink } from "./records";
 
 const statement = (
   roomId: string,
   before: SuccessionLink | undefined,
-  adminKey: Bytes,
+  adminKey: SigningKey,
   from: number,
 ) => labelled("succession", roomId, before?.signature ?? null, adminKey, from);
 
@@ -17,7 +18,7 @@ export function nameAdmin(
   roomId: string,
   succession: SuccessionLink[],
   signer: SigningKeys,
-  adminKey: Bytes,
+  adminKey: SigningKey,
   from: number,
 ): SuccessionLink[] {
   const message = statement(roomId, succession.at(-1), adminKey, from);
@@ -28,9 +29,9 @@ export function nameAdmin(
 export async function epochSigner(
   crypto: Primitives,
   { roomId, number, foundingKey, succession }: Epoch,
-): Promise<Bytes | null> {
+): Promise<SigningKey | null> {
   let before: SuccessionLink | undefined;
-  let signer: Bytes | null = null;
+  let signer: SigningKey | null = null;
   for (const link of succession) {
     const message = statement(roomId, before, link.adminKey, link.from);
     const author = before?.adminKey ?? foundingKey;

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { field, labelled, parse } from "./encoding";
+import { keySchema } from "./keyTypes";
 import { LIMITS } from "./limits";
 import { endOfValue } from "./nesting";
 import { Refusal, REFUSALS } from "./refusals";
 import { callerSchema } from "./signals";
 import type { Bytes } from "./encoding";
+import type { SigningKey } from "./keyTypes";
 
 export const PROTOCOL_VERSION = 1;
 export const SOCKET_PATH = "/socket";
@@ -17,7 +19,7 @@ const entry = z.object({ seq: field.count, record });
 const proof = {
   roomId,
   origin: z.string().max(300),
-  key: field.bytes(32),
+  key: keySchema<SigningKey>(),
   signature: field.bytes(64),
 };
 const event = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
@@ -118,8 +120,8 @@ export const socketStatement = (
   purpose: "subscribe" | "invite",
   challenge: Bytes,
   origin: string,
-  room: string,
-) => labelled(purpose, challenge, origin, room);
+  roomId: string,
+) => labelled(purpose, challenge, origin, roomId);
 
 export const healthSchema = z.object({
   service: z.literal("alcove"),
