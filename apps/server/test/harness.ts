@@ -13,6 +13,8 @@ import type {
   Bytes,
   EventOf,
   EnvelopeInput,
+  FileKey,
+  MasterKey,
   MemberKeys,
   ServerEvent,
 } from "@alcove/protocol";
@@ -126,7 +128,7 @@ export async function dial(url: string, address?: string) {
 
 /** A room whose admin is subscribed, with ways to make each kind of record. */
 export async function foundedRoom(url: string, address?: string) {
-  const master = crypto.random(32);
+  const master = protocol.randomKey<MasterKey>(crypto);
   const first = await protocol.foundRoom(
     crypto,
     master,
@@ -142,8 +144,8 @@ export async function foundedRoom(url: string, address?: string) {
     invites[0]?.id ?? "",
   );
   const governance = protocol.afterEpoch(crypto, first);
-  const key =
-    protocol.unwrapAsInvitee(crypto, first.fields, secret) ?? new Uint8Array();
+  const key = protocol.unwrapAsInvitee(crypto, first.fields, secret);
+  if (!key) throw new Error("The invite does not open its room.");
   const epoch = { number: 1, hash: governance.hash, key };
   const line = await dial(url, address);
   const founding = await line.send(first);
@@ -161,7 +163,7 @@ export async function foundedRoom(url: string, address?: string) {
   async function newcomer(at = otherServer ?? url) {
     const keys = await protocol.deriveMemberKeys(
       crypto,
-      crypto.random(32),
+      protocol.randomKey<MasterKey>(crypto),
       roomId,
     );
     const join = protocol.writeJoin(crypto, keys, {
@@ -235,8 +237,8 @@ export async function foundedRoom(url: string, address?: string) {
         type: "file",
         attachment: {
           blobId,
-          fileKey: key,
-          cipherHash: key,
+          fileKey: protocol.randomKey<FileKey>(crypto),
+          cipherHash: crypto.random(32),
           mime: "",
           size: 1,
           name: "",

@@ -10,7 +10,7 @@ import { crypto } from "../crypto";
 import { reportFailure } from "../report";
 import { currentRoom } from "../socket/requests";
 import type { Context } from "../context";
-import type { Bytes, RefusalCode } from "@alcove/protocol";
+import type { Bytes, RefusalCode, SigningKey } from "@alcove/protocol";
 import type { ErrorRequestHandler, Request } from "express";
 
 export const rawBody = express.raw({
@@ -27,7 +27,7 @@ export async function signerOf(
   context: Context,
   request: Request,
   bodyHash = crypto.sha256(bodyOf(request)),
-): Promise<Bytes> {
+): Promise<SigningKey> {
   const key = await authenticate(
     crypto,
     request.get("authorization") ?? "",
@@ -43,7 +43,7 @@ export async function signerOf(
 export async function memberOf(
   context: Context,
   roomId: string,
-  key: Bytes,
+  key: SigningKey,
 ): Promise<string> {
   const memberId = memberIdOf(crypto, key);
   const { governance } = await currentRoom(context, roomId);

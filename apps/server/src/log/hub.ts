@@ -1,7 +1,13 @@
 import { memberIdOf, pack } from "@alcove/protocol";
 import { crypto } from "../crypto";
 import type { Relay } from "./relay";
-import type { Bytes, LogRecord, RoomNews, ServerEvent } from "@alcove/protocol";
+import type {
+  Bytes,
+  LogRecord,
+  RoomNews,
+  ServerEvent,
+  SigningKey,
+} from "@alcove/protocol";
 
 export interface Listener {
   readonly seats: Map<string, Seat>;
@@ -12,7 +18,7 @@ export interface Listener {
 export interface Seat {
   listener: Listener;
   memberId: string;
-  key: Bytes;
+  key: SigningKey;
   /** The room is on this device's screen, so it wants everyone's receipts. */
   watching: boolean;
   /** Set once this connection has taken the member's voice seat. */

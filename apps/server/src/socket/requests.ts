@@ -8,7 +8,12 @@ import {
 import { crypto } from "../crypto";
 import type { Context } from "../context";
 import type { Peer } from "./peer";
-import type { ClientEvent, EventOf, ServerEvent } from "@alcove/protocol";
+import type {
+  ClientEvent,
+  EventOf,
+  ServerEvent,
+  SigningKey,
+} from "@alcove/protocol";
 
 type Proof = EventOf<"subscribe" | "invite">;
 
@@ -44,7 +49,8 @@ async function subscribe(
       const seat = {
         listener: peer,
         memberId,
-        key: Uint8Array.from(key),
+        // A copy, since a view would keep its whole frame alive.
+        key: Uint8Array.from(key) as SigningKey,
         watching: false,
         call: null,
       };
