@@ -11,7 +11,7 @@ export const TEXT_LIMITS = {
   /** A caption and the largest attachment's fields must fit in one envelope. */
   message: { characters: 4000, bytes: 30_000 },
   roomName: { characters: 80, bytes: 500 },
-  /** A join has room for 256 padded bytes. */
+  /** A join holds 256 padded bytes. */
   nickname: { characters: 40, bytes: 250 },
 } as const satisfies Record<string, TextLimit>;
 

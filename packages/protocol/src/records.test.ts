@@ -32,10 +32,10 @@ async function founded(kind = "group") {
     roomId,
     invites[0].id,
   );
-  const room = advance(crypto, null, first);
+  const governance = advance(crypto, null, first);
   const epoch = {
     number: 1,
-    hash: room.hash,
+    hash: governance.hash,
     key: protocol.unwrapAsInvitee(crypto, first.fields, secret),
   };
   const joinAs = (keys) =>
@@ -46,15 +46,15 @@ async function founded(kind = "group") {
       nickname: "Bo",
       now: 2,
     });
-  return { first, room, roomId, ann, bo, epoch, joinAs };
+  return { first, governance, roomId, ann, bo, epoch, joinAs };
 }
 
-const next = ({ hash, members, unsettled, ...room }, signer, changes) =>
+const next = ({ hash, members, unsettled, ...governance }, signer, changes) =>
   writeEpoch(
     crypto,
     {
-      ...room,
-      number: room.number + 1,
+      ...governance,
+      number: governance.number + 1,
       previous: hash,
       roster: Object.values(members),
       invites: [],
@@ -120,13 +120,16 @@ test("weak keys make a join invalid", async () => {
 });
 
 test("a replayed join or leave changes nothing, and a rejoin is a new stay", async () => {
-  const { room, roomId, bo, joinAs } = await founded();
+  const { governance, roomId, bo, joinAs } = await founded();
   const join = joinAs(bo);
-  const joined = advance(crypto, room, join);
+  const joined = advance(crypto, governance, join);
   expect(advance(crypto, joined, joinAs(bo))).toBe(joined);
   const leave = protocol.writeLeave(bo, roomId, joined.members[bo.id].stay, 3);
   const left = advance(crypto, joined, leave);
-  expect(left).toMatchObject({ rotationDue: true, members: room.members });
+  expect(left).toMatchObject({
+    rotationDue: true,
+    members: governance.members,
+  });
   expect(advance(crypto, left, join)).toBe(left);
   const back = advance(crypto, left, joinAs(bo));
   expect(back.members[bo.id].stay).not.toBe(leave.fields.stay);
@@ -134,65 +137,68 @@ test("a replayed join or leave changes nothing, and a rejoin is a new stay", asy
 });
 
 test("a join is bound to its epoch, and to a room with space", async () => {
-  const { room, ann, bo, joinAs } = await founded();
-  const later = advance(crypto, room, await next(room, ann));
+  const { governance, ann, bo, joinAs } = await founded();
+  const later = advance(crypto, governance, await next(governance, ann));
   expect(() => advance(crypto, later, joinAs(bo))).toThrow("stale-epoch");
   const members = Object.fromEntries(
     Array.from({ length: 1000 }, (_, n) => [n, {}]),
   );
-  expect(() => advance(crypto, { ...room, members }, joinAs(bo))).toThrow(
+  expect(() => advance(crypto, { ...governance, members }, joinAs(bo))).toThrow(
     "room-full",
   );
 });
 
 test("an epoch must follow the last one, unless it is a wipe", async () => {
-  const { room, ann } = await founded();
+  const { governance, ann } = await founded();
   for (const changes of [
     { number: 3 },
     { previous: "0".repeat(64) },
     { kind: "direct" },
     { number: 1, wipe: true },
   ]) {
-    const epoch = await next(room, ann, changes);
-    expect(() => advance(crypto, room, epoch)).toThrow("stale-epoch");
+    const epoch = await next(governance, ann, changes);
+    expect(() => advance(crypto, governance, epoch)).toThrow("stale-epoch");
   }
   expect(
-    advance(crypto, room, await next(room, ann, { number: 9, wipe: true }))
-      .number,
+    advance(
+      crypto,
+      governance,
+      await next(governance, ann, { number: 9, wipe: true }),
+    ).number,
   ).toBe(9);
 });
 
 test("after a handover the former admin can neither sign nor fork", async () => {
-  const { room: alone, roomId, ann, bo, joinAs } = await founded();
-  const room = advance(crypto, alone, joinAs(bo));
+  const { governance: alone, roomId, ann, bo, joinAs } = await founded();
+  const governance = advance(crypto, alone, joinAs(bo));
   const succession = protocol.nameAdmin(
     roomId,
-    room.succession,
+    governance.succession,
     ann,
     bo.signingKey,
     3,
   );
-  const handover = await next(room, ann, { succession });
+  const handover = await next(governance, ann, { succession });
   await checkControl(crypto, handover);
-  const after = advance(crypto, room, handover);
+  const after = advance(crypto, governance, handover);
   await checkControl(crypto, await next(after, bo));
   await expect(checkControl(crypto, await next(after, ann))).rejects.toThrow(
     "bad-signature",
   );
   const fork = await next(after, ann, {
-    succession: room.succession,
+    succession: governance.succession,
     wipe: true,
   });
   expect(() => advance(crypto, after, fork)).toThrow("stale-epoch");
   const usurped = protocol.nameAdmin(
     roomId,
-    room.succession,
+    governance.succession,
     bo,
     bo.signingKey,
     2,
   );
   await expect(
-    checkControl(crypto, await next(room, bo, { succession: usurped })),
+    checkControl(crypto, await next(governance, bo, { succession: usurped })),
   ).rejects.toThrow("bad-signature");
 });
 
@@ -308,17 +314,17 @@ test("merging backups is commutative, associative and idempotent", async () => {
 
 test("a full room's epoch fits in a frame with every name at its longest", async () => {
   const { LIMITS, TEXT_LIMITS } = protocol;
-  const { room, ann } = await founded();
+  const { governance, ann } = await founded();
   const longest = ({ bytes }) => "👨‍👩‍👧‍👦".repeat(bytes / 25);
   const roster = Array.from({ length: LIMITS.members }, (_, n) => ({
-    ...room.members[ann.id],
+    ...governance.members[ann.id],
     id: String(n).padStart(32, "0"),
     joinedAt: Date.UTC(2030),
   }));
-  const { bytes } = await next(room, ann, {
+  const { bytes } = await next(governance, ann, {
     roster,
-    accounts: Array(LIMITS.unsettledRecords).fill(room.hash),
-    succession: Array(LIMITS.admins).fill(room.succession[0]),
+    accounts: Array(LIMITS.unsettledRecords).fill(governance.hash),
+    succession: Array(LIMITS.admins).fill(governance.succession[0]),
     details: {
       ...details,
       name: longest(TEXT_LIMITS.roomName),

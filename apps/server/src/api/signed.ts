@@ -8,7 +8,7 @@ import {
 import express from "express";
 import { crypto } from "../crypto";
 import { reportFailure } from "../report";
-import { currentRoom } from "../socket/requests";
+import { currentState } from "../socket/requests";
 import type { Context } from "../context";
 import type { Bytes, RefusalCode, SigningKey } from "@alcove/protocol";
 import type { ErrorRequestHandler, Request } from "express";
@@ -46,7 +46,7 @@ export async function memberOf(
   key: SigningKey,
 ): Promise<string> {
   const memberId = memberIdOf(crypto, key);
-  const { governance } = await currentRoom(context, roomId);
+  const { governance } = await currentState(context, roomId);
   if (!governance.members[memberId]) throw new Refusal("not-member");
   return memberId;
 }

@@ -52,7 +52,7 @@ class Storage {
     private readonly limits: Limits,
   ) {}
 
-  /** Makes room for `bytes` more in a room that holds `usedBytes`, or refuses. */
+  /** Reserves `bytes` more in a room that holds `usedBytes`, or refuses. */
   async take(
     usedBytes: number,
     bytes: number,

@@ -43,7 +43,8 @@ export interface BatchRules {
 
 /** Decides a group of records, and collects what one commit must write. */
 export class Batch {
-  readonly rooms = new Map<string, RoomState | null>();
+  /** Each room as this batch leaves it. */
+  readonly states = new Map<string, RoomState | null>();
   erases = false;
   private readonly tables: Tables;
   /** What each room weighed before this batch. */
@@ -55,7 +56,7 @@ export class Batch {
 
   constructor(
     private readonly stores: Stores,
-    private readonly states: RoomStates,
+    private readonly committed: RoomStates,
     private readonly rules: BatchRules,
   ) {
     this.tables = stores.tables;
@@ -65,13 +66,13 @@ export class Batch {
   async prepare(offers: Offer[]): Promise<void> {
     const records = offers.map(({ record }) => record);
     const roomIds = [...new Set(records.map(({ fields }) => fields.roomId))];
-    const [rooms, earlier] = await Promise.all([
-      this.states.loadAll(roomIds),
+    const [loaded, earlier] = await Promise.all([
+      this.committed.loadAll(roomIds),
       this.tables.records.findAll(records.flatMap(idsIn)),
     ]);
     roomIds.forEach((id, index) => {
-      this.rooms.set(id, rooms[index] ?? null);
-      this.weights.set(id, rooms[index]?.usedBytes ?? 0);
+      this.states.set(id, loaded[index] ?? null);
+      this.weights.set(id, loaded[index]?.usedBytes ?? 0);
     });
     for (const row of earlier) this.known.set(row.roomId + row.id, row);
   }
@@ -79,21 +80,21 @@ export class Batch {
   /** Takes a record whose signatures were checked, or throws a `Refusal`. */
   async admit(offer: Offer): Promise<Admission> {
     const { record } = offer;
-    const room = this.rooms.get(record.fields.roomId) ?? null;
+    const state = this.states.get(record.fields.roomId) ?? null;
     return record.type === "envelope"
-      ? this.admitEnvelope(room, record)
-      : this.admitControl(room, record, offer);
+      ? this.admitEnvelope(state, record)
+      : this.admitControl(state, record, offer);
   }
 
   statements(): Statement[] {
     const positions = Array.from(this.moved).flatMap((id) => {
-      const room = this.rooms.get(id);
-      return room
+      const state = this.states.get(id);
+      return state
         ? [
             this.tables.rooms.save(
               id,
-              room,
-              room.usedBytes - (this.weights.get(id) ?? 0),
+              state,
+              state.usedBytes - (this.weights.get(id) ?? 0),
             ),
           ]
         : [];
@@ -102,32 +103,32 @@ export class Batch {
   }
 
   private async admitEnvelope(
-    room: RoomState | null,
+    state: RoomState | null,
     record: Signed<"envelope">,
   ): Promise<Admission> {
     const envelope = record.fields;
     const { id, roomId, senderMemberId: senderId } = envelope;
-    if (!room) throw new Refusal("unknown-room");
-    if (!room.governance.members[senderId]) throw new Refusal("not-member");
+    if (!state) throw new Refusal("unknown-room");
+    if (!state.governance.members[senderId]) throw new Refusal("not-member");
     const earlier = this.known.get(roomId + id);
     if (earlier) return { seq: earlier.seq, isNew: false };
-    if (envelope.epoch !== room.governance.number)
+    if (envelope.epoch !== state.governance.number)
       throw new Refusal("stale-epoch");
     const { bytes } = record;
     const kind = envelope.class;
     if (kind === "receipt") {
       // Receipts need no order among themselves, so they use up no `seq`.
-      const entry = { seq: room.head, record: bytes };
+      const entry = { seq: state.head, record: bytes };
       this.writes.push(this.tables.receipts.replace(roomId, senderId, entry));
-      return { seq: room.head, isNew: true };
+      return { seq: state.head, isNew: true };
     }
-    const seq = this.nextSeq(room);
+    const seq = this.nextSeq(state);
     if ((envelope.after ?? 0) >= seq) throw new Refusal("malformed");
-    let next = { ...room, head: seq };
+    let next = { ...state, head: seq };
     if (kind === "setting") {
-      this.requireCalm(room.governance);
+      this.requireCalm(state.governance);
       const hash = recordHash(crypto, record);
-      const governance = withUnsettled(room.governance, hash);
+      const governance = withUnsettled(state.governance, hash);
       next = { ...next, controlHead: seq, governance };
     }
     const { expiresAt, replaces, blobIds } = envelope;
@@ -137,7 +138,7 @@ export class Batch {
     for (const blobId of blobIds)
       await this.requireUnclaimed(blobId, roomId, senderId);
     await this.stores.guard.storage.take(
-      room.usedBytes,
+      state.usedBytes,
       bytes.length,
       target !== undefined,
     );
@@ -161,37 +162,37 @@ export class Batch {
   }
 
   private async admitControl(
-    room: RoomState | null,
+    state: RoomState | null,
     record: ControlRecord,
     { isRepair, mayFound }: Offer,
   ): Promise<Admission> {
     const { roomId } = record.fields;
     const id = recordHash(crypto, record);
-    const earlier = room && this.known.get(roomId + id);
+    const earlier = state && this.known.get(roomId + id);
     if (earlier) return { seq: earlier.seq, isNew: false };
-    const before = room?.governance;
+    const before = state?.governance;
     const governance = advance(crypto, before ?? null, record);
-    if (room && governance === before) {
+    if (state && governance === before) {
       const isBack =
         record.type === "leave" &&
         governance.members[memberIdOf(crypto, record.fields.signingKey)];
       // An ack would tell the member that they are out.
       if (isBack) throw new Refusal("stale-epoch");
-      return { seq: room.head, isNew: false };
+      return { seq: state.head, isNew: false };
     }
     if (before && record.type === "join") this.requireCalm(before);
     if (before && record.type === "epoch" && !isRepair)
       this.requireAccounts(before, record);
     const isWipe = record.type === "epoch" && record.fields.wipe;
-    if (!room) await mayFound?.();
-    if (!room || (!isWipe && record.type !== "leave"))
+    if (!state) await mayFound?.();
+    if (!state || (!isWipe && record.type !== "leave"))
       await this.stores.guard.storage.take(
-        room?.usedBytes ?? 0,
+        state?.usedBytes ?? 0,
         record.bytes.length,
-        room !== null,
+        state !== null,
       );
 
-    const seq = this.nextSeq(room);
+    const seq = this.nextSeq(state);
     const { members } = governance;
     const isEmpty = Object.keys(members).length === 0;
     const dropped = Object.keys(before?.members ?? {}).filter(
@@ -200,9 +201,9 @@ export class Batch {
     for (const memberId of dropped)
       this.writes.push(this.tables.receipts.remove(roomId, memberId));
     if (isEmpty || isWipe) this.clear(roomId);
-    if (isEmpty) this.rooms.set(roomId, null);
+    if (isEmpty) this.states.set(roomId, null);
     else {
-      const epochSeq = record.type === "epoch" || !room ? seq : room.epochSeq;
+      const epochSeq = record.type === "epoch" || !state ? seq : state.epochSeq;
       const { type: kind, bytes } = record;
       this.append(
         roomId,
@@ -211,7 +212,7 @@ export class Batch {
           head: seq,
           controlHead: seq,
           epochSeq,
-          usedBytes: isWipe ? 0 : (room?.usedBytes ?? 0),
+          usedBytes: isWipe ? 0 : (state?.usedBytes ?? 0),
         },
         { seq, id, kind, senderId: null, expiresAt: null, bytes },
       );
@@ -219,17 +220,20 @@ export class Batch {
     return { seq, isNew: true };
   }
 
-  private requireAccounts(room: Governance, epoch: Signed<"epoch">): void {
-    if (accountsForAll(room, epoch.fields)) return;
+  private requireAccounts(
+    governance: Governance,
+    epoch: Signed<"epoch">,
+  ): void {
+    if (accountsForAll(governance, epoch.fields)) return;
     // What the admin lacks is already on its way down their subscription.
-    this.rules.hold(room.hash);
+    this.rules.hold(governance.hash);
     throw new Refusal("unaccounted");
   }
 
-  private requireCalm(room: Governance): void {
+  private requireCalm(governance: Governance): void {
     if (
-      this.rules.isHeld(room.hash) ||
-      room.unsettled.length >= LIMITS.unsettledRecords
+      this.rules.isHeld(governance.hash) ||
+      governance.unsettled.length >= LIMITS.unsettledRecords
     )
       throw new Refusal("busy");
   }
@@ -258,16 +262,16 @@ export class Batch {
     this.erases = true;
   }
 
-  private append(roomId: string, room: RoomState, row: RecordRow): void {
+  private append(roomId: string, state: RoomState, row: RecordRow): void {
     const size = row.bytes.length;
-    this.rooms.set(roomId, { ...room, usedBytes: room.usedBytes + size });
+    this.states.set(roomId, { ...state, usedBytes: state.usedBytes + size });
     this.moved.add(roomId);
     this.known.set(roomId + row.id, { ...row, size });
     this.writes.push(this.tables.records.insert(roomId, row));
   }
 
-  private nextSeq(room: RoomState | null): number {
-    return Math.max(room?.head ?? 0, this.rules.seqFloor) + 1;
+  private nextSeq(state: RoomState | null): number {
+    return Math.max(state?.head ?? 0, this.rules.seqFloor) + 1;
   }
 }
 

@@ -45,12 +45,12 @@ export async function followOthers(
       const roomIds = [...hub.positions.keys()];
       roomIds.length > 0 && !isStopped;
     ) {
-      const rooms = await tables.rooms.findAll(
+      const positions = await tables.rooms.findAll(
         roomIds.splice(0, ROOMS_AT_ONCE),
       );
       await log.between(() =>
         Promise.all(
-          Array.from(rooms, ([id, { head }]) => log.deliverUpTo(id, head)),
+          Array.from(positions, ([id, { head }]) => log.deliverUpTo(id, head)),
         ),
       );
     }

@@ -10,12 +10,12 @@ import type {
 } from "@alcove/protocol";
 
 export interface Listener {
-  readonly seats: Map<string, Seat>;
+  readonly subscriptions: Map<string, Subscription>;
   push(event: Bytes): void;
 }
 
 /** One connection's subscription to one room. */
-export interface Seat {
+export interface Subscription {
   listener: Listener;
   memberId: string;
   key: SigningKey;
@@ -27,50 +27,57 @@ export interface Seat {
 
 /** Delivers to the connections of this process. */
 export class Hub {
-  /** How far each room that has a seat here has been delivered. */
+  /** How far each room that has a subscriber here has been delivered. */
   readonly positions = new Map<string, number>();
-  onUnseated: (roomId: string, seat: Seat) => void = () => {};
-  private readonly rooms = new Map<string, Set<Seat>>();
+  onUnsubscribed: (roomId: string, subscription: Subscription) => void =
+    () => {};
+  private readonly rooms = new Map<string, Set<Subscription>>();
 
   constructor(readonly relay?: Relay) {}
 
-  seatsIn(roomId: string): Iterable<Seat> {
+  subscriptionsTo(roomId: string): Iterable<Subscription> {
     return this.rooms.get(roomId) ?? [];
   }
 
   /** The room must have been delivered up to `head`. */
-  seat(roomId: string, seat: Seat, head: number): void {
-    this.unseat(roomId, seat.listener);
-    seat.listener.seats.set(roomId, seat);
-    this.rooms.set(roomId, (this.rooms.get(roomId) ?? new Set()).add(seat));
+  subscribe(roomId: string, subscription: Subscription, head: number): void {
+    this.unsubscribe(roomId, subscription.listener);
+    subscription.listener.subscriptions.set(roomId, subscription);
+    this.rooms.set(
+      roomId,
+      (this.rooms.get(roomId) ?? new Set()).add(subscription),
+    );
     this.positions.set(roomId, head);
   }
 
-  unseat(roomId: string, listener: Listener): void {
-    const seat = listener.seats.get(roomId);
-    const seats = this.rooms.get(roomId);
-    if (!seat || !seats) return;
-    listener.seats.delete(roomId);
-    seats.delete(seat);
-    if (seats.size === 0) {
+  unsubscribe(roomId: string, listener: Listener): void {
+    const subscription = listener.subscriptions.get(roomId);
+    const subscriptions = this.rooms.get(roomId);
+    if (!subscription || !subscriptions) return;
+    listener.subscriptions.delete(roomId);
+    subscriptions.delete(subscription);
+    if (subscriptions.size === 0) {
       this.rooms.delete(roomId);
       this.positions.delete(roomId);
     }
-    this.onUnseated(roomId, seat);
+    this.onUnsubscribed(roomId, subscription);
   }
 
   /** News that is not in the log: for the whole room, or for one member who is in voice. */
   tell(news: RoomNews, callerId?: string): void {
     const event = pack(news);
-    for (const seat of this.seatsIn(news.roomId))
-      if (!callerId || (seat.memberId === callerId && seat.call))
-        seat.listener.push(event);
+    for (const subscription of this.subscriptionsTo(news.roomId))
+      if (
+        !callerId ||
+        (subscription.memberId === callerId && subscription.call)
+      )
+        subscription.listener.push(event);
   }
 
   publish(record: LogRecord, seq: number, author?: Listener): void {
     const { roomId } = record.fields;
-    const seats = this.rooms.get(roomId);
-    if (!seats) return;
+    const subscriptions = this.rooms.get(roomId);
+    if (!subscriptions) return;
     this.positions.set(roomId, seq);
     const isWipe = record.type === "epoch" && record.fields.wipe;
     const event = pack({
@@ -80,10 +87,12 @@ export class Hub {
       record: record.bytes,
     } satisfies ServerEvent);
     const putsOut = exitsOf(record);
-    for (const seat of seats) {
-      if (wants(seat, record, author)) seat.listener.push(event);
+    for (const subscription of subscriptions) {
+      if (wants(subscription, record, author))
+        subscription.listener.push(event);
       // The record that puts a member out is the last one they get.
-      if (putsOut?.(seat.memberId)) this.unseat(roomId, seat.listener);
+      if (putsOut?.(subscription.memberId))
+        this.unsubscribe(roomId, subscription.listener);
     }
   }
 }
@@ -100,13 +109,17 @@ function exitsOf(
   return (memberId) => !roster.has(memberId);
 }
 
-function wants(seat: Seat, record: LogRecord, author?: Listener): boolean {
+function wants(
+  subscription: Subscription,
+  record: LogRecord,
+  author?: Listener,
+): boolean {
   if (record.type !== "envelope" || record.fields.class === "setting")
     return true;
-  if (seat.listener === author) return false;
+  if (subscription.listener === author) return false;
   return (
     record.fields.class === "content" ||
-    seat.watching ||
-    seat.memberId === record.fields.senderMemberId
+    subscription.watching ||
+    subscription.memberId === record.fields.senderMemberId
   );
 }

@@ -106,8 +106,8 @@ export class RoomLog {
       await this.stores.tables.sql.commitAlone(roomIds, async () => {
         await batch.prepare(group);
         await Promise.all(
-          Array.from(batch.rooms, ([id, room]) =>
-            this.deliverUpTo(id, room?.head ?? 0),
+          Array.from(batch.states, ([id, state]) =>
+            this.deliverUpTo(id, state?.head ?? 0),
           ),
         );
         for (const submission of group) {
@@ -129,8 +129,8 @@ export class RoomLog {
       await collect(this.stores).catch((error: unknown) =>
         reportFailure("Erasing", error),
       );
-    for (const [roomId, room] of batch.rooms)
-      this.states.remember(roomId, room);
+    for (const [roomId, state] of batch.states)
+      this.states.remember(roomId, state);
     for (const [submission, outcome] of outcomes) {
       if (!(outcome instanceof Refusal) && outcome.isNew)
         this.announce(submission, outcome.seq);
@@ -138,7 +138,7 @@ export class RoomLog {
     }
     this.hub.relay?.send({
       about: "heads",
-      heads: Array.from(batch.rooms, ([id, room]) => [id, room?.head ?? 0]),
+      heads: Array.from(batch.states, ([id, state]) => [id, state?.head ?? 0]),
     });
   }
 

@@ -18,7 +18,7 @@ export function openGateway(
   const sockets = new WebSocketServer({
     server,
     path: SOCKET_PATH,
-    // Room for a typed refusal; past this the socket closes with code 1009.
+    // Enough for a typed refusal; past this the socket closes with code 1009.
     maxPayload: 2 * LIMITS.frameBytes,
   });
   const peers = new Set<Peer>();

@@ -13,7 +13,7 @@ import { reportFailure } from "../report";
 import { Outlet } from "./outlet";
 import { answer } from "./requests";
 import type { Context } from "../context";
-import type { Listener, Seat } from "../log/hub";
+import type { Listener, Subscription } from "../log/hub";
 import type {
   Bytes,
   ClientEvent,
@@ -30,7 +30,7 @@ const BYTES_PER_EVENT = 16 * 1024;
 /** One connection. Its events take effect in the order they were sent. */
 export class Peer implements Listener {
   readonly challenge = crypto.random(32);
-  readonly seats = new Map<string, Seat>();
+  readonly subscriptions = new Map<string, Subscription>();
   isOpen = true;
   private readonly outlet: Outlet;
   private turn: Promise<void> = Promise.resolve();
@@ -73,16 +73,16 @@ export class Peer implements Listener {
     this.outlet.push(event);
   }
 
-  seatIn(roomId: string): Seat {
-    const seat = this.seats.get(roomId);
-    if (!seat) throw new Refusal("not-member");
-    return seat;
+  subscriptionTo(roomId: string): Subscription {
+    const subscription = this.subscriptions.get(roomId);
+    if (!subscription) throw new Refusal("not-member");
+    return subscription;
   }
 
   closed(): void {
     this.isOpen = false;
-    for (const roomId of this.seats.keys())
-      this.context.hub.unseat(roomId, this);
+    for (const roomId of this.subscriptions.keys())
+      this.context.hub.unsubscribe(roomId, this);
   }
 
   private take(event: ClientEvent, allowed: Promise<void>): void {
@@ -129,10 +129,10 @@ export class Peer implements Listener {
     const record = readRecord(bytes);
     if (record.type !== "envelope") await checkControl(crypto, record);
     else {
-      const seat = this.seatIn(record.fields.roomId);
-      if (seat.memberId !== record.fields.senderMemberId)
+      const subscription = this.subscriptionTo(record.fields.roomId);
+      if (subscription.memberId !== record.fields.senderMemberId)
         throw new Refusal("not-member");
-      await checkEnvelope(crypto, record, seat.key);
+      await checkEnvelope(crypto, record, subscription.key);
     }
     return record;
   }

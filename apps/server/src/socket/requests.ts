@@ -27,10 +27,10 @@ async function checkProof(context: Context, peer: Peer, proof: Proof) {
     throw new Refusal("bad-signature");
 }
 
-export async function currentRoom(context: Context, roomId: string) {
-  const room = await context.log.states.load(roomId);
-  if (!room) throw new Refusal("unknown-room");
-  return room;
+export async function currentState(context: Context, roomId: string) {
+  const state = await context.log.states.load(roomId);
+  if (!state) throw new Refusal("unknown-room");
+  return state;
 }
 
 async function subscribe(
@@ -44,9 +44,9 @@ async function subscribe(
   // Every record after `head` then arrives live.
   const { head, controlHead, governance } = await context.log.between(
     async () => {
-      const room = await currentRoom(context, roomId);
-      if (!room.governance.members[memberId]) throw new Refusal("not-member");
-      const seat = {
+      const state = await currentState(context, roomId);
+      if (!state.governance.members[memberId]) throw new Refusal("not-member");
+      const subscription = {
         listener: peer,
         memberId,
         // A copy, since a view would keep its whole frame alive.
@@ -54,9 +54,9 @@ async function subscribe(
         watching: false,
         call: null,
       };
-      await context.log.deliverUpTo(roomId, room.head);
-      if (peer.isOpen) context.hub.seat(roomId, seat, room.head);
-      return room;
+      await context.log.deliverUpTo(roomId, state.head);
+      if (peer.isOpen) context.hub.subscribe(roomId, subscription, state.head);
+      return state;
     },
   );
   const presence = await context.calls.presence(roomId);
@@ -80,7 +80,7 @@ async function showInvite(
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
   await checkProof(context, peer, proof);
-  const { governance, epochSeq } = await currentRoom(context, roomId);
+  const { governance, epochSeq } = await currentState(context, roomId);
   if (!isLiveInvite(governance, key)) throw new Refusal("invite-ended");
   const { records } = context.tables;
   const entries = await records.controlFrom(roomId, epochSeq, epochSeq);
@@ -102,32 +102,32 @@ export async function answer(
     case "invite":
       return showInvite(context, peer, event);
     case "unsubscribe":
-      context.hub.unseat(event.roomId, peer);
+      context.hub.unsubscribe(event.roomId, peer);
       return { type: "ack", ref, seq: 0 };
     case "watch": {
-      peer.seatIn(event.roomId).watching = event.on;
+      peer.subscriptionTo(event.roomId).watching = event.on;
       const { receipts } = context.tables;
       const entries = event.on ? await receipts.ofRoom(event.roomId) : [];
       return { type: "records", ref, entries, more: false };
     }
     case "voice": {
       const { roomId, callId, isResuming } = event;
-      const seat = peer.seatIn(roomId);
+      const subscription = peer.subscriptionTo(roomId);
       await (callId
-        ? context.calls.enter(roomId, seat, callId, isResuming)
-        : context.calls.leave(roomId, seat));
+        ? context.calls.enter(roomId, subscription, callId, isResuming)
+        : context.calls.leave(roomId, subscription));
       return { type: "ack", ref, seq: 0 };
     }
     case "signal":
       context.calls.signal(
         event.roomId,
-        peer.seatIn(event.roomId),
+        peer.subscriptionTo(event.roomId),
         event.to,
         event.sealed,
       );
       return { type: "ack", ref, seq: 0 };
     case "page": {
-      peer.seatIn(event.roomId);
+      peer.subscriptionTo(event.roomId);
       const page = await context.tables.records.page(event, context.now());
       return { type: "records", ref, ...page };
     }

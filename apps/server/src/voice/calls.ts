@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { pack, Refusal } from "@alcove/protocol";
 import { reportFailure } from "../report";
-import type { Hub, Seat } from "../log/hub";
+import type { Hub, Subscription } from "../log/hub";
 import type { VoiceSeats } from "./seats";
 import type { Bytes } from "@alcove/protocol";
 
@@ -11,8 +11,8 @@ export class Calls {
     private readonly seats: VoiceSeats,
     private readonly hub: Hub,
   ) {
-    hub.onUnseated = (roomId, seat) =>
-      void this.leave(roomId, seat).catch((error: unknown) =>
+    hub.onUnsubscribed = (roomId, subscription) =>
+      void this.leave(roomId, subscription).catch((error: unknown) =>
         reportFailure("Freeing a voice seat", error),
       );
   }
@@ -27,7 +27,7 @@ export class Calls {
 
   async enter(
     roomId: string,
-    seat: Seat,
+    subscription: Subscription,
     callId: string,
     isResuming: boolean,
   ): Promise<void> {
@@ -35,32 +35,38 @@ export class Calls {
     if (
       !(await this.seats.take(
         roomId,
-        { memberId: seat.memberId, ...call },
+        { memberId: subscription.memberId, ...call },
         isResuming,
       ))
     )
       throw new Refusal("voice-full");
-    for (const other of this.hub.seatsIn(roomId))
-      if (other.memberId === seat.memberId) other.call = null;
-    seat.call = call;
-    if (seat.listener.seats.get(roomId) === seat) await this.announce(roomId);
-    else await this.leave(roomId, seat);
+    for (const other of this.hub.subscriptionsTo(roomId))
+      if (other.memberId === subscription.memberId) other.call = null;
+    subscription.call = call;
+    if (subscription.listener.subscriptions.get(roomId) === subscription)
+      await this.announce(roomId);
+    else await this.leave(roomId, subscription);
   }
 
-  async leave(roomId: string, seat: Seat): Promise<void> {
-    const { memberId, call } = seat;
+  async leave(roomId: string, subscription: Subscription): Promise<void> {
+    const { memberId, call } = subscription;
     if (!call) return;
-    seat.call = null;
+    subscription.call = null;
     await this.seats.free(roomId, { memberId, ...call });
     await this.announce(roomId);
   }
 
-  signal(roomId: string, seat: Seat, callerId: string, sealed: Bytes): void {
-    if (!seat.call) return;
+  signal(
+    roomId: string,
+    subscription: Subscription,
+    callerId: string,
+    sealed: Bytes,
+  ): void {
+    if (!subscription.call) return;
     const news = {
       type: "signal",
       roomId,
-      from: seat.memberId,
+      from: subscription.memberId,
       sealed,
     } as const;
     this.hub.tell(news, callerId);

@@ -60,10 +60,10 @@ export const recordsTable = (sql: Sql) => ({
        ORDER BY seq ${from === "newest" ? "DESC" : "ASC"} LIMIT $5`,
       ...[roomId, after, through, now, limit + 1],
     );
-    let room = LIMITS.frameBytes;
+    let bytesLeft = LIMITS.frameBytes;
     const seqs = sizes
       .slice(0, limit)
-      .filter(({ size }, index) => (room -= size) >= 0 || index === 0)
+      .filter(({ size }, index) => (bytesLeft -= size) >= 0 || index === 0)
       .map(({ seq }) => seq);
     if (seqs.length === 0) return { entries: [], more: false };
     const entries = await sql.query<LogEntry>(

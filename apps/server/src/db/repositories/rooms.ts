@@ -28,11 +28,11 @@ export const roomsTable = (sql: Sql) => ({
     return row?.bytes ?? 0;
   },
 
-  save: (id: string, room: RoomPosition, addedBytes: number): Statement => [
+  save: (id: string, position: RoomPosition, addedBytes: number): Statement => [
     `INSERT INTO rooms (id, head, control_head, epoch_seq, used_bytes) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (id) DO UPDATE
      SET head = $2, control_head = $3, epoch_seq = $4, used_bytes = rooms.used_bytes + $5`,
-    ...[id, room.head, room.controlHead, room.epochSeq, addedBytes],
+    ...[id, position.head, position.controlHead, position.epochSeq, addedBytes],
   ],
 
   addBytes: (id: string, bytes: number): Statement => [
