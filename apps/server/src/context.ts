@@ -1,15 +1,10 @@
-import type { BlobStore } from "./blobs/store";
-import type { Tables } from "./db/tables";
-import type { Guard } from "./limits/guard";
 import type { Hub } from "./log/hub";
 import type { RoomLog } from "./log/roomLog";
+import type { Stores } from "./log/stores";
 import type { Calls } from "./voice/calls";
 
 /** What every route and socket shares. */
-export interface Context {
-  tables: Tables;
-  blobs: BlobStore;
-  guard: Guard;
+export interface Context extends Stores {
   hub: Hub;
   log: RoomLog;
   calls: Calls;
@@ -18,5 +13,4 @@ export interface Context {
   stunPort: number | null;
   /** Whether `X-Forwarded-For` from this address is believed. */
   trustsProxy(address: string, hop: number): boolean;
-  now(): number;
 }

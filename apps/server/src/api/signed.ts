@@ -8,7 +8,6 @@ import {
 import express from "express";
 import { crypto } from "../crypto";
 import { reportFailure } from "../report";
-import { currentState } from "../socket/requests";
 import type { Context } from "../context";
 import type { Bytes, RefusalCode, SigningKey } from "@alcove/protocol";
 import type { ErrorRequestHandler, Request } from "express";
@@ -46,7 +45,7 @@ export async function memberOf(
   key: SigningKey,
 ): Promise<string> {
   const memberId = memberIdOf(crypto, key);
-  const { governance } = await currentState(context, roomId);
+  const { governance } = await context.log.states.load(roomId);
   if (!governance.members[memberId]) throw new Refusal("not-member");
   return memberId;
 }

@@ -11,8 +11,8 @@ import { crypto } from "../crypto";
 import type { KnownRecord, RecordRow } from "../db/repositories/records";
 import type { Statement } from "../db/sql";
 import type { Tables } from "../db/tables";
-import type { Stores } from "./purge";
 import type { RoomState, RoomStates } from "./roomStates";
+import type { Stores } from "./stores";
 import type {
   ControlRecord,
   Governance,

@@ -1,16 +1,25 @@
 import { readRecord, unpack } from "@alcove/protocol";
 import { reportFailure } from "../report";
-import type { Context } from "../context";
+import type { Tables } from "../db/tables";
+import type { Hub } from "./hub";
 import type { Notice, Relay } from "./relay";
+import type { RoomLog } from "./roomLog";
 import type { RoomNews } from "@alcove/protocol";
 
 const POLL_MS = 1000;
 const ROOMS_AT_ONCE = 500;
 
+interface FollowerParts {
+  tables: Pick<Tables, "rooms">;
+  log: RoomLog;
+  hub: Hub;
+  calls: { presence(roomId: string): Promise<RoomNews> };
+}
+
 /** Delivers what other processes have committed. Returns its stop. */
 export async function followOthers(
   relay: Relay,
-  { tables, log, hub, calls }: Context,
+  { tables, log, hub, calls }: FollowerParts,
 ) {
   async function hear(notice: Notice): Promise<void> {
     if (notice.about === "hold") log.hold(notice.epochHash);

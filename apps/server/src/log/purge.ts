@@ -1,9 +1,7 @@
-import type { Context } from "../context";
+import type { Stores } from "./stores";
 
 export const PURGE_EVERY_MS = 3_600_000;
 const ROWS_AT_ONCE = 100;
-
-export type Stores = Pick<Context, "tables" | "blobs" | "guard" | "now">;
 
 /** Removes the blobs that are due, and what erased rows left in the database's files. */
 export async function collect({

@@ -12,7 +12,7 @@ import { collect } from "./purge";
 import { RoomStates } from "./roomStates";
 import type { Admission, BatchRules, Offer } from "./batch";
 import type { Hub, Listener } from "./hub";
-import type { Stores } from "./purge";
+import type { Stores } from "./stores";
 
 const HOLD_MS = 5000;
 

@@ -3,6 +3,7 @@ import {
   afterEpoch,
   readRecord,
   recordHash,
+  Refusal,
   withUnsettled,
 } from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
@@ -25,8 +26,11 @@ export class RoomStates {
 
   constructor(private readonly tables: Tables) {}
 
-  async load(roomId: string): Promise<RoomState | null> {
-    return (await this.loadAll([roomId]))[0] ?? null;
+  /** Throws a `Refusal` if there is no such room. */
+  async load(roomId: string): Promise<RoomState> {
+    const [state] = await this.loadAll([roomId]);
+    if (!state) throw new Refusal("unknown-room");
+    return state;
   }
 
   async loadAll(roomIds: string[]): Promise<(RoomState | null)[]> {

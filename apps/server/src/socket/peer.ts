@@ -13,7 +13,8 @@ import { reportFailure } from "../report";
 import { Outlet } from "./outlet";
 import { answer } from "./requests";
 import type { Context } from "../context";
-import type { Listener, Subscription } from "../log/hub";
+import type { Subscription } from "../log/hub";
+import type { Requester } from "./requests";
 import type {
   Bytes,
   ClientEvent,
@@ -28,7 +29,7 @@ const MOST_PENDING_EVENTS = 4096;
 const BYTES_PER_EVENT = 16 * 1024;
 
 /** One connection. Its events take effect in the order they were sent. */
-export class Peer implements Listener {
+export class Peer implements Requester {
   readonly challenge = crypto.random(32);
   readonly subscriptions = new Map<string, Subscription>();
   isOpen = true;

@@ -7,17 +7,27 @@ import {
 } from "@alcove/protocol";
 import { crypto } from "../crypto";
 import type { Context } from "../context";
-import type { Peer } from "./peer";
+import type { Listener, Subscription } from "../log/hub";
 import type {
+  Bytes,
   ClientEvent,
   EventOf,
   ServerEvent,
   SigningKey,
 } from "@alcove/protocol";
 
+/** The connection that a request came on. */
+export interface Requester extends Listener {
+  readonly challenge: Bytes;
+  readonly isOpen: boolean;
+  send(event: ServerEvent): void;
+  /** Throws a `Refusal` if there is none. */
+  subscriptionTo(roomId: string): Subscription;
+}
+
 type Proof = EventOf<"subscribe" | "invite">;
 
-async function checkProof(context: Context, peer: Peer, proof: Proof) {
+async function checkProof(context: Context, peer: Requester, proof: Proof) {
   const { type, origin, roomId, key, signature } = proof;
   const statement = socketStatement(type, peer.challenge, origin, roomId);
   if (
@@ -27,15 +37,9 @@ async function checkProof(context: Context, peer: Peer, proof: Proof) {
     throw new Refusal("bad-signature");
 }
 
-export async function currentState(context: Context, roomId: string) {
-  const state = await context.log.states.load(roomId);
-  if (!state) throw new Refusal("unknown-room");
-  return state;
-}
-
 async function subscribe(
   context: Context,
-  peer: Peer,
+  peer: Requester,
   proof: EventOf<"subscribe">,
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
@@ -44,7 +48,7 @@ async function subscribe(
   // Every record after `head` then arrives live.
   const { head, controlHead, governance } = await context.log.between(
     async () => {
-      const state = await currentState(context, roomId);
+      const state = await context.log.states.load(roomId);
       if (!state.governance.members[memberId]) throw new Refusal("not-member");
       const subscription = {
         listener: peer,
@@ -75,12 +79,12 @@ async function subscribe(
 /** An invite's key gets the current epoch, which is all that joining needs. */
 async function showInvite(
   context: Context,
-  peer: Peer,
+  peer: Requester,
   proof: EventOf<"invite">,
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
   await checkProof(context, peer, proof);
-  const { governance, epochSeq } = await currentState(context, roomId);
+  const { governance, epochSeq } = await context.log.states.load(roomId);
   if (!isLiveInvite(governance, key)) throw new Refusal("invite-ended");
   const { records } = context.tables;
   const entries = await records.controlFrom(roomId, epochSeq, epochSeq);
@@ -90,7 +94,7 @@ async function showInvite(
 /** Answers every event that writes nothing. Throws a `Refusal`. */
 export async function answer(
   context: Context,
-  peer: Peer,
+  peer: Requester,
   event: Exclude<ClientEvent, { type: "send" }>,
 ): Promise<ServerEvent> {
   const { ref } = event;

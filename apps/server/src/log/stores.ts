@@ -1,0 +1,11 @@
+import type { BlobStore } from "../blobs/store";
+import type { Tables } from "../db/tables";
+import type { Guard } from "../limits/guard";
+
+/** What writing to the log and purging it need. */
+export interface Stores {
+  tables: Tables;
+  blobs: BlobStore;
+  guard: Guard;
+  now(): number;
+}
