@@ -26,8 +26,11 @@ export const holdsText = (bytes: Buffer, text: string) =>
     Buffer.from(Buffer.from(text).toString("base64").slice(0, -4)),
   ].some((needle) => bytes.includes(needle));
 
-/** Public test data lies beside the checkout. Null where it is absent. */
+/** Public test data lies beside the checkout. Null if absent, except in CI. */
 export function publicVector(name: string): Buffer | null {
   const path = join(REPOSITORY, "../shared/vectors", name);
-  return existsSync(path) ? readFileSync(path) : null;
+  if (existsSync(path)) return readFileSync(path);
+  // A skipped test looks like a pass to CI.
+  if (process.env.CI) throw new Error(`The test vector ${path} is missing.`);
+  return null;
 }
