@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 
-export interface Count {
+interface Count {
   total: number;
   resetsInMs: number;
 }

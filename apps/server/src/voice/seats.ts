@@ -2,7 +2,7 @@ import { LIMITS } from "@alcove/protocol";
 import type { Caller } from "@alcove/protocol";
 
 /** `holder` names the connection, so that a dead one cannot free a seat that was resumed. */
-export type SeatedCaller = Caller & { holder: string };
+type SeatedCaller = Caller & { holder: string };
 
 /** Who is in each room's call. Nothing of it is stored. */
 export interface VoiceSeats {

@@ -3,7 +3,7 @@ import { queryIn } from "../sql";
 import type { Sql, Statement } from "../sql";
 import type { Bytes, EventOf, LogEntry } from "@alcove/protocol";
 
-export type RecordKind = "epoch" | "join" | "leave" | "setting" | "content";
+type RecordKind = "epoch" | "join" | "leave" | "setting" | "content";
 
 export interface RecordRow {
   seq: number;
