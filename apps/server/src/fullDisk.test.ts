@@ -10,19 +10,30 @@ import {
   spyOn,
   test,
 } from "bun:test";
-import { foundedRoom, startScratchServer } from "../test/harness";
+import {
+  foundedRoom,
+  narrow,
+  recordIn,
+  startScratchServer,
+} from "../test/harness";
 import * as backend from "./backend";
 import { crypto } from "./crypto";
+import type { ScratchServer, TestRoom } from "../test/harness";
+import type { Sql } from "./db/sql";
+import type { Bytes, ServerEvent } from "@alcove/protocol";
+import type { Mock } from "bun:test";
 
 const ALWAYS_FULL = "/dev/full";
 
 describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
-  let server, room, sql, logged;
+  let server: ScratchServer, room: TestRoom, sql: Sql;
+  let logged: Mock<typeof console.error>;
   beforeEach(async () => {
     // A page limit binds one connection only, so it must be the server's own.
     const opening = spyOn(backend, "openBackend");
     server = await startScratchServer();
-    ({ sql } = await opening.mock.results[0].value);
+    ({ sql } = await (opening.mock.results[0]
+      ?.value as Promise<backend.Backend>));
     room = await foundedRoom(server.url);
     logged = spyOn(console, "error").mockImplementation(() => {});
   });
@@ -31,19 +42,23 @@ describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
     await server.dispose();
   });
 
-  async function leaveFreePages(count) {
-    const [{ page_count: used }] = await sql.query("PRAGMA page_count");
+  async function leaveFreePages(count: number) {
+    const [row] = await sql.query<{ page_count: number }>("PRAGMA page_count");
+    const used = row?.page_count ?? 0;
     await sql.commit([[`PRAGMA max_page_count = ${used + count}`]]);
   }
   const long = () =>
     room.seal(room.admin, { type: "text", text: "x".repeat(4000) });
-  const idOf = ({ record }) => readRecord(record).fields.id;
+  function idOf(bytes: Bytes) {
+    const record = readRecord(bytes);
+    return record.type === "envelope" ? record.fields.id : "";
+  }
   async function storedIds() {
-    const { entries } = await room.line.ask({
+    const page = await room.line.ask({
       ...{ type: "page", roomId: room.roomId, stream: "content" },
       ...{ after: 0, through: 2 ** 53 - 1, from: "oldest", limit: 500 },
     });
-    return entries.map(idOf);
+    return narrow("records", page).entries.map(({ record }) => idOf(record));
   }
 
   test("refuses messages in words, loses nothing acked, and takes them once there is room", async () => {
@@ -51,7 +66,7 @@ describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
     const records = Array.from({ length: 20 }, long);
     const ids = records.map(({ fields }) => fields.id);
     await leaveFreePages(12);
-    const answers = [];
+    const answers: ServerEvent[] = [];
     for (const record of records) answers.push(await room.line.send(record));
     const acked = answers.findIndex(({ type }) => type !== "ack");
     expect(acked).toBeGreaterThan(0);
@@ -71,6 +86,7 @@ describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
     expect(
       bo.line.heard
         .filter(({ type }) => type === "message")
+        .map(recordIn)
         .map(idOf)
         .filter((id) => ids.includes(id)),
     ).toEqual(ids);

@@ -24,6 +24,27 @@ const CLUSTER = JSON.parse(
   process.env.ALCOVE_TEST_CLUSTER ?? "null",
 ) as Required<Omit<BackendOptions, "dataDir">> | null;
 
+export type ScratchServer = Awaited<ReturnType<typeof startScratchServer>>;
+export type Line = Awaited<ReturnType<typeof dial>>;
+export type TestRoom = Awaited<ReturnType<typeof foundedRoom>>;
+
+/** The event, which must be of this type. */
+export function narrow<T extends ServerEvent["type"]>(
+  type: T,
+  event: ServerEvent,
+) {
+  if (event.type !== type)
+    throw new Error(`Expected ${type}, got ${event.type}.`);
+  return event as EventOf<T>;
+}
+
+export const refusalCode = (event: ServerEvent) =>
+  event.type === "refused" ? event.code : undefined;
+
+/** The record that a live event carries. */
+export const recordIn = (event: ServerEvent) =>
+  (event.type === "wipe" ? event : narrow("message", event)).record;
+
 async function emptyCluster({
   databaseUrl,
   redisUrl,

@@ -1,12 +1,15 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { authorize, deriveBackupKeys, pack } from "@alcove/protocol";
+import { authorize, deriveBackupKeys, pack, randomKey } from "@alcove/protocol";
 import { afterAll, beforeAll, expect, test } from "bun:test";
 import { startScratchServer } from "../../test/harness";
 import { crypto } from "../crypto";
+import type { ScratchServer } from "../../test/harness";
+import type { WebFiles } from "./webApp";
+import type { Bytes, MasterKey } from "@alcove/protocol";
 
-let server;
-const webFiles = {};
+let server: ScratchServer;
+const webFiles: WebFiles = {};
 beforeAll(async () => {
   server = await startScratchServer({ webFiles });
   webFiles["/index.html"] = join(server.dataDir, "index.html");
@@ -14,13 +17,17 @@ beforeAll(async () => {
 });
 afterAll(() => server.dispose());
 
-const newKeys = () => deriveBackupKeys(crypto, crypto.random(32));
+const newKeys = () => deriveBackupKeys(crypto, randomKey<MasterKey>(crypto));
+
+type Changes = Partial<
+  Parameters<typeof authorize>[1] & { id: string; time: number }
+>;
 
 function request(
-  keys,
-  method,
-  body,
-  { id = keys.id, time = Date.now(), ...signed } = {},
+  keys: Awaited<ReturnType<typeof newKeys>>,
+  method: string,
+  body?: Bytes,
+  { id = keys.id, time = Date.now(), ...signed }: Changes = {},
 ) {
   const path = `/backup/${id}`;
   const call = {
@@ -32,11 +39,12 @@ function request(
   };
   return fetch(server.url + path, {
     method,
-    body,
+    body: body && Uint8Array.from(body),
     headers: { Authorization: authorize(keys, call, time) },
   });
 }
-const upload = (cipher, replaces) => pack({ cipher, replaces, updatedAt: 0 });
+const upload = (cipher: Bytes, replaces: Bytes | null) =>
+  pack({ cipher, replaces, updatedAt: 0 });
 
 test("health names the service and its time", async () => {
   const health = await (await fetch(`${server.url}/health`)).json();
@@ -47,7 +55,7 @@ test("health names the service and its time", async () => {
 test("a backup is replaced only by someone who has seen it, and is dated to the day", async () => {
   const keys = await newKeys();
   const [first, second] = [Uint8Array.of(1), Uint8Array.of(2)];
-  const put = async (...args) =>
+  const put = async (...args: Parameters<typeof upload>) =>
     (await request(keys, "PUT", upload(...args))).status;
   expect((await request(keys, "GET")).status).toBe(404);
   expect(await put(first, null)).toBe(204);

@@ -1,13 +1,17 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from "bun:test";
-import { foundedRoom, startScratchServer } from "../../test/harness";
+import { foundedRoom, narrow, startScratchServer } from "../../test/harness";
 import { crypto } from "../crypto";
+import type { ScratchServer, TestRoom } from "../../test/harness";
 
-let server, room, bytes;
+let server: ScratchServer, room: TestRoom, bytes: Uint8Array<ArrayBuffer>;
 beforeAll(async () => (server = await startScratchServer()));
 afterAll(() => server.dispose());
 beforeEach(
   async () =>
-    ([room, bytes] = [await foundedRoom(server.url), crypto.random(5000)]),
+    ([room, bytes] = [
+      await foundedRoom(server.url),
+      Uint8Array.from(crypto.random(5000)),
+    ]),
 );
 
 const uploaded = async (keys = room.admin) =>
@@ -45,7 +49,7 @@ test("a blob dies with its envelope, by delete or by expiry", async () => {
   const [deleted, expired] = [await uploaded(), await uploaded()];
   const record = room.attach(room.admin, deleted);
   const { id, salt } = record.fields;
-  const { seq } = await room.line.send(record);
+  const { seq } = narrow("ack", await room.line.send(record));
   expect((await room.download(room.admin, deleted)).status).toBe(200);
   await room.line.send(
     room.seal(room.admin, {

@@ -11,8 +11,10 @@ import { afterEach, beforeEach, expect, test } from "bun:test";
 import { migrate } from "./migrate";
 import { queryIn } from "./sql";
 import { openSqlite } from "./sqlite";
+import type { Sql, Statement } from "./sql";
+import type { Bytes } from "@alcove/protocol";
 
-let folder, path, sql;
+let folder: string, path: string, sql: Sql;
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), "alcove-"));
   sql = openSqlite((path = join(folder, "test.db")));
@@ -23,14 +25,18 @@ afterEach(async () => {
   rmSync(folder, { recursive: true });
 });
 
-const inserts = (first, count, body = new Uint8Array(600)) =>
+const inserts = (
+  first: number,
+  count: number,
+  body: Bytes = new Uint8Array(600),
+): Statement[] =>
   Array.from({ length: count }, (_, n) => [
     "INSERT INTO notes VALUES ($1, $2)",
     String(first + n),
     body,
   ]);
 const count = async () =>
-  (await sql.query("SELECT COUNT(*) AS n FROM notes"))[0].n;
+  (await sql.query<{ n: number }>("SELECT COUNT(*) AS n FROM notes"))[0]?.n;
 
 test("large and small commits take effect in the order they were asked for", async () => {
   await Promise.all([
@@ -43,7 +49,7 @@ test("large and small commits take effect in the order they were asked for", asy
 
 test("a large commit that finds the disk full writes nothing, and the next one works", async () => {
   // Inside a large commit, the limit binds the writing thread's connection.
-  const limited = (pages) => [
+  const limited = (pages: number): Statement[] => [
     [`PRAGMA max_page_count = ${pages}`],
     ...inserts(0, 100),
   ];
@@ -85,7 +91,11 @@ test.each([0, 1, 32, 33, 100])(
   async (length) => {
     await sql.commit(inserts(0, 150));
     const keys = Array.from({ length }, (_, n) => String(n));
-    const rows = await queryIn(sql, "SELECT id FROM notes WHERE id", keys);
+    const rows = await queryIn<{ id: string }>(
+      sql,
+      "SELECT id FROM notes WHERE id",
+      keys,
+    );
     expect(rows.map(({ id }) => id).sort()).toEqual(keys.sort());
   },
 );

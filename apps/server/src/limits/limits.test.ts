@@ -2,14 +2,27 @@ import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import * as protocol from "@alcove/protocol";
 import { afterEach, expect, test } from "bun:test";
-import { dial, foundedRoom, startScratchServer } from "../../test/harness";
+import {
+  dial,
+  foundedRoom,
+  recordIn,
+  startScratchServer,
+} from "../../test/harness";
 import { crypto } from "../crypto";
+import type { ScratchServer, TestRoom } from "../../test/harness";
+import type { ServerOptions } from "../server";
+import type { Limits } from "./settings";
+import type { Body, MasterKey } from "@alcove/protocol";
+import type { AddressInfo, Socket } from "node:net";
 
 // Addresses from the range kept for documentation, named in a header only.
 const [RUDE, OTHER] = ["192.0.2.1", "192.0.2.2"];
 
-let server;
-const start = async (limits, options) =>
+let server: ScratchServer;
+const start = async (
+  limits: Partial<Limits>,
+  options?: Partial<ServerOptions>,
+) =>
   (server = await startScratchServer({
     limits,
     trustedProxies: ["loopback"],
@@ -17,14 +30,14 @@ const start = async (limits, options) =>
   }));
 afterEach(() => server.dispose());
 
-const say = (room, text = "hi") =>
+const say = (room: TestRoom, text = "hi") =>
   room.line.send(room.seal(room.admin, { type: "text", text }));
 const slowDown = { code: "slow-down", retryAfterMs: expect.any(Number) };
-const health = (address) =>
+const health = (address: string) =>
   fetch(`${server.url}/health`, { headers: { "X-Forwarded-For": address } });
 
 /** Sends an upload's headers and no body. */
-async function beginUpload(room, address, size = 1000) {
+async function beginUpload(room: TestRoom, address: string, size = 1000) {
   const bytes = new Uint8Array(1000);
   const { url, headers } = room.request(
     room.admin,
@@ -74,7 +87,8 @@ test("a forwarded address is believed only from a trusted proxy", async () => {
 
 test("sockets", async () => {
   await start({ maxSocketsPerAddress: 1, maxSockets: 2 });
-  const greeted = async (address) => (await dial(server.url, address)).greeting;
+  const greeted = async (address: string) =>
+    (await dial(server.url, address)).greeting;
   const first = await dial(server.url, RUDE);
   expect(await greeted(RUDE)).toMatchObject(slowDown);
   const other = await foundedRoom(server.url, OTHER);
@@ -93,17 +107,17 @@ test("uploads, and the size of one", async () => {
   for (const address of [RUDE, RUDE, OTHER, "192.0.2.3"])
     uploads.push(await beginUpload(room, address));
   expect([
-    await uploads[1].status,
-    await uploads[3].status,
-    await uploads[2].finish(),
+    await uploads[1]?.status,
+    await uploads[3]?.status,
+    await uploads[2]?.finish(),
   ]).toEqual([429, 429, 201]);
-  uploads[0].socket.destroy();
+  uploads[0]?.socket.destroy();
   await Bun.sleep(100);
   uploads.push(
     await beginUpload(room, RUDE),
     await beginUpload(room, OTHER, protocol.LARGEST_BLOB + 1),
   );
-  expect([await uploads[4].finish(), await uploads[5].status]).toEqual([
+  expect([await uploads[4]?.finish(), await uploads[5]?.status]).toEqual([
     201, 413,
   ]);
   for (const { socket } of uploads) socket.destroy();
@@ -111,7 +125,7 @@ test("uploads, and the size of one", async () => {
 
 test("rooms and identities from one address", async () => {
   await start({ maxRoomsPerDay: 1, maxBackupsPerDay: 1 });
-  const found = async (address) =>
+  const found = async (address: string) =>
     (await foundedRoom(server.url, address)).founding;
   expect([
     await found(RUDE),
@@ -122,8 +136,11 @@ test("rooms and identities from one address", async () => {
     { code: "too-many-rooms" },
     { type: "ack" },
   ]);
-  async function backUp(address) {
-    const keys = await protocol.deriveBackupKeys(crypto, crypto.random(32));
+  async function backUp(address: string) {
+    const keys = await protocol.deriveBackupKeys(
+      crypto,
+      protocol.randomKey<MasterKey>(crypto),
+    );
     const [path, body] = [
       `/backup/${keys.id}`,
       protocol.pack({ cipher: keys.signingKey, replaces: null, updatedAt: 0 }),
@@ -141,7 +158,7 @@ test("rooms and identities from one address", async () => {
     return (
       await fetch(server.url + path, {
         method: "PUT",
-        body,
+        body: Uint8Array.from(body),
         headers: { Authorization, "X-Forwarded-For": address },
       })
     ).status;
@@ -157,7 +174,7 @@ test("storage for a room, and in all", async () => {
     await foundedRoom(server.url),
     await foundedRoom(server.url),
   ];
-  const upload = async (room, size) =>
+  const upload = async (room: TestRoom, size: number) =>
     (await room.upload(room.admin, new Uint8Array(size))).json();
   expect(await upload(rude, 102_000)).toHaveProperty("blobId");
   expect(await upload(rude, 9000)).toEqual({ code: "room-storage-full" });
@@ -175,7 +192,7 @@ test("storage for a room, and in all", async () => {
 async function outrunReader() {
   const room = await foundedRoom(server.url);
   // A relay that can stop reading from the server.
-  let upstream;
+  let upstream: Socket | undefined;
   const relay = createServer((client) => {
     upstream = connect(Number(new URL(server.url).port), "127.0.0.1");
     client.pipe(upstream).pipe(client);
@@ -184,14 +201,15 @@ async function outrunReader() {
   }).listen(0, "127.0.0.1");
   await once(relay, "listening");
   const { keys } = await room.member(server.url);
-  const slow = await dial(`http://127.0.0.1:${relay.address().port}`);
+  const { port } = relay.address() as AddressInfo;
+  const slow = await dial(`http://127.0.0.1:${port}`);
   await slow.ask(slow.prove("subscribe", keys, room.roomId, server.url));
-  upstream.pause();
-  const body = { type: "text", text: "x".repeat(30_000) };
+  upstream?.pause();
+  const body: Body = { type: "text", text: "x".repeat(30_000) };
   const sent = Array.from({ length: 400 }, () => room.seal(room.admin, body));
   for (const record of sent)
     expect(await room.line.send(record)).toMatchObject({ type: "ack" });
-  upstream.resume();
+  upstream?.resume();
   relay.close();
   return { slow, sent };
 }
@@ -207,7 +225,7 @@ test("a slow reader within the limit gets every frame unharmed", async () => {
   await start({ maxUnreadMb: 64 });
   const { slow, sent } = await outrunReader();
   for (const { bytes } of sent)
-    expect((await slow.hear(({ type }) => type === "message")).record).toEqual(
+    expect(recordIn(await slow.hear(({ type }) => type === "message"))).toEqual(
       bytes,
     );
 }, 30_000);

@@ -2,9 +2,15 @@ import { LIMITS, pack, readClientFrame, REFUSALS } from "@alcove/protocol";
 import { afterAll, beforeAll, expect, spyOn, test } from "bun:test";
 import * as fc from "fast-check";
 import { damaged, misshapen } from "../../../../packages/testkit/src/fuzz";
-import { foundedRoom, startScratchServer } from "../../test/harness";
+import {
+  foundedRoom,
+  refusalCode,
+  startScratchServer,
+} from "../../test/harness";
+import type { Line, ScratchServer, TestRoom } from "../../test/harness";
+import type { Bytes, MemberKeys } from "@alcove/protocol";
 
-let server;
+let server: ScratchServer;
 beforeAll(async () => {
   server = await startScratchServer({
     limits: { maxEventsPerMinute: Infinity },
@@ -12,9 +18,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.dispose());
 
-const text = (room, by) => room.seal(by, { type: "text", text: "hi" });
+const text = (room: TestRoom, by: MemberKeys) =>
+  room.seal(by, { type: "text", text: "hi" });
 
-function trueEvents(room, { line, keys }) {
+function trueEvents(
+  room: TestRoom,
+  { line, keys }: { line: Line; keys: MemberKeys },
+) {
   const { roomId } = room;
   return [
     { type: "ping" },
@@ -32,7 +42,7 @@ function trueEvents(room, { line, keys }) {
 }
 
 /** One for each event, or one null for a frame that cannot be read. */
-function refsOwed(frame) {
+function refsOwed(frame: Bytes) {
   try {
     return readClientFrame(frame).map(({ ref }) => ref);
   } catch {
@@ -40,7 +50,7 @@ function refsOwed(frame) {
   }
 }
 
-test.each([
+test.each<[string, (event: object) => fc.Arbitrary<Bytes>]>([
   ["noise", () => fc.uint8Array({ maxLength: 64 })],
   ["damaged bytes", (event) => damaged(pack(event))],
   ["a misshapen event", (event) => misshapen(event).map(pack)],
@@ -56,9 +66,13 @@ test.each([
         async (frame) => {
           bo.line.socket.send(Uint8Array.from(frame));
           for (const ref of refsOwed(frame)) {
-            const { type, code } = await bo.line.hear((it) => it.ref === ref);
+            const answer = await bo.line.hear(
+              (it) => "ref" in it && it.ref === ref,
+            );
+            const code = refusalCode(answer);
             if (ref === null) expect(code).toMatch(/^(malformed|too-large)$/);
-            if (type === "refused") expect(REFUSALS).toContain(code);
+            if (answer.type === "refused")
+              expect(REFUSALS).toContain(answer.code);
             // That code stands for an error that no rule foresaw.
             expect(code).not.toBe("storage");
           }

@@ -1,19 +1,35 @@
 import * as protocol from "@alcove/protocol";
 import { afterAll, beforeAll, beforeEach, expect, spyOn, test } from "bun:test";
-import { dial, foundedRoom, startScratchServer } from "../../test/harness";
+import {
+  dial,
+  foundedRoom,
+  narrow,
+  recordIn,
+  startScratchServer,
+} from "../../test/harness";
 import { crypto } from "../crypto";
+import type { Line, ScratchServer, TestRoom } from "../../test/harness";
+import type {
+  Body,
+  EnvelopeInput,
+  RefusalCode,
+  RoomKey,
+  ServerEvent,
+} from "@alcove/protocol";
 
-let server, room, line, roomId;
+let server: ScratchServer, room: TestRoom, line: Line, roomId: string;
 beforeAll(async () => (server = await startScratchServer()));
 afterAll(() => server.dispose());
 beforeEach(
   async () => ({ line, roomId } = room = await foundedRoom(server.url)),
 );
 
-const text = (changes, sender = room.admin) =>
+const text = (changes?: Partial<EnvelopeInput>, sender = room.admin) =>
   room.seal(sender, { type: "text", text: "hi" }, changes);
-const refused = (code) => ({ type: "refused", code });
-const page = (request, over = line) =>
+const refused = (code: RefusalCode) => ({ type: "refused", code });
+const seqOf = (event: ServerEvent) => narrow("ack", event).seq;
+const entriesOf = (event: ServerEvent) => narrow("records", event).entries;
+const page = (request: object, over = line) =>
   over.ask({
     type: "page",
     roomId,
@@ -24,11 +40,13 @@ const page = (request, over = line) =>
     limit: 500,
     ...request,
   });
-const messagesOn = async (over) => {
+const messagesOn = async (over: Line) => {
   // Long enough for another process to pass on what it has.
   await Bun.sleep(100);
   await over.ask({ type: "ping" });
-  return over.heard.splice(0).map((event) => protocol.readRecord(event.record));
+  return over.heard
+    .splice(0)
+    .map((event) => protocol.readRecord(recordIn(event)));
 };
 
 test("a record sent again gets its first ack, and is delivered once", async () => {
@@ -38,10 +56,10 @@ test("a record sent again gets its first ack, and is delivered once", async () =
     line.send(record),
     line.send(record),
   ]);
-  expect(first.seq).toBeGreaterThan((Date.now() - 600_000) * 1000);
-  expect([again.seq, (await line.send(record)).seq]).toEqual([
-    first.seq,
-    first.seq,
+  expect(seqOf(first)).toBeGreaterThan((Date.now() - 600_000) * 1000);
+  expect([seqOf(again), seqOf(await line.send(record))]).toEqual([
+    seqOf(first),
+    seqOf(first),
   ]);
   expect(await messagesOn(bo.line)).toHaveLength(1);
 });
@@ -49,12 +67,12 @@ test("a record sent again gets its first ack, and is delivered once", async () =
 test("one connection's records keep their order, and page from either end", async () => {
   const seqs = (
     await Promise.all(Array.from({ length: 50 }, () => text()).map(line.send))
-  ).map((ack) => ack.seq);
-  expect(seqs).toEqual(seqs.map((_, n) => seqs[0] + n));
-  const summary = ({ entries, more }) => [
-    entries.map((entry) => entry.seq),
-    more,
-  ];
+  ).map(seqOf);
+  expect(seqs).toEqual(seqs.map((_, n) => (seqs[0] ?? 0) + n));
+  const summary = (event: ServerEvent) => {
+    const { entries, more } = narrow("records", event);
+    return [entries.map((entry) => entry.seq), more];
+  };
   expect(summary(await page({ limit: 20, after: seqs[4] }))).toEqual([
     seqs.slice(5, 25),
     true,
@@ -82,7 +100,7 @@ test("a bad signature, a non-member and a stale epoch each get their refusal", a
   expect(await page({}, outside)).toMatchObject(refused("not-member"));
   expect(await line.send(await room.rotation())).toMatchObject({ type: "ack" });
   expect(await line.send(text())).toMatchObject(refused("stale-epoch"));
-  expect((await page({})).entries).toEqual([]);
+  expect(entriesOf(await page({}))).toEqual([]);
 });
 
 test("a proof made for another socket or another origin is refused", async () => {
@@ -98,7 +116,7 @@ test("an invite's key fetches the current epoch, and nothing else", async () => 
   const guest = await dial(server.url);
   const keys = protocol.deriveInviteKeys(crypto, room.secret, roomId);
   expect(
-    (await guest.ask(guest.prove("invite", keys, roomId))).entries,
+    entriesOf(await guest.ask(guest.prove("invite", keys, roomId))),
   ).toHaveLength(1);
   expect(await page({}, guest)).toMatchObject(refused("not-member"));
   await line.send(await room.rotation());
@@ -107,12 +125,12 @@ test("an invite's key fetches the current epoch, and nothing else", async () => 
   );
 });
 
-test.each([
+test.each<[string, string | Uint8Array<ArrayBuffer>, RefusalCode]>([
   ["text", "hello", "malformed"],
   ["noise", Uint8Array.of(0xc1, 1, 2), "malformed"],
   [
     "an unknown event",
-    protocol.pack({ type: "shutdown", ref: 1 }),
+    Uint8Array.from(protocol.pack({ type: "shutdown", ref: 1 })),
     "malformed",
   ],
   ["too many bytes", new Uint8Array(2 ** 20 + 1), "too-large"],
@@ -141,8 +159,12 @@ test("an epoch must account for every join, and new joins wait while it is signe
   );
   expect(await late.line.send(late.join)).toMatchObject(refused("busy"));
   const dropsBo = await room.rotation([protocol.recordHash(crypto, bo.join)]);
-  const { seq } = await line.send(dropsBo);
-  const epoch = { number: 2, hash: "", key: crypto.random(32) };
+  const seq = seqOf(await line.send(dropsBo));
+  const epoch = {
+    number: 2,
+    hash: "",
+    key: protocol.randomKey<RoomKey>(crypto),
+  };
   expect(await line.send(text({ epoch }))).toMatchObject({ seq: seq + 1 });
   expect((await messagesOn(bo.line)).map((record) => record.type)).toEqual([
     "epoch",
@@ -154,20 +176,27 @@ test("only its sender can delete an envelope, whose id then stays taken", async 
   const bo = await room.member();
   const record = text();
   const { id, salt } = record.fields;
-  const { seq } = await line.send(record);
-  const deletion = { type: "delete", target: { id, seq }, salt, sentAt: 1 };
+  const seq = seqOf(await line.send(record));
+  const deletion: Body = {
+    type: "delete",
+    target: { id, seq },
+    salt,
+    sentAt: 1,
+  };
   expect(await bo.line.send(room.seal(bo.keys, deletion))).toMatchObject(
     refused("not-yours"),
   );
   await line.send(room.seal(room.admin, deletion));
   expect(await line.send(record)).toMatchObject({ seq });
-  expect((await page({})).entries.map((entry) => entry.seq)).toEqual([seq + 1]);
+  expect(entriesOf(await page({})).map((entry) => entry.seq)).toEqual([
+    seq + 1,
+  ]);
 });
 
 test("an expired row is never served, even before the purge", async () => {
   await line.send(text({ expiresAt: Date.now() - 1 }));
-  const { seq } = await line.send(text({ expiresAt: Date.now() + 60_000 }));
-  expect((await page({})).entries.map((entry) => entry.seq)).toEqual([seq]);
+  const seq = seqOf(await line.send(text({ expiresAt: Date.now() + 60_000 })));
+  expect(entriesOf(await page({})).map((entry) => entry.seq)).toEqual([seq]);
 });
 
 test("receipts go only to devices that show the room and to the reader's own", async () => {
@@ -183,7 +212,7 @@ test("receipts go only to devices that show the room and to the reader's own", a
   const counts = await Promise.all([bo.line, twin, cy.line].map(messagesOn));
   expect(counts.map((records) => records.length)).toEqual([2, 2, 0]);
   expect(
-    (await cy.line.ask({ type: "watch", roomId, on: true })).entries,
+    entriesOf(await cy.line.ask({ type: "watch", roomId, on: true })),
   ).toHaveLength(1);
 });
 
@@ -191,7 +220,7 @@ test("a write that fails is neither acked nor delivered, and logs no id", async 
   const bo = await room.member();
   const logged = spyOn(console, "error").mockImplementation(() => {});
   const { sql } = server;
-  const [{ head }] = await sql.query(
+  const [row] = await sql.query<{ head: number }>(
     "SELECT head FROM rooms WHERE id = $1",
     roomId,
   );
@@ -199,7 +228,7 @@ test("a write that fails is neither acked nor delivered, and logs no id", async 
   await sql.query(
     "INSERT INTO records (room_id, seq, id, kind) VALUES ($1, $2, 'taken', 'content')",
     roomId,
-    head + 1,
+    (row?.head ?? 0) + 1,
   );
   const record = text();
   expect(await line.send(record)).toMatchObject(refused("storage"));
@@ -209,7 +238,7 @@ test("a write that fails is neither acked nor delivered, and logs no id", async 
   ]);
   logged.mockRestore();
   await sql.query("DELETE FROM records WHERE id = 'taken'");
-  expect((await page({})).entries).toEqual([]);
+  expect(entriesOf(await page({}))).toEqual([]);
   expect(await line.send(record)).toMatchObject({ type: "ack" });
 });
 
@@ -220,6 +249,6 @@ test("a stored id that only begins like a new one is not taken for it", async ()
     roomId,
     `${record.fields.id.slice(0, -1)}x`,
   );
-  const { seq } = await line.send(record);
-  expect((await page({})).entries).toEqual([{ seq, record: record.bytes }]);
+  const seq = seqOf(await line.send(record));
+  expect(entriesOf(await page({}))).toEqual([{ seq, record: record.bytes }]);
 });

@@ -1,16 +1,23 @@
 import { createSocket } from "node:dgram";
 import { once } from "node:events";
 import { afterAll, beforeAll, expect, test } from "bun:test";
-import { dial, foundedRoom, startScratchServer } from "../../test/harness";
+import {
+  dial,
+  foundedRoom,
+  refusalCode,
+  startScratchServer,
+} from "../../test/harness";
+import type { Line, ScratchServer } from "../../test/harness";
+import type { Caller } from "@alcove/protocol";
 
-let server;
+let server: ScratchServer;
 beforeAll(async () => (server = await startScratchServer()));
 afterAll(() => server.dispose());
 
-const callId = (n) => String(n).padStart(32, "0");
-const enter = (line, roomId, n, isResuming = false) =>
+const callId = (n: number) => String(n).padStart(32, "0");
+const enter = (line: Line, roomId: string, n: number, isResuming = false) =>
   line.ask({ type: "voice", roomId, callId: callId(n), isResuming });
-const presence = (line, isIt) =>
+const presence = (line: Line, isIt: (callers: Caller[]) => boolean) =>
   line.hear((event) => event.type === "presence" && isIt(event.callers));
 
 test("of twelve who join in the same instant exactly eight get in, and a crash frees a seat", async () => {
@@ -23,13 +30,13 @@ test("of twelve who join in the same instant exactly eight get in, and a crash f
   const answers = await Promise.all(
     members.map((it, n) => enter(it.line, roomId, n)),
   );
-  expect(answers.map((it) => it.code ?? it.type).sort()).toEqual([
+  expect(answers.map((it) => refusalCode(it) ?? it.type).sort()).toEqual([
     ...Array(8).fill("ack"),
     ...Array(4).fill("voice-full"),
   ]);
   await presence(line, (callers) => callers.length === 8);
   line.heard.length = 0;
-  members[answers.findIndex((it) => it.type === "ack")].line.socket.close();
+  members[answers.findIndex((it) => it.type === "ack")]?.line.socket.close();
   await presence(line, (callers) => callers.length === 7);
   expect(await enter(line, roomId, 99)).toMatchObject({ type: "ack" });
 });
