@@ -25,7 +25,7 @@ const LAYERS = {
     "net/",
     "store/",
     "ports/",
-    ["errors.ts", "scheduling.ts", "slices.ts", "emitter.ts"],
+    ["errors.ts", "scheduling.ts", "slices.ts"],
   ],
   "packages/client/src/room/": [
     "handle.ts",

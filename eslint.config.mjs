@@ -95,7 +95,7 @@ export default defineConfig(
   ),
   layer(["packages/client/**"], ["node:*", "react", "react-native*", "expo*"]),
   layer(["apps/server/**"], ["@alcove/client"]),
-  layer(["apps/app/**"], []),
+  layer(["apps/app/**"], ["@alcove/client/testing"]),
   {
     files: ["apps/app/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },

@@ -7,6 +7,7 @@ import {
   bytesSource,
   flood,
   scratchFolder,
+  poll,
   until,
 } from "@alcove/testkit";
 import {
@@ -155,14 +156,12 @@ test("a server restored from an older backup is repaired by its members, and nob
     for (const [index, device] of [cy, ann, bo].entries())
       await device.say(roomId, `new ${index}`);
     for (const device of [ann, bo, cy])
-      await until(async () =>
-        expect((await device.texts(roomId)).slice(-4)).toEqual([
-          "lost by the server",
-          "new 0",
-          "new 1",
-          "new 2",
-        ]),
-      );
+      await poll(async () => (await device.texts(roomId)).slice(-4)).toEqual([
+        "lost by the server",
+        "new 0",
+        "new 1",
+        "new 2",
+      ]);
     await bo
       .room(roomId)
       .attachments.read((await bo.messages(roomId))[0].attachment, () =>

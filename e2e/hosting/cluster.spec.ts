@@ -8,6 +8,7 @@ import {
   Device,
   REPOSITORY,
   scratchFolder,
+  poll,
   until,
   Wire,
 } from "@alcove/testkit";
@@ -51,16 +52,15 @@ async function twoProcesses(world) {
     const device = world.adopt(
       new Device(
         url,
-        new Wire((address, handlers) =>
-          standardPorts().openSocket(routed(address), handlers),
+        new Wire(
+          (address, handlers) =>
+            standardPorts().openSocket(routed(address), handlers),
+          (request) =>
+            standardPorts().http({ ...request, url: routed(request.url) }),
         ),
       ),
     );
-    const { http, files } = device.ports;
-    http.interceptors.request.use((request) => ({
-      ...request,
-      baseURL: routed(request.baseURL),
-    }));
+    const { files } = device.ports;
     for (const [name, transfer] of Object.entries({
       upload: files.upload,
       download: files.download,
@@ -98,7 +98,7 @@ async function receiveFile(device, roomId) {
   const { attachment } = (await device.messages(roomId)).find(
     (row) => row.attachment,
   );
-  await device.room(roomId).attachments.read(attachment, async () => ({
+  await device.in(roomId).attachments.read(attachment, async () => ({
     write: async (part) => parts.push(part),
     close: async () => {},
   }));
@@ -129,7 +129,7 @@ test("members on two processes chat, share a file and fill a voice room to exact
   expect((await receiveFile(bo, roomId)).equals(bytes)).toBe(true);
   expect(await ann.texts(roomId)).toEqual(["hello", "<file>"]);
   const enter = (person) =>
-    person.room(roomId).session.link.ask({
+    person.room(roomId).session.socket.ask({
       type: "voice",
       roomId,
       callId: randomBytes(16).toString("hex"),
@@ -156,9 +156,7 @@ test("with notifications lost and one process killed under load, nothing is lost
     ).toBe(0);
   redis("ACL", "SETUSER", "default", "-publish");
   await people[0].say(roomId, "unannounced");
-  await until(async () =>
-    expect(await people[1].texts(roomId)).toEqual(["unannounced"]),
-  );
+  await poll(() => people[1].texts(roomId)).toEqual(["unannounced"]);
   redis("ACL", "SETUSER", "default", "+publish");
 
   const texts = (sender) =>
@@ -178,12 +176,10 @@ test("with notifications lost and one process killed under load, nothing is lost
   );
   await Promise.all(people.map((person) => person.settled(roomId, 60_000)));
   expect(running).toHaveLength(1);
-  await until(async () =>
-    expect(await people[0].texts(roomId)).toHaveLength(321),
-  );
+  await poll(() => people[0].texts(roomId)).toHaveLength(321);
   const all = await people[0].texts(roomId);
   for (const [n, person] of people.entries()) {
-    await until(async () => expect(await person.texts(roomId)).toEqual(all));
+    await poll(() => person.texts(roomId)).toEqual(all);
     expect(all.filter((text) => text.startsWith(`${n} `))).toEqual(texts(n));
   }
 });
@@ -210,11 +206,9 @@ test("a data folder moves into the cluster whole", async ({ world }) => {
   const restored = await world.person(ann.words);
   expect((await receiveFile(restored, roomId)).equals(bytes)).toBe(true);
   await restored.say(roomId, "on PostgreSQL");
-  await until(async () =>
-    expect(await ann.texts(roomId)).toEqual([
-      "from SQLite",
-      "<file>",
-      "on PostgreSQL",
-    ]),
-  );
+  await poll(() => ann.texts(roomId)).toEqual([
+    "from SQLite",
+    "<file>",
+    "on PostgreSQL",
+  ]);
 });

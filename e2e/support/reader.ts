@@ -11,7 +11,7 @@ const ROUND_TRIP_MS = 150;
 const WORDS = "and then the beans came up all at once ";
 
 /** Mostly a line, often a few, and now and then most of a screen. */
-export function uneven(number: number): string {
+function uneven(number: number): string {
   const chance = (number * 7919) % 100;
   return WORDS.repeat(chance < 75 ? 0 : chance < 98 ? 1 + (chance % 3) : 14);
 }
@@ -92,7 +92,7 @@ export class Reading {
 
   /** The last message that Ann is told Bo has read; -1 for none. */
   async told(): Promise<number> {
-    const { markers } = await this.ann.room(this.roomId).state();
+    const { markers } = await this.ann.state(this.roomId);
     const seq = Object.values(markers.value)[0]?.seq ?? 0;
     return Math.max(
       this.wiped,

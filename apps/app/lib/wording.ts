@@ -1,5 +1,5 @@
 import { errorCode } from "@alcove/client";
-import { isolate, LIMITS, sanitizeLine } from "@alcove/protocol";
+import { hostOf, isolate, LIMITS, sanitizeLine } from "@alcove/protocol";
 import { format } from "date-fns/format";
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
@@ -30,6 +30,16 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
     "The backup on the server is damaged, or from a newer Alcove. It has been left as it is.",
   "device-storage":
     "This device couldn't save or read Alcove's data. Free some space and try again.",
+  "device-full":
+    "This device has no space left for Alcove. Free some, and try again.",
+  "device-erased":
+    "The browser has erased Alcove's data. Reload, then restore with your phrase.",
+  closed: "This room is no longer on this device.",
+  unconfirmed:
+    "The server didn't answer, so this may or may not have happened. Alcove won't send it again by itself.",
+  wiped: "The history was wiped while it was on its way.",
+  "too-late": "It's too late to cancel: the server may already have it.",
+  "member-gone": "They're no longer in the room.",
   "bad-pin": "A PIN is 6 digits.",
   "wrong-pin": "Wrong PIN",
   "must-wait": "Too many wrong PINs. Wait, then try again.",
@@ -76,6 +86,12 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   busy: "The server is busy. Try again in a moment.",
   storage: "The server couldn't store that. Its disk may be full.",
 };
+
+/** It may be read long after, and by someone who has come back to the room. */
+export const notSentText = (code: ErrorCode) =>
+  code === "not-member" ? "You were no longer in the room." : ERROR_TEXT[code];
+
+export const cannotReach = (server: string) => `Can't reach ${hostOf(server)}`;
 
 /** A failure that is already in words for the user. */
 export class UserFacingError extends Error {}

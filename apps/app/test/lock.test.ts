@@ -3,6 +3,7 @@ import { PIN, World } from "@alcove/testkit";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { account } from "../lib/state/account";
+import { ports } from "../lib/state/ports";
 import { enterPin, install, launch, press, setAppState } from "./phone";
 import { sensor } from "./standIns/keychain";
 
@@ -17,7 +18,7 @@ afterAll(async () => {
 });
 
 async function goAway() {
-  const { clock } = account.ports;
+  const { clock } = ports;
   const { now } = clock;
   await setAppState("inactive");
   expect(screen.getByTestId("privacy-cover")).toHaveStyle({
@@ -68,7 +69,7 @@ test("biometrics open a cold start and the idle lock, with the PIN as fallback",
 test("a changed fingerprint leaves the PIN working", async () => {
   await account.close();
   Object.assign(sensor, { accepts: true, enrolment: 2 });
-  const later = new Account(account.ports);
+  const later = new Account(ports);
   await later.load();
   await expect(later.unlockWithBiometrics()).rejects.toThrow(
     "biometrics-changed",

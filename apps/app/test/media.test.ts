@@ -1,10 +1,11 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { bytesUnder, holdsText, until, World } from "@alcove/testkit";
+import { bytesUnder, holdsText, poll, until, World } from "@alcove/testkit";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { SHARED_KEPT_MS, SHARING } from "../lib/platform/sharing";
 import { account } from "../lib/state/account";
+import { ports } from "../lib/state/ports";
 import { enterPin, install, launch, press } from "./phone";
 import { File, Paths } from "./standIns/fileSystem";
 import inCall from "./standIns/inCallManager";
@@ -42,7 +43,7 @@ test("a photo goes redrawn and a file as it is, and no copy in the clear stays b
       expect(screen.queryByLabelText("Remove attachment")).toBeNull(),
     );
   }
-  await until(async () => expect(await ann.messages(roomId)).toHaveLength(2));
+  await poll(() => ann.messages(roomId)).toHaveLength(2);
   const received = [];
   for (const { attachment } of await ann.messages(roomId)) {
     const sink = {
@@ -50,7 +51,7 @@ test("a photo goes redrawn and a file as it is, and no copy in the clear stays b
         received.push([attachment.name, String(Buffer.from(bytes))]),
       close: async () => {},
     };
-    await ann.room(roomId).attachments.read(attachment, async () => sink);
+    await ann.in(roomId).attachments.read(attachment, async () => sink);
   }
   expect(received).toEqual([
     ["IMG_1.jpg", "jpeg of 3000"],
@@ -60,7 +61,7 @@ test("a photo goes redrawn and a file as it is, and no copy in the clear stays b
   expect(holdsText(bytesUnder(Paths.document.path), "kumquat-marker")).toBe(
     false,
   );
-  await account.ports.files.removeAll();
+  await ports.files.removeAll();
   await fireEvent.press(screen.getByText("notes.txt"));
   const timers = jest.spyOn(globalThis, "setTimeout");
   await press("Share");

@@ -1,5 +1,5 @@
 import { writeInvite } from "@alcove/protocol";
-import { holdsText, until, World } from "@alcove/testkit";
+import { holdsText, poll, until, World } from "@alcove/testkit";
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { redirectSystemPath } from "../app/+native-intent";
@@ -69,12 +69,10 @@ test("check 11: capture is blocked before the first screen; then a new user goes
   await screen.findByText("welcome");
   await type("Message", "a marker from the phone");
   await press("Send");
-  await until(async () =>
-    expect(await ann.texts(roomId)).toEqual([
-      "welcome",
-      "a marker from the phone",
-    ]),
-  );
+  await poll(() => ann.texts(roomId)).toEqual([
+    "welcome",
+    "a marker from the phone",
+  ]);
 
   expect([...items.keys()].sort()).toEqual([
     "alcove.biometric/vault-key",

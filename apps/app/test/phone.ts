@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { createElement } from "react";
 import { AppState } from "react-native";
-import { account } from "../lib/state/account";
+import { ports } from "../lib/state/ports";
 
 const folder = join(__dirname, "../app");
 const routes = Object.assign(
@@ -48,13 +48,9 @@ export async function install(
   server: string,
   prepare: (earlier: Account) => Promise<unknown>,
 ) {
-  const earlier = new Account(account.ports);
+  const earlier = new Account(ports);
   await earlier.load();
-  await earlier.install(
-    await earlier.examine(earlier.newPhrase()),
-    PIN,
-    server,
-  );
+  await (await earlier.examine(earlier.newPhrase())).install(PIN, server);
   await prepare(earlier);
   await earlier.close();
 }

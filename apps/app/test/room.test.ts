@@ -1,4 +1,4 @@
-import { until, World } from "@alcove/testkit";
+import { poll, World } from "@alcove/testkit";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Keyboard } from "react-native";
@@ -47,11 +47,9 @@ test("a long press reacts, a swipe replies, and a notification names nothing", a
 
   await fireEvent(await screen.findByText("lunch?"), "longPress");
   await press("React with 👍");
-  await until(async () =>
-    expect(await ann.messages(roomId)).toMatchObject([
-      { chips: [{ emoji: "👍", names: ["Bo"] }] },
-    ]),
-  );
+  await poll(() => ann.messages(roomId)).toMatchObject([
+    { chips: [{ emoji: "👍", names: ["Bo"] }] },
+  ]);
   await fireEvent(await screen.findByTestId("chip"), "longPress");
   await screen.findByText("Reactions");
   await press("Close");
@@ -62,12 +60,10 @@ test("a long press reacts, a swipe replies, and a notification names nothing", a
   await screen.findByText("Replying to Ann");
   await type("Message", "yes");
   await press("Send");
-  await until(async () =>
-    expect((await ann.messages(roomId))[1]).toMatchObject({
-      text: "yes",
-      quote: { excerpt: "lunch?" },
-    }),
-  );
+  await poll(async () => (await ann.messages(roomId))[1]).toMatchObject({
+    text: "yes",
+    quote: { excerpt: "lunch?" },
+  });
 
   const reply = await screen.findByLabelText(/^You, yes, in reply to: lunch\?/);
   await fireEvent(reply, "accessibilityAction", {

@@ -26,8 +26,8 @@ import {
 import { damaged, misshapen } from "@alcove/testkit/fuzz";
 import * as fc from "fast-check";
 import { readPreferences } from "./backup/preferences";
-import { Link } from "./net/link";
-import { errorCode } from "./problems";
+import { errorCode } from "./errors";
+import { SocketSession } from "./net/socketSession";
 
 let world, roomId, ann, bo, first;
 beforeEach(async () => {
@@ -64,6 +64,7 @@ async function expectRoomGoesOn(...devices) {
     await until(async () => {
       const texts = await device.texts(roomId);
       expect([texts[0], texts.at(-1)]).toEqual(["first", "last"]);
+      return true;
     });
 }
 
@@ -105,7 +106,7 @@ describe("a member's signed and sealed, but spoiled", () => {
   }
 
   async function inputWith(body) {
-    const { me, ledger } = await bo.room(roomId).state();
+    const { me, ledger } = await bo.state(roomId);
     return {
       ...{ roomId, sender: me, epoch: ledger.value.epochs.at(-1), body },
       ...{ after: first.seq, sentAt: Date.now(), expiresAt: null },
@@ -233,7 +234,7 @@ describe("a server's spoiled frames", () => {
   async function trueEvents() {
     const { bytes } = await sealByHand(bo, roomId, { type: "text", text: "x" });
     const [ref, entry] = [1, { seq: first.seq, record: bytes }];
-    const { id } = (await bo.room(roomId).state()).me;
+    const { id } = (await bo.state(roomId)).me;
     return [
       { type: "hello", challenge: new Uint8Array(32), time: Date.now() },
       { type: "pong", ref, time: Date.now() },
@@ -259,7 +260,11 @@ describe("a server's spoiled frames", () => {
           handlers = given;
           return { send: ignore, close: ignore };
         };
-        const link = new Link({ ...ann.ports, openSocket }, ann.server, events);
+        const link = new SocketSession(
+          { ...ann.ports, openSocket },
+          ann.server,
+          events,
+        );
         const outcome = link.ask({ type: "unsubscribe", roomId }).then(
           ({ seq }) => Number.isSafeInteger(seq) && seq >= 0,
           (error) => errorCode(error) !== null,
@@ -279,7 +284,7 @@ describe("a server's spoiled frames", () => {
     let handlers;
     const { openSocket } = ann.ports;
     ann.ports.openSocket = (url, given) => openSocket(url, (handlers = given));
-    ann.wire.cut();
+    await ann.restart();
     const frames = spoiled(...(await trueEvents()));
     for (const frame of await fc.sample(frames, { seed: 14, numRuns: 200 })) {
       await ann.settled(roomId);
@@ -297,9 +302,9 @@ describe("a backup", () => {
   beforeEach(async () => {
     await ann.messenger.setPreference("skinTone", 2);
     await ann.backedUp();
-    const { master } = await ann.account.examine(ann.words);
+    const { master } = ann.parts;
     keys = await deriveBackupKeys(crypto, master);
-    ({ backup } = ann.messenger.keeper);
+    backup = ann.parts.backup.document;
   });
 
   test("with damaged ciphertext never opens", async () => {

@@ -11,6 +11,7 @@ import {
   scratchFolder,
   sealByHand,
   sendByHand,
+  poll,
   until,
   World,
 } from "@alcove/testkit";
@@ -26,11 +27,10 @@ beforeEach(async () => {
 afterEach(() => world.dispose());
 
 const DAY = 86_400_000;
-const stateOf = (device) => device.room(roomId).state();
+const stateOf = (device) => device.state(roomId);
 const epochOf = async (device) =>
   (await stateOf(device)).ledger.value.governance.number;
-const sees = (device, texts) =>
-  until(async () => expect(await device.texts(roomId)).toEqual(texts));
+const sees = (device, texts) => poll(() => device.texts(roomId)).toEqual(texts);
 const stored = (kind) =>
   world.server
     .rows("SELECT bytes FROM records WHERE kind = ? ORDER BY seq", kind)
@@ -145,7 +145,7 @@ test("a one-to-one admits exactly one other person, then rotates", async () => {
     "invite-ended",
   ]);
   expect(bo.view.rooms.length + cy.view.rooms.length).toBe(3);
-  const { ledger } = await ann.room(pairId).state();
+  const { ledger } = await ann.state(pairId);
   await until(
     () =>
       ledger.value.governance.number === 2 &&
@@ -215,7 +215,7 @@ test("a non-creator's rename, invite and wipe are refused even when sent by hand
     "bad-signature",
   );
   const wipe = await writeEpoch(crypto, { ...plan, wipe: true }, me);
-  const rest = bo.room(roomId).host.rest();
+  const rest = bo.room(roomId).context.rest();
   expect(
     (await rest.signed(me, "DELETE", `/rooms/${roomId}`, wipe.bytes)).status,
   ).toBe(401);
@@ -249,12 +249,12 @@ test("a wipe reaches a member who returns several epochs later, and the room goe
     { kind: "epoch" },
   ]);
   expect(world.server.files().includes(Buffer.from(ciphertext))).toBe(false);
-  await until(async () => expect(await bo.rows(roomId)).toEqual([]));
+  await poll(() => bo.rows(roomId)).toEqual([]);
   await ann.in(roomId).makeInvite();
   await ann.say(roomId, "new");
   cy.setOffline(false);
-  await sees(cy, ["new", "unrelated"]);
-  await sees(bo, ["new", "unrelated"]);
+  await sees(cy, ["new", "about the old", "unrelated"]);
+  await sees(bo, ["new", "about the old", "unrelated"]);
   expect(cy.storage.all().map((cell) => cell.shelf)).not.toContain(history.id);
   await cy.messenger.membership.leave(roomId);
   await until(() => ann.info(roomId).members.length === 2);

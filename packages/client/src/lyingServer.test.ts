@@ -33,7 +33,7 @@ async function lie(record, room = roomId) {
 }
 const text = (words, changes) =>
   sealByHand(bo, roomId, { type: "text", text: words }, changes);
-const stateOf = (device) => device.room(roomId).state();
+const stateOf = (device) => device.state(roomId);
 
 test("a true envelope by the same route is shown", async () => {
   expect(await lie((await text("true")).bytes)).toEqual(["true"]);

@@ -5,7 +5,7 @@ import {
   holdsText,
   sealByHand,
   sendByHand,
-  until,
+  poll,
   Wire,
   World,
 } from "@alcove/testkit";
@@ -15,7 +15,7 @@ beforeEach(async () => (world = await new World().start()));
 afterEach(() => world.dispose());
 
 const sees = (device, roomId, texts) =>
-  until(async () => expect(await device.texts(roomId)).toEqual(texts));
+  poll(() => device.texts(roomId)).toEqual(texts);
 
 test("two people chat, with previews and unread counts", async () => {
   const {
@@ -26,13 +26,11 @@ test("two people chat, with previews and unread counts", async () => {
   await bo.say(roomId, "hi Ann");
   await sees(ann, roomId, ["hello", "hi Ann"]);
   await sees(bo, roomId, ["hello", "hi Ann"]);
-  await until(() =>
-    expect(ann.listing(roomId)).toMatchObject({
-      title: "Garden",
-      unread: 1,
-      preview: { author: "Bo", text: "hi Ann" },
-    }),
-  );
+  await poll(() => ann.listing(roomId)).toMatchObject({
+    title: "Garden",
+    unread: 1,
+    preview: { author: "Bo", text: "hi Ann" },
+  });
 });
 
 test("a third person joins and chats while the creator is offline", async () => {
@@ -96,7 +94,7 @@ test("after kill -9 in mid-conversation every message is there once, in order", 
 
   await world.server.start();
   await Promise.all([ann.settled(roomId), bo.settled(roomId)]);
-  await until(async () => expect(await ann.texts(roomId)).toHaveLength(60));
+  await poll(() => ann.texts(roomId)).toHaveLength(60);
   const all = await ann.texts(roomId);
   await sees(bo, roomId, all);
   expect(all.filter((text) => text.startsWith("ann"))).toEqual(texts("ann"));
@@ -125,7 +123,7 @@ test("a marker is in no server file or log, and not in clear on a device", async
   const roomId = await ann.create(`${marker} room`, `${marker} a`);
   await bo.join(ann.invite(roomId), `${marker} b`);
   await ann.say(roomId, marker);
-  await bo.in(roomId).saveDraft(marker);
+  await bo.saveDraft(roomId, marker);
   await sees(bo, roomId, [marker]);
   await ann.backedUp();
   expect(holdsText(world.server.files(), roomId)).toBe(true);
@@ -142,16 +140,14 @@ test("a room made offline, its messages and a draft outlast a restart", async ()
   const options = { kind: "group", name: "Shed", nickname: "Ann" };
   const roomId = await ann.messenger.membership.create(options);
   await ann.in(roomId).sendText("first");
-  await ann.in(roomId).saveDraft("half a thou");
+  await ann.saveDraft(roomId, "half a thou");
   await ann.restart();
   expect(ann.listing(roomId)).toMatchObject({
     title: "Shed",
     isEntering: true,
   });
   expect(await ann.messages(roomId)).toMatchObject([{ tick: "queued" }]);
-  expect((await ann.open(roomId)).store.getState().savedText).toBe(
-    "half a thou",
-  );
+  expect((await ann.draft(roomId)).text).toBe("half a thou");
   ann.setOffline(false);
   await ann.settled(roomId);
   expect(await ann.messages(roomId)).toMatchObject([
@@ -246,12 +242,10 @@ describe("over the in-memory socket", () => {
     failFirstSend(ann.wire, "malformed");
     const id = await ann.in(roomId).sendText("a");
     await ann.in(roomId).sendText("b");
-    await until(async () =>
-      expect(await ann.messages(roomId)).toMatchObject([
-        { text: "b", tick: "sent" },
-        { text: "a", tick: "failed", failure: "malformed" },
-      ]),
-    );
+    await poll(() => ann.messages(roomId)).toMatchObject([
+      { text: "b", tick: "sent" },
+      { text: "a", tick: "failed", failure: "malformed" },
+    ]);
     await ann.in(roomId).retry(id);
     await ann.settled(roomId);
     expect((await ann.messages(roomId))[1]).toMatchObject({
@@ -262,11 +256,11 @@ describe("over the in-memory socket", () => {
 
   test("a silent link is dropped by the heartbeat, and dialled again", async () => {
     const { ann, roomId } = await alone();
-    const { link } = ann.room(roomId).session;
-    ann.wire.outgoing = () => (link.isClosed ? "pass" : "drop");
-    await link.ended;
+    const { socket } = ann.room(roomId).session;
+    ann.wire.outgoing = () => (socket.isClosed ? "pass" : "drop");
+    await socket.ended;
     await ann.settled(roomId);
-    expect(ann.room(roomId).session.link).not.toBe(link);
+    expect(ann.room(roomId).session.socket).not.toBe(socket);
   });
 });
 
@@ -281,7 +275,7 @@ test("a first sync that is started again half-way still brings the history", asy
     if (event.type === "subscribed" && !hasRestarted) {
       hasRestarted = true;
       const room = restored.room(roomId);
-      room.connect(room.session.link);
+      room.connect(room.session.socket);
     }
     return [event];
   };

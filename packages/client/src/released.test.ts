@@ -8,7 +8,7 @@ import {
   releasedServer,
   REPOSITORY,
   scratchFolder,
-  until,
+  poll,
   World,
 } from "@alcove/testkit";
 
@@ -54,23 +54,21 @@ async function restored(phrase) {
 }
 
 async function expectAnnsRoom(ann, rows) {
-  await until(async () =>
-    expect(await ann.messages(roomId)).toMatchObject(rows),
-  );
+  await poll(() => ann.messages(roomId)).toMatchObject(rows);
   expect(ann.view.rooms).toMatchObject([{ id: roomId, title: "Allotment" }]);
   expect(ann.info(roomId)).toMatchObject({
     isAdmin: true,
     members: [{ name: "Ann" }, { name: "Bo" }],
   });
-  expect(ann.messenger.keeper.preferences.skinTone).toBe(3);
-  expect((await ann.room(roomId).state()).ledger.value.epochs).toHaveLength(2);
+  expect(ann.view.preferences.skinTone).toBe(3);
+  expect((await ann.state(roomId)).ledger.value.epochs).toHaveLength(2);
 }
 
 async function fileOn(device) {
   const rows = await device.messages(roomId);
   const { attachment } = rows.find((row) => row.attachment);
   const path = join(device.folder, "saved");
-  await device.room(roomId).attachments.read(attachment, () => fileSink(path));
+  await device.in(roomId).attachments.read(attachment, () => fileSink(path));
   return readFileSync(path);
 }
 
@@ -90,9 +88,7 @@ describe.each(readdirSync(RELEASES))("from recording %s", (number) => {
       ...ANNS_HISTORY,
       { text: "still queued", tick: "queued" },
     ]);
-    expect((await ann.open(roomId)).store.getState().savedText).toBe(
-      "half a thou",
-    );
+    expect((await ann.draft(roomId)).text).toBe("half a thou");
   });
 
   test("a server folder and the phrase bring back the room, its history and its file", async () => {
@@ -107,11 +103,9 @@ describe.each(readdirSync(RELEASES))("from recording %s", (number) => {
     await ann.settled(roomId);
     await bo.say(roomId, "got it");
     for (const device of [ann, bo]) {
-      await until(async () =>
-        expect((await device.texts(roomId)).slice(ANNS_HISTORY.length)).toEqual(
-          ["still queued", "got it"],
-        ),
-      );
+      await poll(async () =>
+        (await device.texts(roomId)).slice(ANNS_HISTORY.length),
+      ).toEqual(["still queued", "got it"]);
       expect(await fileOn(device)).toEqual(RELEASED_FILE);
     }
   });

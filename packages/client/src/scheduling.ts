@@ -1,5 +1,16 @@
 import { createMutex, isRefusal } from "@alcove/protocol";
-import type { Ports } from "./ports";
+
+export interface Clock {
+  /** The device's date, which its user can change. */
+  now(): number;
+  /** Milliseconds that only ever grow, within one run of the app. */
+  elapsed(): number;
+}
+
+interface Backoff {
+  firstRetryMs: number;
+  longestRetryMs: number;
+}
 
 /** Calls made while a run is waiting to start share that run. */
 export function coalesce(task: () => Promise<void>): () => Promise<void> {
@@ -19,7 +30,7 @@ export class Alarm {
   private isStopped = false;
 
   constructor(
-    private readonly ports: Pick<Ports, "clock">,
+    private readonly ports: { clock: Clock },
     private readonly ring: () => void,
   ) {}
 
@@ -52,7 +63,7 @@ export const waitAsked = (error: unknown) =>
   isRefusal(error) ? Math.min(error.retryAfterMs ?? 0, LONGEST_WAIT_MS) : 0;
 
 /** Doubles with each failure, with jitter so that devices do not stampede. */
-export const retryDelay = ({ pace }: Pick<Ports, "pace">, failures: number) =>
+export const retryDelay = ({ pace }: { pace: Backoff }, failures: number) =>
   Math.min(pace.firstRetryMs * 2 ** failures, pace.longestRetryMs) *
   (0.5 + Math.random() / 2);
 

@@ -1,5 +1,3 @@
-import type { Clock } from "./ports";
-
 const SLICE_MS = 12;
 
 /** Cuts long work into slices, between which the screen can draw. */
@@ -8,7 +6,7 @@ export class Slices {
     null;
   private isWatched = true;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: { elapsed(): number }) {}
 
   /** Starts `work` at once, unless this slice is spent. */
   async run<T>(work: () => T | Promise<T>): Promise<T> {

@@ -22,7 +22,7 @@ let world;
 beforeEach(async () => (world = await new World().start()));
 afterEach(() => world.dispose());
 
-const stateOf = (device, roomId) => device.room(roomId).state();
+const stateOf = (device, roomId) => device.state(roomId);
 
 test("neither the server's disk nor its operator sees a room's name, a nickname or a text", async () => {
   const words = Array.from({ length: 6 }, () => randomBytes(8).toString("hex"));
@@ -50,7 +50,7 @@ test("on the server's disk no id or key ties a backup to its owner's room", asyn
   const [ann] = people;
   await ann.say(roomId, "hello");
   await ann.backedUp();
-  const { master } = await ann.account.examine(ann.words);
+  const { master } = ann.parts;
   const keys = await deriveBackupKeys(crypto, master);
   const { me } = await stateOf(ann, roomId);
   const bytesOf = (...tables) =>
@@ -154,9 +154,7 @@ describe("with every record from the server's disk", () => {
     const { me } = await stateOf(bo, roomId);
     await ann.say(roomId, "during");
     await part(ann, bo, roomId, me.id);
-    await ann
-      .room(roomId)
-      .until(({ ledger }) => ledger.value.epochs.length > 1);
+    await ann.when(roomId, ({ ledger }) => ledger.value.epochs.length > 1);
     await ann.say(roomId, "after");
     const keys = await Promise.all(
       stored("epoch").flatMap((epoch) => [

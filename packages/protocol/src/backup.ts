@@ -21,6 +21,11 @@ const roomEntry = z.object({
     seq: field.count,
     step: field.count,
     joined: z.boolean(),
+    /**
+     * Set until the room's server has the leave, which any device may send.
+     * The stay is null if the device that left had yet to learn it.
+     */
+    pendingLeave: z.object({ stay: field.id.nullable() }).optional(),
   }),
   title: z.object({ seq: field.count, text: z.string() }),
   /** The last verified epoch, which a restore must reach before it sends. */
@@ -100,6 +105,7 @@ function mergeRoomEntries(a: RoomEntry, b: RoomEntry): RoomEntry {
     entry.standing.step,
     Number(entry.standing.joined),
     entry.server,
+    JSON.stringify(entry.standing.pendingLeave) ?? "",
   ]);
   // A room that was left keeps no name and no key.
   if (!standing.joined)

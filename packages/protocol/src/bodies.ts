@@ -77,7 +77,43 @@ export const detailsSchema = z.object({
 export type MessageRef = z.infer<typeof messageRefSchema>;
 export type ContentBody = z.infer<typeof bodySchemas.content>;
 export type SettingBody = z.infer<typeof bodySchemas.setting>;
-export type ReceiptBody = z.infer<typeof bodySchemas.receipt>;
+type ReceiptBody = z.infer<typeof bodySchemas.receipt>;
 export type Body = ContentBody | SettingBody | ReceiptBody;
 export type Attachment = z.infer<typeof attachment>;
 export type Details = z.infer<typeof detailsSchema>;
+
+/** What each type of body is for. A relation changes an earlier message. */
+const KINDS = {
+  text: "message",
+  file: "message",
+  image: "message",
+  reaction: "relation",
+  delete: "relation",
+  name: "setting",
+  nickname: "setting",
+  retention: "setting",
+  ice: "setting",
+  receipt: "receipt",
+} as const satisfies Record<Body["type"], string>;
+
+type Kinds = typeof KINDS;
+type Typed = { type: string };
+
+export type OfKind<B, K extends Kinds[keyof Kinds]> = Extract<
+  B,
+  { type: { [T in keyof Kinds]: Kinds[T] extends K ? T : never }[keyof Kinds] }
+>;
+
+const isOfKind =
+  <K extends Kinds[keyof Kinds]>(kind: K) =>
+  <B extends Typed>(body: B): body is OfKind<B, K> =>
+    KINDS[body.type as keyof Kinds] === kind;
+
+export const isMessage = isOfKind("message");
+export const isRelation = isOfKind("relation");
+export const isSetting = isOfKind("setting");
+
+export const hasFile = <B extends Typed>(
+  body: B,
+): body is Extract<B, { type: "file" | "image" }> =>
+  body.type === "file" || body.type === "image";

@@ -1,3 +1,4 @@
+import { hasFile, isSetting } from "./bodies";
 import { labelled, pack, pad, unpad, uuidFromHash } from "./encoding";
 import { hash, NONCE_BYTES, tryDecrypt } from "./primitives";
 import { isSignedBy, writeRecord } from "./records";
@@ -34,11 +35,9 @@ const context = (
     envelope.id,
   );
 
-function classOf({ type }: Body): Envelope["class"] {
-  if (type === "receipt") return "receipt";
-  return ["name", "nickname", "retention", "ice"].includes(type)
-    ? "setting"
-    : "content";
+function classOf(body: Body): Envelope["class"] {
+  if (body.type === "receipt") return "receipt";
+  return isSetting(body) ? "setting" : "content";
 }
 
 export interface EnvelopeInput {
@@ -79,7 +78,7 @@ export function envelopeFields(
     after: kind === "receipt" ? null : after,
     sentAt,
     expiresAt: kind === "content" ? expiresAt : null,
-    blobIds: "attachment" in body ? [body.attachment.blobId] : [],
+    blobIds: hasFile(body) ? [body.attachment.blobId] : [],
     replaces: body.type === "delete" ? body.target.id : null,
     nonce,
     ciphertext: crypto.encrypt(

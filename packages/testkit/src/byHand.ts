@@ -4,6 +4,7 @@ import {
   envelopeFields,
   labelled,
   pack,
+  randomKey,
   sealEnvelope,
   writeJoin,
 } from "@alcove/protocol";
@@ -13,6 +14,7 @@ import type {
   Body,
   Bytes,
   EnvelopeInput,
+  MasterKey,
   MessageRef,
   SigningKeys,
 } from "@alcove/protocol";
@@ -22,7 +24,7 @@ async function envelopeInput(
   roomId: string,
   body: unknown,
 ): Promise<EnvelopeInput> {
-  const { me, ledger, summary, serverNow } = await device.room(roomId).state();
+  const { me, ledger, summary, serverNow } = await device.state(roomId);
   const { number = 0, hash = "", key } = ledger.value.epochs.at(-1) ?? {};
   if (!key) throw new Error("The device has no key for the current epoch.");
   return {
@@ -54,9 +56,9 @@ export async function sendByHand(
   roomId: string,
   record: Bytes,
 ) {
-  const link = device.room(roomId).session?.link;
-  if (!link) throw new Error("The device is not connected.");
-  return (await link.ask({ type: "send", record })).seq;
+  const socket = device.room(roomId).session?.socket;
+  if (!socket) throw new Error("The device is not connected.");
+  return (await socket.ask({ type: "send", record })).seq;
 }
 
 /** Adds a member who has no device, by the admin's invite. Returns their keys. */
@@ -67,7 +69,7 @@ export async function joinByHand(
 ) {
   const { epoch, sentAt: now } = await envelopeInput(admin, roomId, null);
   const { secret } = admin.invite(roomId);
-  const master = nodePrimitives.random(32);
+  const master = randomKey<MasterKey>(nodePrimitives);
   const keys = await deriveMemberKeys(nodePrimitives, master, roomId);
   const arrival = { roomId, epoch, secret, nickname, now };
   const { bytes } = writeJoin(nodePrimitives, keys, arrival);

@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import {
   chmodSync,
   chownSync,
@@ -41,8 +41,10 @@ async function startPostgres(folder: string) {
     ["-D", folder, "-p", port, "-h", HOST, "-k", folder],
     options,
   );
-  await until(() =>
-    execFileSync(postgresProgram("pg_isready"), ["-h", HOST, "-p", port]),
+  await until(
+    () =>
+      spawnSync(postgresProgram("pg_isready"), ["-h", HOST, "-p", port])
+        .status === 0,
   );
   return {
     url: `postgres://alcove@${HOST}:${port}/postgres`,

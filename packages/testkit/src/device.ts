@@ -1,19 +1,15 @@
 import { rmSync } from "node:fs";
 import { join } from "node:path";
-import {
-  Account,
-  Conversation,
-  DEFAULT_PACE,
-  RoomActions,
-  standardPorts,
-} from "@alcove/client";
+import { Account, DEFAULT_PACE, standardPorts } from "@alcove/client";
+import { partsOf } from "@alcove/client/testing";
 import { scratchFolder } from "./files";
 import { FileStorage } from "./fileStorage";
 import { folderFiles } from "./folderFiles";
 import { nodePrimitives } from "./nodePrimitives";
 import { until } from "./until";
 import { Wire } from "./wire";
-import type { Outgoing, Ports } from "@alcove/client";
+import type { Conversation, Outgoing, Ports } from "@alcove/client";
+import type { RoomState } from "@alcove/client/testing";
 import type { Invite, RoomKind } from "@alcove/protocol";
 
 export const PIN = "314159";
@@ -38,6 +34,7 @@ export class Device {
   readonly ports: Ports;
   /** Failures that the client had nobody to tell. */
   readonly reported: unknown[] = [];
+  readonly notes = new Map<string, string>();
   account: Account;
   words: string[] = [];
   dateOffsetMs = 0;
@@ -73,6 +70,12 @@ export class Device {
         begin: async () => () => {},
         route: null,
       },
+      notes: {
+        getItem: (name) => this.notes.get(name) ?? null,
+        setItem: (name, value) => void this.notes.set(name, value),
+        removeItem: (name) => void this.notes.delete(name),
+      },
+      http: wire.http,
       openSocket: wire.openSocket,
       clock: {
         now: () => Date.now() + this.dateOffsetMs,
@@ -81,10 +84,6 @@ export class Device {
       pace: { ...QUICK_PACE },
       report: (error) => this.reported.push(error),
     };
-    this.ports.http.interceptors.request.use((request) => {
-      if (wire.isOffline) throw new Error("Offline.");
-      return request;
-    });
     this.account = new Account(this.ports);
   }
 
@@ -92,6 +91,11 @@ export class Device {
     const { messenger } = this.account.store.getState();
     if (!messenger) throw new Error("The device is not unlocked.");
     return messenger;
+  }
+
+  /** The client's insides, which no screen can reach. */
+  get parts() {
+    return partsOf(this.messenger);
   }
 
   get view() {
@@ -103,9 +107,9 @@ export class Device {
     const { account, server } = this;
     await account.load();
     this.words = words ?? account.newPhrase();
-    const identity = await account.examine(this.words);
-    const backup = words && (await account.findBackup(identity, server));
-    await account.install(identity, PIN, server, backup);
+    const candidate = await account.examine(this.words);
+    if (words) await candidate.findBackup(server);
+    await candidate.install(PIN, server);
     return this;
   }
 
@@ -126,18 +130,26 @@ export class Device {
     else this.messenger.wake();
   }
 
+  /** The room from the inside. */
   room(id: string) {
-    const room = this.messenger.rooms.get(id);
+    const room = this.parts.rooms.get(id);
     if (!room) throw new Error("The device has no such room.");
     return room;
   }
 
+  state(id: string) {
+    return this.room(id).store.state();
+  }
+
+  /** The room as a screen has it. */
   in(id: string) {
-    return new RoomActions(this.room(id));
+    const handle = this.messenger.room(id);
+    if (!handle) throw new Error("The device has no such room.");
+    return handle;
   }
 
   info(id: string) {
-    return this.room(id).info.getState();
+    return this.room(id).view.getState().info;
   }
 
   listing(id: string) {
@@ -163,26 +175,52 @@ export class Device {
   /** Waits until the room is live, with all history in and nothing left to send. */
   settled(id: string, timeoutMs?: number): Promise<void> {
     return until(async () => {
-      const room = this.messenger.rooms.get(id);
-      const isQuiet = await room?.transact(
+      const room = this.parts.rooms.get(id);
+      const isQuiet = await room?.store.read(
         ({ outbox, summary }) =>
-          outbox.value.length + summary.value.backfill === 0 &&
-          !summary.value.entrance,
-        "quietly",
+          outbox.value.length + summary.saved.backfill === 0 &&
+          !summary.saved.entrance,
       );
       return Boolean(isQuiet && room?.session?.isLive);
     }, timeoutMs);
   }
 
+  /** Resolves at the first saved change that leaves `isSo` true, without polling. */
+  async when(id: string, isSo: (state: RoomState) => boolean): Promise<void> {
+    const { store } = this.room(id);
+    await new Promise<void>((resolve, reject) => {
+      const listener = (state: RoomState) => {
+        if (isSo(state) !== true) return;
+        store.listeners.delete(listener);
+        resolve();
+      };
+      store.listeners.add(listener);
+      store.read(listener).catch(reject);
+    });
+  }
+
+  async saveDraft(roomId: string, text: string): Promise<void> {
+    const { draft } = this.in(roomId);
+    draft.edit(text);
+    await draft.save();
+  }
+
+  /** The draft as a composer would get it. */
+  async draft(roomId: string) {
+    const { draft } = this.in(roomId);
+    await this.room(roomId).store.read(() => undefined);
+    return draft.store.getState();
+  }
+
   async backedUp(): Promise<void> {
-    const { keeper } = this.messenger;
+    const { backupSync } = this.parts;
     await until(() =>
-      keeper.sync().then(() => keeper.status.state === "current"),
+      backupSync.sync().then(() => backupSync.status.state === "current"),
     );
   }
 
   async open(id: string): Promise<Conversation> {
-    const conversation = new Conversation(this.room(id));
+    const conversation = this.in(id).timeline();
     await conversation.open();
     await until(() => conversation.store.getState().isReady);
     return conversation;
@@ -228,7 +266,7 @@ export class Device {
     position.laidOut(layout);
     position.painted();
     conversation.attend("away");
-    await this.room(roomId).transact(() => undefined, "quietly");
+    await this.room(roomId).store.read(() => undefined);
   }
 
   async messages(id: string) {
@@ -243,19 +281,16 @@ export class Device {
   async say(roomId: string, text: string) {
     const id = await this.in(roomId).sendText(text);
     await this.settled(roomId);
-    const state = await this.room(roomId).state();
-    let seq = 0;
-    await state.history.walk("older", 0, Infinity, ({ entry }) => {
-      if (entry.id === id) seq = entry.seq;
-      return seq === 0;
-    });
-    return { id, seq };
+    const { history } = await this.state(roomId);
+    const ref = await history.findNewest((entry) => entry.id === id);
+    if (!ref) throw new Error("The message is not in the history.");
+    return ref;
   }
 
   /** Encrypts a file and queues it. */
   async sendFile(roomId: string, outgoing: Outgoing, text?: string) {
     const watcher = { signal: new AbortController().signal, onProgress() {} };
-    const staged = await this.room(roomId).attachments.stage(outgoing, watcher);
+    const staged = await this.in(roomId).attachments.stage(outgoing, watcher);
     return this.in(roomId).sendFile(staged, text);
   }
 

@@ -30,6 +30,7 @@ export async function serve(
     until(async () => {
       const socket = connect(port, "127.0.0.1");
       await once(socket, "connect").finally(() => socket.destroy());
+      return true;
     }, 60_000),
     exited.then(() => Promise.reject(new Error(`${command} ended early.`))),
   ]);

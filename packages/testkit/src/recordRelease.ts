@@ -38,7 +38,7 @@ async function converse(ann: Device, bo: Device): Promise<string> {
 
   ann.setOffline(true);
   await ann.in(roomId).sendText("still queued");
-  await ann.in(roomId).saveDraft("half a thou");
+  await ann.saveDraft(roomId, "half a thou");
   return roomId;
 }
 

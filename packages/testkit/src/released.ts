@@ -27,15 +27,13 @@ export function releasedDevice(server: TestServer, folder?: string): Device {
     const { pathname, search } = new URL(url);
     return server.url + pathname + search;
   };
-  const dial = standardPorts().openSocket;
-  const wire = new Wire((url, handlers) =>
-    dial(route(url).replace("http", "ws"), handlers),
+  const { openSocket, http } = standardPorts();
+  const wire = new Wire(
+    (url, handlers) => openSocket(route(url).replace("http", "ws"), handlers),
+    (request) => http({ ...request, url: route(request.url) }),
   );
   const device = new Device(RELEASED_ADDRESS, wire, folder);
-  const { http, files } = device.ports;
-  http.interceptors.request.use((request) =>
-    Object.assign(request, { baseURL: server.url }),
-  );
+  const { files } = device.ports;
   const { upload, download } = files;
   files.upload = (place, transfer) =>
     upload(place, { ...transfer, url: route(transfer.url) });

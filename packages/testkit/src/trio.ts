@@ -1,5 +1,4 @@
-import { expect } from "expect";
-import { until } from "./until";
+import { poll, until } from "./until";
 import { World } from "./world";
 import type { Device } from "./device";
 import type { Conversation } from "@alcove/client";
@@ -26,9 +25,7 @@ export async function startTrio() {
   const read = (device: Device, ref: { id: string }) =>
     device.read(roomId, ref);
   const shows = (device: Device, rows: object[]) =>
-    until(async () =>
-      expect(await device.messages(roomId)).toMatchObject(rows),
-    );
+    poll(() => device.messages(roomId)).toMatchObject(rows);
   const unread = (device: Device) => summaryOf(device).unread;
   const receiptRows = () => world.server.rows("SELECT member_id FROM receipts");
   return { world, roomId, ann, bo, cy, said, read, shows, unread, receiptRows };

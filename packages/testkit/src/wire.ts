@@ -1,6 +1,11 @@
 import { standardPorts } from "@alcove/client";
 import { concatBytes, pack, splitFrame, unpack } from "@alcove/protocol";
-import type { Ports, SocketHandlers } from "@alcove/client";
+import type {
+  HttpAnswer,
+  HttpRequest,
+  Ports,
+  SocketHandlers,
+} from "@alcove/client";
 import type { ClientEvent, RefusalCode, ServerEvent } from "@alcove/protocol";
 
 type Verdict = "pass" | "drop" | RefusalCode;
@@ -12,10 +17,21 @@ export class Wire {
   readonly sent: ClientEvent[] = [];
   outgoing: (event: ClientEvent) => Verdict = () => "pass";
   incoming: (event: ServerEvent) => ServerEvent[] = untouched;
+  /** Has each HTTP request, and `pass`, which sends one on. */
+  request: (request: HttpRequest, pass: Ports["http"]) => Promise<HttpAnswer> =
+    (request, pass) => pass(request);
   isOffline = false;
   private readonly open = new Map<SocketHandlers, () => void>();
 
-  constructor(private readonly dial = standardPorts().openSocket) {}
+  constructor(
+    private readonly dial = standardPorts().openSocket,
+    private readonly call = standardPorts().http,
+  ) {}
+
+  readonly http: Ports["http"] = async (request) => {
+    if (this.isOffline) throw new Error("Offline.");
+    return this.request(request, this.call);
+  };
 
   readonly openSocket: Ports["openSocket"] = (url, handlers) => {
     if (this.isOffline) {

@@ -1,5 +1,6 @@
 import { Device } from "./device";
 import { TestServer } from "./testServer";
+import { until } from "./until";
 
 /** A server and the devices around it, cleaned up together. */
 export class World {
@@ -33,12 +34,7 @@ export class World {
       people.push(member);
     }
     for (const person of people)
-      await person
-        .room(roomId)
-        .until(
-          ({ ledger }) =>
-            Object.keys(ledger.value.people).length === people.length,
-        );
+      await until(() => person.info(roomId)?.members.length === people.length);
     return { roomId, people };
   }
 

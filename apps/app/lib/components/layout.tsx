@@ -155,25 +155,43 @@ export function EmptyState({ icon, title, detail, children }: EmptyProps) {
 interface BannerProps {
   icon: IconName;
   text: string;
+  /** A second line. */
+  detail?: string;
   isWarning?: boolean;
+  /** Beside the text. */
   children?: ReactNode;
+  /** Below it, where two buttons leave it room. */
+  actions?: ReactNode;
 }
 
-export function Banner({ icon, text, isWarning, children }: BannerProps) {
+export function Banner({
+  icon,
+  text,
+  detail,
+  isWarning,
+  children,
+  actions,
+}: BannerProps) {
   const styles = useStyles();
   const tone = isWarning ? "onWarning" : "ink";
   return (
-    <Line
-      gap="sm"
-      role="status"
-      style={[styles.banner, isWarning && styles.warning]}
-    >
-      <Icon name={icon} size={size.smallIcon + 2} tone={tone} />
-      <Text variant="note" tone={tone} style={styles.bannerText}>
-        {text}
-      </Text>
-      {children}
-    </Line>
+    <View role="status" style={[styles.banner, isWarning && styles.warning]}>
+      <Line gap="sm">
+        <Icon name={icon} size={size.smallIcon + 2} tone={tone} />
+        <View style={styles.bannerText}>
+          {[text, detail].map(
+            (line) =>
+              line && (
+                <Text key={line} variant="note" tone={tone}>
+                  {line}
+                </Text>
+              ),
+          )}
+        </View>
+        {children}
+      </Line>
+      {actions && <Line style={styles.bannerActions}>{actions}</Line>}
+    </View>
   );
 }
 
@@ -219,5 +237,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.wash,
   },
   bannerText: { flex: 1, paddingVertical: space.sm },
+  bannerActions: { justifyContent: "flex-end", marginTop: -space.sm },
   warning: { backgroundColor: palette.warning },
 }));

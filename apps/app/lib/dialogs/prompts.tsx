@@ -4,7 +4,6 @@ import { Field } from "../components/Field";
 import { ErrorText, Line } from "../components/layout";
 import { Text } from "../components/Text";
 import { useTask } from "../state/useTask";
-import { ERROR_TEXT } from "../wording";
 import { Dialog } from "./Dialog";
 import { useCloseDialog } from "./DialogHost";
 import { openDialog } from "./stack";
@@ -15,8 +14,8 @@ interface Question {
   message: string;
   action: string;
   isDanger?: boolean;
-  /** The dialog waits for it, and shows its failure. */
-  onConfirm(): Promise<unknown> | unknown;
+  /** The dialog waits for it, and shows its failure. Closing it aborts the signal. */
+  onConfirm(signal: AbortSignal): Promise<unknown> | unknown;
 }
 
 const half = { flex: 1 };
@@ -31,8 +30,8 @@ function Confirmation({
   const close = useCloseDialog();
   const task = useTask();
   const accept = () =>
-    task.run(async () => {
-      await onConfirm();
+    task.run(async (signal) => {
+      await onConfirm(signal);
       close();
     });
   return (
@@ -67,7 +66,7 @@ interface TextQuestion {
   initial: string;
   action?: string;
   field: InputProps & { hint?: string };
-  onSubmit(text: string): Promise<unknown> | unknown;
+  onSubmit(text: string, signal: AbortSignal): Promise<unknown> | unknown;
 }
 
 function TextPrompt({
@@ -81,11 +80,11 @@ function TextPrompt({
   const task = useTask();
   const [text, setText] = useState(initial);
   const submit = () =>
-    task.run(async () => {
-      await onSubmit(text);
+    task.run(async (signal) => {
+      await onSubmit(text, signal);
       close();
     });
-  const label = task.error === ERROR_TEXT.unreachable ? "Retry" : action;
+  const label = task.mayRetry ? "Retry" : action;
   return (
     <Dialog
       title={title}

@@ -122,7 +122,11 @@ export function openDisk(): Disk {
     async write(changes, erase) {
       finishPending();
       open(JOURNAL).set(PENDING, exact(pack([changes, erase])));
-      apply(changes, erase);
+      try {
+        apply(changes, erase);
+      } catch {
+        // Once journalled it has happened: nothing is read before it is finished.
+      }
     },
     async destroy(shelf) {
       for (const file of open(INDEX).getAllKeys())

@@ -5,7 +5,7 @@ import type { Palette } from "../theme/palettes";
 
 void SplashScreen.preventAutoHideAsync();
 
-export interface Tenancy {
+interface Tenancy {
   /** Another window holds the store. */
   waiting(): void;
   /** Another window wants it; resolve once nothing more will be written. */
@@ -21,6 +21,8 @@ export interface Host {
   /** Resolves when this is the only window that uses the store. */
   claimStore(tenancy: Tenancy): Promise<void>;
   takeOverStore(): void;
+  /** Null where the app cannot start itself again. */
+  reload: (() => void) | null;
   ready(): void;
   /** Asks the system not to clear the app's data when space runs low. */
   keepStorage(): void;
@@ -39,6 +41,7 @@ export const host: Host = {
   defaultServer: process.env.EXPO_PUBLIC_SERVER_URL ?? "",
   claimStore: async () => {},
   takeOverStore() {},
+  reload: null,
   ready: () => SplashScreen.hide(),
   keepStorage() {},
   watchNetwork() {},

@@ -25,6 +25,8 @@ export const host: Host = {
     }),
   takeOverStore: () => tabs.postMessage("leave"),
 
+  reload: () => location.reload(),
+
   ready() {
     if (!__DEV__)
       navigator.serviceWorker

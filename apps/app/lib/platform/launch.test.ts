@@ -1,4 +1,4 @@
-import { until } from "@alcove/testkit";
+import { poll } from "@alcove/testkit";
 import { usePendingInvite } from "../state/pendingInvite";
 import "./launch";
 
@@ -7,6 +7,4 @@ jest.mock("expo-linking", () => ({
 }));
 
 test("the link that started the app is held without the router's help", () =>
-  until(() =>
-    expect(usePendingInvite.getState().link).toBe("alcove://join#secret"),
-  ));
+  poll(() => usePendingInvite.getState().link).toBe("alcove://join#secret"));

@@ -2,7 +2,8 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { removeIfThere, sinkOf, sourceOf } from "./files";
 import { share, SHARING } from "./sharing";
-import type { Sink, Source } from "@alcove/client";
+import type { Decrypt } from "./sharing";
+import type { Source } from "@alcove/client";
 
 const PICKED = "Picked";
 /** Where `take`, the photo picker, the image manipulator and `share` leave their copies. */
@@ -14,7 +15,6 @@ const isIos = Platform.OS === "ios";
 let taken = 0;
 
 /** Fills the sink that it asks for with a decrypted file. */
-export type Decrypt = (openSink: () => Promise<Sink>) => Promise<void>;
 
 /** The only places where a file is in the clear: on its way in, and on its way out. */
 export interface Plaintext {

@@ -1,10 +1,12 @@
-import { database } from "./database.web";
+import { withDatabase } from "./database.web";
 import type { Biometrics, SecretStore } from "@alcove/client";
 
 /** Each value is under a WebCrypto key that scripts can use and cannot export. */
 export const secrets: SecretStore = {
   async get(name) {
-    const stored = await (await database()).get("secrets", name);
+    const stored = await withDatabase((database) =>
+      database.get("secrets", name),
+    );
     if (!stored) return null;
     const { key, iv, cipher } = stored;
     return new TextDecoder().decode(
@@ -23,15 +25,17 @@ export const secrets: SecretStore = {
       key,
       new TextEncoder().encode(value),
     );
-    const transaction = (await database()).transaction("secrets", "readwrite", {
-      durability: "strict",
+    await withDatabase((database) => {
+      const transaction = database.transaction("secrets", "readwrite", {
+        durability: "strict",
+      });
+      // The transaction's own failure names the cause.
+      transaction.store.put({ key, iv, cipher }, name).catch(() => undefined);
+      return transaction.done;
     });
-    await Promise.all([
-      transaction.store.put({ key, iv, cipher }, name),
-      transaction.done,
-    ]);
   },
-  remove: async (name) => (await database()).delete("secrets", name),
+  remove: (name) =>
+    withDatabase((database) => database.delete("secrets", name)),
 };
 
 /** A browser has no store that only a fingerprint opens, so the PIN is the one way. */

@@ -2,7 +2,9 @@ import { Directory, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { removeIfThere, sinkOf } from "./files";
-import type { Decrypt } from "./plaintext";
+import type { Sink } from "@alcove/client";
+
+export type Decrypt = (openSink: () => Promise<Sink>) => Promise<void>;
 
 export const SHARING = "Sharing";
 export const SHARED_KEPT_MS = 10 * 60_000;

@@ -64,6 +64,19 @@ function Routes() {
 
 function Stage() {
   const stage = useLifecycle((state) => state.stage);
+  const failure = useAccount((view) => view.storageFailure);
+  if (failure === "device-erased" && host.reload)
+    return (
+      <Screen>
+        <EmptyState
+          icon="trash-outline"
+          title="The browser erased Alcove's data"
+          detail="Your rooms and backup are still on the server. Your 24 words bring them back."
+        >
+          <Button isPill label="Reload" onPress={host.reload} />
+        </EmptyState>
+      </Screen>
+    );
   if (stage === "running") return <Routes />;
   if (stage === "starting") return null;
   return (

@@ -1,26 +1,10 @@
-import { Account, errorCode, standardPorts } from "@alcove/client";
+import { Account } from "@alcove/client";
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
-import { audio } from "../platform/audio";
-import { openDisk } from "../platform/disk";
-import { files } from "../platform/files";
-import { primitives } from "../platform/primitives";
-import { biometrics, secrets } from "../platform/secrets";
-import { recordCrash } from "./crashLog";
+import { ports } from "./ports";
 import type { AccountView, Messenger, MessengerView } from "@alcove/client";
 
-export const account = new Account({
-  ...standardPorts(),
-  crypto: primitives,
-  disk: openDisk(),
-  files,
-  audio,
-  secrets,
-  biometrics,
-  report(error) {
-    if (!errorCode(error)) recordCrash(error);
-  },
-});
+export const account = new Account(ports);
 
 export const useAccount = <T>(select: (view: AccountView) => T) =>
   useStore(account.store, select);

@@ -21,8 +21,7 @@ function check(): void {
   calendar = readCalendar();
   if (calendar === before) return;
   // An open room groups its rows by the local day.
-  for (const room of account.store.getState().messenger?.rooms.values() ?? [])
-    room.redraw();
+  account.store.getState().messenger?.redraw();
   for (const listener of listeners) listener();
 }
 

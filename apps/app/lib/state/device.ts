@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { notes } from "../platform/notes";
 
-export interface Crash {
+interface Crash {
   at: number;
   kind: string;
   frames: string[];

@@ -1,4 +1,3 @@
-import { toHex } from "@alcove/protocol";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { closeAllDialogs } from "../dialogs/stack";
@@ -11,8 +10,8 @@ import { FONT_FILES } from "../theme/fontFiles";
 import { account } from "./account";
 import { recordCrash } from "./crashLog";
 import { useDevice } from "./device";
-import { forgetDrafts, noteUnsavedDrafts, recoverDrafts } from "./drafts";
 import { recallInvite } from "./pendingInvite";
+import { ports } from "./ports";
 import type { Messenger } from "@alcove/client";
 import type { AppStateStatus } from "react-native";
 
@@ -34,14 +33,13 @@ function followMessenger(messenger: Messenger): void {
   };
   mirrorTheme();
   messenger.store.subscribe(mirrorTheme);
-  recoverDrafts(messenger).catch(account.ports.report);
   host.keepStorage();
-  void messenger.push.register(toHex(account.ports.crypto.random(16)));
-  messenger.push.onWake(() => {
-    if (useDevice.getState().notifications && !useLifecycle.getState().isActive)
-      notifier.show("Alcove", "New message").catch(recordCrash);
-  });
 }
+
+ports.push.onWake(() => {
+  if (useDevice.getState().notifications && !useLifecycle.getState().isActive)
+    notifier.show("Alcove", "New message").catch(recordCrash);
+});
 
 function followAppState(state: AppStateStatus | null | undefined): void {
   const isActive = state !== "background" && state !== "inactive";
@@ -50,8 +48,8 @@ function followAppState(state: AppStateStatus | null | undefined): void {
 }
 
 account.store.subscribe((now, before) => {
-  if (now.phase !== before.phase) closeAllDialogs();
-  if (now.phase === "empty") forgetDrafts();
+  if (now.phase !== before.phase || now.storageFailure === "device-erased")
+    closeAllDialogs();
   if (now.phase === "empty" && before.messenger) plaintext.sweep();
   if (now.messenger && now.messenger !== before.messenger)
     followMessenger(now.messenger);
@@ -75,7 +73,9 @@ export async function startApp(): Promise<void> {
       if (isOnline) messenger?.wake();
       else messenger?.loseNetwork();
     });
-    host.watchUnload(noteUnsavedDrafts);
+    host.watchUnload(() =>
+      account.store.getState().messenger?.noteUnsavedDrafts(),
+    );
     useLifecycle.setState({ stage: "running" });
   } catch (error) {
     recordCrash(error);

@@ -1,26 +1,23 @@
-import { RoomActions } from "@alcove/client";
 import { useLocalSearchParams } from "expo-router";
-import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useMessenger, useMessengerView } from "./account";
-import type { Room } from "@alcove/client";
+import type { RoomHandle } from "@alcove/client";
 
 /** The room that the route names, if this identity is in it. */
-export function useRouteRoom(): Room | undefined {
+export function useRouteRoom(): RoomHandle | undefined {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isListed = useMessengerView(({ rooms }) =>
     rooms.some((room) => room.id === id),
   );
-  const { rooms } = useMessenger();
-  return isListed ? rooms.get(id) : undefined;
+  const messenger = useMessenger();
+  return isListed ? messenger.room(id) : undefined;
 }
 
-export function useRoom(room: Room) {
+export function useRoom(room: RoomHandle) {
   return {
-    info: useStore(room.info),
+    ...useStore(room.store),
     listing: useMessengerView(({ rooms }) =>
       rooms.find(({ id }) => id === room.id),
     ),
-    actions: useMemo(() => new RoomActions(room), [room]),
   };
 }

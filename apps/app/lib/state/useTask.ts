@@ -1,26 +1,41 @@
-import { useRef, useState } from "react";
+import { errorCode } from "@alcove/client";
+import { useEffect, useRef, useState } from "react";
 import { explain } from "../wording";
+import type { ErrorCode } from "@alcove/client";
+
+interface Failure {
+  code: ErrorCode | null;
+  text: string;
+}
 
 /** Runs one action at a time, and keeps its wait and its failure for the screen. */
 export function useTask() {
   const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-  const isRunning = useRef(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
 
-  async function run(action: () => Promise<unknown> | unknown): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
+  /** The signal aborts when the screen or dialog closes. */
+  async function run(action: (signal: AbortSignal) => unknown): Promise<void> {
+    if (running.current) return;
+    running.current = new AbortController();
     setIsBusy(true);
-    setError(null);
+    setFailure(null);
     try {
-      await action();
-    } catch (failure) {
-      setError(explain(failure));
+      await action(running.current.signal);
+    } catch (error) {
+      setFailure({ code: errorCode(error), text: explain(error) });
     } finally {
-      isRunning.current = false;
+      running.current = null;
       setIsBusy(false);
     }
   }
 
-  return { isBusy, error, setError, run };
+  return {
+    isBusy,
+    error: failure?.text ?? null,
+    /** The same action may work at a second try. */
+    mayRetry: failure?.code === "unreachable",
+    run,
+  };
 }

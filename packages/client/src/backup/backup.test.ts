@@ -1,4 +1,4 @@
-import { Device, TestServer, until, World } from "@alcove/testkit";
+import { Device, TestServer, poll, until, World } from "@alcove/testkit";
 import * as fc from "fast-check";
 
 let world;
@@ -8,19 +8,15 @@ afterEach(() => world.dispose());
 const roomIds = (device) => device.view.rooms.map((room) => room.id).sort();
 const storedBackups = () => world.server.rows("SELECT * FROM backups");
 const sees = (device, roomId, texts) =>
-  until(async () => expect(await device.texts(roomId)).toEqual(texts));
+  poll(() => device.texts(roomId)).toEqual(texts);
 
 /** Fails or delays a device's backup requests as `fault` says. */
 function meddle(device, fault) {
-  const { interceptors } = device.ports.http;
-  interceptors.request.use(async (request) => {
-    if (request.url.startsWith("/backup")) await fault("before", request);
-    return request;
-  });
-  interceptors.response.use(async (response) => {
-    if (!response.config.url.startsWith("/backup")) return response;
-    return { ...response, ...(await fault("after", response.config)) };
-  });
+  device.wire.request = async (request, pass) => {
+    if (!request.url.includes("/backup/")) return pass(request);
+    await fault("before", request);
+    return { ...(await pass(request)), ...(await fault("after", request)) };
+  };
 }
 
 /** Ann's room, with Bo in it on two devices. */
@@ -40,7 +36,7 @@ test("a stale backup restores through three rotations, with all history and admi
   } = await world.group("Ann", "Bo");
   await ann.messenger.setPreference("theme", "sepia");
   await ann.backedUp();
-  ann.messenger.keeper.stop();
+  ann.parts.backupSync.stop();
   const stale = storedBackups();
   const said = [];
   for (const change of ["revokeInvite", "makeInvite", "revokeInvite"]) {
@@ -62,7 +58,7 @@ test("a stale backup restores through three rotations, with all history and admi
   expect(
     (await restored.messages(roomId)).map((row) => row.author).slice(0, 2),
   ).toEqual([null, "Bo"]);
-  await restored.in(roomId).removeMember((await bo.room(roomId).state()).me.id);
+  await restored.in(roomId).removeMember((await bo.state(roomId)).me.id);
   await until(() => bo.listing(roomId).refusal === "not-member");
 });
 
@@ -74,7 +70,7 @@ test("a joiner's phrase recovers what their invite opened, newest first", async 
   const said = Array.from({ length: 45 }, (_, n) => `message ${n}`);
   for (const text of said) await ann.in(roomId).sendText(text);
   await ann.settled(roomId);
-  await ann.in(roomId).handOver((await cy.room(roomId).state()).me.id);
+  await ann.in(roomId).handOver((await cy.state(roomId)).me.id);
   await until(() => cy.info(roomId).isAdmin);
   await cy.backedUp();
   const restored = await world.person(cy.words);
@@ -89,17 +85,15 @@ test("a joiner's phrase recovers what their invite opened, newest first", async 
 test("two devices on one phrase show each other's messages as mine, and follow joins and leaves", async () => {
   const { roomId, ann, bo, twin } = await roomWithTwins();
   await twin.say(roomId, "from the twin");
-  await until(async () =>
-    expect(await bo.messages(roomId)).toMatchObject([
-      { author: null, tick: "sent" },
-    ]),
-  );
+  await poll(() => bo.messages(roomId)).toMatchObject([
+    { author: null, tick: "sent" },
+  ]);
   expect(bo.listing(roomId).unread).toBe(0);
   const otherId = await twin.create("Other", "Bo");
   await twin.messenger.membership.leave(roomId);
   await twin.backedUp();
   await bo.backedUp();
-  await until(() => expect(roomIds(bo)).toEqual([otherId]));
+  await poll(() => roomIds(bo)).toEqual([otherId]);
   await until(() => ann.info(roomId).members.length === 1);
   expect(roomIds(await world.person(bo.words))).toEqual([otherId]);
 });
@@ -133,11 +127,11 @@ test.each([
   ["a timeout", "unreachable", () => Promise.reject(new Error("timeout"))],
   ["a 401", "refused", () => ({ status: 401 })],
   ["a 403", "refused", () => ({ status: 403 })],
-  ["a 500", "server-failed", () => ({ status: 500, data: new ArrayBuffer(0) })],
+  ["a 500", "server-failed", () => ({ status: 500, body: new Uint8Array(0) })],
   [
     "a document that won't open",
     "backup-unreadable",
-    () => ({ data: new ArrayBuffer(99) }),
+    () => ({ body: new Uint8Array(99) }),
   ],
 ])(
   "%s is an error, and nothing is written over the backup",
@@ -150,12 +144,10 @@ test.each([
     const other = world.adopt();
     meddle(other, (when) => when === "after" && fault());
     await expect(other.setUp(ann.words)).rejects.toThrow(code);
-    await other.account.install(
-      await other.account.examine(ann.words),
-      "123456",
-      world.server.url,
-    );
-    await other.messenger.keeper.sync();
+    await (
+      await other.account.examine(ann.words)
+    ).install("123456", world.server.url);
+    await other.messenger.syncBackup();
     expect(other.view.backup).toEqual({ state: "failed", problem: code });
     expect(storedBackups()).toEqual(before);
   },
@@ -165,7 +157,7 @@ test("a failed upload shows, and is retried after a restart", async () => {
   const ann = await world.person();
   let isBroken = true;
   meddle(ann, (when, { method }) => {
-    if (isBroken && when === "before" && method === "put")
+    if (isBroken && when === "before" && method === "PUT")
       throw new Error("reset");
   });
   const roomId = await ann.create("Garden", "Ann");
@@ -182,7 +174,7 @@ test("a restore does not send under an epoch older than its backup knows", async
   const roomId = await ann.create("Garden", "Ann");
   await ann.in(roomId).revokeInvite();
   await until(
-    () => ann.messenger.keeper.backup.rooms[roomId].anchor.number === 2,
+    () => ann.parts.backup.document.rooms[roomId].anchor.number === 2,
   );
   await ann.backedUp();
   const restored = world.adopt();
@@ -194,7 +186,7 @@ test("a restore does not send under an epoch older than its backup knows", async
   await restored.setUp(ann.words);
   await restored.settled(roomId);
   await restored.in(roomId).sendText("not under the old key");
-  await restored.room(roomId).session.courier.run();
+  await restored.room(roomId).queue.flush();
   expect(restored.wire.sent.map((event) => event.type)).not.toContain("send");
 });
 
@@ -266,8 +258,9 @@ test("two devices joining and leaving, with failed and racing uploads, never los
 
         for (const { device: which, room, joins, syncs } of steps) {
           const [device, id] = [devices[which], rooms[room]];
-          const { membership, keeper, rooms: held } = device.messenger;
-          if (syncs) await keeper.sync();
+          const { membership } = device.messenger;
+          const { rooms: held } = device.parts;
+          if (syncs) await device.messenger.syncBackup();
           await until(() => held.get(id)?.session?.phase !== "syncing");
           if (joins) {
             await until(() => !host.info(id).isKeyChangePending);
@@ -278,9 +271,7 @@ test("two devices joining and leaving, with failed and racing uploads, never los
           } else if (isMember(id) && membership.isMember(id)) {
             await membership.leave(id);
             await until(
-              () =>
-                !isMember(id) &&
-                device.messenger.device.value.farewells.length === 0,
+              () => !isMember(id) && device.view.pendingLeaves.length === 0,
             );
           }
         }
@@ -288,8 +279,8 @@ test("two devices joining and leaving, with failed and racing uploads, never los
         isStormy = false;
         for (const device of [...devices, ...devices]) await device.backedUp();
         for (const device of [...devices, await world.person(first.words)]) {
-          await until(() =>
-            expect(roomIds(device)).toEqual(rooms.filter(isMember).sort()),
+          await poll(() => roomIds(device)).toEqual(
+            rooms.filter(isMember).sort(),
           );
           await until(() =>
             device.view.rooms.every((listing) => !listing.refusal),
@@ -309,24 +300,24 @@ test.each(["its own leave", "the other device's"])(
     const isOwn = ender === "its own leave";
     bo.wire.incoming = () => [];
     bo.wire.outgoing = () => (isOwn ? "pass" : "drop");
-    if (!isOwn) twin.messenger.keeper.stop();
+    if (!isOwn) twin.parts.backupSync.stop();
     await bo.messenger.membership.leave(roomId);
     if (!isOwn) await twin.messenger.membership.leave(roomId);
     await until(() => ann.info(roomId).members.length === 1);
     await until(() => !ann.info(roomId).isKeyChangePending);
     await twin.restart();
-    await twin.messenger.keeper.sync();
+    await twin.messenger.syncBackup();
     await ann.in(roomId).makeInvite();
     await twin.join(ann.invite(roomId), "Bo");
     await twin.backedUp();
-    await bo.messenger.keeper.sync();
+    await bo.messenger.syncBackup();
 
     bo.wire.incoming = (event) => [event];
     bo.wire.outgoing = () => "pass";
     bo.wire.cut();
-    await until(() => bo.messenger.device.value.farewells.length === 0);
+    await until(() => bo.view.pendingLeaves.length === 0);
     await bo.backedUp();
-    expect(bo.messenger.keeper.backup.rooms[roomId].standing.joined).toBe(true);
+    expect(bo.parts.backup.document.rooms[roomId].standing.joined).toBe(true);
     await bo.say(roomId, "still here");
   },
 );

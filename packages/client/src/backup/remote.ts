@@ -1,10 +1,10 @@
 import { openBackup, pack, sealBackup } from "@alcove/protocol";
+import { ClientError } from "../errors";
 import { failureOf } from "../net/rest";
-import { ClientError } from "../problems";
 import type { Rest } from "../net/rest";
 import type { Backup, BackupKeys, Bytes, Primitives } from "@alcove/protocol";
 
-export interface FetchedBackup {
+interface FetchedBackup {
   backup: Backup;
   hash: Bytes;
 }
@@ -14,8 +14,10 @@ export async function fetchBackup(
   crypto: Primitives,
   rest: Rest,
   keys: BackupKeys,
+  signal?: AbortSignal,
 ): Promise<FetchedBackup | null> {
-  const answer = await rest.signed(keys, "GET", `/backup/${keys.id}`);
+  const path = `/backup/${keys.id}`;
+  const answer = await rest.signed(keys, "GET", path, undefined, signal);
   if (answer.status === 404) return null;
   if (answer.status !== 200) throw failureOf(answer);
   const backup = openBackup(crypto, keys, answer.body);
@@ -30,11 +32,13 @@ export async function putBackup(
   keys: BackupKeys,
   backup: Backup,
   replaces: Bytes | null,
+  signal?: AbortSignal,
 ): Promise<boolean> {
   const cipher = sealBackup(crypto, keys, backup);
   const updatedAt = Math.floor(rest.now() / 86_400_000) * 86_400_000;
   const body = pack({ cipher, updatedAt, replaces });
-  const answer = await rest.signed(keys, "PUT", `/backup/${keys.id}`, body);
+  const path = `/backup/${keys.id}`;
+  const answer = await rest.signed(keys, "PUT", path, body, signal);
   if (answer.status !== 204 && answer.status !== 412) throw failureOf(answer);
   return answer.status === 204;
 }

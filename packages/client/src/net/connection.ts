@@ -1,30 +1,30 @@
-import { ClientError } from "../problems";
+import { ClientError } from "../errors";
 import { Alarm, retryDelay } from "../scheduling";
-import { Link } from "./link";
+import { SocketSession } from "./socketSession";
 import type { Ports } from "../ports";
 import type { RoomNews } from "@alcove/protocol";
 
 export type Reach = "connecting" | "online" | "offline" | "waiting";
 
 export interface ConnectionEvents {
-  opened(link: Link): void;
+  opened(socket: SocketSession): void;
   news(news: RoomNews): void;
   /** The reach or the server's time is new. */
   changed(): void;
 }
 
-/** Keeps one link to one server open, and knows that server's time. */
+/** Keeps one socket to one server open, and knows that server's time. */
 export class Connection {
   private state: Reach = "connecting";
   private waitsUntil = 0;
   private readonly waitEnds: Alarm;
   /** Set only while the server has greeted us. */
-  link: Link | null = null;
-  private dialling: Link | null = null;
+  socket: SocketSession | null = null;
+  private dialling: SocketSession | null = null;
   private offsetMs: number | null = null;
   private failures = 0;
   private isStopped = false;
-  private waiting: ((link: Link | null) => void)[] = [];
+  private waiting: ((socket: SocketSession | null) => void)[] = [];
   private readonly redial: Alarm;
 
   constructor(
@@ -50,22 +50,22 @@ export class Connection {
     return Math.round(this.ports.clock.now() + (this.offsetMs ?? 0));
   }
 
-  /** The open link, or the outcome of one more try. */
-  async ready(): Promise<Link> {
-    const link =
-      this.link ??
-      (await new Promise<Link | null>((resolve) => {
+  /** The open socket, or the outcome of one more try. */
+  async ready(): Promise<SocketSession> {
+    const socket =
+      this.socket ??
+      (await new Promise<SocketSession | null>((resolve) => {
         if (this.isStopped) resolve(null);
         this.waiting.push(resolve);
         this.dial();
       }));
-    if (!link) throw new ClientError("unreachable");
-    return link;
+    if (!socket) throw new ClientError("unreachable");
+    return socket;
   }
 
   wake(): void {
     this.failures = 0;
-    if (this.link) this.link.ping();
+    if (this.socket) this.socket.ping();
     else if (this.waitMs() === 0) this.dial();
   }
 
@@ -88,10 +88,10 @@ export class Connection {
     if (this.dialling || this.isStopped) return;
     this.redial.cancel();
     const startedAt = this.ports.clock.elapsed();
-    const link: Link = new Link(this.ports, this.server, {
+    const socket: SocketSession = new SocketSession(this.ports, this.server, {
       time: (time) => {
         this.offsetMs = time - this.ports.clock.now();
-        if (this.link) this.events.changed();
+        if (this.socket) this.events.changed();
       },
       news: this.events.news,
       waiting: (ms) => {
@@ -100,13 +100,13 @@ export class Connection {
         this.events.changed();
       },
       opened: () => {
-        this.become(link);
-        this.events.opened(link);
+        this.become(socket);
+        this.events.opened(socket);
       },
       closed: () => {
         const lasted = this.ports.clock.elapsed() - startedAt;
         // A server that greets and hangs up still counts as failing.
-        if (this.link && lasted > this.ports.pace.heartbeatMs)
+        if (this.socket && lasted > this.ports.pace.heartbeatMs)
           this.failures = 0;
         this.dialling = null;
         this.redial.within(
@@ -115,13 +115,13 @@ export class Connection {
         this.become(null);
       },
     });
-    this.dialling = link;
+    this.dialling = socket;
   }
 
-  private become(link: Link | null): void {
-    this.link = link;
-    this.state = link ? "online" : "offline";
-    for (const resolve of this.waiting.splice(0)) resolve(link);
+  private become(socket: SocketSession | null): void {
+    this.socket = socket;
+    this.state = socket ? "online" : "offline";
+    for (const resolve of this.waiting.splice(0)) resolve(socket);
     this.events.changed();
   }
 }

@@ -1,4 +1,4 @@
-import { TestServer, until, World } from "@alcove/testkit";
+import { TestServer, poll, until, World } from "@alcove/testkit";
 
 let world;
 const start = async (options) =>
@@ -27,9 +27,7 @@ test("told to slow down, the client says so, waits, and then sends in order", as
   for (const text of ["one", "two"]) await ann.in(roomId).sendText(text);
   await until(() => ann.view.reach[world.server.url] === "waiting");
   expect(await bo.texts(roomId)).toEqual([]);
-  await until(async () =>
-    expect(await bo.texts(roomId)).toEqual(["one", "two"]),
-  );
+  await poll(() => bo.texts(roomId)).toEqual(["one", "two"]);
   await until(() => ann.view.reach[world.server.url] === "online");
 });
 
@@ -69,10 +67,8 @@ test("a full room refuses messages in words, and a delete or a wipe makes space"
   const sent = [];
   for (let n = 0; n < 4; n++) sent.push(await ann.say(roomId, long));
   const id = await ann.in(roomId).sendText(long);
-  await until(async () =>
-    expect((await ann.messages(roomId)).at(-1).failure).toBe(
-      "room-storage-full",
-    ),
+  await poll(async () => (await ann.messages(roomId)).at(-1).failure).toBe(
+    "room-storage-full",
   );
   await ann.in(roomId).deleteMessage(sent[0]);
   await until(
@@ -88,4 +84,19 @@ test("a full room refuses messages in words, and a delete or a wipe makes space"
   await ann.in(roomId).wipe();
   await ann.say(roomId, long);
   expect(world.server.rows(isCountRight)).toEqual([{ right: 1 }]);
+});
+
+test("a pong that was held up does not set the server's time back", async () => {
+  await start();
+  const bo = await world.person();
+  let wasHeld = false;
+  bo.wire.incoming = (event) => {
+    if (event.type !== "pong") return [event];
+    bo.elapsedOffsetMs += 9000;
+    wasHeld = true;
+    return [{ ...event, time: event.time - 9000 }];
+  };
+  await until(() => wasHeld);
+  const behindMs = Date.now() - bo.parts.servers.now(world.server.url);
+  expect(behindMs).toBeLessThan(8000);
 });

@@ -1,8 +1,7 @@
 import { authorize, healthSchema, Refusal, REFUSALS } from "@alcove/protocol";
-import { ClientError } from "../problems";
-import type { HttpAnswer, Ports } from "../ports";
+import { ClientError, throwIfCancelled } from "../errors";
+import type { HttpAnswer, HttpRequest, Ports } from "../ports";
 import type { Bytes, SigningKeys } from "@alcove/protocol";
-import type { AxiosRequestConfig } from "axios";
 
 export function readJson(body: Bytes): unknown {
   try {
@@ -34,8 +33,8 @@ export class Rest {
     readonly server: string,
   ) {}
 
-  async health() {
-    const answer = await this.exchange({ method: "GET", url: "/health" });
+  async health(signal?: AbortSignal) {
+    const answer = await this.exchange("/health", { method: "GET", signal });
     if (answer.status !== 200 && answer.status !== 404) throw failureOf(answer);
     const health = healthSchema.safeParse(readJson(answer.body));
     if (!health.success) throw new ClientError("not-alcove");
@@ -66,22 +65,22 @@ export class Rest {
     method: string,
     path: string,
     body: Bytes = new Uint8Array(),
+    signal?: AbortSignal,
   ): Promise<HttpAnswer> {
     const knewTime = this.offsetMs !== null;
-    if (!knewTime) await this.health();
+    if (!knewTime) await this.health(signal);
     const bodyHash = this.ports.crypto.sha256(body);
 
-    const answer = await this.exchange({
+    const answer = await this.exchange(path, {
       method,
-      url: path,
-      // axios would send the whole buffer behind a view.
-      data: body.length > 0 ? new Uint8Array(body).buffer : undefined,
+      body,
       headers: this.headers(keys, method, path, bodyHash),
+      signal,
     });
     if (answer.status !== 401 || !knewTime) return answer;
     // The device's clock may have been changed since we learnt the server's.
     this.offsetMs = null;
-    return this.signed(keys, method, path, body);
+    return this.signed(keys, method, path, body, signal);
   }
 
   private headers(
@@ -97,17 +96,21 @@ export class Rest {
     };
   }
 
-  private async exchange(request: AxiosRequestConfig): Promise<HttpAnswer> {
+  private async exchange(
+    path: string,
+    request: Omit<HttpRequest, "url" | "timeoutMs">,
+  ): Promise<HttpAnswer> {
+    const { ports } = this;
+    throwIfCancelled(request.signal);
     try {
-      const { status, data } = await this.ports.http.request<ArrayBuffer>({
+      const timeoutMs = ports.pace.requestTimeoutMs;
+      return await ports.http({
         ...request,
-        baseURL: this.server,
-        timeout: this.ports.pace.requestTimeoutMs,
-        responseType: "arraybuffer",
-        validateStatus: null,
+        url: this.server + path,
+        timeoutMs,
       });
-      return { status, body: new Uint8Array(data) };
     } catch {
+      throwIfCancelled(request.signal);
       throw new ClientError("unreachable");
     }
   }

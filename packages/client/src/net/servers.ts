@@ -1,26 +1,26 @@
+import { ClientError } from "../errors";
 import { Connection } from "./connection";
 import { Rest } from "./rest";
 import type { Ports } from "../ports";
 import type { Reach } from "./connection";
-import type { Link } from "./link";
+import type { SocketSession } from "./socketSession";
 import type { RoomNews } from "@alcove/protocol";
 
-export interface ServersEvents {
-  opened(server: string, link: Link): void;
+interface ServersEvents {
+  opened(server: string, socket: SocketSession): void;
   news(server: string, news: RoomNews): void;
   changed(): void;
 }
 
 /** The servers that this identity talks to: one connection to each. */
 export class Servers {
+  events: ServersEvents | undefined;
+  private isStopped = false;
   private readonly connections = new Map<string, Connection>();
   private readonly rests = new Map<string, Rest>();
   private readonly visits: string[] = [];
 
-  constructor(
-    private readonly ports: Ports,
-    private readonly events: ServersEvents,
-  ) {}
+  constructor(private readonly ports: Ports) {}
 
   find(server: string): Connection | undefined {
     return this.connections.get(server);
@@ -43,13 +43,17 @@ export class Servers {
   }
 
   /** Uses a server, which may hold no room of ours, for as long as `work` runs. */
-  async visit<T>(server: string, work: (link: Link) => Promise<T>): Promise<T> {
+  async visit<T>(
+    server: string,
+    work: (socket: SocketSession) => Promise<T>,
+  ): Promise<T> {
+    if (this.isStopped) throw new ClientError("closed");
     this.visits.push(server);
     try {
       return await work(await this.connect(server).ready());
     } finally {
       this.visits.splice(this.visits.indexOf(server), 1);
-      this.events.changed();
+      this.events?.changed();
     }
   }
 
@@ -68,13 +72,18 @@ export class Servers {
     for (const connection of this.connections.values()) act(connection);
   }
 
+  stop(): void {
+    this.isStopped = true;
+    this.each((connection) => connection.stop());
+  }
+
   private connect(server: string): Connection {
     const connection =
       this.connections.get(server) ??
       new Connection(this.ports, server, {
-        opened: (link) => this.events.opened(server, link),
-        news: (news) => this.events.news(server, news),
-        changed: this.events.changed,
+        opened: (socket) => this.events?.opened(server, socket),
+        news: (news) => this.events?.news(server, news),
+        changed: () => this.events?.changed(),
       });
     this.connections.set(server, connection);
     return connection;

@@ -1,249 +1,235 @@
-import { createMutex } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
-import { Attachments } from "../files/attachments";
-import { ClientError } from "../problems";
-import { save } from "../store/shelf";
-import { sweep } from "./content";
-import { describeRoom } from "./info";
-import { displayNames } from "./names";
-import { findPreview } from "./preview";
-import { moveMarker } from "./reading";
-import { RoomSession } from "./session";
-import { loadRoomState } from "./state";
-import type { Link } from "../net/link";
-import type { Rest } from "../net/rest";
-import type { Ports } from "../ports";
-import type { Cell, Shelf } from "../store/shelf";
-import type { RoomInfo } from "./info";
-import type { Summary } from "./model";
-import type { Names } from "./names";
-import type { RoomState, Surroundings } from "./state";
-import type { Bytes, RefusalCode } from "@alcove/protocol";
+import { ClientError, storageCode } from "../errors";
+import { Alarm, retryDelay } from "../scheduling";
+import { Attachments } from "./files/attachments";
+import { Transfers } from "./files/transfers";
+import { moveMarker } from "./ingest/receipts";
+import { listingOf, summarize } from "./listing";
+import { AdminQueue } from "./send/adminQueue";
+import { SendQueue } from "./send/queue";
+import { Uploads } from "./send/uploads";
+import { RoomStore } from "./store/roomStore";
+import { Summary } from "./store/summary";
+import { RoomSession } from "./sync/session";
+import { describeRoom, pendingChanges, permissionsOf } from "./view";
+import type { SocketSession } from "../net/socketSession";
+import type { SealedStore } from "../store/sealedStore";
+import type { RoomContext } from "./context";
+import type { RoomListing } from "./listing";
+import type { RoomState } from "./store/state";
+import type { RoomView } from "./view";
+import type { Bytes } from "@alcove/protocol";
 
-/** The pages around the reader. */
-const CACHED_CELLS = 150;
-
-export interface RoomHost extends Surroundings {
-  rest(): Rest;
-  creationToken(): unknown;
-  /** The app is in front and unlocked. */
-  isAttended(): boolean;
+export interface RoomEvents {
+  /** Its row in the list may be new. */
   changed(): void;
-  /** An unread message has arrived live. */
-  announce(): void;
-  confirmJoined(seq: number): Promise<void>;
+  /** The server has this identity in the room, whose log ends at `seq`. */
+  joined(seq: number): Promise<void>;
 }
 
-export type Observer = (state: RoomState) => Promise<void> | void;
-
-/** One room on this device: its stored state, and the lock that guards it. */
+/** One room on this device. It joins the store to the parts that sync, send and show it. */
 export class Room {
-  readonly ports: Ports;
-  readonly info = createStore<RoomInfo | null>(() => null);
-  /** Run after each change, while the lock is still held. */
-  readonly observers = new Set<Observer>();
-  /** Why each of the admin's aims was given up. */
-  readonly abandoned = new Map<string, Error>();
-  readonly attachments = new Attachments(this);
+  readonly store: RoomStore;
+  readonly view;
+  readonly admin: AdminQueue;
+  readonly transfers: Transfers;
+  readonly attachments: Attachments;
+  session: RoomSession | null = null;
+  queue: SendQueue | null = null;
   /** Set while this device is in the room's call. */
   onSignal: ((from: string, sealed: Bytes) => void) | null = null;
-  session: RoomSession | null = null;
-  names: Names = {};
-  viewers = 0;
-  private loading: Promise<RoomState> | undefined;
-  private isClosed = false;
-  private hasUnsaved = false;
-  private readonly mutex = createMutex();
+  private viewers = 0;
+  private describedRevision = -1;
+  private retry: Alarm | undefined;
 
-  constructor(
-    readonly id: string,
-    readonly server: string,
-    readonly host: RoomHost,
-    private readonly home: Shelf,
-    readonly summary: Cell<Summary>,
+  static async open(
+    context: RoomContext,
+    values: SealedStore,
+    events: RoomEvents,
   ) {
-    this.ports = host.ports;
+    return new Room(
+      context,
+      values,
+      await Summary.open(context, values),
+      events,
+    );
   }
 
-  get isShown(): boolean {
-    return this.viewers > 0 && this.host.isAttended();
-  }
-
-  /** Loaded on first use, so that the room list needs summaries only. */
-  state(): Promise<RoomState> {
-    return (this.loading ??= loadRoomState(this.host, this.home, this.id).then(
-      (state) => {
-        this.names = displayNames(state.ledger.value);
-        this.info.setState(describeRoom(state, this.names), true);
-        return state;
+  private constructor(
+    readonly context: RoomContext,
+    values: SealedStore,
+    readonly summary: Summary,
+    private readonly events: RoomEvents,
+  ) {
+    const store = (this.store = new RoomStore(context, values, summary, {
+      derive: summarize,
+      rolledBack: (error) => {
+        if (storageCode(error)) this.admin.failUnsent(error as Error);
+        // It may have counted on what was undone, so it starts again from the disk.
+        void this.session?.fail(error);
       },
-    ));
+    }));
+    this.admin = new AdminQueue(store);
+    this.transfers = new Transfers(store);
+    this.attachments = new Attachments(context.ports, this.transfers);
+    this.view = createStore<RoomView>(() => ({
+      info: null,
+      can: this.permissions(null),
+      pending: [],
+    }));
+    store.listeners.add((state) => this.follow(state));
   }
 
-  /** Runs `work` alone. The next `transact` saves and shows what it changed. */
-  applyUnsaved(work: (state: RoomState) => Promise<void>): Promise<void> {
-    return this.alone((state) => {
-      this.hasUnsaved = true;
-      return work(state);
+  get id(): string {
+    return this.context.id;
+  }
+
+  get server(): string {
+    return this.context.server;
+  }
+
+  get link() {
+    if (this.session?.isLive) return "live";
+    return this.session?.isSyncing ? "syncing" : "offline";
+  }
+
+  get isViewed(): boolean {
+    return this.viewers > 0;
+  }
+
+  get listing(): RoomListing {
+    const { session } = this;
+    return listingOf(this.store, session?.isLive ? session.callers.length : 0);
+  }
+
+  /** Starts a session on `socket`, in place of any earlier one. */
+  connect(socket: SocketSession, failures = 0): RoomSession | null {
+    const { store, events } = this;
+    const { ports } = this.context;
+    this.disconnect();
+    if (store.isClosed) return null;
+    const retry = new Alarm(ports, () => {
+      if (!socket.isClosed) this.connect(socket, failures + 1);
     });
-  }
-
-  /** Runs `work` alone, and saves all that it changed in one write. */
-  transact<T>(
-    work: (state: RoomState) => Promise<T> | T,
-    manner?: "quietly",
-  ): Promise<T> {
-    return this.alone(async (state) => {
-      await sweep(state);
-      const result = await work(state);
-      await sweep(state);
-      const isLoud = !manner || this.hasUnsaved || state.history.hasErased;
-      this.hasUnsaved = false;
-      if (isLoud) await this.derive(state);
-      const hasNewLedger = state.ledger.isChanged;
-      await this.save(state);
-      if (hasNewLedger) this.noteInBackup(state);
-      if (isLoud) await this.publish(state);
-      return result;
+    const session = new RoomSession(store, socket, {
+      joined: events.joined,
+      signal: (from, sealed) => this.onSignal?.(from, sealed),
+      unread: () => ports.push.wake(),
+      interrupted: () => retry.within(retryDelay(ports, failures)),
     });
+    const uploads = new Uploads(store, this.transfers);
+    this.retry = retry;
+    this.queue = new SendQueue(store, session, this.admin, uploads);
+    return (this.session = session);
   }
 
-  /** Resolves after the first change that leaves `isSo` true. */
-  async until(isSo: (state: RoomState) => boolean): Promise<void> {
-    if (isSo(await this.state())) return;
-    await new Promise<void>((resolve) => {
-      const observer: Observer = (state) => {
-        if (!isSo(state)) return;
-        this.observers.delete(observer);
-        resolve();
-      };
-      this.observers.add(observer);
-    });
-  }
-
-  connect(link: Link, failures = 0): void {
-    this.session?.end();
-    if (!this.isClosed) this.session = new RoomSession(this, link, failures);
-  }
-
-  /** For changes outside the room's own state that its screen shows. */
-  redraw(): void {
-    if (this.viewers > 0 && !this.isClosed)
-      this.transact(() => undefined).catch(this.ports.report);
+  countViewer(change: 1 | -1): void {
+    this.viewers += change;
+    this.sendDue();
   }
 
   /** Sends whatever has become due. */
-  poke(): void {
-    if (this.session?.isLive) void this.session.courier.run();
+  sendDue(): void {
+    const { session, context } = this;
+    if (!session?.isLive) return;
+    const isShown = this.isViewed && context.isAttended();
+    session.watchReceipts(isShown && context.sharesReceipts());
+    void this.queue?.flush();
   }
 
-  /** The room turns read-only. Nothing is erased on the server's word. */
-  async refuse(code: RefusalCode): Promise<void> {
-    if (this.isClosed) return;
-    await this.transact(({ summary }) => {
-      // A room that the server would not found is offered to it again later.
-      const { entrance } = summary.value;
-      Object.assign(summary.edit(), {
-        refusal: code,
-        entrance: entrance?.by === "founding" ? entrance : null,
-      });
-    });
+  /** For a change outside the room's own state that its screens show. */
+  redraw(): void {
+    if (this.store.isLoaded) this.store.notify();
+  }
+
+  async fetchOlder(): Promise<void> {
+    await this.livePager().fetchOlder();
+  }
+
+  async fetchOne(seq: number): Promise<void> {
+    await this.livePager().fetchOne(seq);
   }
 
   /** With receipts off, the marker reaches my other devices by the backup. */
   async adoptBackup(): Promise<void> {
-    const read = this.host.backupEntry()?.read;
-    if (
-      read &&
-      !this.isClosed &&
-      read.seq > (this.summary.value.read?.seq ?? 0)
-    )
-      await this.transact((state) => moveMarker(state, read));
-    this.poke();
+    const read = this.context.backupEntry()?.read;
+    if (read && read.seq > (this.summary.saved.read?.seq ?? 0))
+      await this.store.transact((state) => moveMarker(state, read));
+    this.sendDue();
   }
 
   close(): Promise<void> {
+    this.disconnect();
+    this.admin.giveUpAll();
+    for (const name of this.transfers.names) this.transfers.cancel(name);
+    return this.store.close();
+  }
+
+  private disconnect(): void {
     this.session?.end();
-    return this.mutex(async () => void (this.isClosed = true));
+    this.queue?.stop();
+    this.retry?.stop();
   }
 
-  async erase(): Promise<void> {
-    const { summary, ledger, outbox, markers, draft, agenda } =
-      await this.state();
-    await this.close();
-    const { history, discarded } = summary.value;
-    for (const cell of [summary, ledger, outbox, markers, draft, agenda])
-      cell.remove();
-    await save(this.ports, [this.home], { erase: true });
-    for (const id of [history.id, ...discarded])
-      await this.ports.disk.destroy(id);
-    await this.attachments.keepOnly([]);
+  private livePager() {
+    if (!this.session?.isLive) throw new ClientError("unreachable");
+    return this.session.pager;
   }
 
-  private alone<T>(work: (state: RoomState) => Promise<T>): Promise<T> {
-    return this.mutex(async () => {
-      const state = await this.state();
-      if (this.isClosed) throw new ClientError("read-only");
-      return work(state);
+  private permissions(info: RoomView["info"]) {
+    return permissionsOf(info, {
+      isReadOnly: this.summary.saved.refusal !== null,
+      isOffline: this.context.reach() === "offline",
     });
   }
 
-  private async derive(state: RoomState): Promise<void> {
-    const { summary, ledger, outbox, history } = state;
-    const hasSettings = () => outbox.value.some(({ body }) => "value" in body);
-    if (ledger.isChanged) this.names = displayNames(ledger.value);
-    if (ledger.isChanged || (outbox.isChanged && hasSettings())) {
-      const info = describeRoom(state, this.names);
-      this.info.setState(info, true);
-      const isOut = info && !info.members.some((member) => member.isMe);
-      if (info && ledger.value.epochs.some((epoch) => epoch.key))
-        Object.assign(summary.edit(), { title: info.title, kind: info.kind });
-      if (isOut && this.session?.isLive) summary.edit().refusal = "not-member";
-    }
-    if (this.home.changed.size + history.shelf.changed.size === 0) return;
-    const preview = await findPreview(state, this.names);
-    if (!deepEqual(preview, summary.value.preview))
-      summary.edit().preview = preview;
+  private follow(state: RoomState): void {
+    const { refusal, discarded, discardedFiles } = state.summary.value;
+    if (refusal) this.admin.giveUpAll();
+    if (discarded.length + discardedFiles.length > 0) this.removeDiscarded();
+    this.publish(state);
+    this.noteInBackup(state);
+    this.events.changed();
+    this.sendDue();
   }
 
-  private async save({ summary, history, outbox }: RoomState): Promise<void> {
-    // The summary holds the history's key, so it is never saved after it.
-    if (history.shelf.changed.size > 0) summary.edit();
-    const erase = history.hasErased;
-    const { slices } = this.host;
-    await save(this.ports, [this.home, history.shelf], { erase, slices });
-    history.hasErased = false;
-    history.shelf.shrink(CACHED_CELLS);
-    for (const name of summary.value.discardedFiles)
-      await this.attachments.discard(name);
-    if (summary.value.discardedFiles.length > 0)
-      summary.edit().discardedFiles = [];
-    if (summary.value.discarded.length === 0) return;
-    await this.attachments.keepOnly(outbox.value.map(({ body }) => body));
-    for (const id of summary.value.discarded) await this.ports.disk.destroy(id);
-    summary.edit().discarded = [];
+  private publish(state: RoomState): void {
+    const before = this.view.getState();
+    const pending = pendingChanges(state, (id) => this.admin.isAwaited(id));
+    // Describing a room takes a pass over its members, which no message should cost.
+    const isSame =
+      state.ledger.revision === this.describedRevision &&
+      deepEqual(pending, before.pending);
+    this.describedRevision = state.ledger.revision;
+    const info = isSame ? before.info : describeRoom(state);
+    const can = this.permissions(info);
+    if (!isSame || !deepEqual(can, before.can))
+      this.view.setState({ info, can, pending });
   }
 
-  private async publish(state: RoomState): Promise<void> {
-    for (const observer of this.observers) await observer(state);
-    this.host.changed();
-    this.poke();
+  private removeDiscarded(): void {
+    const { ports } = this.context;
+    const remove = async (state: RoomState) => {
+      await this.attachments.removeDiscarded(state);
+      for (const id of state.summary.value.discarded)
+        await ports.disk.destroy(id);
+      state.summary.forgetDiscarded();
+    };
+    this.store.transact(remove, { notify: false }).catch(ports.report);
   }
 
+  /** The backup keeps the newest verified epoch, and the title, for a restore. */
   private noteInBackup({ ledger, summary }: RoomState): void {
-    const { governance, epochs } = ledger.value;
-    const key = epochs.at(-1)?.key;
-    const adminLink = governance?.succession.at(-1)?.signature;
-    if (!governance || !key || !adminLink) return;
-    const { number, hash } = governance;
+    const entry = this.context.backupEntry();
+    const epoch = ledger.currentKey;
+    const adminLink = ledger.value.governance?.succession.at(-1)?.signature;
+    if (!entry?.standing.joined || !epoch || !adminLink) return;
     const { title, controlCursor: seq } = summary.value;
-    const isRenamed = title !== this.host.backupEntry()?.title.text;
-    this.host
-      .note({
-        anchor: { number, hash, key, adminLink },
-        ...(isRenamed && { title: { seq, text: title ?? "" } }),
-      })
-      .catch(this.ports.report);
+    const text = title ?? "";
+    if (epoch.number > (entry.anchor?.number ?? 0))
+      this.context.noteInBackup({ anchor: { ...epoch, adminLink } });
+    if (text !== entry.title.text && seq > entry.title.seq)
+      this.context.noteInBackup({ title: { seq, text } });
   }
 }

@@ -1,6 +1,6 @@
 import { bodySchemas, pack, readRecord, tryParse } from "@alcove/protocol";
-import { sealByHand, sendByHand, until, World } from "@alcove/testkit";
-import { excerptOf } from "./preview";
+import { sealByHand, sendByHand, poll, World } from "@alcove/testkit";
+import { excerptOf } from "./ingest/preview";
 
 /** One character, of 7 code points and 25 bytes. */
 const FAMILY = "👨‍👩‍👧‍👦";
@@ -13,8 +13,7 @@ beforeEach(async () => {
 });
 afterEach(() => world.dispose());
 
-const boReads = (texts) =>
-  until(async () => expect(await bo.texts(roomId)).toEqual(texts), 5000);
+const boReads = (texts) => poll(() => bo.texts(roomId), 5000).toEqual(texts);
 const namesFor = (device) =>
   device
     .info(roomId)
@@ -82,20 +81,16 @@ test("a filler is no message and no name, and hides no namesake", async () => {
     ["Bo\uffa0", [/^Bo #/, /^Bo\uffa0 #/]],
   ]) {
     await sendUnchecked(ann, { type: "nickname", value });
-    await until(() =>
-      expect(namesFor(bo)).toEqual(
-        names.map((it) => expect.stringMatching(it)),
-      ),
+    await poll(() => namesFor(bo)).toEqual(
+      names.map((it) => expect.stringMatching(it)),
     );
   }
 });
 
 test("an excerpt ends between characters", async () => {
   await ann.say(roomId, `x${FAMILY.repeat(200)}`);
-  await until(
-    () =>
-      expect(bo.listing(roomId).preview?.text).toBe(`x${FAMILY.repeat(139)}`),
-    5000,
+  await poll(() => bo.listing(roomId).preview?.text, 5000).toBe(
+    `x${FAMILY.repeat(139)}`,
   );
 });
 

@@ -6,13 +6,12 @@ import {
   toHex,
 } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { epochNumbered, keyOfEpoch } from "../room/ledger";
-import { sealingKey } from "../room/outbox";
+import { sealingKey } from "../room/send/seal";
 import { Peer } from "./peer";
 import type { Ports } from "../ports";
 import type { Room } from "../room/room";
-import type { RoomSession } from "../room/session";
-import type { RoomState } from "../room/state";
+import type { RoomState } from "../room/store/state";
+import type { RoomSession } from "../room/sync/session";
 import type { PeerHost } from "./peer";
 import type { Bytes, Caller, IceServer, SignalContent } from "@alcove/protocol";
 
@@ -41,17 +40,17 @@ export class Call {
 
   constructor(
     readonly room: Room,
-    private readonly state: RoomState,
+    readonly state: RoomState,
     readonly microphone: MediaStream | null,
     private readonly host: CallHost,
   ) {
-    this.ports = room.ports;
+    this.ports = room.context.ports;
     this.me = {
       memberId: state.me.id,
       callId: toHex(this.ports.crypto.random(16)),
     };
     this.iceServers = host.iceServers();
-    room.observers.add(this.update);
+    room.store.listeners.add(this.update);
     room.onSignal = (from, sealed) =>
       void this.signals(() => this.receive(from, sealed)).catch(
         this.ports.report,
@@ -63,7 +62,7 @@ export class Call {
     const isResuming = this.seatedOn !== null;
     this.seatedOn = session;
     this.isSeated = false;
-    await session.link.ask({
+    await session.socket.ask({
       type: "voice",
       roomId: this.room.id,
       callId: this.me.callId,
@@ -123,20 +122,20 @@ export class Call {
 
   close(): void {
     this.isOver = true;
-    this.room.observers.delete(this.update);
+    this.room.store.listeners.delete(this.update);
     this.room.onSignal = null;
     for (const peer of this.peers.values()) {
       peer.send({ type: "bye" });
       peer.close();
     }
-    if (this.microphone) this.room.ports.audio.closeMicrophone(this.microphone);
+    if (this.microphone) this.ports.audio.closeMicrophone(this.microphone);
     const leave = {
       type: "voice",
       roomId: this.room.id,
       callId: null,
       isResuming: false,
     } as const;
-    this.room.session?.link.ask(leave).catch(() => undefined);
+    this.room.session?.socket.ask(leave).catch(() => undefined);
   }
 
   private restart(): void {
@@ -179,24 +178,23 @@ export class Call {
       epoch,
       content,
     );
-    session.link
+    session.socket
       .ask({ type: "signal", roomId, to: to.memberId, sealed })
       .catch(() => undefined);
   }
 
   private async receive(memberId: string, sealed: Bytes): Promise<void> {
     // The join or key change that it rests on may be waiting to be applied.
-    await this.room.transact(() => undefined, "quietly");
+    await this.room.store.read(() => undefined);
     if (!this.peers.has(memberId)) this.update();
-    const ledger = this.state.ledger.value;
+    const { ledger } = this.state;
     const [peer, member] = [
       this.peers.get(memberId),
-      ledger.governance?.members[memberId],
+      ledger.value.governance?.members[memberId],
     ];
     if (!peer || !member || this.isOver) return;
     const route = { roomId: this.room.id, from: peer.caller, to: this.me };
-    const keyFor = (number: number) =>
-      keyOfEpoch(epochNumbered(ledger, number));
+    const keyFor = (number: number) => ledger.keyOf(number);
     const content = await openSignal(
       this.ports.crypto,
       member.signingKey,

@@ -1,13 +1,13 @@
 import { LIMITS, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
-import { ClientError } from "../problems";
+import { ClientError } from "../errors";
 import { Call } from "./call";
 import { orderIceServers } from "./iceServers";
-import type { Messenger } from "../messenger";
-import type { AudioOutput } from "../ports";
+import type { AudioOutput, Ports } from "../ports";
 import type { Room } from "../room/room";
 import type { CallEnd } from "./call";
+import type { IceServer } from "@alcove/protocol";
 
 const LEVELS_EVERY_MS = 250;
 const SPEAKING_LEVEL = 0.02;
@@ -23,7 +23,7 @@ export interface Participant {
   connection: "connecting" | "connected" | "failed";
 }
 
-export interface CallView {
+interface CallView {
   /** The room whose call this device is in. */
   roomId: string | null;
   participants: Participant[];
@@ -45,20 +45,30 @@ const IDLE: CallView = {
   ended: null,
 };
 
+interface VoiceContext {
+  room(id: string): Room | undefined;
+  ownIceServers(): IceServer[];
+}
+
 /** The one call that this device can be in, and its controls. */
 export class Voice {
   readonly store = createStore<CallView>(() => IDLE);
-  call: Call | null = null;
+  private call: Call | null = null;
   private attempt = 0;
   private cleanups: (() => void)[] = [];
   private readonly spokeAt = new Map<string, number>();
 
-  constructor(private readonly messenger: Messenger) {}
+  constructor(
+    private readonly ports: Ports,
+    private readonly context: VoiceContext,
+  ) {}
 
   /** Resolves with false, and joins nothing, if the microphone is wanted and denied. */
-  async join(room: Room, { isListenOnly = false } = {}): Promise<boolean> {
-    const { ports, keeper } = this.messenger;
-    const state = await room.state();
+  async join(roomId: string, { isListenOnly = false } = {}): Promise<boolean> {
+    const { ports, context } = this;
+    const room = context.room(roomId);
+    if (!room) throw new ClientError("closed");
+    const state = await room.store.state();
     const others =
       room.session?.callers.filter(
         ({ memberId }) => memberId !== state.me.id,
@@ -67,7 +77,7 @@ export class Voice {
     if (others.length >= LIMITS.voiceSeats) throw new Refusal("voice-full");
     this.leave();
     const attempt = this.attempt;
-    const { stunPort } = await room.host.rest().health();
+    const { stunPort } = await state.rest().health();
     const microphone = isListenOnly ? null : await ports.audio.openMicrophone();
     if (!microphone && !isListenOnly) return false;
     if (attempt !== this.attempt) {
@@ -78,7 +88,7 @@ export class Voice {
     const call = (this.call = new Call(room, state, microphone, {
       iceServers: () =>
         orderIceServers(
-          keeper.preferences.ice,
+          context.ownIceServers(),
           state.ledger.value.settings.ice,
           room.server,
           stunPort,
@@ -113,6 +123,15 @@ export class Voice {
     this.store.setState(IDLE);
   }
 
+  leaveRoom(roomId: string): void {
+    if (this.call?.room.id === roomId) this.leave();
+  }
+
+  /** Call when the link or this identity's ICE servers have changed. */
+  refresh(): void {
+    this.call?.update();
+  }
+
   setMuted(isMuted: boolean): void {
     const microphone = this.call?.microphone;
     if (!microphone) return;
@@ -128,7 +147,7 @@ export class Voice {
   }
 
   setOutput(output: AudioOutput): void {
-    this.messenger.ports.audio.route?.(output);
+    this.ports.audio.route?.(output);
     this.store.setState({ output });
   }
 
@@ -137,16 +156,12 @@ export class Voice {
       () => void this.listen(call),
       LEVELS_EVERY_MS,
     );
-    this.cleanups.push(
-      end,
-      () => clearInterval(listening),
-      this.messenger.store.subscribe(call.update),
-    );
+    this.cleanups.push(end, () => clearInterval(listening));
     this.setOutput("speaker");
   }
 
   private async listen(call: Call): Promise<void> {
-    const now = this.messenger.ports.clock.elapsed();
+    const now = this.ports.clock.elapsed();
     const measure = Array.from(call.peers, async ([memberId, peer]) => {
       const { theirs, ours } = await peer.levels();
       if (theirs > SPEAKING_LEVEL) this.spokeAt.set(memberId, now);
@@ -159,10 +174,10 @@ export class Voice {
   private publish(): void {
     const { call } = this;
     if (!call) return;
-    const now = this.messenger.ports.clock.elapsed();
+    const now = this.ports.clock.elapsed();
     const describe = (id: string, isMuted: boolean) => ({
       id,
-      name: call.room.names[id] ?? "",
+      name: call.state.ledger.names[id] ?? "",
       isMe: id === call.me.memberId,
       isMuted,
       isSpeaking:

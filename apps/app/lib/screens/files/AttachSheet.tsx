@@ -10,14 +10,14 @@ import { plaintext } from "../../platform/plaintext";
 import { useTask } from "../../state/useTask";
 import { checkSize, isPhoto, pickFile, pickPhoto, redraw } from "./picking";
 import type { Picked, Prepared } from "./picking";
-import type { Room, StagedFile } from "@alcove/client";
+import type { RoomHandle, StagedFile } from "@alcove/client";
 
 /** Picks a file and encrypts it at once, so that no copy in the clear outlives this sheet. */
 export function AttachSheet({
   room,
   onStaged,
 }: {
-  room: Room;
+  room: RoomHandle;
   onStaged(file: StagedFile): void;
 }) {
   const close = useCloseDialog();

@@ -16,8 +16,7 @@ import { Thumbnail } from "./Picture";
 import { FileSheet, PhotoViewer } from "./Viewer";
 import type { Tone } from "../../components/Text";
 import type { Chat } from "../room/chat";
-import type { MessageRow } from "@alcove/client";
-import type { Attachment } from "@alcove/protocol";
+import type { MessageRow, LocalAttachment } from "@alcove/client";
 
 const PHOTO_WIDTH = 240;
 
@@ -25,7 +24,7 @@ export function FileLabel({
   attachment,
   tone = "text",
 }: {
-  attachment: Attachment;
+  attachment: LocalAttachment;
   tone?: Tone;
 }) {
   const styles = useStyles();
@@ -53,7 +52,11 @@ export function FileLabel({
   );
 }
 
-export function QuotedThumbnail({ attachment }: { attachment: Attachment }) {
+export function QuotedThumbnail({
+  attachment,
+}: {
+  attachment: LocalAttachment;
+}) {
   return (
     <Thumbnail
       room={useChat().room}
@@ -68,9 +71,9 @@ function Upload({
   attachment,
 }: {
   row: MessageRow;
-  attachment: Attachment;
+  attachment: LocalAttachment;
 }) {
-  const { room, actions } = useChat();
+  const { room } = useChat();
   const name = fileNameOf(attachment);
   const progress = useStore(room.attachments.progress, (all) => all[name]);
   if (progress === undefined) return null;
@@ -83,7 +86,7 @@ function Upload({
         icon="close"
         tone="ink"
         label="Cancel upload"
-        onPress={() => actions.deleteMessage(row.ref).catch(toastFailure)}
+        onPress={() => room.deleteMessage(row.ref).catch(toastFailure)}
       />
     </Line>
   );
@@ -104,7 +107,7 @@ export function AttachmentBlock({
   onLongPress,
 }: {
   row: MessageRow;
-  attachment: Attachment;
+  attachment: LocalAttachment;
   onLongPress(): void;
 }) {
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { base64 } from "@scure/base";
 import { Image } from "expo-image";
 import { useMemo } from "react";
-import type { Room } from "@alcove/client";
-import type { Attachment, Bytes } from "@alcove/protocol";
+import type { RoomHandle, LocalAttachment } from "@alcove/client";
+import type { Bytes } from "@alcove/protocol";
 import type { ImageProps } from "expo-image";
 
 const SIGNATURES = {
@@ -44,7 +44,7 @@ export function Thumbnail({
   room,
   attachment,
   ...props
-}: { room: Room; attachment: Attachment } & Pick<
+}: { room: RoomHandle; attachment: LocalAttachment } & Pick<
   ImageProps,
   "style" | "contentFit"
 >) {

@@ -14,14 +14,15 @@ import { useTask } from "../../state/useTask";
 import { NIGHT, PaletteContext, space } from "../../theme";
 import { fileSize } from "../../wording";
 import { Picture, Thumbnail } from "./Picture";
-import type { Decrypt } from "../../platform/plaintext";
+import type { Decrypt } from "../../platform/sharing";
 import type { Chat } from "../room/chat";
-import type { Attachment, Bytes } from "@alcove/protocol";
+import type { LocalAttachment } from "@alcove/client";
+import type { Bytes } from "@alcove/protocol";
 
 interface Props {
   chat: Chat;
   id: string;
-  attachment: Attachment;
+  attachment: LocalAttachment;
 }
 
 /** Downloads and decrypts while the dialog is open. It closes if the message goes. */

@@ -90,7 +90,7 @@ export function CreateIdentity() {
       <PinSetup
         onBack={showWords}
         install={async (pin) =>
-          account.install(await account.examine(words), pin, server)
+          (await account.examine(words)).install(pin, server)
         }
       />
     );

@@ -5,6 +5,7 @@ import { toastFailure } from "../../components/overlays";
 import { PinEntry } from "../../components/PinEntry";
 import { useNewPin } from "../../components/useNewPin";
 import { account } from "../../state/account";
+import { ports } from "../../state/ports";
 import { useTask } from "../../state/useTask";
 import { Step } from "./Step";
 
@@ -25,7 +26,7 @@ export function PinSetup({ install, onBack }: Props) {
     });
 
   const entry = useNewPin(async (pin) => {
-    if (await account.ports.biometrics.isAvailable()) setChosen(pin);
+    if (await ports.biometrics.isAvailable()) setChosen(pin);
     else await finish(pin, false);
   });
 

@@ -9,18 +9,17 @@ import { Text } from "../../components/Text";
 import { askToConfirm } from "../../dialogs/prompts";
 import { account, useAccount } from "../../state/account";
 import { useTask } from "../../state/useTask";
-import { phraseCause, ERROR_TEXT } from "../../wording";
+import { phraseCause } from "../../wording";
 import { PhraseFields, Suggestions, usePhraseFields } from "./PhraseFields";
 import { PinSetup } from "./PinSetup";
 import { SERVER_FIELD, serverIn, suggestedServer } from "./server";
 import { Step } from "./Step";
 import type { Candidate } from "@alcove/client";
-import type { Backup, PhraseProblem } from "@alcove/protocol";
+import type { PhraseProblem } from "@alcove/protocol";
 
 interface Plan {
   identity: Candidate;
   server: string;
-  backup: Backup | null;
 }
 
 const SITUATIONS: Record<string, string> = {
@@ -76,25 +75,22 @@ export function Restore({ onBack = () => goBack("/welcome") }) {
       const identity = await account.examine(reading.words);
       // The device already has this identity's rooms, so no server is needed.
       if (identity.device === "its own")
-        return proceed({ identity, server: "", backup: null });
+        return proceed({ identity, server: "" });
       const server = serverIn(address);
-      const backup = await account.findBackup(identity, server);
-      if (backup) proceed({ identity, server, backup });
-      else setWithoutBackup({ plan: { identity, server, backup }, typed });
+      if (await identity.findBackup(server)) proceed({ identity, server });
+      else setWithoutBackup({ plan: { identity, server }, typed });
     });
 
   if (plan)
     return (
       <PinSetup
         onBack={() => setPlan(null)}
-        install={(pin) =>
-          account.install(plan.identity, pin, plan.server, plan.backup)
-        }
+        install={(pin) => plan.identity.install(pin, plan.server)}
       />
     );
 
   const situation = SITUATIONS[phase];
-  const mayRetry = notFound || task.error === ERROR_TEXT.unreachable;
+  const mayRetry = notFound || task.mayRetry;
   return (
     <Step
       icon="refresh-outline"

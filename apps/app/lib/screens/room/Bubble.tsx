@@ -82,7 +82,10 @@ export function Bubble({
   const styles = useStyles();
   const chat = useChat();
   useCalendar();
-  const isGroup = useStore(chat.room.info, (info) => info?.kind !== "direct");
+  const isGroup = useStore(
+    chat.room.store,
+    ({ info }) => info?.kind !== "direct",
+  );
   const { author, quote, tick } = row;
   const isMine = author === null;
   const quiet = isMine ? "ink" : "secondary";

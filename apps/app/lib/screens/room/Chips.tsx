@@ -22,7 +22,7 @@ function ChipButton({ row, chip }: { row: MessageRow; chip: Chip }) {
   const chat = useChat();
   const face = useRef<ComponentRef<typeof View>>(null);
   const [hovered, setHovered] = useState<Box | null>(null);
-  const { emoji, names, isMine } = chip;
+  const { emoji, names, isMine, isPending } = chip;
 
   function showReactions() {
     setHovered(null);
@@ -42,7 +42,7 @@ function ChipButton({ row, chip }: { row: MessageRow; chip: Chip }) {
   return (
     <Tap
       testID="chip"
-      label={`${emoji} ${names.length}: ${names.map(who).join(", ")}`}
+      label={`${emoji} ${names.length}: ${names.map(who).join(", ")}${isPending ? ", not sent yet" : ""}`}
       role="checkbox"
       aria-checked={isMine}
       onPress={() => chat.react(row.ref, emoji)}
@@ -50,7 +50,14 @@ function ChipButton({ row, chip }: { row: MessageRow; chip: Chip }) {
       {...mouse}
     >
       <View ref={face} style={styles.target}>
-        <Line gap="xs" style={[styles.chip, isMine && styles.mine]}>
+        <Line
+          gap="xs"
+          style={[
+            styles.chip,
+            isMine && styles.mine,
+            isPending && styles.pending,
+          ]}
+        >
           <Text variant="body" selectable={false}>
             {emoji}
           </Text>
@@ -96,4 +103,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   mine: { borderColor: palette.action, backgroundColor: palette.wash },
+  pending: { borderStyle: "dashed", backgroundColor: palette.card },
 }));

@@ -16,14 +16,13 @@ import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
-import { account } from "../../state/account";
+import { ports } from "../../state/ports";
 import { radius, size, space, themedStyles, width } from "../../theme";
 import { describeLength } from "../../wording";
 import { FileLabel } from "../files/AttachmentBlock";
 import { AttachSheet } from "../files/AttachSheet";
 import { QuoteBlock } from "./Bubble";
 import { useChat } from "./chat";
-import { useDraft } from "./useDraft";
 import type { StagedFile } from "@alcove/client";
 import type { Excess } from "@alcove/protocol";
 import type { TextInputProps } from "react-native";
@@ -57,16 +56,15 @@ function Counter({ text, excess }: { text: string; excess: Excess | null }) {
 export function Composer() {
   const styles = useStyles();
   const chat = useChat();
-  const replyTo = useStore(chat.conversation.store, (view) => view.replyTo);
-  const { text, edit, sendWith } = useDraft();
+  const { draft } = chat.room;
+  const { text, replyTo } = useStore(draft.store);
   const excess = excessOf(text.trim(), LIMIT);
   const [staged, setStaged] = useState<StagedFile | null>(null);
   const maySend = !excess && (staged !== null || !isBlank(text));
   useEffect(
     () => () =>
       void (
-        staged &&
-        chat.room.attachments.unstage(staged).catch(account.ports.report)
+        staged && chat.room.attachments.unstage(staged).catch(ports.report)
       ),
     [chat, staged],
   );
@@ -77,11 +75,7 @@ export function Composer() {
     isSendingFile.current = staged !== null;
     chat.composer.current?.focus();
     try {
-      await sendWith(() =>
-        staged
-          ? chat.actions.sendFile(staged, text, replyTo?.ref)
-          : chat.actions.sendText(text, replyTo?.ref),
-      );
+      await draft.send(staged);
       setStaged(null);
       await chat.goToLatest();
     } catch (error) {
@@ -146,7 +140,7 @@ export function Composer() {
           numberOfLines={host.isBrowser ? 1 : undefined}
           autoFocus={host.isDesktop}
           value={text}
-          onChangeText={edit}
+          onChangeText={(typed) => draft.edit(typed)}
           onKeyPress={host.isDesktop ? onKeyPress : undefined}
           style={styles.field}
         />

@@ -24,7 +24,7 @@ import type { IconName } from "../../components/Icon";
 import type { TapProps } from "../../components/Tap";
 import type { Chat } from "./chat";
 import type * as Catalog from "./emojiCatalog";
-import type { MessageRef } from "@alcove/protocol";
+import type { LocalRef } from "@alcove/client";
 
 const RECENT = -1;
 const CATEGORIES: [group: number, label: string, icon: IconName][] = [
@@ -68,7 +68,7 @@ export function EmojiPicker({
   target,
 }: {
   chat: Chat;
-  target: MessageRef;
+  target: LocalRef;
 }) {
   const styles = useStyles();
   const close = useCloseDialog();

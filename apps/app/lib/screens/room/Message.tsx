@@ -2,14 +2,12 @@ import { useRef, useState } from "react";
 import { Dimensions, Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { boxOf } from "../../components/box";
-import { Button, IconButton } from "../../components/Button";
-import { ErrorText, Line } from "../../components/layout";
-import { toastFailure } from "../../components/overlays";
+import { IconButton } from "../../components/Button";
+import { Line } from "../../components/layout";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { useCalendar } from "../../state/calendar";
 import { space, themedStyles, width } from "../../theme";
-import { ERROR_TEXT } from "../../wording";
 import { Bubble } from "./Bubble";
 import { useChat } from "./chat";
 import { Chips } from "./Chips";
@@ -17,6 +15,7 @@ import { LiftedMenu } from "./LiftedMenu";
 import { MessageMenu } from "./MessageMenu";
 import { spokenMessage } from "./spokenMessage";
 import { Swipe } from "./Swipe";
+import { Unsent } from "./Unsent";
 import type { Point } from "../../dialogs/Dialog";
 import type { MessageRow } from "@alcove/client";
 import type { ComponentRef } from "react";
@@ -130,16 +129,7 @@ export function Message({ row }: { row: MessageRow }) {
         )}
       </Line>
       {row.chips.length > 0 && <Chips row={row} />}
-      {row.failure && (
-        <Line style={styles.failure}>
-          <ErrorText>{`Not sent. ${ERROR_TEXT[row.failure]}`}</ErrorText>
-          <Button
-            kind="quiet"
-            label="Retry"
-            onPress={() => chat.actions.retry(row.key).catch(toastFailure)}
-          />
-        </Line>
-      )}
+      {row.unsentPart && <Unsent row={row} />}
     </View>
   );
 
@@ -168,5 +158,4 @@ const useStyles = themedStyles((palette) => ({
   // Still in the tab order, and shown once it has focus.
   unseen: { opacity: 0, pointerEvents: "none" },
   tool: { width: 36, height: 36 },
-  failure: { maxWidth: "90%" },
 }));

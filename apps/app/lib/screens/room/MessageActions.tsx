@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
 import { Line } from "../../components/layout";
 import { copyText } from "../../components/overlays";
@@ -7,7 +8,6 @@ import { useCloseDialog } from "../../dialogs/DialogHost";
 import { askToConfirm } from "../../dialogs/prompts";
 import { openDialog } from "../../dialogs/stack";
 import { useMessengerView } from "../../state/account";
-import { useRoom } from "../../state/useRoom";
 import { size, space, themedStyles } from "../../theme";
 import { EmojiButton, EmojiPicker } from "./EmojiPicker";
 import { MessageInfo } from "./MessageInfo";
@@ -43,7 +43,8 @@ export function useMenuMessage(chat: Chat, id: string) {
   return row;
 }
 
-export const useMayWrite = (chat: Chat) => !useRoom(chat.room).listing?.refusal;
+export const useMayWrite = (chat: Chat) =>
+  useStore(chat.room.store, (view) => view.can.send);
 
 function useChoose() {
   const close = useCloseDialog();
@@ -90,7 +91,7 @@ export function QuickReactions({
 export function MessageActions({ chat, row }: Props) {
   const choose = useChoose();
   const mayWrite = useMayWrite(chat);
-  const isQueued = row.ref.seq === 0;
+  const isQueued = row.ref.seq === "queued";
   const confirmDelete = () =>
     askToConfirm({
       title: "Delete this message?",
@@ -99,7 +100,7 @@ export function MessageActions({ chat, row }: Props) {
         : "It goes from the server, and everyone sees “Message deleted” in its place.",
       action: "Delete",
       isDanger: true,
-      onConfirm: () => chat.actions.deleteMessage(row.ref),
+      onConfirm: () => chat.room.deleteMessage(row.ref),
     });
 
   return (

@@ -75,7 +75,7 @@ function ReadBy({
   chat: Chat;
   row: MessageRow;
 }) {
-  const info = useStore(room.info);
+  const info = useStore(room.store, (view) => view.info);
   const [readers, setReaders] = useState<NamedReader[] | null>();
   const [error, setError] = useState<string>();
   useEffect(() => {
@@ -121,7 +121,7 @@ export function MessageInfo({ chat, id }: Props) {
         <Card title="This message is no longer here" />
       </Dialog>
     );
-  const isSent = row.ref.seq > 0;
+  const isSent = row.ref.seq !== "queued";
   return (
     <Dialog isSheet title="Message info">
       <Card

@@ -1,4 +1,3 @@
-import { Conversation } from "@alcove/client";
 import { Redirect, router, useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
@@ -7,21 +6,33 @@ import { Banner, Column, Waiting } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { goBack, Header, Screen } from "../../components/Screen";
 import { openDialog, useDialogs } from "../../dialogs/stack";
-import { useMessenger, useMessengerView } from "../../state/account";
+import {
+  useAccount,
+  useMessenger,
+  useMessengerView,
+} from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { space, themedStyles, useIsWide, width } from "../../theme";
-import { count, ERROR_TEXT, RETENTION_LABELS, roomTitle } from "../../wording";
+import {
+  count,
+  cannotReach,
+  ERROR_TEXT,
+  RETENTION_LABELS,
+  roomTitle,
+} from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
 import { RefusalNotice } from "../rooms/RefusalNotice";
+import { StorageNotice } from "../rooms/StorageNotice";
 import { CallBar } from "../voice/CallBar";
 import { Chat, ChatContext, useChat } from "./chat";
 import { Composer } from "./Composer";
+import { PendingChanges } from "./PendingChanges";
 import { Timeline } from "./Timeline";
-import type { Room } from "@alcove/client";
+import type { RoomHandle } from "@alcove/client";
 
-function RoomHeader({ room }: { room: Room }) {
-  const { info, listing } = useRoom(room);
+function RoomHeader({ room }: { room: RoomHandle }) {
+  const { info, can, listing } = useRoom(room);
   const isWide = useIsWide();
   const facts = info && [
     info.kind === "group" ? count(info.members.length, "member") : "One-to-one",
@@ -36,14 +47,14 @@ function RoomHeader({ room }: { room: Room }) {
       subtitle={facts?.join(" · ")}
       onBack={isWide ? undefined : () => goBack()}
     >
-      {info?.isAdmin && !info.isPaired && !listing?.refusal && (
+      {can.invite && (
         <IconButton
           icon="person-add-outline"
           label="Invite"
           onPress={() => openDialog(<InviteSheet room={room} />)}
         />
       )}
-      {listing && !listing.refusal && (
+      {listing && can.call && (
         <IconButton
           icon={listing.callers > 0 ? "headset" : "headset-outline"}
           tone={listing.callers > 0 ? "action" : "text"}
@@ -78,28 +89,49 @@ function Footer({ isReady }: { isReady: boolean }) {
   );
 }
 
-function Body() {
+function Notices() {
   const styles = useStyles();
-  const { room, conversation } = useChat();
-  const isReady = useStore(conversation.store, (view) => view.isReady);
+  const { room } = useChat();
   const reach = useMessengerView((view) => view.reach[room.server]);
+  const isWide = useIsWide();
+  // On a wide screen the list, which has that notice too, is in sight.
+  const showsStorage =
+    useAccount((view) => view.storageFailure !== null) && !isWide;
+  const isHeldUp = reach === "offline" || reach === "waiting";
+  const hasPending = useStore(room.store, ({ pending }) =>
+    pending.some(({ state }) => state !== "queued"),
+  );
+  if (!showsStorage && !isHeldUp && !hasPending) return null;
+  return (
+    <Column gap="sm" style={styles.notice}>
+      {showsStorage && <StorageNotice />}
+      {isHeldUp && (
+        <Banner
+          isWarning
+          icon="cloud-offline-outline"
+          text={
+            reach === "waiting"
+              ? ERROR_TEXT["slow-down"]
+              : "Offline. Messages will send when you reconnect."
+          }
+          detail={
+            reach === "offline" ? `${cannotReach(room.server)}.` : undefined
+          }
+        />
+      )}
+      <PendingChanges room={room} />
+    </Column>
+  );
+}
+
+function Body() {
+  const { conversation } = useChat();
+  const isReady = useStore(conversation.store, (view) => view.isReady);
   const isWide = useIsWide();
   return (
     <>
       {!isWide && <CallBar />}
-      {(reach === "offline" || reach === "waiting") && (
-        <Column style={styles.notice}>
-          <Banner
-            isWarning
-            icon="cloud-offline-outline"
-            text={
-              reach === "waiting"
-                ? ERROR_TEXT["slow-down"]
-                : "Offline. Messages will send when you reconnect."
-            }
-          />
-        </Column>
-      )}
+      <Notices />
       <Column grows>
         {isReady ? <Timeline /> : <Waiting label="Opening the room…" />}
       </Column>
@@ -108,16 +140,14 @@ function Body() {
   );
 }
 
-function OpenRoom({ room }: { room: Room }) {
+function OpenRoom({ room }: { room: RoomHandle }) {
   const messenger = useMessenger();
-  const { actions } = useRoom(room);
   const isFocused = useIsFocused();
   const isActive = useLifecycle((state) => state.isActive);
   const isCovered = useDialogs((state) => state.stack.length > 0);
   const chat = useMemo(
-    () =>
-      new Chat(messenger, room, actions, new Conversation(room, toastFailure)),
-    [messenger, room, actions],
+    () => new Chat(messenger, room, room.timeline(toastFailure)),
+    [messenger, room],
   );
 
   useEffect(() => {

@@ -5,10 +5,9 @@ import type { InputRef } from "../../components/Field";
 import type {
   Conversation,
   Messenger,
-  Room,
-  RoomActions,
+  RoomHandle,
+  LocalRef,
 } from "@alcove/client";
-import type { MessageRef } from "@alcove/protocol";
 
 const HIGHLIGHT_MS = 1800;
 
@@ -22,17 +21,16 @@ export class Chat {
 
   constructor(
     readonly messenger: Messenger,
-    readonly room: Room,
-    readonly actions: RoomActions,
+    readonly room: RoomHandle,
     readonly conversation: Conversation,
   ) {}
 
-  react(ref: MessageRef, emoji: string): void {
-    this.actions.react(ref, emoji).catch(toastFailure);
+  react(ref: LocalRef, emoji: string): void {
+    this.room.react(ref, emoji).catch(toastFailure);
   }
 
-  reply(ref: MessageRef | null): void {
-    this.conversation.setReplyTo(ref).catch(toastFailure);
+  reply(ref: LocalRef | null): void {
+    this.room.draft.setReplyTo(ref).catch(toastFailure);
     // After a closing menu has given focus back to where it was opened from.
     setTimeout(() => this.composer.current?.focus(), 50);
   }
@@ -42,7 +40,7 @@ export class Chat {
   }
 
   /** Jumps to a message and lights it up. `from` is the reply whose quote led there. */
-  async show(ref: MessageRef, from?: MessageRef): Promise<void> {
+  async show(ref: LocalRef, from?: LocalRef): Promise<void> {
     try {
       if (!(await this.conversation.jumpTo(ref, from))) return;
     } catch (error) {

@@ -4,13 +4,13 @@ import { Card, ErrorText, Line, Waiting } from "../../components/layout";
 import { copyText, toastFailure } from "../../components/overlays";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
-import { askToConfirm } from "../../dialogs/prompts";
 import { host } from "../../platform/host";
 import { useRoom } from "../../state/useRoom";
 import { useTask } from "../../state/useTask";
 import { moment } from "../../wording";
+import { askToRevoke } from "../settings/roomQuestions";
 import { RefusalNotice } from "./RefusalNotice";
-import type { Room } from "@alcove/client";
+import type { RoomHandle } from "@alcove/client";
 import type { Invite } from "@alcove/protocol";
 
 const grow = { flex: 1 };
@@ -67,8 +67,8 @@ function LinkCard({
   );
 }
 
-export function InviteSheet({ room }: { room: Room }) {
-  const { info, listing, actions } = useRoom(room);
+export function InviteSheet({ room }: { room: RoomHandle }) {
+  const { info, can, listing } = useRoom(room);
   const task = useTask();
   const live = info?.invite;
 
@@ -78,12 +78,11 @@ export function InviteSheet({ room }: { room: Room }) {
         isSheet
         title="Invite"
         actions={
-          info &&
-          !info.isPaired && (
+          can.invite && (
             <Button
               label="Make a new link"
               isBusy={task.isBusy}
-              onPress={() => task.run(() => actions.makeInvite())}
+              onPress={() => task.run((signal) => room.makeInvite(signal))}
             />
           )
         }
@@ -97,22 +96,15 @@ export function InviteSheet({ room }: { room: Room }) {
         ) : listing?.refusal ? (
           <RefusalNotice room={room} listing={listing} />
         ) : (
-          <Waiting label="The link appears once the server has the room…" />
+          <Waiting
+            label={`The link appears once ${hostOf(room.server)} has the room…`}
+          />
         )}
         <ErrorText centred>{task.error}</ErrorText>
       </Dialog>
     );
 
   const invite = { server: room.server, roomId: room.id, secret: live.secret };
-  const revoke = () =>
-    askToConfirm({
-      title: "Revoke this link?",
-      message:
-        "Nobody else can join with it, and the room's key changes. People who have joined stay.",
-      action: "Revoke",
-      isDanger: true,
-      onConfirm: () => actions.revokeInvite(),
-    });
   const forms = host.isBrowser
     ? (["web", "app"] as const)
     : (["app", "web"] as const);
@@ -120,7 +112,13 @@ export function InviteSheet({ room }: { room: Room }) {
     <Dialog
       isSheet
       title="Invite"
-      actions={<Button kind="outline" label="Revoke link" onPress={revoke} />}
+      actions={
+        <Button
+          kind="outline"
+          label="Revoke link"
+          onPress={() => askToRevoke(room)}
+        />
+      }
     >
       <Text variant="small" tone="secondary" centred>
         Made {moment(live.createdAt)}.{" "}

@@ -63,12 +63,12 @@ export function JoinDialog({ link = "" }: { link?: string }) {
 
   const action = (
     label: string,
-    act: () => Promise<unknown>,
+    act: (signal: AbortSignal) => Promise<unknown>,
     kind?: "outline",
   ) => (
     <Button
       kind={kind}
-      label={task.error === ERROR_TEXT.unreachable ? "Retry" : label}
+      label={task.mayRetry ? "Retry" : label}
       isBusy={task.isBusy}
       onPress={() => task.run(act)}
     />
@@ -115,7 +115,8 @@ export function JoinDialog({ link = "" }: { link?: string }) {
   const server = hostOf(membership.serverOf(invite));
   if (stage.at !== "name") {
     const isEnded = stage.at === "ended";
-    const reclaim = async () => arrive(await membership.reclaim(invite));
+    const reclaim = async (signal: AbortSignal) =>
+      arrive(await membership.reclaim(invite, signal));
     return (
       <Dialog
         title={isEnded ? "This link has ended" : "Connect to a new server?"}
@@ -136,10 +137,10 @@ export function JoinDialog({ link = "" }: { link?: string }) {
   }
 
   const { kind, name, inviter } = stage.preview;
-  async function join() {
+  async function join(signal: AbortSignal) {
     const problem = nicknameProblem(nickname);
     if (problem) throw new UserFacingError(problem);
-    arrive(await membership.join(invite, nickname));
+    arrive(await membership.join(invite, nickname, signal));
   }
   return (
     <Dialog title="Join this room?" isSticky actions={action("Join", join)}>

@@ -51,7 +51,7 @@ export function NewSheet() {
 }
 
 export function NewRoomDialog({ kind }: { kind: RoomKind }) {
-  const { membership, rooms } = useMessenger();
+  const messenger = useMessenger();
   const close = useCloseDialog();
   const task = useTask();
   const [name, setName] = useState("");
@@ -67,7 +67,9 @@ export function NewRoomDialog({ kind }: { kind: RoomKind }) {
     task.run(async () => {
       setHasTried(true);
       if (problems.name || problems.nickname) return;
-      const room = rooms.get(await membership.create({ kind, name, nickname }));
+      const room = messenger.room(
+        await messenger.membership.create({ kind, name, nickname }),
+      );
       close();
       if (!room) return;
       openRoom(room.id);

@@ -6,14 +6,14 @@ import { Banner } from "../../components/layout";
 import { askForText } from "../../dialogs/prompts";
 import { useMessenger } from "../../state/account";
 import { UserFacingError, ERROR_TEXT } from "../../wording";
-import type { Room, RoomListing } from "@alcove/client";
+import type { RoomHandle, RoomListing } from "@alcove/client";
 
 /** Says why a server has turned a room away, and what can be done about it. */
 export function RefusalNotice({
   room,
   listing: { refusal, isEntering },
 }: {
-  room: Room;
+  room: RoomHandle;
   listing: RoomListing;
 }) {
   const messenger = useMessenger();
@@ -29,13 +29,15 @@ export function RefusalNotice({
         hint: `Get it from whoever hosts ${hostOf(room.server)}.`,
       },
       onSubmit: (token) =>
-        messenger.offerToken(room, token).catch((error: unknown) => {
-          throw errorCode(error) === "token-needed"
-            ? new UserFacingError(
-                "The server didn't accept that token. Check it with the host.",
-              )
-            : error;
-        }),
+        messenger.membership
+          .offerToken(room.id, token)
+          .catch((error: unknown) => {
+            throw errorCode(error) === "token-needed"
+              ? new UserFacingError(
+                  "The server didn't accept that token. Check it with the host.",
+                )
+              : error;
+          }),
     });
   return (
     <Banner

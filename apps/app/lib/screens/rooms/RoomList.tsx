@@ -15,6 +15,7 @@ import { JoinDialog } from "./JoinDialog";
 import { openFromList } from "./navigation";
 import { NewRoomDialog, NewSheet } from "./NewRoom";
 import { RoomRow } from "./RoomRow";
+import { StorageNotice } from "./StorageNotice";
 
 export function NoRooms() {
   return (
@@ -42,9 +43,11 @@ function Notices() {
   const { rooms, reach, backup } = useMessengerView((view) => view);
   const knowsOfScreenshots = useDevice((state) => state.knowsOfScreenshots);
   const isOffline = Object.values(reach).every((state) => state === "offline");
-  const restored = rooms.filter((room) => !room.isRestoring).length;
+  const reachable = rooms.filter((room) => !room.isOffline);
+  const restored = reachable.filter((room) => !room.isRestoring).length;
   return (
     <Column gap="sm" style={useStyles().notices}>
+      <StorageNotice />
       {isOffline && (
         <Banner
           isWarning
@@ -66,10 +69,10 @@ function Notices() {
           text="Your backup isn't up to date. Settings says why."
         />
       )}
-      {restored < rooms.length && (
+      {restored < reachable.length && (
         <Banner
           icon="cloud-download-outline"
-          text={`Restoring history: ${restored} of ${rooms.length} rooms done`}
+          text={`Restoring history: ${restored} of ${reachable.length} rooms done`}
         />
       )}
       {host.isBrowser && !knowsOfScreenshots && (

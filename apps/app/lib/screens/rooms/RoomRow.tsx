@@ -6,7 +6,13 @@ import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
 import { useCalendar } from "../../state/calendar";
 import { radius, size, space, themedStyles } from "../../theme";
-import { roomTitle, shortTime, STAND_INS, who } from "../../wording";
+import {
+  cannotReach,
+  roomTitle,
+  shortTime,
+  STAND_INS,
+  who,
+} from "../../wording";
 import { openRoom } from "./navigation";
 import type { Tone } from "../../components/Text";
 import type { RoomListing } from "@alcove/client";
@@ -20,10 +26,13 @@ function previewOf({
   refusal,
   isEntering,
   isRestoring,
+  isOffline,
+  activityAt,
 }: RoomListing): Preview {
   if (refusal) return [isEntering ? "Not created yet" : "Read-only"];
   if (!preview) {
-    if (isEntering) return ["Waiting for the server…"];
+    if (isEntering || (isOffline && activityAt === 0))
+      return ["Waiting for the server…"];
     return [isRestoring ? "Restoring…" : "No messages yet"];
   }
   const { author, emoji, type } = preview;
@@ -109,6 +118,23 @@ export const RoomRow = memo(function RoomRow({
             <Badge count={room.unread} isPartial={room.isUnreadPartial} />
           )}
         </Line>
+        {room.isOffline && (
+          <Line gap="xs">
+            <Icon
+              name="cloud-offline-outline"
+              size={size.smallIcon}
+              tone={quiet}
+            />
+            <Text
+              variant="caption"
+              tone={quiet}
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {cannotReach(room.server)}
+            </Text>
+          </Line>
+        )}
       </Column>
     </Tap>
   );

@@ -1,6 +1,6 @@
 import { randomNickname } from "@alcove/client";
 import { excessOf, sanitizeLine, TEXT_LIMITS } from "@alcove/protocol";
-import { account } from "../../state/account";
+import { ports } from "../../state/ports";
 import { describeLength } from "../../wording";
 import type { TextLimit } from "@alcove/protocol";
 
@@ -11,8 +11,7 @@ export const NICKNAME_FIELD = {
   autoComplete: "off",
 } as const;
 
-export const offerNickname = () =>
-  randomNickname(account.ports.crypto.random(2));
+export const offerNickname = () => randomNickname(ports.crypto.random(2));
 
 function problemWith(typed: string, limit: TextLimit): string | null {
   const name = sanitizeLine(typed);

@@ -6,14 +6,14 @@ import { Choices, LinkRow, SwitchRow } from "../../components/rows";
 import { goBack, Header, Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
-import { askForText } from "../../dialogs/prompts";
+import { askForText, askToConfirm } from "../../dialogs/prompts";
 import { openDialog } from "../../dialogs/stack";
 import { notifier } from "../../platform/notifier";
 import { useMessenger, useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
 import { useTask } from "../../state/useTask";
 import { THEME_NAMES, useIsWide, width } from "../../theme";
-import { UserFacingError, count, moment, ERROR_TEXT } from "../../wording";
+import { UserFacingError, moment, count, ERROR_TEXT } from "../../wording";
 import { SERVER_FIELD, serverIn } from "../onboarding/server";
 import { CallBar } from "../voice/CallBar";
 import { IceServersCard } from "./IceCards";
@@ -38,8 +38,8 @@ function ServerCard() {
         ...SERVER_FIELD,
         hint: "Your backup moves there. Write the new address down with your phrase.",
       },
-      async onSubmit(text) {
-        await messenger.changeServer(serverIn(text));
+      async onSubmit(text, signal) {
+        await messenger.changeServer(serverIn(text), signal);
         toast("Server saved");
       },
     });
@@ -61,7 +61,7 @@ function ServerCard() {
             kind="outline"
             label="Retry backup"
             isBusy={task.isBusy}
-            onPress={() => task.run(messenger.keeper.sync)}
+            onPress={() => task.run(() => messenger.syncBackup())}
           />
         </>
       ) : (
@@ -69,6 +69,36 @@ function ServerCard() {
           {backup.state === "current" ? "Backup is up to date" : "Backing up…"}
         </Text>
       )}
+    </Card>
+  );
+}
+
+function PendingLeavesCard() {
+  const { membership } = useMessenger();
+  const leaves = useMessengerView((view) => view.pendingLeaves);
+  const stopTrying = (server: string) =>
+    askToConfirm({
+      title: `Stop trying to reach ${hostOf(server)}?`,
+      message:
+        "If it comes back, you stay on the member list of the rooms that you left there, until their creators remove you.",
+      action: "Stop trying",
+      onConfirm: () => membership.abandonLeaves(server),
+    });
+  if (leaves.length === 0) return null;
+  return (
+    <Card
+      title="Leaves not yet sent"
+      description="These servers have yet to hear that you left. Any of your devices tells them once they answer."
+    >
+      {[...new Set(leaves)].map((server) => (
+        <LinkRow
+          key={server}
+          icon="time-outline"
+          label={hostOf(server)}
+          caption={count(leaves.filter((it) => it === server).length, "room")}
+          onPress={() => stopTrying(server)}
+        />
+      ))}
     </Card>
   );
 }
@@ -150,6 +180,7 @@ export function AppSettings() {
           />
         </Card>
         <ServerCard />
+        <PendingLeavesCard />
         <IceServersCard />
         <Card
           title="About"

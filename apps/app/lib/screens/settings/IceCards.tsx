@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button, IconButton } from "../../components/Button";
 import { Field, VERBATIM } from "../../components/Field";
 import { Card, Line } from "../../components/layout";
-import { toast, toastFailure } from "../../components/overlays";
+import { toastFailure } from "../../components/overlays";
 import { LinkRow } from "../../components/rows";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
@@ -12,7 +12,7 @@ import { openDialog } from "../../dialogs/stack";
 import { useMessenger, useMessengerView } from "../../state/account";
 import { useTask } from "../../state/useTask";
 import { UserFacingError } from "../../wording";
-import type { RoomActions } from "@alcove/client";
+import type { RoomHandle } from "@alcove/client";
 import type { IceProblem, IceServer } from "@alcove/protocol";
 
 const ICE_PROBLEMS: Record<IceProblem, string> = {
@@ -75,7 +75,9 @@ function AddServer() {
       if (!reading.ok) throw new UserFacingError(ICE_PROBLEMS[reading.reason]);
       await messenger.setPreference(
         "ice",
-        withServers(messenger.keeper.preferences.ice, [reading.server]),
+        withServers(messenger.store.getState().preferences.ice, [
+          reading.server,
+        ]),
       );
       close();
     });
@@ -128,23 +130,22 @@ export function IceServersCard() {
 
 export function SharedIceCard({
   shared,
-  actions,
+  room,
 }: {
   shared: IceServer[];
-  actions: RoomActions;
+  room: RoomHandle;
 }) {
   const relays = useMessengerView((view) => view.preferences.ice).filter(
     isRelay,
   );
   const change = (value: IceServer[]) =>
-    actions.changeSetting({ type: "ice", value });
+    room.changeSetting({ type: "ice", value });
   async function share() {
     if (relays.length === 0)
       throw new UserFacingError(
         "Add a TURN server first, in Settings under ICE servers.",
       );
     await change(withServers(shared, relays));
-    toast("TURN server shared");
   }
   return (
     <Card

@@ -1,68 +1,56 @@
 import { isolate } from "@alcove/protocol";
 import { useState } from "react";
+import { useStore } from "zustand";
 import { Button, IconButton } from "../../components/Button";
 import { Avatar, Card, Column, Line } from "../../components/layout";
 import { LinkRow } from "../../components/rows";
 import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
 import { useCloseDialog } from "../../dialogs/DialogHost";
-import { askToConfirm } from "../../dialogs/prompts";
 import { openDialog } from "../../dialogs/stack";
 import { count } from "../../wording";
-import type { MemberInfo, RoomActions, RoomInfo } from "@alcove/client";
+import { askToHandOver, askToRemove } from "./roomQuestions";
+import type { MemberInfo, RoomHandle, RoomInfo } from "@alcove/client";
 
 const AT_ONCE = 30;
 
 function MemberSheet({
+  room,
   member,
-  actions,
 }: {
+  room: RoomHandle;
   member: MemberInfo;
-  actions: RoomActions;
 }) {
   const close = useCloseDialog();
-  const name = isolate(member.name);
-  const ask = (question: Parameters<typeof askToConfirm>[0]) => () => {
+  const choose = (ask: typeof askToRemove) => () => {
     close();
-    askToConfirm(question);
+    ask(room, member);
   };
   return (
     <Dialog isSheet title={member.name}>
       <LinkRow
         icon="swap-horizontal-outline"
         label="Hand the room over"
-        onPress={ask({
-          title: `Hand the room over to ${name}?`,
-          message:
-            "They take your place as its creator: only they can invite, remove, rename and wipe. The invite link ends. You can't take this back.",
-          action: "Hand over",
-          onConfirm: () => actions.handOver(member.id),
-        })}
+        onPress={choose(askToHandOver)}
       />
       <LinkRow
         isDanger
         icon="person-remove-outline"
         label="Remove from room"
-        onPress={ask({
-          title: `Remove ${name}?`,
-          message:
-            "The room's key changes, so they can read nothing new. They keep what they already have. The invite link ends too.",
-          action: "Remove",
-          isDanger: true,
-          onConfirm: () => actions.removeMember(member.id),
-        })}
+        onPress={choose(askToRemove)}
       />
     </Dialog>
   );
 }
 
-interface Props {
+export function MembersCard({
+  room,
+  info: { members },
+}: {
+  room: RoomHandle;
   info: RoomInfo;
-  actions: RoomActions;
-  mayManage: boolean;
-}
-
-export function MembersCard({ info: { members }, actions, mayManage }: Props) {
+}) {
+  const mayManage = useStore(room.store, (view) => view.can.manageMembers);
   const [shown, setShown] = useState(AT_ONCE);
   return (
     <Card
@@ -96,7 +84,7 @@ export function MembersCard({ info: { members }, actions, mayManage }: Props) {
               icon="ellipsis-horizontal"
               label={`Manage ${member.name}`}
               onPress={() =>
-                openDialog(<MemberSheet member={member} actions={actions} />)
+                openDialog(<MemberSheet member={member} room={room} />)
               }
             />
           )}

@@ -1,8 +1,7 @@
-import { hostOf } from "@alcove/protocol";
+import { hostOf, Refusal } from "@alcove/protocol";
 import { Redirect } from "expo-router";
-import { useEffect } from "react";
 import { Banner, Card } from "../../components/layout";
-import { toast, toastFailure } from "../../components/overlays";
+import { toastFailure } from "../../components/overlays";
 import { Choices, LinkRow, SwitchRow } from "../../components/rows";
 import { goBack, Header, Screen, Scroller } from "../../components/Screen";
 import { askForText, askToConfirm } from "../../dialogs/prompts";
@@ -14,8 +13,10 @@ import {
   UserFacingError,
   ERROR_TEXT,
   RETENTION_LABELS,
+  cannotReach,
   roomTitle,
 } from "../../wording";
+import { PendingChanges } from "../room/PendingChanges";
 import { InviteSheet } from "../rooms/InviteSheet";
 import {
   NICKNAME_FIELD,
@@ -24,18 +25,19 @@ import {
 } from "../rooms/nameFields";
 import { SharedIceCard } from "./IceCards";
 import { MembersCard } from "./MembersCard";
-import type { Room, RoomActions, RoomInfo } from "@alcove/client";
+import { askToWipe } from "./roomQuestions";
+import type { RoomHandle, RoomInfo, RoomListing } from "@alcove/client";
 import type { Retention } from "@alcove/protocol";
 
 const RETENTIONS = Object.entries(RETENTION_LABELS) as [Retention, string][];
 
 interface Props {
-  room: Room;
+  room: RoomHandle;
   info: RoomInfo;
-  actions: RoomActions;
 }
 
-function NamesCard({ room, info, actions }: Props) {
+function NamesCard({ room, info }: Props) {
+  const { can } = useRoom(room);
   const rename = (type: "name" | "nickname") => () => {
     const isRoom = type === "name";
     askForText({
@@ -45,13 +47,13 @@ function NamesCard({ room, info, actions }: Props) {
       onSubmit(value) {
         const problem = (isRoom ? roomNameProblem : nicknameProblem)(value);
         if (problem) throw new UserFacingError(problem);
-        return actions.changeSetting({ type, value });
+        return room.changeSetting({ type, value });
       },
     });
   };
   return (
     <Card title={roomTitle(info)} description={`On ${hostOf(room.server)}`}>
-      {info.isAdmin && (
+      {can.rename && (
         <LinkRow
           icon="create-outline"
           label="Rename room"
@@ -64,7 +66,7 @@ function NamesCard({ room, info, actions }: Props) {
         caption={info.myNickname}
         onPress={rename("nickname")}
       />
-      {info.isAdmin && !info.isPaired && (
+      {can.invite && (
         <LinkRow
           icon="person-add-outline"
           label="Invite people"
@@ -76,7 +78,7 @@ function NamesCard({ room, info, actions }: Props) {
   );
 }
 
-function RetentionCard({ info, actions }: Props) {
+function RetentionCard({ room, info }: Props) {
   const change = (value: Retention) =>
     value !== info.retention &&
     askToConfirm({
@@ -87,7 +89,7 @@ function RetentionCard({ info, actions }: Props) {
       message:
         "This covers everyone's new messages in the room, on the server and on every device. Messages already sent keep their own time.",
       action: "Change",
-      onConfirm: () => actions.changeSetting({ type: "retention", value }),
+      onConfirm: () => room.changeSetting({ type: "retention", value }),
     });
   return (
     <Card
@@ -129,39 +131,40 @@ function ReceiptsCard({ room }: Pick<Props, "room">) {
   );
 }
 
-function Sections({ room }: { room: Room }) {
-  const { membership } = useMessenger();
-  const { info, listing, actions } = useRoom(room);
-  const refusal = listing?.refusal;
-  const props = info && !refusal && { room, info, actions };
-  const mayManage = Boolean(props && info.isAdmin);
-  // Opened by its address, the room has not been read from storage yet.
-  useEffect(() => void room.state().catch(toastFailure), [room]);
+function leaveMessage(
+  server: string,
+  info: RoomInfo | null,
+  listing?: RoomListing,
+) {
+  const isAdmin = info?.isAdmin && !listing?.refusal;
+  const effect =
+    isAdmin && info.members.length === 1
+      ? "You are its last member, so the room and all its history are deleted."
+      : "Its history, and anything not yet sent, goes from your devices. You need a new invite to come back.";
+  if (!listing?.isOffline) return effect;
+  const later =
+    isAdmin && info.members.length > 1
+      ? "If it answers again, the room returns to your list, for you to hand it over."
+      : "It will be told when it answers.";
+  return `${effect}\n\n${cannotReach(server)}. ${later}`;
+}
 
-  const wipe = () =>
-    askToConfirm({
-      title: "Wipe history?",
-      message:
-        "Every message and file goes from the server and from every member's devices, also those that are offline now. The room and its members stay. This can't be undone.",
-      action: "Wipe",
-      isDanger: true,
-      async onConfirm() {
-        await actions.wipe();
-        toast("History wiped");
-      },
-    });
+function Sections({ room }: { room: RoomHandle }) {
+  const { membership } = useMessenger();
+  const { info, can, listing } = useRoom(room);
+  const refusal = listing?.refusal;
+  const props = info && can.changeSettings && { room, info };
+
   const leave = () =>
-    mayManage && (info?.members.length ?? 0) > 1
-      ? toastFailure(new UserFacingError(ERROR_TEXT["hand-over-first"]))
-      : askToConfirm({
+    can.leave
+      ? askToConfirm({
           title: "Leave this room?",
-          message: mayManage
-            ? "You are its last member, so the room and all its history are deleted."
-            : "Its history, and anything not yet sent, goes from your devices. You need a new invite to come back.",
+          message: leaveMessage(room.server, info, listing),
           action: "Leave",
           isDanger: true,
           onConfirm: () => membership.leave(room.id),
-        });
+        })
+      : toastFailure(new Refusal("hand-over-first"));
 
   return (
     <Scroller maxWidth={width.settings}>
@@ -171,9 +174,10 @@ function Sections({ room }: { room: Room }) {
       {!info && !refusal && (
         <Banner
           icon="cloud-download-outline"
-          text="This room's settings appear once its server has been reached."
+          text={`This room's settings appear once ${hostOf(room.server)} has been reached.`}
         />
       )}
+      <PendingChanges room={room} />
       {props && props.info.isKeyChangePending && (
         <Banner
           icon="key-outline"
@@ -181,19 +185,17 @@ function Sections({ room }: { room: Room }) {
         />
       )}
       {props && <NamesCard {...props} />}
-      {info && (
-        <MembersCard info={info} actions={actions} mayManage={mayManage} />
-      )}
+      {info && <MembersCard room={room} info={info} />}
       {props && <RetentionCard {...props} />}
       {props && <ReceiptsCard room={room} />}
-      {props && <SharedIceCard shared={props.info.ice} actions={actions} />}
+      {props && <SharedIceCard shared={props.info.ice} room={room} />}
       <Card>
-        {mayManage && (
+        {can.wipe && (
           <LinkRow
             isDanger
             icon="flame-outline"
             label="Wipe history"
-            onPress={wipe}
+            onPress={() => askToWipe(room)}
           />
         )}
         <LinkRow

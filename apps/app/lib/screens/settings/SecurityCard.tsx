@@ -6,6 +6,7 @@ import { askToConfirm } from "../../dialogs/prompts";
 import { openDialog } from "../../dialogs/stack";
 import { account, useAccount, useMessenger } from "../../state/account";
 import { useDevice } from "../../state/device";
+import { ports } from "../../state/ports";
 import { count } from "../../wording";
 import { ChangePin, CheckPhrase, ShowPhrase } from "./securityDialogs";
 import type { Messenger } from "@alcove/client";
@@ -14,7 +15,7 @@ async function offerRemoval(messenger: Messenger) {
   const unsent = await messenger.countUnsent();
   const warnings = [
     unsent > 0 && `${count(unsent, "unsent item")} will be lost.`,
-    messenger.keeper.status.state !== "current" &&
+    messenger.store.getState().backup.state !== "current" &&
       "Your backup isn't up to date, so recent rooms and settings may not come back.",
     "Everything on this device is erased. You stay in your rooms, and only your 24 words and your server's address bring them back.",
   ];
@@ -35,7 +36,7 @@ export function SecurityCard() {
   const biometricEnabled = useAccount((view) => view.biometricEnabled);
   const [hasBiometrics, setHasBiometrics] = useState(false);
   useEffect(
-    () => void account.ports.biometrics.isAvailable().then(setHasBiometrics),
+    () => void ports.biometrics.isAvailable().then(setHasBiometrics),
     [],
   );
   return (

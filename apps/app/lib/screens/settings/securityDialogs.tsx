@@ -20,7 +20,7 @@ import {
   usePhraseFields,
 } from "../onboarding/PhraseFields";
 import { InvalidPhrase } from "../onboarding/Restore";
-import type { OpenVault } from "@alcove/client";
+import type { PinProof } from "@alcove/client";
 
 const Lead = ({ children }: { children: string }) => (
   <Text variant="small" tone="secondary" centred>
@@ -31,10 +31,10 @@ const Lead = ({ children }: { children: string }) => (
 export function ChangePin() {
   const close = useCloseDialog();
   const task = useTask();
-  const [proof, setProof] = useState<OpenVault | null>(null);
+  const [proof, setProof] = useState<PinProof | null>(null);
   const entry = useNewPin((pin) =>
     task.run(async () => {
-      if (proof) await account.changePin(proof, pin);
+      await proof?.changePin(pin);
       close();
       toast("PIN changed");
     }),
@@ -83,7 +83,9 @@ export function ShowPhrase() {
         <>
           <Lead>Enter your PIN to see your 24 words</Lead>
           <PinCheck
-            check={async (pin) => setWords(await account.revealPhrase(pin))}
+            check={async (pin) =>
+              setWords((await account.verifyPin(pin)).phrase())
+            }
           />
         </>
       )}

@@ -13,13 +13,14 @@ import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
 import { host } from "../../platform/host";
 import { useMessenger } from "../../state/account";
+import { ports } from "../../state/ports";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { useTask } from "../../state/useTask";
 import { radius, size, space, themedStyles, width } from "../../theme";
 import { ERROR_TEXT, roomTitle } from "../../wording";
 import { ParticipantTile } from "./ParticipantTile";
 import type { IconName } from "../../components/Icon";
-import type { Room } from "@alcove/client";
+import type { RoomHandle } from "@alcove/client";
 
 const ADDRESSES =
   "Audio is end-to-end encrypted. People in a call can see each other's network address.";
@@ -56,7 +57,7 @@ function Control({ icon, isOn, isDanger, ...tap }: ControlProps) {
 
 function InCall() {
   const styles = useStyles();
-  const { voice, ports } = useMessenger();
+  const { voice } = useMessenger();
   const { participants, isMuted, isSoundOff, isListenOnly, output } = useStore(
     voice.store,
   );
@@ -130,7 +131,7 @@ function InCall() {
   );
 }
 
-function Lobby({ room, callers }: { room: Room; callers: number }) {
+function Lobby({ room, callers }: { room: RoomHandle; callers: number }) {
   const { voice } = useMessenger();
   const ended = useStore(voice.store, (view) =>
     view.ended?.roomId === room.id ? view.ended.cause : null,
@@ -139,7 +140,7 @@ function Lobby({ room, callers }: { room: Room; callers: number }) {
   const [isDenied, setIsDenied] = useState(false);
   const join = (isListenOnly: boolean) =>
     task.run(async () =>
-      setIsDenied(!(await voice.join(room, { isListenOnly }))),
+      setIsDenied(!(await voice.join(room.id, { isListenOnly }))),
     );
   const howToAllow = host.isBrowser
     ? "Allow it for this site from the icon in the address bar, or just listen."
@@ -183,7 +184,7 @@ function Lobby({ room, callers }: { room: Room; callers: number }) {
   );
 }
 
-function VoiceRoom({ room }: { room: Room }) {
+function VoiceRoom({ room }: { room: RoomHandle }) {
   const { listing } = useRoom(room);
   const isInCall = useStore(
     useMessenger().voice.store,

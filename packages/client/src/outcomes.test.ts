@@ -1,0 +1,196 @@
+// An action ends done, failed with nothing left behind, or visibly pending.
+import { Device, TestServer, poll, until, World } from "@alcove/testkit";
+
+let world, roomId, ann, bo, cy;
+beforeEach(async () => {
+  world = await new World().start();
+  ({
+    roomId,
+    people: [ann, bo, cy],
+  } = await world.group("Ann", "Bo", "Cy"));
+});
+afterEach(() => world.dispose());
+
+const sees = (device, texts) => poll(() => device.texts(roomId)).toEqual(texts);
+const idOf = (device) => device.info(roomId).members.find((it) => it.isMe).id;
+const names = (device) => device.info(roomId).members.map((it) => it.name);
+
+async function twinOf(device) {
+  await device.backedUp();
+  const twin = await world.person(device.words);
+  await twin.settled(roomId);
+  return twin;
+}
+
+test("a wipe whose write fails does not go ahead later", async () => {
+  await ann.say(roomId, "keep me");
+  await ann.backedUp();
+  ann.storage.beforeWrite = () => {
+    throw new Error("disk full");
+  };
+  await expect(ann.in(roomId).wipe()).rejects.toThrow("device-storage");
+  ann.storage.beforeWrite = () => {};
+  await ann.say(roomId, "later");
+  await sees(bo, ["keep me", "later"]);
+});
+
+test.each(["wipe", "handOver"])(
+  "a %s that is cancelled on a stalled link never runs",
+  async (action) => {
+    await ann.say(roomId, "before");
+    const heard = ann.wire.sent.length;
+    ann.wire.outgoing = () => "drop";
+    ann.wire.isOffline = true;
+    const cancel = new AbortController();
+    const room = ann.in(roomId);
+    const outcome = (
+      action === "wipe"
+        ? room.wipe(cancel.signal)
+        : room.handOver(idOf(bo), cancel.signal)
+    ).catch((error) => error.code);
+    await until(() => ann.wire.sent.length > heard);
+    cancel.abort();
+    await bo.say(roomId, "meanwhile");
+    ann.wire.outgoing = () => "pass";
+    await ann.restart();
+    ann.setOffline(false);
+    await ann.say(roomId, "back");
+    await sees(bo, ["before", "meanwhile", "back"]);
+    expect(ann.info(roomId).isAdmin).toBe(true);
+    expect(await outcome).toBe("cancelled");
+  },
+);
+
+test("a removal fails if my other device hands the room over first", async () => {
+  const twin = await twinOf(ann);
+  const held = [];
+  ann.wire.incoming = (event) =>
+    event.type === "message" ? (held.push(event), []) : [event];
+  await twin.in(roomId).handOver(idOf(bo));
+  await until(() => held.length > 0);
+  const removal = ann.in(roomId).removeMember(idOf(cy));
+  removal.catch(() => {});
+  await until(() => ann.wire.sent.at(-1).type === "send");
+  ann.wire.incoming = (event) => [event];
+  ann.wire.inject(...held);
+  await expect(removal).rejects.toThrow("not-admin");
+  expect(names(ann)).toEqual(["Ann", "Bo", "Cy"]);
+});
+
+test("a reply written offline goes out without its quote after a wipe", async () => {
+  const question = await ann.say(roomId, "question");
+  await sees(bo, ["question"]);
+  bo.setOffline(true);
+  await bo.in(roomId).sendText("answer", question);
+  await ann.in(roomId).wipe();
+  bo.setOffline(false);
+  await poll(() => ann.messages(roomId)).toMatchObject([
+    { text: "answer", quote: null },
+  ]);
+});
+
+test("a message that was on its way during a wipe waits for Retry", async () => {
+  bo.wire.outgoing = ({ type }) => (type === "send" ? "drop" : "pass");
+  const id = await bo.in(roomId).sendText("in the air");
+  await until(() => bo.wire.sent.at(-1).type === "send");
+  bo.setOffline(true);
+  await ann.in(roomId).wipe();
+  bo.wire.outgoing = () => "pass";
+  bo.setOffline(false);
+  await poll(() => bo.messages(roomId)).toMatchObject([{ failure: "wiped" }]);
+  expect(await ann.texts(roomId)).toEqual([]);
+  await bo.in(roomId).retry(id);
+  await sees(ann, ["in the air"]);
+});
+
+test("a server with no space is refused, and the old one stays", async () => {
+  const full = await new TestServer({
+    limits: { maxTotalMb: 0.001 },
+  }).start();
+  try {
+    await expect(ann.messenger.changeServer(full.url)).rejects.toThrow(
+      "server-full",
+    );
+    await ann.restart();
+    await ann.backedUp();
+    expect(ann.view.preferences.server).toBe(world.server.url);
+  } finally {
+    await full.dispose();
+  }
+});
+
+describe("a room whose server is gone can be left", () => {
+  test("by its creator, and comes back if the server wants a hand-over", async () => {
+    await world.server.kill();
+    await until(() => ann.view.reach[world.server.url] === "offline");
+    await ann.messenger.membership.leave(roomId);
+    await ann.restart();
+    expect(ann.view.rooms).toEqual([]);
+    await world.server.start();
+    await ann.settled(roomId);
+    expect(ann.info(roomId).isAdmin).toBe(true);
+  });
+
+  test("before it was ever founded", async () => {
+    const lost = await world.adopt(new Device("http://127.0.0.1:1")).setUp();
+    const { membership } = lost.messenger;
+    await membership.leave(
+      await membership.create({ kind: "group", name: "Typo", nickname: "Di" }),
+    );
+    await lost.restart();
+    expect(lost.view.rooms).toEqual([]);
+  });
+
+  test("on a restored device that never reached it, and the server hears later", async () => {
+    await cy.backedUp();
+    await cy.account.close();
+    const restored = world.adopt();
+    restored.wire.outgoing = () => "drop";
+    await restored.setUp(cy.words);
+    await restored.messenger.membership.leave(roomId);
+    expect(restored.view.rooms).toEqual([]);
+    restored.wire.outgoing = () => "pass";
+    restored.wire.cut();
+    await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+  });
+});
+
+test.each(["other", "restored"])(
+  "a leave that was lost with its device is sent by the %s one",
+  async (which) => {
+    const twin = which === "other" && (await twinOf(cy));
+    cy.wire.outgoing = () => "drop";
+    await cy.messenger.membership.leave(roomId);
+    await cy.backedUp();
+    await cy.account.close();
+    await (twin || (await world.person(cy.words))).backedUp();
+    await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+  },
+);
+
+test("a message marked as not sent waits for Retry after a rejoin", async () => {
+  cy.setOffline(true);
+  const id = await cy.in(roomId).sendText("second thoughts");
+  await ann.in(roomId).removeMember(idOf(cy));
+  cy.setOffline(false);
+  await until(async () => (await cy.messages(roomId))[0].tick === "failed");
+  await ann.in(roomId).makeInvite();
+  await cy.messenger.membership.join(ann.invite(roomId), "Cy");
+  await cy.in(roomId).sendText("hello again");
+  await sees(ann, ["hello again"]);
+  await cy.in(roomId).retry(id);
+  await sees(ann, ["hello again", "second thoughts"]);
+});
+
+test("the right PIN on a disk that fails names the cause, and is no wrong try", async () => {
+  await ann.relaunch();
+  ann.storage.beforeWrite = () => {
+    throw new Error("disk full");
+  };
+  for (let tries = 0; tries < 6; tries++)
+    await expect(ann.account.unlock("314159")).rejects.toThrow(
+      "device-storage",
+    );
+  ann.storage.beforeWrite = () => {};
+  await ann.account.unlock("314159");
+});

@@ -1,0 +1,172 @@
+// A relation changes an earlier message: a reaction, or a delete. `apply` says
+// how, for all of them. What the log holds goes through it once, into the
+// history. What my outbox holds goes through it whenever a message is shown, so
+// that taking it out of the outbox undoes it.
+import {
+  envelopeId,
+  isMessage,
+  isRelation,
+  LIMITS,
+  outranks,
+  reactionKey,
+} from "@alcove/protocol";
+import { scheduleExpiry } from "../store/expiry";
+import { isInLog } from "../store/model";
+import { believableTime } from "../store/state";
+import { storeMessage } from "./messages";
+import type { ErrorCode } from "../../errors";
+import type {
+  LocalRef,
+  Rank,
+  Reaction,
+  RelationBody,
+  StoredMessage,
+} from "../store/model";
+import type { OutboxEntry } from "../store/outbox";
+import type { RoomState } from "../store/state";
+import type { ContentBody, Envelope, OfKind } from "@alcove/protocol";
+
+/** What relations can change. A target that has yet to arrive has no body. */
+interface Content<Body> {
+  body: Body | StoredMessage["body"];
+  reactions: readonly Reaction[];
+}
+
+function apply<Body extends StoredMessage["body"] | undefined>(
+  content: Content<Body>,
+  relation: RelationBody,
+  memberId: string,
+  rank: Rank,
+): Content<Body> {
+  if (content.body?.type === "deleted") return content;
+  switch (relation.type) {
+    case "delete":
+      return { body: { type: "deleted" }, reactions: [] };
+    case "reaction": {
+      const emoji = reactionKey(relation.emoji);
+      const earlier = content.reactions.find(
+        (it) => it.memberId === memberId && it.emoji === emoji,
+      );
+      if (!emoji || (earlier && !outranks(rank, earlier.rank))) return content;
+      const others = content.reactions.filter((it) => it !== earlier);
+      const reaction = { memberId, emoji, on: relation.on, rank };
+      return { ...content, reactions: [...others, reaction] };
+    }
+  }
+}
+
+/** Applies a verified relation from the log, which may come before its target. */
+export async function takeRelation(
+  state: RoomState,
+  seq: number,
+  envelope: Envelope,
+  relation: OfKind<ContentBody, "relation">,
+): Promise<void> {
+  const { history, ledger, summary, me, ports } = state;
+  const { target } = relation;
+  const { senderMemberId: senderId, epoch, after } = envelope;
+  const start = ledger.firstReadableEpoch?.seq ?? Infinity;
+  if (target.seq >= seq || target.seq <= start) return;
+  const { entry: message, reactions } = await history.find(target);
+  const before = { body: message?.body, reactions };
+  const now = apply(before, relation, senderId, [epoch, after ?? 0, seq]);
+  if (now === before) return;
+
+  if (relation.type === "reaction") {
+    const deadline = message ? null : scheduleExpiry(state, envelope);
+    await history.setReactions(target, now.reactions, deadline);
+    const at = believableTime(state, envelope.sentAt);
+    if (relation.on && senderId !== me.id && message?.senderId === me.id)
+      summary.noteReactionToMine(target, seq, at);
+    return;
+  }
+  // An id is a hash of its sender, so this holds even if we never saw it.
+  const { salt, sentAt } = relation;
+  const id = envelopeId(ports.crypto, state.id, senderId, salt);
+  if (id !== target.id || !now.body) return;
+  await history.seen.add(id);
+  await storeMessage(state, {
+    kind: "message",
+    ...target,
+    senderId,
+    salt,
+    sentAt: believableTime(state, sentAt),
+    expiresAt: envelope.expiresAt,
+    deadline: scheduleExpiry(state, envelope),
+    body: now.body,
+  });
+}
+
+/** A message as it is shown: from the log or the outbox, with my queued relations. */
+export interface LocalMessage
+  extends LocalRef, Omit<StoredMessage, keyof LocalRef | "kind"> {
+  reactions: readonly Reaction[];
+  /** What the outbox holds of it: the message itself, and my relations to it. */
+  unsent: {
+    part: "message" | RelationBody["type"];
+    failure: ErrorCode | null;
+  }[];
+}
+
+/** Mine outrank all that the log holds, and each other in the outbox's order. */
+const QUEUED_EPOCH = Infinity;
+
+export const isQueuedReaction = ({ rank }: Reaction) =>
+  rank[0] === QUEUED_EPOCH;
+
+export function withUnsent(
+  { outbox, me }: RoomState,
+  message: Omit<LocalMessage, "reactions" | "unsent">,
+  reactions: readonly Reaction[],
+): LocalMessage {
+  let content = { body: message.body, reactions };
+  const unsent: LocalMessage["unsent"] = [];
+  outbox.value.forEach(({ id, body, failure }, index) => {
+    if (id === message.id) unsent.push({ part: "message", failure });
+    if (!isRelation(body) || body.target.id !== message.id) return;
+    unsent.push({ part: body.type, failure });
+    if (!failure)
+      content = apply(content, body, me.id, [QUEUED_EPOCH, 0, index]);
+  });
+  return { ...message, ...content, unsent };
+}
+
+/** Undefined unless the entry is a message that is still to be sent. */
+export function queuedMessage(
+  state: RoomState,
+  { id, salt, body, queuedAt, stage }: OutboxEntry,
+): LocalMessage | undefined {
+  if (stage === "withdrawn" || !isMessage(body)) return;
+  const times = { sentAt: queuedAt, expiresAt: null, deadline: null };
+  const senderId = state.me.id;
+  return withUnsent(
+    state,
+    { id, seq: "queued", senderId, salt, body, ...times },
+    [],
+  );
+}
+
+export async function findMessage(
+  state: RoomState,
+  ref: LocalRef,
+): Promise<LocalMessage | undefined> {
+  if (isInLog(ref)) {
+    const { entry, reactions } = await state.history.find(ref);
+    return entry && withUnsent(state, entry, reactions);
+  }
+  const entry = state.outbox.find(ref.id);
+  return entry && queuedMessage(state, entry);
+}
+
+/** The reactions that count, oldest first. */
+export function standingReactions({ reactions }: LocalMessage): Reaction[] {
+  const counts = new Map<string, number>();
+  return reactions
+    .filter(({ on }) => on)
+    .sort((a, b) => (outranks(a.rank, b.rank) ? 1 : -1))
+    .filter(({ memberId }) => {
+      const count = (counts.get(memberId) ?? 0) + 1;
+      counts.set(memberId, count);
+      return count <= LIMITS.reactionsPerPerson;
+    });
+}

@@ -1,0 +1,23 @@
+import { isSetting, sanitizeLine } from "@alcove/protocol";
+import type { RoomState } from "../store/state";
+
+/** The room's settings as they are shown: the log's, with my queued changes on top. */
+export function shownSettings({ ledger, outbox, me }: RoomState) {
+  const { settings, people } = ledger.value;
+  const shown = { ...settings, nickname: people[me.id]?.nickname ?? "" };
+  for (const { body, failure } of outbox.value)
+    if (isSetting(body) && !failure)
+      Object.assign(shown, { [body.type]: body.value });
+  return shown;
+}
+
+/** The other person of a one-to-one, once there has been one. */
+export function partnerOf({ ledger, me }: RoomState): string | undefined {
+  const { governance, people } = ledger.value;
+  if (governance?.kind !== "direct") return;
+  return Object.keys(people).find((id) => id !== me.id);
+}
+
+export const titleOf = (state: RoomState) =>
+  sanitizeLine(shownSettings(state).name) ||
+  (state.ledger.names[partnerOf(state) ?? ""] ?? "");

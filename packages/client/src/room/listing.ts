@@ -1,0 +1,69 @@
+import { findPreview } from "./ingest/preview";
+import { titleOf } from "./ingest/settings";
+import { isExpired } from "./store/state";
+import { hasUnreadToFetch } from "./store/summary";
+import type { ErrorCode } from "../errors";
+import type { RoomStore } from "./store/roomStore";
+import type { RoomState } from "./store/state";
+import type { Preview } from "./store/summary";
+import type { RoomKind } from "@alcove/protocol";
+
+/** One row of the room list. */
+export interface RoomListing {
+  id: string;
+  server: string;
+  kind: RoomKind;
+  /** Empty for a one-to-one that nobody has joined. */
+  title: string;
+  preview: Preview | null;
+  unread: number;
+  /** More may be among the history that has yet to be fetched. */
+  isUnreadPartial: boolean;
+  activityAt: number;
+  /** Why the room is read-only. */
+  refusal: ErrorCode | null;
+  /** How many people are in voice. */
+  callers: number;
+  /** Its server cannot be reached. */
+  isOffline: boolean;
+  isEntering: boolean;
+  isRestoring: boolean;
+}
+
+/** Copies into the summary what the list shows, so that it needs nothing else. */
+export async function summarize(state: RoomState): Promise<void> {
+  const { summary, ledger } = state;
+  const kind = ledger.value.governance?.kind;
+  if (kind && ledger.firstReadableEpoch) summary.setTitle(kind, titleOf(state));
+  summary.setPreview(await findPreview(state));
+}
+
+export function listingOf(
+  { context, summary }: RoomStore,
+  callers: number,
+): RoomListing {
+  const { kind, title, preview, unread, activityAt, refusal, ...progress } =
+    summary.saved;
+  const isEntering = progress.entrance !== null;
+  const isOffline = context.reach() === "offline";
+  const isHidden =
+    preview &&
+    isExpired(context, { ...preview, deadline: progress.nextDeadline });
+  return {
+    id: context.id,
+    server: context.server,
+    kind,
+    title: title ?? context.backupEntry()?.title.text ?? "",
+    preview: isHidden ? null : preview,
+    unread,
+    isUnreadPartial: hasUnreadToFetch(summary.saved),
+    activityAt,
+    refusal,
+    callers,
+    isOffline,
+    isEntering,
+    isRestoring:
+      !(refusal || isEntering || isOffline) &&
+      (progress.cursor === 0 || progress.backfill > 0),
+  };
+}

@@ -1,0 +1,223 @@
+// Sends what a live room owes its server, one record at a time: first an epoch,
+// so that no message reaches someone who has left, then the outbox in order,
+// then the read receipt. A body is sealed only when its turn comes, so it goes
+// under the newest key, and keeps its id however often it is sent.
+import { hasFile, isRefusal } from "@alcove/protocol";
+import { failureOf } from "../../net/rest";
+import { Alarm, coalesce, retryDelay, waitAsked } from "../../scheduling";
+import { takeOwn } from "../ingest/own";
+import { takeEnvelope } from "../ingest/verify";
+import { sealNext, sealNow } from "./seal";
+import type { SocketSession } from "../../net/socketSession";
+import type { RoomStore } from "../store/roomStore";
+import type { RoomState } from "../store/state";
+import type { AdminQueue, EpochTurn } from "./adminQueue";
+import type { Uploads } from "./uploads";
+import type { Refusal, RefusalCode } from "@alcove/protocol";
+
+const MOST_REFUSALS = 6;
+const MAY_PASS: RefusalCode[] = ["busy", "storage", "unaccounted", "slow-down"];
+
+/** The room's place on one socket. */
+interface Session {
+  readonly socket: SocketSession;
+  readonly isLive: boolean;
+  /** Applies what has arrived, and `then`, in one transaction. */
+  drain(then: (state: RoomState) => Promise<void> | void): Promise<void>;
+  fail(error: unknown): unknown;
+}
+
+export class SendQueue {
+  private isPaused = false;
+  private refusals = 0;
+  private lostBlobs = 0;
+  private receiptDueAt = 0;
+  /** A wipe's answer comes over HTTP, and can overtake the socket. */
+  private ackedEpoch = 0;
+  private readonly resume: Alarm;
+  private readonly receiptAlarm: Alarm;
+
+  constructor(
+    private readonly store: RoomStore,
+    private readonly session: Session,
+    private readonly admin: AdminQueue,
+    private readonly uploads: Uploads,
+  ) {
+    const { ports } = store.context;
+    this.receiptAlarm = new Alarm(ports, () => void this.flush());
+    this.resume = new Alarm(ports, () => {
+      this.isPaused = false;
+      void this.flush();
+    });
+  }
+
+  readonly flush = coalesce(async () => {
+    try {
+      const state = await this.store.state();
+      let isBusy = true;
+      while (isBusy && this.maySend(state))
+        isBusy =
+          (await this.sendEpoch(state)) ||
+          (await this.sendQueued(state)) ||
+          (await this.sendReceipt(state));
+    } catch (error) {
+      this.session.fail(error);
+    }
+  });
+
+  stop(): void {
+    this.resume.stop();
+    this.receiptAlarm.stop();
+  }
+
+  private maySend({ summary, ledger }: RoomState): boolean {
+    return (
+      this.session.isLive &&
+      !this.isPaused &&
+      !summary.value.refusal &&
+      (ledger.value.governance?.number ?? 0) >= this.ackedEpoch
+    );
+  }
+
+  private async sendEpoch(state: RoomState): Promise<boolean> {
+    const { store, session, admin } = this;
+    if (!admin.isDue(state)) return false;
+    const turn = await store.transact(() => admin.next(state));
+    if (!turn) return false;
+    const { record, attempt } = turn;
+    const { governance } = state.ledger.value;
+    if (attempt?.over.signal.aborted) {
+      await store.transact(() => admin.withdraw(state, turn));
+      return true;
+    }
+    if (attempt) attempt.stage = "sent";
+    const outcome = await this.transmit(() => this.deliverEpoch(state, turn));
+    if (outcome === "acked") this.ackedEpoch = record.fields.number;
+    else if (outcome !== "unanswered")
+      await session.drain(() => {
+        const hasNews = state.ledger.value.governance !== governance;
+        const isFinal = !hasNews && !this.mayRetry(outcome, "stale-epoch");
+        admin.withdraw(state, turn, isFinal ? outcome : undefined);
+        if (isFinal) this.pause();
+      });
+    return true;
+  }
+
+  private async deliverEpoch(
+    { id, me, rest }: RoomState,
+    { record: { bytes, fields }, attempt }: EpochTurn,
+  ): Promise<"acked" | "unanswered"> {
+    if (!attempt || !fields.wipe) {
+      await this.session.socket.askOnce({ type: "send", record: bytes });
+      return "acked";
+    }
+    try {
+      const path = `/rooms/${id}`;
+      const { signal } = attempt.over;
+      const answer = await rest().signed(me, "DELETE", path, bytes, signal);
+      if (answer.status !== 200) throw failureOf(answer);
+      return "acked";
+    } catch (error) {
+      if (isRefusal(error)) throw error;
+      attempt.failure = error as Error;
+      return "unanswered";
+    }
+  }
+
+  private async sendQueued(state: RoomState): Promise<boolean> {
+    const { store, session } = this;
+    const { outbox, summary, ledger } = state;
+    if (outbox.value.every((it) => it.failure && it.stage !== "withdrawn"))
+      return false;
+    const record = await store.transact(sealNext, { notify: false });
+    if (!record) {
+      await store.read(() => {
+        if (outbox.next) this.uploads.start(outbox.next, session.socket.ended);
+      });
+      return false;
+    }
+    const { fields } = record;
+    const outcome = await this.send(record.bytes);
+    await session.drain(async () => {
+      if (isRefusal(outcome)) {
+        const hasRotated = ledger.value.governance?.number !== fields.epoch;
+        if (!hasRotated && !this.mayRetry(outcome))
+          this.markRefused(state, fields.id, outcome);
+        return;
+      }
+      const { seq } = outcome;
+      if (fields.class === "content")
+        await takeEnvelope(state, { seq, record });
+      takeOwn(state, seq, fields);
+      summary.advanceCursor(seq);
+    });
+    return true;
+  }
+
+  private markRefused({ outbox }: RoomState, id: string, { code }: Refusal) {
+    const body = outbox.find(id)?.body;
+    const isBlobLost = body && hasFile(body) && code === "unknown-blob";
+    if (isBlobLost && ++this.lostBlobs <= MOST_REFUSALS)
+      outbox.markBlobLost(id);
+    else outbox.fail(code, (entry) => entry.id === id);
+  }
+
+  private async sendReceipt(state: RoomState): Promise<boolean> {
+    const { ports, summary } = state;
+    const { receipt } = summary.saved;
+    if (!receipt?.isOwed || !state.sharesReceipts()) return false;
+    const wait = this.receiptDueAt - ports.clock.elapsed();
+    if (wait > 0) {
+      this.receiptAlarm.within(wait);
+      return false;
+    }
+    const { readUpTo } = receipt;
+    const salt = ports.crypto.random(16);
+    const record = sealNow(state, { type: "receipt", readUpTo }, salt);
+    if (!record) return false;
+    this.receiptDueAt = ports.clock.elapsed() + ports.pace.receiptBatchMs;
+    if (isRefusal(await this.send(record.bytes))) return true;
+    await this.store.transact(
+      () => {
+        if (summary.value.receipt?.readUpTo.seq === readUpTo.seq)
+          summary.setReceipt(readUpTo, false);
+      },
+      { notify: false },
+    );
+    return true;
+  }
+
+  private send(record: Uint8Array) {
+    return this.transmit(() =>
+      this.session.socket.ask({ type: "send", record }),
+    );
+  }
+
+  /** The answer, or the refusal. Throws if the link or the room is lost. */
+  private async transmit<T>(deliver: () => Promise<T>): Promise<T | Refusal> {
+    try {
+      const answer = await deliver();
+      this.refusals = 0;
+      return answer;
+    } catch (error) {
+      if (!isRefusal(error) || isRefusal(error, "not-member", "unknown-room"))
+        throw error;
+      return error;
+    }
+  }
+
+  /** Waits out a refusal that may pass, up to a point. */
+  private mayRetry(refusal: Refusal, ...also: RefusalCode[]): boolean {
+    const mayPass = isRefusal(refusal, ...MAY_PASS, ...also);
+    if (mayPass && ++this.refusals <= MOST_REFUSALS)
+      this.pause(waitAsked(refusal));
+    else this.refusals = 0;
+    return this.isPaused;
+  }
+
+  private pause(askedMs = 0): void {
+    const { ports } = this.store.context;
+    this.isPaused = true;
+    this.resume.within(askedMs || retryDelay(ports, this.refusals));
+  }
+}

@@ -1,0 +1,205 @@
+import {
+  keySchema,
+  messageRefSchema,
+  randomKey,
+  toHex,
+} from "@alcove/protocol";
+import { deepEqual } from "fast-equals";
+import { z } from "zod";
+import { fileNameOf } from "./fileNames";
+import type { HistoryKey, SealedStore } from "../../store/sealedStore";
+import type { StoredValue } from "../../store/storedValue";
+import type { RoomContext } from "../context";
+import type { LocalAttachment, StoredEntry, StoredMessage } from "./model";
+import type {
+  Bytes,
+  InviteSecret,
+  MessageRef,
+  Primitives,
+  RefusalCode,
+  RoomKind,
+} from "@alcove/protocol";
+
+export interface Preview {
+  /** Null for this identity. */
+  author: string | null;
+  type: StoredMessage["body"]["type"];
+  text: string;
+  /** Set when the news is a reaction to the message, which is then mine. */
+  emoji?: string;
+  expiresAt: number | null;
+}
+
+/** How this identity means to get into a room whose server has yet to agree. */
+export type PendingJoin =
+  | { by: "founding"; record: Bytes }
+  | { by: "invite"; secret: InviteSecret; nickname: string }
+  | { by: "memory" };
+
+const orNull = <T>(schema: z.ZodType<T>) => schema.nullable().default(null);
+const count = z.number().default(0);
+const names = z.array(z.string()).default([]);
+
+/** What a wipe begins afresh. */
+const sinceWipe = z.object({
+  history: z.object({ id: z.string(), key: keySchema<HistoryKey>() }),
+  /** Content up to this `seq` has yet to be fetched; 0 once all is here. */
+  backfill: count,
+  latest: orNull(messageRefSchema),
+  latestReaction: orNull(z.object({ target: messageRefSchema, seq: count })),
+  preview: orNull(z.custom<Preview>()),
+  nextDeadline: orNull(z.number()),
+  unread: count,
+  read: orNull(messageRefSchema),
+  /** The marker that the room should know, and whether the server has it. */
+  receipt: orNull(
+    z.object({ readUpTo: messageRefSchema, isOwed: z.boolean() }),
+  ),
+});
+
+const schema = sinceWipe.extend({
+  /** Shelves of wiped history that have yet to be destroyed. */
+  discarded: names,
+  /** The same for the files of erased messages. */
+  discardedFiles: names,
+  entrance: orNull(z.custom<PendingJoin>()),
+  /** Why the room is read-only. */
+  refusal: orNull(z.custom<RefusalCode>()),
+  title: orNull(z.string()),
+  kind: z.custom<RoomKind>().default("group"),
+  cursor: count,
+  controlCursor: count,
+  activityAt: count,
+});
+
+type Fields = z.infer<typeof schema>;
+
+const newHistory = (crypto: Primitives) => ({
+  history: { id: toHex(crypto.random(16)), key: randomKey<HistoryKey>(crypto) },
+});
+
+/** Whether history that has yet to be fetched may hold unread messages. */
+export const hasUnreadToFetch = ({ backfill, read }: Readonly<Fields>) =>
+  backfill > (read?.seq ?? 0);
+
+/** All that the room list and a reconnect need, in one small value. */
+export class Summary {
+  static async open({ id, ports }: RoomContext, store: SealedStore) {
+    const initial = () => newHistory(ports.crypto);
+    return new Summary(await store.load(`${id}/summary`, { schema }, initial));
+  }
+
+  private constructor(private readonly stored: StoredValue<Fields>) {}
+
+  get value() {
+    return this.stored.value;
+  }
+
+  get saved() {
+    return this.stored.saved;
+  }
+
+  /** It holds the history's key, so it is never saved later than the history. */
+  saveWithHistory(): void {
+    this.stored.edit();
+  }
+
+  remove(): void {
+    this.stored.remove();
+  }
+
+  setPendingJoin(entrance: PendingJoin | null): void {
+    this.update({ entrance });
+  }
+
+  setRefusal(refusal: RefusalCode | null): void {
+    this.update({ refusal });
+  }
+
+  setTitle(kind: RoomKind, title: string): void {
+    this.update({ kind, title });
+  }
+
+  setPreview(preview: Preview | null): void {
+    this.update({ preview });
+  }
+
+  /** A room that is new here follows the log from `head`, and fetches the rest later. */
+  startAt(head: number): void {
+    if (this.value.cursor === 0) this.update({ cursor: head, backfill: head });
+  }
+
+  advanceCursor(seq: number): void {
+    if (seq > this.value.cursor) this.stored.edit().cursor = seq;
+  }
+
+  advanceControlCursor(seq: number): void {
+    this.stored.edit().controlCursor = seq;
+  }
+
+  setBackfill(backfill: number): void {
+    this.update({ backfill });
+  }
+
+  noteActivity(at: number): void {
+    if (at > this.value.activityAt) this.stored.edit().activityAt = at;
+  }
+
+  noteDeadline(deadline: number): void {
+    if (deadline < (this.value.nextDeadline ?? Infinity))
+      this.stored.edit().nextDeadline = deadline;
+  }
+
+  /** `unreadChange` is what storing the message did to the number of unread. */
+  noteMessage({ id, seq, sentAt }: StoredEntry, unreadChange: number): void {
+    const fields = this.stored.edit();
+    fields.unread += unreadChange;
+    if (seq > (fields.latest?.seq ?? 0)) fields.latest = { id, seq };
+    this.noteActivity(sentAt);
+  }
+
+  noteReactionToMine(target: MessageRef, seq: number, at: number): void {
+    if (seq <= (this.value.latestReaction?.seq ?? 0)) return;
+    this.update({ latestReaction: { target, seq } });
+    this.noteActivity(at);
+  }
+
+  noteExpiry(left: Pick<Fields, "unread" | "latest" | "nextDeadline">): void {
+    this.update(left);
+  }
+
+  setRead(read: MessageRef, unread: number): void {
+    this.update({ read, unread });
+  }
+
+  setReceipt(readUpTo: MessageRef, isOwed: boolean): void {
+    this.update({ receipt: { readUpTo, isOwed } });
+  }
+
+  /** The file goes once the erasure of its message is saved. */
+  discardFile(attachment: LocalAttachment | null): void {
+    if (attachment)
+      this.stored.edit().discardedFiles.push(fileNameOf(attachment));
+  }
+
+  /** For the wipe at `seq`. The old history goes once that is saved. */
+  startNewHistory(crypto: Primitives, seq: number): void {
+    const { discarded, history, cursor } = this.value;
+    this.update({
+      ...sinceWipe.parse(newHistory(crypto)),
+      discarded: [...discarded, history.id],
+    });
+    if (cursor > 0) this.advanceCursor(seq);
+  }
+
+  forgetDiscarded(): void {
+    this.update({ discarded: [], discardedFiles: [] });
+  }
+
+  private update(changes: Partial<Fields>): void {
+    const isNew = Object.entries(changes).some(
+      ([name, value]) => !deepEqual(value, this.value[name as keyof Fields]),
+    );
+    if (isNew) Object.assign(this.stored.edit(), changes);
+  }
+}

@@ -1,0 +1,175 @@
+import { isRefusal } from "@alcove/protocol";
+import { ClientError, errorCode, storageCode } from "../../errors";
+import { takeEntries } from "../ingest/verify";
+import { setRefusal } from "../store/state";
+import { enterRoom } from "./entry";
+import { Pager } from "./pager";
+import type { SocketSession } from "../../net/socketSession";
+import type { RoomStore } from "../store/roomStore";
+import type { RoomState } from "../store/state";
+import type {
+  Bytes,
+  Caller,
+  LogEntry,
+  RefusalCode,
+  RoomNews,
+} from "@alcove/protocol";
+
+const MAY_PASS: RefusalCode[] = ["busy", "storage", "stale-epoch"];
+
+export interface SessionEvents {
+  /** The server has this identity in the room, whose log ends at `seq`. */
+  joined(seq: number): Promise<void>;
+  signal(from: string, sealed: Bytes): void;
+  /** An unread message has arrived live. */
+  unread(): void;
+  /** It has ended for a cause that may pass. */
+  interrupted(): void;
+}
+
+/** One room on one socket: gets in, catches up, then follows the live log. */
+export class RoomSession {
+  phase: "syncing" | "live" | "ended" = "syncing";
+  /** Who the server says is in voice. */
+  callers: Caller[] = [];
+  readonly pager: Pager;
+  /** Resolves once it is live, with null, or with what ended it before that. */
+  readonly established: Promise<unknown>;
+  private isWatching = false;
+  private readonly inbox: LogEntry[] = [];
+
+  constructor(
+    private readonly store: RoomStore,
+    readonly socket: SocketSession,
+    private readonly events: SessionEvents,
+  ) {
+    this.pager = new Pager(store, this);
+    this.established = this.establish().then(
+      () => null,
+      (error: unknown) => this.fail(error).then(() => error),
+    );
+  }
+
+  get isLive(): boolean {
+    return this.phase === "live" && !this.socket.isClosed;
+  }
+
+  get isSyncing(): boolean {
+    return this.phase === "syncing" && !this.socket.isClosed;
+  }
+
+  hear(news: RoomNews): void {
+    if (this.phase === "ended") return;
+    if (news.type === "signal")
+      return this.events.signal(news.from, news.sealed);
+    if (news.type === "presence") {
+      this.callers = news.callers;
+      if (this.isLive) this.store.notify();
+    } else if (this.inbox.push(news) === 1 && this.isLive)
+      this.drain().catch((error: unknown) => this.fail(error));
+  }
+
+  /** Applies what has arrived live, with `then` in the same transaction. */
+  async drain(
+    then?: (state: RoomState) => Promise<void> | void,
+  ): Promise<void> {
+    const hasUnread = await this.store.transact(async (state) => {
+      // What an ended session missed must not be stepped over.
+      if (this.phase === "ended") return false;
+      const { summary, ledger, me } = state;
+      const { cursor, unread } = summary.value;
+      // A receipt carries the `seq` of the record before it, so it may tie.
+      const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
+      await takeEntries(state, entries).catch((error: unknown) => {
+        void this.fail(error);
+        throw error;
+      });
+      summary.advanceCursor(entries.at(-1)?.seq ?? 0);
+      const hasUnread = summary.value.unread > unread;
+      await then?.(state);
+      const members = ledger.value.governance?.members;
+      if (members && !members[me.id]) setRefusal(state, "not-member");
+      return hasUnread;
+    });
+    if (hasUnread) this.events.unread();
+  }
+
+  /** The server sends others' receipts only to a device that asks for them. */
+  watchReceipts(on: boolean): void {
+    if (on === this.isWatching || !this.isLive) return;
+    this.isWatching = on;
+    this.socket
+      .ask({ type: "watch", roomId: this.store.context.id, on })
+      .then(async ({ entries }) => {
+        if (on) await this.drain((state) => takeEntries(state, entries));
+      })
+      .catch((error: unknown) => this.fail(error));
+  }
+
+  /** Like the socket's, but a session that has ended asks nothing more. */
+  readonly ask: SocketSession["ask"] = async (question) => {
+    this.requireOpen();
+    const answer = await this.socket.ask(question);
+    this.requireOpen();
+    return answer;
+  };
+
+  requireOpen(): void {
+    if (this.phase === "ended") throw new ClientError("unreachable");
+  }
+
+  /** A lasting refusal makes the room read-only. Nothing is erased on the server's word. */
+  async fail(cause: unknown): Promise<void> {
+    if (this.phase === "ended") return;
+    this.phase = "ended";
+    const { store } = this;
+    try {
+      if (!isRefusal(cause) || MAY_PASS.includes(cause.code)) throw cause;
+      await store.transact((state) => {
+        setRefusal(state, cause.code);
+        // A room that the server would not found is offered to it again later.
+        if (state.summary.value.entrance?.by !== "founding")
+          state.summary.setPendingJoin(null);
+      });
+    } catch (error) {
+      if (!errorCode(error) || storageCode(error))
+        store.context.ports.report(error);
+      this.events.interrupted();
+    }
+    store.notify();
+  }
+
+  end(): void {
+    this.phase = "ended";
+  }
+
+  private async establish(): Promise<void> {
+    const { store, pager, ask, socket } = this;
+    const { summary } = await store.context.slices.run(() => store.state());
+    const join = summary.saved.entrance;
+    const channel = { ask, prove: socket.prove.bind(socket) };
+    const { head, controlHead, receipts } = await enterRoom(
+      store,
+      channel,
+      join,
+    );
+    await pager.catchUp("control", summary.value.controlCursor, controlHead);
+    await store.transact(async (state) => {
+      summary.startAt(head);
+      const { receipt } = summary.value;
+      if (receipt && receipts.length === 0)
+        summary.setReceipt(receipt.readUpTo, true);
+      await takeEntries(state, receipts);
+    });
+    await pager.catchUp("content", summary.value.cursor, head);
+    if (summary.value.backfill === head) await pager.fetchNewest();
+    if (join) await this.events.joined(head);
+    this.requireOpen();
+    this.phase = "live";
+    await this.drain((state) => {
+      summary.setPendingJoin(null);
+      setRefusal(state, null);
+    });
+    store.notify();
+  }
+}

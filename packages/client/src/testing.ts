@@ -1,0 +1,9 @@
+// What the test kit may see of the client's insides. Lint keeps the app from it.
+import type { Messenger } from "./messenger";
+
+export type { RoomState } from "./room/store/state";
+
+export const partsOf = (messenger: Messenger) => ({
+  ...messenger["identity"],
+  rooms: messenger["rooms"],
+});
