@@ -72,15 +72,42 @@ async function fileOn(device) {
   return readFileSync(path);
 }
 
-describe.each(readdirSync(RELEASES))("from recording %s", (number) => {
-  beforeEach(async () => {
-    release = join(RELEASES, number);
-    ({ roomId, pin, phrases } = JSON.parse(
-      readFileSync(join(release, "secrets.json"), "utf8"),
-    ));
-    world = await new World(await releasedServer(copyOf("server"))).start();
-  });
-  afterEach(() => world.dispose());
+async function start(name) {
+  release = join(RELEASES, name);
+  ({ roomId, pin, phrases } = JSON.parse(
+    readFileSync(join(release, "secrets.json"), "utf8"),
+  ));
+  world = await new World(await releasedServer(copyOf("server"))).start();
+}
+afterEach(() => world.dispose());
+
+test("what a device of recording 3 had left unfinished goes on, but for its wipe", async () => {
+  await start("3-unfinished");
+  const [ann, bo] = [await unlockedOffline(), await restored(phrases.bo)];
+  const rows = [
+    { text: "keep me" },
+    { text: "first", chips: [{ emoji: "🌱" }] },
+    { text: "second", quote: { excerpt: "first" } },
+    { attachment: { name: "seeds.txt" } },
+  ];
+  expect(await ann.messages(roomId)).toMatchObject(rows);
+  expect((await ann.draft(roomId)).replyTo.excerpt).toBe("first");
+  expect(ann.view.pendingLeaves).toHaveLength(1);
+
+  ann.setOffline(false);
+  await poll(() => bo.messages(roomId)).toMatchObject(rows);
+  expect(await fileOn(bo)).toEqual(RELEASED_FILE);
+  expect(ann.in(roomId).store.getState().pending).toMatchObject([
+    { type: "wipe", state: "missed" },
+  ]);
+  const shed = bo.view.rooms.find(({ title }) => title === "Shed");
+  await poll(() => bo.info(shed.id).members).toHaveLength(1);
+});
+
+const numbers = readdirSync(RELEASES).filter((name) => /^\d+$/.test(name));
+
+describe.each(numbers)("from recording %s", (number) => {
+  beforeEach(() => start(number));
 
   test("a device unlocks offline and shows everything", async () => {
     const ann = await unlockedOffline();

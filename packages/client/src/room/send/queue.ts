@@ -127,19 +127,27 @@ export class SendQueue {
   private async sendQueued(state: RoomState): Promise<boolean> {
     const { store, session } = this;
     const { outbox, summary, ledger } = state;
-    if (outbox.value.every((it) => it.failure && it.stage !== "withdrawn"))
+    if (
+      outbox.value.every(
+        ({ failure, stage }) =>
+          failure && stage !== "withdrawn" && stage !== "overtaken",
+      )
+    )
       return false;
-    const record = await store.transact(sealNext, { notify: false });
-    if (!record) {
+    const notify = outbox.value.some(({ stage }) => stage === "overtaken");
+    const sealed = await store.transact(sealNext, { notify });
+    if (!sealed) {
       await store.read(() => {
         if (outbox.next) this.uploads.start(outbox.next, session.socket.ended);
       });
       return false;
     }
+    const { record, isRepeat } = sealed;
     const { fields } = record;
     const outcome = await this.send(record.bytes);
     await session.drain(async () => {
       if (isRefusal(outcome)) {
+        if (!isRepeat) outbox.markReturned(fields.id);
         const hasRotated = ledger.value.governance?.number !== fields.epoch;
         if (!hasRotated && !this.mayRetry(outcome))
           this.markRefused(state, fields.id, outcome);

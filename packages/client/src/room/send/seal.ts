@@ -35,13 +35,12 @@ export function sealNow(
   );
 }
 
-/** Seals the first entry that can go, under the key of this moment. */
+/** Seals the first entry that can go, under the key of this moment. `isRepeat` if it has gone before. */
 export async function sealNext(
   state: RoomState,
-): Promise<Signed<"envelope"> | null> {
+): Promise<{ record: Signed<"envelope">; isRepeat: boolean } | null> {
   const { outbox, history } = state;
-  // We are caught up, so a withdrawn entry that is still here never landed.
-  outbox.drop(({ stage }) => stage === "withdrawn");
+  outbox.settleUnanswered();
   const entry = outbox.next;
   if (!entry || entry.stage === "uploading") return null;
   const { id, body, salt } = entry;
@@ -56,6 +55,7 @@ export async function sealNext(
   }
   // By now its blob is uploaded, and what it refers to is in the log.
   const record = sealNow(state, body as Body, salt, expiresAt);
+  const isRepeat = entry.stage === "transmitted";
   if (record) outbox.markTransmitted(id);
-  return record;
+  return record && { record, isRepeat };
 }

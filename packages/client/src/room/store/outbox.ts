@@ -15,9 +15,16 @@ const entrySchema = z.object({
   queuedAt: z.number(),
   /**
    * `transmitted`: the server may have it. `withdrawn`: deleted after that, so
-   * if it did land, a delete must follow.
+   * if it did land, a delete must follow. `overtaken`: a wipe came after that,
+   * and may have erased it.
    */
-  stage: z.enum(["uploading", "ready", "transmitted", "withdrawn"]),
+  stage: z.enum([
+    "uploading",
+    "ready",
+    "transmitted",
+    "withdrawn",
+    "overtaken",
+  ]),
   /** An entry that has failed waits for its user. */
   failure: z.custom<ErrorCode>().nullable().default(null),
 });
@@ -50,6 +57,9 @@ const format = {
   schema: z.array(entrySchema).default([]),
   migrations: [nameStages],
 };
+
+const mayLand = ({ stage }: OutboxEntry) =>
+  stage === "transmitted" || stage === "withdrawn";
 
 export const isRelatedTo = (id: string, { body }: OutboxEntry) =>
   isRelation(body) && body.target.id === id;
@@ -107,6 +117,27 @@ export class Outbox {
       this.change(id, (entry) => (entry.stage = "transmitted"));
   }
 
+  /** The server has refused the only copy that it was given. */
+  markReturned(id: string): void {
+    const stage = this.find(id)?.stage;
+    if (stage === "transmitted" || stage === "overtaken")
+      this.change(id, (entry) => (entry.stage = "ready"));
+  }
+
+  /**
+   * For a caught-up device with nothing on its way. What was withdrawn never
+   * landed. What a wipe overtook may have, so only its sender can send it again.
+   */
+  settleUnanswered(): void {
+    this.drop(({ stage }) => stage === "withdrawn");
+    for (const { id, stage } of this.value)
+      if (stage === "overtaken")
+        this.change(id, (entry) => {
+          entry.stage = "ready";
+          if (!isSetting(entry.body)) entry.failure ??= "wiped";
+        });
+  }
+
   /** Whatever refers to it learns its place. Returns the entry, if it was here. */
   markLogged({ id, seq }: MessageRef): OutboxEntry | undefined {
     const logged = this.find(id);
@@ -135,9 +166,7 @@ export class Outbox {
   /** Takes back a queued message, with what relates to it and the quotes of it. */
   withdraw(id: string): void {
     this.drop(
-      (entry) =>
-        isRelatedTo(id, entry) ||
-        (entry.id === id && ["uploading", "ready"].includes(entry.stage)),
+      (entry) => isRelatedTo(id, entry) || (entry.id === id && !mayLand(entry)),
     );
     this.change(id, (entry) => {
       entry.body = { type: "text", text: "" };
@@ -146,21 +175,15 @@ export class Outbox {
     this.unquote((quoted) => quoted.id === id);
   }
 
-  /**
-   * Relations and quotes go with what they spoke of. A message that the server
-   * may have had was perhaps wiped, so only its sender can say to send it again.
-   */
+  /** Relations and quotes go with what they spoke of. */
   adjustToWipe(): void {
     this.drop(
       ({ body, stage }) =>
         stage === "withdrawn" || (isRelation(body) && isInLog(body.target)),
     );
     this.unquote(isInLog);
-    for (const entry of this.stored.edit()) {
-      if (entry.stage !== "transmitted") continue;
-      entry.stage = "ready";
-      if (!isSetting(entry.body)) entry.failure ??= "wiped";
-    }
+    for (const entry of this.stored.edit())
+      if (entry.stage === "transmitted") entry.stage = "overtaken";
   }
 
   remove(): void {

@@ -1,0 +1,94 @@
+import { poll, until, World } from "@alcove/testkit";
+
+let world, roomId, ann, bo, room;
+beforeEach(async () => {
+  world = await new World().start();
+  ({
+    roomId,
+    people: [ann, bo],
+  } = await world.group("Ann", "Bo"));
+  await ann.say(roomId, "before");
+  room = ann.in(roomId);
+});
+afterEach(() => world.dispose());
+
+const pending = () => ann.in(roomId).store.getState().pending;
+const sees = (device, texts) => poll(() => device.texts(roomId)).toEqual(texts);
+
+/** The wipe stays in the network, from where the returned function delivers it. */
+async function strandWipe(signal) {
+  const stranded = Promise.withResolvers();
+  ann.wire.request = (request, pass) => {
+    if (request.method !== "DELETE") return pass(request);
+    ann.setOffline(true);
+    stranded.resolve(() => pass({ ...request, signal: undefined }));
+    return Promise.reject(new Error("timeout"));
+  };
+  const outcome = room.wipe(signal).catch((error) => error.code);
+  return { deliver: await stranded.promise, outcome };
+}
+
+test("on a link that stays silent, a request fails by itself, and nothing was signed", async () => {
+  Object.assign(ann.ports.pace, { adminTimeoutMs: 100 });
+  const heard = ann.wire.sent.length;
+  ann.wire.outgoing = () => "drop";
+  await expect(room.wipe()).rejects.toThrow("unreachable");
+  expect(ann.wire.sent.slice(heard).map(({ type }) => type)).not.toContain(
+    "send",
+  );
+  expect(pending()).toEqual([]);
+});
+
+test("a wipe that left unanswered is made void, and asked about again", async () => {
+  const cancel = new AbortController();
+  const { deliver, outcome } = await strandWipe(cancel.signal);
+  cancel.abort();
+  expect(await outcome).toBe("unconfirmed");
+  await poll(pending).toMatchObject([{ type: "wipe", state: "unconfirmed" }]);
+  await bo.say(roomId, "meanwhile");
+  await ann.restart();
+  ann.setOffline(false);
+  await poll(pending).toMatchObject([{ state: "missed", canRetry: true }]);
+
+  expect((await deliver()).status).not.toBe(200);
+  await ann.say(roomId, "after");
+  await sees(bo, ["before", "meanwhile", "after"]);
+  await ann.in(roomId).discard(pending()[0].id);
+  expect(pending()).toEqual([]);
+});
+
+test("a wipe whose answer was lost is done, once the log shows it", async () => {
+  const { deliver, outcome } = await strandWipe();
+  expect((await deliver()).status).toBe(200);
+  await bo.say(roomId, "after");
+  ann.setOffline(false);
+  expect(await outcome).toBeUndefined();
+  await sees(ann, ["after"]);
+  await poll(pending).toEqual([]);
+});
+
+test("a proxy that blocks the wipe gives a failure, and the room goes on", async () => {
+  ann.wire.request = async (request, pass) =>
+    request.method === "DELETE"
+      ? { status: 405, body: new Uint8Array() }
+      : pass(request);
+  await expect(room.wipe()).rejects.toThrow("server-failed");
+  await ann.say(roomId, "after");
+  await sees(bo, ["before", "after"]);
+  expect(pending()).toEqual([]);
+});
+
+test("a hand-over fails if the heir leaves first", async () => {
+  const heir = ann.info(roomId).members[1].id;
+  ann.wire.outgoing = ({ type }) => (type === "ping" ? "drop" : "pass");
+  const heard = ann.wire.sent.length;
+  const handing = room.handOver(heir).catch((error) => error.code);
+  await until(() => ann.wire.sent.length > heard);
+  await bo.messenger.membership.leave(roomId);
+  await poll(() => ann.info(roomId).members).toHaveLength(1);
+  for (const { type, ref } of ann.wire.sent.slice(heard))
+    if (type === "ping")
+      ann.wire.inject({ type: "pong", ref, time: Date.now() });
+  expect(await handing).toBe("member-gone");
+  expect(ann.info(roomId).isAdmin).toBe(true);
+});
