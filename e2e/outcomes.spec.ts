@@ -112,44 +112,63 @@ test("a full server is refused, and a room whose server is gone names it and can
   await expect(ann.text("Leaves not yet sent")).toHaveCount(0);
 });
 
+/** Takes all of the origin's quota, in a database of its own. */
+async function fillQuota() {
+  const opening = indexedDB.open("filler");
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore("bytes", { autoIncrement: true });
+  await new Promise((opened) => (opening.onsuccess = opened));
+  for (let size = 2 ** 15; size > 1;) {
+    const transaction = opening.result.transaction("bytes", "readwrite");
+    transaction
+      .objectStore("bytes")
+      .add(crypto.getRandomValues(new Uint8Array(size)));
+    await new Promise(
+      (ended) => (transaction.oncomplete = transaction.onabort = ended),
+    );
+    if (transaction.error) size /= 8;
+  }
+  opening.result.close();
+}
+
 test("a full quota is named, a closed database is opened again, and an erased one is not", async ({
   world,
   visitor,
 }) => {
-  const { ann, bo, roomId } = await garden({ world, visitor }, (page) =>
-    page.addInitScript(() => {
+  const origin = world.server.url;
+  let browser;
+  const setQuota = (quotaSize) =>
+    browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize });
+  const { ann, bo, roomId } = await garden({ world, visitor }, async (page) => {
+    browser = await page.context().newCDPSession(page);
+    await setQuota(2 ** 22);
+    await page.addInitScript(() => {
       const { open } = IDBFactory.prototype;
       IDBFactory.prototype.open = function (...names) {
         const request = open.apply(this, names);
         window.closeDatabase = () => request.result.close();
         return request;
       };
-    }),
-  );
+    });
+  });
   const { page } = ann;
-  const origin = world.server.url;
-  const browser = await page.context().newCDPSession(page);
-  const setQuota = (quotaSize) =>
-    browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize });
   const noSpace = /^This device has no space left for Alcove/;
 
   await page.evaluate(() => window.closeDatabase());
   await bo.say(roomId, "after closing");
   await ann.seesTexts(["before", "after closing"]);
 
+  // Chromium counts down the space that it last saw, so a lower quota alone would not show.
   await setQuota(1);
+  await page.evaluate(fillQuota);
+  await bo.say(roomId, "while full");
+  await ann.sees(noSpace);
+  await expectAccessible(ann);
   await page.reload();
   await ann.enterPin(PIN);
   await ann.sees(noSpace);
   await setQuota(undefined);
   await ann.enterPin(PIN);
-  await ann.seesTexts(["before", "after closing"]);
-
-  await setQuota(1);
-  await bo.say(roomId, "while full");
-  await ann.sees(noSpace);
-  await expectAccessible(ann);
-  await setQuota(undefined);
   await ann.seesTexts(["before", "after closing", "while full"]);
   await expect(ann.text(noSpace)).toHaveCount(0);
 

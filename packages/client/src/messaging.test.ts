@@ -283,3 +283,23 @@ test("a first sync that is started again half-way still brings the history", asy
   await restored.settled(roomId);
   await sees(restored, roomId, ["early"]);
 });
+
+test("a socket that opens while the rooms are still being saved is not missed", async () => {
+  const ann = await world.person();
+  const roomId = await ann.create("Garden", "Ann");
+  await ann.backedUp();
+  const restored = world.adopt();
+  const greeted = Promise.withResolvers();
+  restored.wire.incoming = (event) => (greeted.resolve(), [event]);
+  const { storage } = restored;
+  const write = storage.write.bind(storage);
+  // The first write of a single sealed value is the device's list of rooms.
+  storage.write = async (changes) => {
+    if (changes.length === 1 && /^[0-9a-f]{32}$/.test(changes[0].name))
+      await greeted.promise;
+    return write(changes);
+  };
+  await restored.setUp(ann.words);
+  await restored.settled(roomId);
+  expect(restored.info(roomId).title).toBe("Garden");
+});

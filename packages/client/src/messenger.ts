@@ -74,6 +74,7 @@ export class Messenger {
     });
     this.publisher = new Alarm(ports, () => this.publish());
     this.store = createStore<MessengerView>(() => this.view());
+    this.listen();
   }
 
   room(id: string): RoomHandle | undefined {
@@ -161,13 +162,19 @@ export class Messenger {
   }
 
   private async start(): Promise<void> {
-    const { rooms, leaves } = this;
-    const { ports, home, backup, backupSync, servers } = this.identity;
-    await leaves.adoptSigned().catch(ports.report);
-    await rooms.reconcile();
+    const { ports, backupSync } = this.identity;
+    await this.rooms.reconcile();
+    await this.leaves.adoptSigned().catch(ports.report);
     await this.expiry.check();
     this.handles.recoverDrafts();
+    this.publish();
+    void backupSync.sync();
+    ports.push.register(toHex(ports.crypto.random(16))).catch(ports.report);
+  }
 
+  private listen(): void {
+    const { rooms, leaves } = this;
+    const { home, backup, backupSync, servers } = this.identity;
     servers.events = {
       opened: (server, socket) => {
         leaves.sendAll();
@@ -186,9 +193,6 @@ export class Messenger {
       this.publish();
     };
     backupSync.onStatus = () => this.publish();
-    this.publish();
-    void backupSync.sync();
-    ports.push.register(toHex(ports.crypto.random(16))).catch(ports.report);
   }
 
   private setSetting(name: string, value: unknown): Promise<void> {
