@@ -4,17 +4,8 @@ import type { PeerHost } from "./peer";
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
-function connect(isOfferer: boolean) {
-  const connection = {
-    addTransceiver: jest.fn(),
-    setConfiguration: jest.fn(),
-    createOffer: jest.fn(async () => ({ type: "offer", sdp: "" })),
-    setLocalDescription: jest.fn(),
-    setRemoteDescription: jest.fn(),
-    addIceCandidate: jest.fn(),
-    close: jest.fn(),
-  };
-  const host = {
+function hostOf(connection: object) {
+  return {
     ports: {
       pace: DEFAULT_PACE,
       audio: { createConnection: () => connection, play: () => () => {} },
@@ -26,6 +17,20 @@ function connect(isOfferer: boolean) {
     send() {},
     changed() {},
   } as unknown as PeerHost;
+}
+
+function connect(isOfferer: boolean) {
+  const connection = {
+    addTransceiver: jest.fn(),
+    setConfiguration: jest.fn(),
+    createOffer: jest.fn(async () => ({ type: "offer", sdp: "" })),
+    setLocalDescription: jest.fn(),
+    setRemoteDescription: jest.fn(),
+    addIceCandidate: jest.fn(),
+    getStats: jest.fn(async () => new Map()),
+    close: jest.fn(),
+  };
+  const host = hostOf(connection);
   const peer = new Peer(host, { memberId: "b", callId: "c" }, isOfferer);
   return { connection, host, peer };
 }
@@ -64,4 +69,140 @@ test("Sound off silences a caller who sends several tracks", () => {
   peer.applySound();
   peer.close();
   expect(tracks).toEqual([{ enabled: false }, { enabled: false }]);
+});
+
+const RETRY_MS = DEFAULT_PACE.voiceRetryMs;
+
+/** Connects once both ends hold the same two descriptions, and a candidate of the other. */
+class StandInConnection {
+  static made = 0;
+  localDescription: { sdp: string } | null = null;
+  onicecandidate = (_: { candidate: { candidate: string } }) => {};
+  offers = 0;
+  hasPath = true;
+  other?: StandInConnection;
+  private local = "";
+  private remote = "";
+  private readonly candidates = new Set<string>();
+
+  constructor(private readonly stepMs: number) {}
+
+  get connectionState() {
+    const { other, local, remote, candidates, hasPath } = this;
+    const isAgreed = other?.remote === local && other.local === remote;
+    return hasPath && isAgreed && candidates.has(remote) ? "connected" : "new";
+  }
+
+  addTransceiver() {}
+  setConfiguration() {}
+  close() {}
+
+  async createOffer() {
+    this.offers++;
+    return this.createAnswer();
+  }
+
+  async createAnswer() {
+    return { sdp: String(++StandInConnection.made) };
+  }
+
+  async setLocalDescription({ sdp }: { sdp: string }) {
+    await this.work();
+    this.local = sdp;
+    this.localDescription = { sdp: `${sdp} ${sdp}` };
+    this.onicecandidate({ candidate: { candidate: sdp } });
+  }
+
+  async setRemoteDescription({ sdp }: { sdp: string }) {
+    await this.work();
+    const [name = "", candidate] = sdp.split(" ");
+    this.remote = name;
+    if (candidate) this.candidates.add(candidate);
+  }
+
+  async addIceCandidate({ candidate }: { candidate: string }) {
+    await this.work();
+    if (candidate !== this.remote) throw new Error("Of another round.");
+    this.candidates.add(candidate);
+  }
+
+  private work() {
+    return new Promise((resolve) => setTimeout(resolve, this.stepMs));
+  }
+}
+
+function pair({ signalMs = 10, stepMs = 10, loses = (_: string) => false }) {
+  const ends = [new StandInConnection(stepMs), new StandInConnection(stepMs)];
+  const peers: Peer[] = ends.map((connection, side) => {
+    connection.other = ends[1 - side];
+    const host = hostOf(connection);
+    host.send = (_, content) => {
+      if (!loses(content.body.type))
+        setTimeout(() => peers[1 - side].receive(content), signalMs);
+    };
+    return new Peer(host, { memberId: "b", callId: "c" }, side === 0);
+  });
+  const isConnected = () => peers.every((peer) => peer.isConnected);
+  return { ends, peers, isConnected };
+}
+
+describe("negotiation", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+  const pass = (retries: number) =>
+    jest.advanceTimersByTimeAsync(retries * RETRY_MS);
+
+  test.each([
+    ["signals that take 10 s", { signalMs: 10_000 }],
+    ["signals that take a minute", { signalMs: 60_000 }],
+    ["devices that take 9 s for each step", { stepMs: 9000 }],
+  ])("one round connects, with %s", async (_, delays) => {
+    const { ends, isConnected } = pair(delays);
+    await pass(40);
+    expect([isConnected(), ends[0].offers]).toEqual([true, 1]);
+  });
+
+  test.each(["offer", "answer", "candidate"])(
+    "a lost %s is made good",
+    async (lost) => {
+      let isLosing = true;
+      const { isConnected } = pair({
+        loses: (type) => isLosing && type === lost,
+      });
+      await pass(0.5);
+      expect(isConnected()).toBe(false);
+      isLosing = false;
+      await pass(2);
+      expect(isConnected()).toBe(true);
+    },
+  );
+
+  test("with no path it says so, and tries again ever more rarely", async () => {
+    const { ends, peers } = pair({});
+    for (const end of ends) end.hasPath = false;
+    await pass(2);
+    expect(peers.map((peer) => peer.hasFailed)).toEqual([true, true]);
+    await pass(38);
+    expect(ends[0].offers).toBeGreaterThan(8);
+    expect(ends[0].offers).toBeLessThan(13);
+  });
+
+  test.each([
+    ["offers", 0],
+    ["answers", 1],
+  ])("the side that %s gets a new round at once", async (_, side) => {
+    const { ends, peers, isConnected } = pair({});
+    await pass(0.1);
+    peers[side].restart();
+    await pass(0.1);
+    expect([isConnected(), ends[0].offers]).toEqual([true, 2]);
+  });
+});
+
+test("levels are not asked for again while a slow device is still measuring", async () => {
+  const { connection, peer } = connect(false);
+  await Promise.all([peer.levels(), peer.levels()]);
+  await peer.levels();
+  peer.close();
+  expect(connection.getStats).toHaveBeenCalledTimes(2);
 });

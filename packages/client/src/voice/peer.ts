@@ -2,7 +2,11 @@ import { createMutex } from "@alcove/protocol";
 import type { Ports } from "../ports";
 import type { Caller, SignalBody, SignalContent } from "@alcove/protocol";
 
-const TRIES_BEFORE_FAILURE = 2;
+// In ticks of the watchdog.
+const TICKS_BEFORE_FAILURE = 2;
+const MOST_PATIENCE = 4;
+
+type Description = Extract<SignalBody, { sdp: string }>;
 
 export interface PeerHost {
   ports: Ports;
@@ -17,17 +21,28 @@ export interface PeerHost {
 /**
  * The connection to one other caller. Only the side with the lower member id
  * ever offers, and the other asks it to, so two offers can never cross.
+ *
+ * A new round discards the one under way, and slow looks the same as lost. So
+ * an unanswered offer is only repeated, and the watchdog starts a new round
+ * only once both descriptions are in and nothing more has happened.
  */
 export class Peer {
   isMuted = false;
   hasLeft = false;
-  /** Rounds of negotiation that have led nowhere. */
-  private fruitless = 0;
+  private ticksUnconnected = 0;
+  /** Ticks since a description or a candidate was last made or taken. */
+  private ticksIdle = 0;
+  /** How many whole idle ticks a round is given. */
+  private patience = 1;
+  private queuedSteps = 0;
+  private isAwaitingAnswer = false;
   private isClosed = false;
+  /** The last one offered, or answered. */
   private round = 0;
   private sent = 0;
   private heard = 0;
   private track: MediaStreamTrack | undefined;
+  private stats: Promise<RTCStatsReport> | undefined;
   private stopPlaying = () => {};
   private readonly connection: RTCPeerConnection;
   private readonly mutex = createMutex();
@@ -51,9 +66,10 @@ export class Peer {
       if (!found) return;
       const { candidate, sdpMid = null, sdpMLineIndex = null } = found;
       // In turn, so that it follows the description that it belongs to.
-      this.act(async () =>
-        this.send({ type: "candidate", candidate, sdpMid, sdpMLineIndex }),
-      );
+      this.act(async () => {
+        this.send({ type: "candidate", candidate, sdpMid, sdpMLineIndex });
+        this.ticksIdle = 0;
+      });
     };
     connection.ontrack = ({ track }) => {
       this.stopPlaying();
@@ -64,16 +80,11 @@ export class Peer {
       this.applySound();
     };
     connection.onconnectionstatechange = () => {
-      if (this.isConnected) this.fruitless = 0;
+      if (this.isConnected) [this.ticksUnconnected, this.patience] = [0, 1];
       host.changed();
     };
     // A lost signal, or a wrong TURN password, never shows as "failed".
-    this.watchdog = setInterval(() => {
-      if (this.isConnected) return;
-      // A restart abandons the round under way, so a slow line needs ever longer.
-      if (++this.fruitless <= 2 || this.fruitless % 4 === 0) this.restart();
-      host.changed();
-    }, ports.pace.voiceRetryMs);
+    this.watchdog = setInterval(() => this.tick(), ports.pace.voiceRetryMs);
     if (isOfferer) this.restart();
     else this.announce();
   }
@@ -83,7 +94,7 @@ export class Peer {
   }
 
   get hasFailed(): boolean {
-    return this.fruitless >= TRIES_BEFORE_FAILURE;
+    return this.ticksUnconnected >= TICKS_BEFORE_FAILURE;
   }
 
   receive({ counter, body }: SignalContent): void {
@@ -99,12 +110,14 @@ export class Peer {
   restart(): void {
     this.act(async () => {
       const { connection } = this;
+      this.ticksIdle = 0;
       connection.setConfiguration({ iceServers: this.host.iceServers() });
       if (!this.isOfferer) return this.send({ type: "restart" });
       const offer = await connection.createOffer({
         iceRestart: this.round > 0,
       });
       await connection.setLocalDescription(offer);
+      this.isAwaitingAnswer = true;
       this.send({ type: "offer", round: ++this.round, sdp: offer.sdp ?? "" });
     });
   }
@@ -120,7 +133,11 @@ export class Peer {
   /** How loud they are, and how loud we are, from 0 to 1. */
   async levels(): Promise<{ theirs: number; ours: number }> {
     const levels = { theirs: 0, ours: 0 };
-    (await this.connection.getStats()).forEach(
+    // On a busy device, requests would pile up in front of the negotiation.
+    this.stats ??= this.connection
+      .getStats()
+      .finally(() => (this.stats = undefined));
+    (await this.stats).forEach(
       ({ type, audioLevel = 0 }: { type: string; audioLevel?: number }) => {
         if (type === "inbound-rtp") levels.theirs = audioLevel;
         if (type === "media-source") levels.ours = audioLevel;
@@ -140,36 +157,77 @@ export class Peer {
     this.host.send(this.caller, { counter: ++this.sent, body });
   }
 
+  private tick(): void {
+    if (!this.isConnected) {
+      this.ticksUnconnected++;
+      this.host.changed();
+    }
+    if (this.queuedSteps > 0 || this.isClosed) return;
+    // The other side asks only if the offerer's own watchdog seems to sleep.
+    const patience = this.isOfferer ? this.patience : 2 * MOST_PATIENCE;
+    const isOverdue = this.ticksIdle++ >= patience;
+    if (this.isAwaitingAnswer) this.repeatDescription();
+    else if (isOverdue && !this.isConnected) {
+      this.patience = Math.min(2 * this.patience, MOST_PATIENCE);
+      this.restart();
+    }
+  }
+
+  /** By now it lists the candidates too, which may have been lost with it. */
+  private repeatDescription(): void {
+    this.send({
+      type: this.isOfferer ? "offer" : "answer",
+      round: this.round,
+      sdp: this.connection.localDescription?.sdp ?? "",
+    });
+  }
+
   private async handle(body: SignalBody): Promise<void> {
-    const { connection } = this;
     if (body.type === "state") this.isMuted = body.isMuted;
     else if (body.type === "bye") this.hasLeft = true;
-    else if (body.type === "candidate")
+    else if (body.type === "candidate") {
       // iOS takes a null `sdpMid` for a string, and throws natively.
-      await connection.addIceCandidate({
+      await this.connection.addIceCandidate({
         ...body,
         sdpMid: body.sdpMid ?? undefined,
       });
-    else if (body.type === "restart" && this.isOfferer) this.restart();
-    else if (
-      body.type === "answer" &&
-      this.isOfferer &&
-      body.round === this.round
-    )
-      await connection.setRemoteDescription(body);
-    else if (body.type === "offer" && !this.isOfferer) {
-      await connection.setRemoteDescription(body);
+      this.ticksIdle = 0;
+    } else if (body.type === "restart" && this.isOfferer) {
+      if (this.isAwaitingAnswer) this.repeatDescription();
+      else this.restart();
+    } else if (body.type === "answer") await this.takeAnswer(body);
+    else if (body.type === "offer" && !this.isOfferer)
+      await this.takeOffer(body);
+    this.host.changed();
+  }
+
+  private async takeOffer(offer: Description): Promise<void> {
+    const { connection } = this;
+    if (offer.round === this.round) this.repeatDescription();
+    else {
+      await connection.setRemoteDescription(offer);
       const answer = await connection.createAnswer();
       await connection.setLocalDescription(answer);
-      this.send({ type: "answer", round: body.round, sdp: answer.sdp ?? "" });
+      this.round = offer.round;
+      this.send({ type: "answer", round: offer.round, sdp: answer.sdp ?? "" });
     }
-    this.host.changed();
+    this.ticksIdle = 0;
+  }
+
+  private async takeAnswer(answer: Description): Promise<void> {
+    if (!this.isAwaitingAnswer || answer.round !== this.round) return;
+    this.isAwaitingAnswer = false;
+    await this.connection.setRemoteDescription(answer);
+    this.ticksIdle = 0;
   }
 
   /** A step that WebRTC rejects is made good by the watchdog's next round. */
   private act(step: () => Promise<void>): void {
     // On Android, an offer made or taken on a closed connection crashes the app.
     const unlessClosed = async () => (this.isClosed ? undefined : step());
-    this.mutex(unlessClosed).catch(() => undefined);
+    this.queuedSteps++;
+    void this.mutex(unlessClosed)
+      .catch(() => undefined)
+      .then(() => this.queuedSteps--);
   }
 }
