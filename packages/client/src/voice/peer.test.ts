@@ -21,6 +21,7 @@ function hostOf(connection: object) {
 
 function connect(isOfferer: boolean) {
   const connection = {
+    connectionState: "new",
     addTransceiver: jest.fn(),
     setConfiguration: jest.fn(),
     createOffer: jest.fn(async () => ({ type: "offer", sdp: "" })),
@@ -199,8 +200,10 @@ describe("negotiation", () => {
   });
 });
 
-test("levels are not asked for again while a slow device is still measuring", async () => {
+test("levels are measured only once connected, and one request at a time", async () => {
   const { connection, peer } = connect(false);
+  await peer.levels();
+  connection.connectionState = "connected";
   await Promise.all([peer.levels(), peer.levels()]);
   await peer.levels();
   peer.close();

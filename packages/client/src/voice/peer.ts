@@ -133,6 +133,7 @@ export class Peer {
   /** How loud they are, and how loud we are, from 0 to 1. */
   async levels(): Promise<{ theirs: number; ours: number }> {
     const levels = { theirs: 0, ours: 0 };
+    if (!this.isConnected) return levels;
     // On a busy device, requests would pile up in front of the negotiation.
     this.stats ??= this.connection
       .getStats()
