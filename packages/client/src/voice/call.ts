@@ -12,7 +12,7 @@ import type { Ports } from "../ports";
 import type { Room } from "../room/room";
 import type { RoomState } from "../room/store/state";
 import type { RoomSession } from "../room/sync/session";
-import type { PeerHost } from "./peer";
+import type { Counters, PeerHost } from "./peer";
 import type { Bytes, Caller, IceServer, SignalContent } from "@alcove/protocol";
 
 export type CallEnd = "voice-full" | "elsewhere" | "not-member";
@@ -33,6 +33,8 @@ export class Call {
   private readonly signals = createMutex();
   /** Call ids that said goodbye, which the server's list must not bring back. */
   private readonly departed = new Set<string>();
+  /** By call id. The other side may keep its `Peer` while ours is made again. */
+  private readonly counters = new Map<string, Counters>();
   private seatedOn: RoomSession | null = null;
   private isSeated = false;
   private isOver = false;
@@ -111,10 +113,7 @@ export class Call {
         !this.peers.has(memberId) &&
         !this.departed.has(callId)
       )
-        this.peers.set(
-          memberId,
-          new Peer(this.peerHost(), caller, this.me.memberId < memberId),
-        );
+        this.peers.set(memberId, this.connect(caller));
     }
     if (!deepEqual(this.iceServers, this.host.iceServers())) this.restart();
     this.host.changed();
@@ -154,6 +153,13 @@ export class Call {
       if (!this.isOver && isRefusal(error, "voice-full"))
         this.host.ended(isMine ? "elsewhere" : "voice-full");
     });
+  }
+
+  private connect(caller: Caller): Peer {
+    const counters = this.counters.get(caller.callId) ?? { sent: 0, heard: 0 };
+    this.counters.set(caller.callId, counters);
+    const isOfferer = this.me.memberId < caller.memberId;
+    return new Peer(this.peerHost(), caller, isOfferer, counters);
   }
 
   private peerHost(): PeerHost {

@@ -134,17 +134,29 @@ class StandInConnection {
 
 function pair({ signalMs = 10, stepMs = 10, loses = (_: string) => false }) {
   const ends = [new StandInConnection(stepMs), new StandInConnection(stepMs)];
-  const peers: Peer[] = ends.map((connection, side) => {
-    connection.other = ends[1 - side];
+  const counters = ends.map(() => ({ sent: 0, heard: 0 }));
+  const open = (connection: StandInConnection, side: number) => {
+    ends[side] = connection;
+    [ends[1].other, ends[0].other] = ends;
     const host = hostOf(connection);
     host.send = (_, content) => {
       if (!loses(content.body.type))
         setTimeout(() => peers[1 - side].receive(content), signalMs);
     };
-    return new Peer(host, { memberId: "b", callId: "c" }, side === 0);
-  });
+    return new Peer(
+      host,
+      { memberId: "b", callId: "c" },
+      side === 0,
+      counters[side],
+    );
+  };
+  const peers: Peer[] = ends.map(open);
+  const reopen = (side: number) => {
+    peers[side].close();
+    peers[side] = open(new StandInConnection(stepMs), side);
+  };
   const isConnected = () => peers.every((peer) => peer.isConnected);
-  return { ends, peers, isConnected };
+  return { ends, peers, isConnected, reopen };
 }
 
 describe("negotiation", () => {
@@ -197,6 +209,18 @@ describe("negotiation", () => {
     peers[side].restart();
     await pass(0.1);
     expect([isConnected(), ends[0].offers]).toEqual([true, 2]);
+  });
+
+  test.each([
+    ["offers", 0],
+    ["answers", 1],
+  ])("the side that %s is heard after it starts afresh", async (_, side) => {
+    const { peers, isConnected, reopen } = pair({});
+    for (let count = 0; count < 50; count++) peers[side].announce();
+    await pass(0.1);
+    reopen(side);
+    await pass(2);
+    expect(isConnected()).toBe(true);
   });
 });
 

@@ -8,6 +8,12 @@ const MOST_PATIENCE = 4;
 
 type Description = Extract<SignalBody, { sdp: string }>;
 
+/** Of the signals to and from one call id. They outlast a connection, which may be made again. */
+export interface Counters {
+  sent: number;
+  heard: number;
+}
+
 export interface PeerHost {
   ports: Ports;
   microphone: MediaStream | null;
@@ -39,8 +45,7 @@ export class Peer {
   private isClosed = false;
   /** The last one offered, or answered. */
   private round = 0;
-  private sent = 0;
-  private heard = 0;
+  private hasHeard = false;
   private track: MediaStreamTrack | undefined;
   private stats: Promise<RTCStatsReport> | undefined;
   private stopPlaying = () => {};
@@ -52,6 +57,7 @@ export class Peer {
     private readonly host: PeerHost,
     readonly caller: Caller,
     private readonly isOfferer: boolean,
+    private readonly counters: Counters = { sent: 0, heard: 0 },
   ) {
     const { ports, microphone } = host;
     const connection = (this.connection = ports.audio.createConnection({
@@ -99,10 +105,10 @@ export class Peer {
 
   receive({ counter, body }: SignalContent): void {
     // A server could replay an old "unmuted".
-    if (counter <= this.heard) return;
-    const isFirst = this.heard === 0;
-    this.heard = counter;
-    if (isFirst) this.announce();
+    if (counter <= this.counters.heard) return;
+    this.counters.heard = counter;
+    if (!this.hasHeard) this.announce();
+    this.hasHeard = true;
     this.act(() => this.handle(body));
   }
 
@@ -118,7 +124,9 @@ export class Peer {
       });
       await connection.setLocalDescription(offer);
       this.isAwaitingAnswer = true;
-      this.send({ type: "offer", round: ++this.round, sdp: offer.sdp ?? "" });
+      // Unlike any round of an earlier connection to them.
+      this.round = this.counters.sent + 1;
+      this.send({ type: "offer", round: this.round, sdp: offer.sdp ?? "" });
     });
   }
 
@@ -155,7 +163,7 @@ export class Peer {
   }
 
   send(body: SignalBody): void {
-    this.host.send(this.caller, { counter: ++this.sent, body });
+    this.host.send(this.caller, { counter: ++this.counters.sent, body });
   }
 
   private tick(): void {
