@@ -4,14 +4,15 @@ import {
   expectToHear,
   heardBy,
   joinVoice,
+  startTalking,
 } from "./support/calls";
-import { launchOptions } from "./support/chromium";
+import { callLaunchOptions } from "./support/chromium";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { PHONE } from "./support/person";
 
-test.use({ launchOptions });
-// One at a time, since a call needs steady processor time. A starved one gets a second try.
-test.describe.configure({ mode: "default", retries: 1 });
+test.use({ launchOptions: callLaunchOptions });
+// One at a time, since a call needs steady processor time.
+test.describe.configure({ mode: "default" });
 
 const tiles = (person) => person.page.getByTestId("participant");
 const control = (person, name) => person.page.getByRole("switch", { name });
@@ -24,6 +25,7 @@ test("check 7: eight browsers hear each other, and a ninth is told the room is f
   const small = {
     viewport: { width: 360, height: 640 },
     reducedMotion: "reduce",
+    serviceWorkers: "block",
   };
   const people = [];
   let link;
@@ -46,6 +48,7 @@ test("check 7: eight browsers hear each other, and a ninth is told the room is f
   await expect(ninth.text("Voice room full (8/8)")).toBeVisible({
     timeout: 60_000,
   });
+  await startTalking(people);
   await Promise.all(people.map((person) => expectToHear(person, 7)));
   await expect(tiles(people[0])).toHaveCount(8);
   expect(

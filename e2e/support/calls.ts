@@ -7,6 +7,8 @@ interface Watched {
   icePolicy?: RTCIceTransportPolicy;
   /** Eight pages share this machine, so each spends less on sound. */
   isCrowded?: boolean;
+  /** In a crowd, the microphones that wait for `startTalking`. */
+  held: [RTCRtpSender, MediaStreamTrack][] | null;
 }
 
 /** Runs in each page: keeps hold of its connections, and keeps their traffic on loopback. */
@@ -14,10 +16,16 @@ export function watchCalls(): void {
   const watched = Object.assign(window, {
     connections: [],
     microphones: [],
+    held: [],
   }) as Watched;
   const isElsewhere = (line = "") =>
     line.includes("candidate:") &&
     !/candidate:\S+ \d \w+ \d+ (127\.0\.0\.1|::1) /.test(line);
+  // G.711 (payload type 0) in long packets: 56 Opus encoders take most of a core.
+  const lighter = (line: string) =>
+    line
+      .replace(/^(m=audio \S+ \S+)(.*) 0\b/, "$1 0$2")
+      .replace("a=rtpmap:0 PCMU/8000", "$&\r\na=ptime:60");
   const configured = (configuration?: RTCConfiguration) => ({
     ...configuration,
     iceTransportPolicy: watched.icePolicy,
@@ -26,6 +34,14 @@ export function watchCalls(): void {
     constructor(configuration?: RTCConfiguration) {
       super(configured(configuration));
       watched.connections.push(this);
+    }
+    override addTrack(track: MediaStreamTrack, ...streams: MediaStream[]) {
+      const sender = super.addTrack(track, ...streams);
+      if (watched.isCrowded && watched.held) {
+        watched.held.push([sender, track]);
+        void sender.replaceTrack(null);
+      }
+      return sender;
     }
     override setConfiguration(configuration?: RTCConfiguration) {
       super.setConfiguration(configured(configuration));
@@ -43,11 +59,7 @@ export function watchCalls(): void {
         sdp: sdp
           .split("\r\n")
           .filter((line) => !isElsewhere(line))
-          .map((line) =>
-            watched.isCrowded && line.includes("minptime=")
-              ? `${line};maxplaybackrate=8000;maxaveragebitrate=8000\r\na=ptime:120`
-              : line,
-          )
+          .map((line) => (watched.isCrowded ? lighter(line) : line))
           .join("\r\n"),
       });
     }
@@ -107,6 +119,32 @@ export async function expectToHear(
       ({ energy }, index) => energy > (before[index]?.energy ?? 0) + 0.001,
     ).length;
   await expect.poll(louder, { timeout: 90_000 }).toBe(others);
+}
+
+/**
+ * A crowd talks only once everyone is connected. Sound has priority over a
+ * page's scripts, so on one machine the first pairs would starve the last.
+ */
+export async function startTalking(crowd: Person[]): Promise<void> {
+  const connected = ({ page }: Person) =>
+    page.evaluate(
+      () =>
+        (window as unknown as Watched).connections.filter(
+          ({ connectionState }) => connectionState === "connected",
+        ).length,
+    );
+  await expect
+    .poll(() => Promise.all(crowd.map(connected)), { timeout: 90_000 })
+    .toEqual(crowd.map(() => crowd.length - 1));
+  const talk = ({ page }: Person) =>
+    page.evaluate(() => {
+      const watched = window as unknown as Watched;
+      for (const [sender, track] of watched.held ?? [])
+        // Its connection may have been replaced.
+        sender.replaceTrack(track).catch(() => undefined);
+      watched.held = null;
+    });
+  await Promise.all(crowd.map(talk));
 }
 
 export async function joinVoice(person: Person): Promise<void> {

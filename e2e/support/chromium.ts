@@ -33,10 +33,16 @@ export const launchOptions = {
   ],
 };
 
-/** The shell draws no window, so a profile costs far less. It has no microphone or notifications. */
+/** The shell draws no window, so a profile costs far less. It has no notifications, and cannot be granted a microphone. */
 export const quickLaunchOptions = {
   ...launchOptions,
   executablePath:
     which.sync("chromium-headless-shell", { nothrow: true }) ??
     launchOptions.executablePath,
+};
+
+/** Answers the microphone's prompt with yes, which works in the shell too. */
+export const callLaunchOptions = {
+  ...quickLaunchOptions,
+  args: [...launchOptions.args, "--use-fake-ui-for-media-stream"],
 };
