@@ -158,10 +158,8 @@ interface BannerProps {
   /** A second line. */
   detail?: string;
   isWarning?: boolean;
-  /** Beside the text. */
+  /** Buttons: beside the text, or below it where they would squeeze it. */
   children?: ReactNode;
-  /** Below it, where two buttons leave it room. */
-  actions?: ReactNode;
 }
 
 export function Banner({
@@ -170,13 +168,12 @@ export function Banner({
   detail,
   isWarning,
   children,
-  actions,
 }: BannerProps) {
   const styles = useStyles();
   const tone = isWarning ? "onWarning" : "ink";
   return (
-    <View role="status" style={[styles.banner, isWarning && styles.warning]}>
-      <Line gap="sm">
+    <Line role="status" style={[styles.banner, isWarning && styles.warning]}>
+      <Line gap="sm" style={styles.bannerMessage}>
         <Icon name={icon} size={size.smallIcon + 2} tone={tone} />
         <View style={styles.bannerText}>
           {[text, detail].map(
@@ -188,10 +185,9 @@ export function Banner({
               ),
           )}
         </View>
-        {children}
       </Line>
-      {actions && <Line style={styles.bannerActions}>{actions}</Line>}
-    </View>
+      {children && <Line>{children}</Line>}
+    </Line>
   );
 }
 
@@ -232,11 +228,13 @@ const useStyles = themedStyles((palette) => ({
   detail: { maxWidth: 340 },
   choices: { width: "100%", maxWidth: 260, marginTop: space.md },
   banner: {
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     paddingHorizontal: space.md,
     borderRadius: radius.card,
     backgroundColor: palette.wash,
   },
   bannerText: { flex: 1, paddingVertical: space.sm },
-  bannerActions: { justifyContent: "flex-end", marginTop: -space.sm },
+  bannerMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   warning: { backgroundColor: palette.warning },
 }));

@@ -3,7 +3,6 @@ import { Button } from "../../components/Button";
 import { Banner } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { openDialog } from "../../dialogs/stack";
-import { useRoom } from "../../state/useRoom";
 import { notSentText } from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
 import {
@@ -53,35 +52,33 @@ function tryAgain(room: RoomHandle, change: PendingChange): void {
 }
 
 /** What was asked of the room on this device, and has not happened. */
-export function PendingChanges({ room }: { room: RoomHandle }) {
-  const { pending, listing } = useRoom(room);
-  return pending
-    .filter(({ state }) => state !== "queued" || listing?.isOffline)
-    .map((change) => (
-      <Banner
-        key={change.id}
-        icon={
-          change.state === "queued" ? "time-outline" : "alert-circle-outline"
-        }
-        text={describe(change)}
-        actions={
-          change.state !== "unconfirmed" && (
-            <>
-              <Button
-                kind="quiet"
-                label={change.state === "queued" ? "Cancel" : "Dismiss"}
-                onPress={() => room.discard(change.id).catch(toastFailure)}
-              />
-              {change.canRetry && (
-                <Button
-                  kind="quiet"
-                  label="Try again"
-                  onPress={() => tryAgain(room, change)}
-                />
-              )}
-            </>
-          )
-        }
-      />
-    ));
+export function PendingChanges({
+  room,
+  changes,
+}: {
+  room: RoomHandle;
+  changes: PendingChange[];
+}) {
+  return changes.map((change) => (
+    <Banner
+      key={change.id}
+      icon={change.state === "queued" ? "time-outline" : "alert-circle-outline"}
+      text={describe(change)}
+    >
+      {change.state !== "unconfirmed" && (
+        <Button
+          kind="quiet"
+          label={change.state === "queued" ? "Cancel" : "Dismiss"}
+          onPress={() => room.discard(change.id).catch(toastFailure)}
+        />
+      )}
+      {change.canRetry && (
+        <Button
+          kind="quiet"
+          label="Try again"
+          onPress={() => tryAgain(room, change)}
+        />
+      )}
+    </Banner>
+  ));
 }

@@ -98,10 +98,10 @@ function Notices() {
   const showsStorage =
     useAccount((view) => view.storageFailure !== null) && !isWide;
   const isHeldUp = reach === "offline" || reach === "waiting";
-  const hasPending = useStore(room.store, ({ pending }) =>
-    pending.some(({ state }) => state !== "queued"),
+  const changes = useStore(room.store, (view) => view.pending).filter(
+    ({ state }) => state !== "queued",
   );
-  if (!showsStorage && !isHeldUp && !hasPending) return null;
+  if (!showsStorage && !isHeldUp && changes.length === 0) return null;
   return (
     <Column gap="sm" style={styles.notice}>
       {showsStorage && <StorageNotice />}
@@ -119,7 +119,7 @@ function Notices() {
           }
         />
       )}
-      <PendingChanges room={room} />
+      <PendingChanges room={room} changes={changes} />
     </Column>
   );
 }

@@ -1,8 +1,10 @@
+import { hostOf } from "@alcove/protocol";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { EmptyState, Waiting } from "../../components/layout";
+import { useRoom } from "../../state/useRoom";
 import { radius, space, themedStyles } from "../../theme";
 import { useChat } from "./chat";
 import { HEADER_HEIGHT, ListDriver } from "./listDriver";
@@ -61,10 +63,15 @@ function List({ rows }: { rows: Row[] }) {
 }
 
 function NoRows() {
+  const { room, conversation } = useChat();
   const isComing = useStore(
-    useChat().conversation.store,
+    conversation.store,
     (view) => isLoading(view) || view.hasNewer,
   );
+  // Until its server has answered, nobody knows that a room is empty.
+  const { info, listing } = useRoom(room);
+  if (!info && !listing?.isEntering && !listing?.refusal)
+    return <Waiting label={`Waiting for ${hostOf(room.server)}…`} />;
   return isComing ? (
     <Waiting label="Loading messages…" />
   ) : (

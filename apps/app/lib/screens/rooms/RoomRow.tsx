@@ -128,7 +128,7 @@ export const RoomRow = memo(function RoomRow({
             <Text
               variant="caption"
               tone={quiet}
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.text}
             >
               {cannotReach(room.server)}

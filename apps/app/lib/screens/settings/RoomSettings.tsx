@@ -136,22 +136,26 @@ function leaveMessage(
   info: RoomInfo | null,
   listing?: RoomListing,
 ) {
-  const isAdmin = info?.isAdmin && !listing?.refusal;
+  const members = info?.isAdmin && !listing?.refusal ? info.members.length : 0;
+  const erased =
+    "Its history, and anything not yet sent, goes from your devices.";
+  const offline = listing?.isOffline ? `\n\n${cannotReach(server)}.` : "";
+  if (members > 1)
+    return `${erased}${offline} If it answers again, the room returns to your list, for you to hand it over.`;
   const effect =
-    isAdmin && info.members.length === 1
+    members === 1
       ? "You are its last member, so the room and all its history are deleted."
-      : "Its history, and anything not yet sent, goes from your devices. You need a new invite to come back.";
-  if (!listing?.isOffline) return effect;
-  const later =
-    isAdmin && info.members.length > 1
-      ? "If it answers again, the room returns to your list, for you to hand it over."
-      : "It will be told when it answers.";
-  return `${effect}\n\n${cannotReach(server)}. ${later}`;
+      : `${erased} You need a new invite to come back.`;
+  return effect + (offline && `${offline} It will be told when it answers.`);
 }
 
 function Sections({ room }: { room: RoomHandle }) {
   const { membership } = useMessenger();
-  const { info, can, listing } = useRoom(room);
+  const { info, can, pending, listing } = useRoom(room);
+  // Online, a queued change is over before it could be read.
+  const changes = pending.filter(
+    ({ state }) => state !== "queued" || listing?.isOffline,
+  );
   const refusal = listing?.refusal;
   const props = info && can.changeSettings && { room, info };
 
@@ -177,7 +181,7 @@ function Sections({ room }: { room: RoomHandle }) {
           text={`This room's settings appear once ${hostOf(room.server)} has been reached.`}
         />
       )}
-      <PendingChanges room={room} />
+      <PendingChanges room={room} changes={changes} />
       {props && props.info.isKeyChangePending && (
         <Banner
           icon="key-outline"
