@@ -1,7 +1,7 @@
 import { writeInvite } from "@alcove/protocol";
 import { bytesSource, flood, sealByHand, sendByHand } from "@alcove/testkit";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { SMALL_PHONE } from "./support/person";
+import { DESKTOP, MOVING, SMALL_PHONE } from "./support/person";
 
 const ON_ITS_SIDE = { width: 568, height: 320 };
 const HOLD_MS = 700;
@@ -135,7 +135,7 @@ test("on a phone the menu keeps its message in sight, wherever it is and however
 
 test("wrapped chips each keep their own taps", async ({ world, visitor }) => {
   const { roomId, people } = await world.group("Ann", "Cy");
-  const bo = await (await visitor(SMALL_PHONE)).signUp();
+  const bo = await (await visitor({ ...SMALL_PHONE, ...MOVING })).signUp();
   await enter(bo, people[0], roomId);
   const ref = await people[0].say(roomId, "which fruit shall I bring along?");
   await people[0].say(roomId, "or a vegetable of some kind?");
@@ -158,7 +158,7 @@ test("a mouse learns who reacted, and Info says what is true, once", async ({
 }) => {
   const { roomId, people } = await world.group("Ann", "Cy", "Dee");
   const [ann, cy, dee] = people;
-  const bo = await (await visitor()).signUp();
+  const bo = await (await visitor({ ...DESKTOP, ...MOVING })).signUp();
   await enter(bo, ann, roomId);
   await bo.say("lunch?");
   for (const device of [ann, cy]) {

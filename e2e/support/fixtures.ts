@@ -5,6 +5,9 @@ import { watchCalls } from "./calls";
 import { DESKTOP, Person } from "./person";
 import type { BrowserContext, BrowserContextOptions } from "@playwright/test";
 
+// A click waits until a sheet's spring is at rest, which takes most of a second.
+const PROFILE = { locale: "en-GB", reducedMotion: "reduce" } as const;
+
 interface Fixtures {
   world: World;
   /** Servers other than the world's that this test's browsers may contact. */
@@ -35,7 +38,7 @@ export const test = base.extend<Fixtures>({
       const context =
         "newPage" in options
           ? options
-          : await browser.newContext({ locale: "en-GB", ...options });
+          : await browser.newContext({ ...PROFILE, ...options });
       contexts.push(context);
       context.on(
         "request",
@@ -84,7 +87,11 @@ export const test = base.extend<Fixtures>({
 export async function expectAccessible({ page }: Person): Promise<void> {
   // Past the springs and fades, which change what contrast is measured on.
   await page.waitForTimeout(400);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The same rules, without a second page to merge frames in or a list of what passed.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
   expect(
     violations.flatMap(({ id, nodes }) =>
       nodes.map(

@@ -10,6 +10,8 @@ export const PHONE = {
 };
 export const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 568 } };
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+/** Springs and smooth scrolling, which profiles otherwise go without. */
+export const MOVING = { reducedMotion: "no-preference" } as const;
 
 /** Someone at a browser, who does things the way the screens offer them. */
 export class Person {

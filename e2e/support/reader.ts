@@ -1,7 +1,7 @@
 import { writeInvite } from "@alcove/protocol";
 import { flood, SlowLink } from "@alcove/testkit";
 import { test as base, expect } from "./fixtures";
-import { Person, PHONE } from "./person";
+import { MOVING, Person, PHONE } from "./person";
 import { watchTimeline } from "./watchTimeline";
 import type { TimelineLog } from "./watchTimeline";
 import type { MessageRef } from "@alcove/protocol";
@@ -193,7 +193,7 @@ export const test = base.extend<{ reading: Reading }>({
     const roomId = await ann.create("Garden", "Ann");
     // Receipts reach only those who have the room open.
     await ann.open(roomId);
-    const { page } = await visitor(PHONE);
+    const { page } = await visitor({ ...PHONE, ...MOVING });
     await page.addInitScript(watchTimeline);
     await use(new Reading(ann, roomId, new Person(page, link.url), link));
     await page.close();
