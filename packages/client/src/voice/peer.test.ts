@@ -222,6 +222,29 @@ describe("negotiation", () => {
     await pass(2);
     expect(isConnected()).toBe(true);
   });
+
+  test.each([0, 1])(
+    "side %d hears of a mute again after it starts afresh",
+    async (side) => {
+      const { peers, reopen } = pair({});
+      peers[1 - side]["host"].isMuted = () => true;
+      await pass(0.1);
+      reopen(side);
+      await pass(2);
+      expect(peers[side].isMuted).toBe(true);
+    },
+  );
+
+  test("an offer that the other side rejects is not repeated for ever", async () => {
+    const { ends, isConnected } = pair({});
+    const take = ends[1].setRemoteDescription.bind(ends[1]);
+    ends[1].setRemoteDescription = async (offer) => {
+      if (ends[0].offers === 1) throw new Error("rejected");
+      return take(offer);
+    };
+    await pass(10);
+    expect([isConnected(), ends[0].offers]).toEqual([true, 2]);
+  });
 });
 
 test("levels are measured only once connected, and one request at a time", async () => {

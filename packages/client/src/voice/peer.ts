@@ -212,21 +212,29 @@ export class Peer {
 
   private async takeOffer(offer: Description): Promise<void> {
     const { connection } = this;
-    if (offer.round === this.round) this.repeatDescription();
-    else {
-      await connection.setRemoteDescription(offer);
-      const answer = await connection.createAnswer();
-      await connection.setLocalDescription(answer);
-      this.round = offer.round;
-      this.send({ type: "answer", round: offer.round, sdp: answer.sdp ?? "" });
-    }
+    const { round } = offer;
+    let sdp = "";
+    if (round === this.round) this.repeatDescription();
+    else
+      try {
+        await connection.setRemoteDescription(offer);
+        const answer = await connection.createAnswer();
+        await connection.setLocalDescription(answer);
+        [this.round, sdp] = [round, answer.sdp ?? ""];
+      } finally {
+        // An empty answer ends the wait for a round that cannot work.
+        this.send({ type: "answer", round, sdp });
+        this.announce();
+      }
     this.ticksIdle = 0;
   }
 
   private async takeAnswer(answer: Description): Promise<void> {
     if (!this.isAwaitingAnswer || answer.round !== this.round) return;
     this.isAwaitingAnswer = false;
-    await this.connection.setRemoteDescription(answer);
+    // With each round, since their side may have been made afresh.
+    this.announce();
+    if (answer.sdp) await this.connection.setRemoteDescription(answer);
     this.ticksIdle = 0;
   }
 
