@@ -10,7 +10,7 @@ export function guardStorage(
   ports: Ports,
   show: (failure: StorageCode | null) => void,
 ): Ports {
-  const { disk, secrets } = ports;
+  const { disk, secrets, files } = ports;
   async function guarded<T>(use: () => Promise<T>): Promise<T> {
     try {
       return await use();
@@ -35,6 +35,16 @@ export function guardStorage(
       get: (name) => guarded(() => secrets.get(name)),
       set: (name, value) => written(() => secrets.set(name, value)),
       remove: (name) => guarded(() => secrets.remove(name)),
+    },
+    files: {
+      list: (folder) => guarded(() => files.list(folder)),
+      remove: (place) => guarded(() => files.remove(place)),
+      removeAll: () => guarded(() => files.removeAll()),
+      // These fail for one file or for the link, which their callers tell apart.
+      create: (place) => files.create(place),
+      open: (place) => files.open(place),
+      upload: (place, transfer) => files.upload(place, transfer),
+      download: (place, transfer) => files.download(place, transfer),
     },
     report(error) {
       if (storageCode(error)) show(storageCode(error));
