@@ -153,9 +153,14 @@ export class Room {
 
   /** With receipts off, the marker reaches my other devices by the backup. */
   async adoptBackup(): Promise<void> {
-    const read = this.context.backupEntry()?.read;
-    if (read && read.seq > (this.summary.saved.read?.seq ?? 0))
+    const { context } = this;
+    const read = context.backupEntry()?.read;
+    const own = this.summary.saved.read;
+    if (read && read.seq > (own?.seq ?? 0))
       await this.store.transact((state) => moveMarker(state, read));
+    // The app may have closed between saving the marker and noting it.
+    else if (own && own.seq > (read?.seq ?? 0) && !context.sharesReceipts())
+      context.noteInBackup({ read: own });
     this.sendDue();
   }
 

@@ -3,6 +3,7 @@ import { deepEqual } from "fast-equals";
 import { tokenSetting } from "../backup/preferences";
 import { ClientError, throwIfCancelled } from "../errors";
 import { checkedNickname, checkedRoomName } from "../room/send/actions";
+import { setRefusal } from "../room/store/state";
 import { openInvite } from "../room/sync/invitation";
 import { describeRoom, permissionsOf } from "../room/view";
 import type { PendingJoin } from "../room/store/summary";
@@ -44,15 +45,20 @@ export class Membership {
 
   /** Keeps the host's token, and tries again to found the room that needed it. */
   async offerToken(roomId: string, token: string): Promise<void> {
-    const { backup, backupSync, servers } = this.identity;
+    const { home, backup, backupSync, servers } = this.identity;
     const room = this.rooms.get(roomId);
     if (!room) throw new ClientError("closed");
     await servers.visit(room.server, async (socket) => {
-      await backupSync.change(() =>
-        backup.setSetting(tokenSetting(room.server), token.trim()),
-      );
-      const failure = await room.connect(socket)?.established;
-      if (failure) throw failure;
+      await backupSync.change(() => {
+        backup.setSetting(tokenSetting(room.server), token.trim());
+        return room.store.transact((state) => setRefusal(state, null), {
+          alongWith: home.values,
+        });
+      });
+      // If the link drops halfway, the room shows as entering, and is founded later.
+      await room.connect(socket)?.established;
+      const { refusal } = room.summary.saved;
+      if (refusal) throw new Refusal(refusal);
     });
   }
 

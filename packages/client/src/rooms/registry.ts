@@ -145,7 +145,7 @@ export class RoomRegistry {
     // My other device may have got in, after this one was turned away.
     const mayBeBack =
       room.summary.saved.refusal &&
-      room.link === "offline" &&
+      room.link !== "syncing" &&
       !deepEqual(standingIn(document), standingIn(before));
     if (socket && (room.session?.socket !== socket || mayBeBack))
       room.connect(socket);
