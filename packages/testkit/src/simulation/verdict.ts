@@ -1,49 +1,17 @@
 // What must hold once a simulation's faults are over.
 import assert from "node:assert/strict";
-import { readRecord, unwrapAsInvitee, unwrapAsMember } from "@alcove/protocol";
-import { until } from "../until";
-import type { ExposedDevice, ExposedServer } from "./weather";
-import type { RoomState } from "@alcove/client/testing";
-import type { Epoch } from "@alcove/protocol";
+import { unwrapAsInvitee, unwrapAsMember } from "@alcove/protocol";
+import { poll, until } from "../until";
+import { checkOutcomes } from "./outcomes";
+import { readTruth } from "./truth";
+import type { Chronicle, Player } from "./chronicle";
+import type { ExposedDevice } from "./weather";
 
-export interface Player {
-  /** The identity's nickname. */
-  owner: string;
-  device: ExposedDevice;
-}
+type Ending = Awaited<ReturnType<typeof readEnding>>;
 
-interface Sent extends Player {
-  text: string;
-  /** The room as the sender knew it. */
-  epoch: number;
-  stay: string | undefined;
-}
-
-/** What happened in a run. */
-export interface Chronicle {
-  server: ExposedServer;
-  roomId: string;
-  admin: ExposedDevice;
-  players: Player[];
-  sent: Map<string, Sent>;
-  acked: Map<string, number>;
-  deleted: Set<string>;
-  /** All that each leaver knew. */
-  leavers: { owner: string; state: RoomState }[];
-}
-
-type Outcome = Chronicle & Awaited<ReturnType<typeof readOutcome>>;
-
-async function readOutcome({ server, roomId, admin }: Chronicle) {
-  type Row = { id: string; seq: number; kind: string; bytes: Uint8Array };
-  const log = server.rows<Row>(
-    "SELECT id, seq, kind, bytes FROM records WHERE room_id = ? ORDER BY seq",
-    roomId,
-  );
-  const epochs = log
-    .filter(({ kind }) => kind === "epoch")
-    .map(({ bytes }) => readRecord(bytes).fields as Epoch);
-  const { people } = (await admin.state(roomId)).ledger.value;
+async function readEnding(story: Chronicle, admin: ExposedDevice) {
+  const truth = readTruth(story);
+  const { people } = (await admin.state(story.roomId)).ledger.value;
   const roster = new Map(
     Object.entries(people).flatMap(([id, { nickname, stays }]) => {
       const stay = stays.at(-1);
@@ -51,10 +19,10 @@ async function readOutcome({ server, roomId, admin }: Chronicle) {
     }),
   );
   return {
-    log,
-    stored: new Map(log.map(({ id, seq }) => [id, seq])),
-    first: epochs[0] as Epoch,
-    last: epochs.at(-1) as Epoch,
+    ...truth,
+    story,
+    roomId: story.roomId,
+    admin,
     roster,
     /** Every member can read what follows this `seq`. */
     common: Math.max(
@@ -63,90 +31,86 @@ async function readOutcome({ server, roomId, admin }: Chronicle) {
   };
 }
 
-/** A leave gives up the outbox and the read marker on all of an owner's devices. */
-const hasLeft = ({ leavers }: Chronicle, owner: string) =>
-  leavers.some((leaver) => leaver.owner === owner);
-
-function checkLog(outcome: Outcome): void {
-  const { log, stored, acked, sent, first, roster, players } = outcome;
-  assert.equal(stored.size, log.length, "A record was stored twice.");
-  for (const [id, seq] of acked)
-    assert(
-      seq < (log[0]?.seq ?? 0) || stored.get(id) === seq,
-      "An acked envelope was lost or moved.",
-    );
-
-  const lastSeq = new Map<ExposedDevice, number>();
-  for (const [id, { device, owner, epoch, stay }] of sent) {
-    const seq = stored.get(id);
-    const isOwed =
-      epoch >= first.number &&
-      stay === roster.get(owner)?.stay.id &&
-      players.some((player) => player.device === device) &&
-      !hasLeft(outcome, owner) &&
-      !outcome.deleted.has(id);
-    assert(seq || !stay || !isOwed, "A queued message never arrived.");
-    if (!seq) continue;
-    assert(seq > (lastSeq.get(device) ?? 0), "A sender's order was changed.");
-    lastSeq.set(device, seq);
-  }
+/** The messages that a device shows from the log, without those it has yet to send. */
+async function logged({ roomId }: Ending, device: ExposedDevice) {
+  return (await device.messages(roomId)).flatMap((row) =>
+    row.ref.seq === "queued" ? [] : { ...row, seq: row.ref.seq },
+  );
 }
 
-async function sight({ roomId, common }: Outcome, device: ExposedDevice) {
-  return (await device.messages(roomId))
-    .filter(({ ref }) => Number(ref.seq) > common)
+async function sight(ending: Ending, device: ExposedDevice) {
+  const { common } = ending;
+  return (await logged(ending, device))
+    .filter(({ seq }) => seq > common)
     .map(({ ref, text, chips, quote }) => ({
-      id: ref.id,
-      seq: Number(ref.seq),
+      ref,
       text,
       chips: chips.map(({ emoji, names }) => [emoji, names.length]),
       quote: quote && [
         quote.ref,
-        Number(quote.ref.seq) > common && quote.state,
+        (quote.ref.seq === "queued" || quote.ref.seq > common) && quote.state,
       ],
     }));
 }
 
-async function checkTimeline(outcome: Outcome, { device }: Player) {
-  const { roomId, log, common, sent, deleted, admin } = outcome;
-  const seen = await sight(outcome, device);
-  const idsOf = (rows: { id: string; seq: number }[]) =>
-    rows.flatMap(({ id, seq }) => (seq > common && sent.has(id) ? id : []));
-  assert.deepEqual(idsOf(seen), idsOf(log));
-  for (const { id, text } of seen)
+/** Every row, sent or not, is a message that its user was told had been taken. */
+async function checkTexts({ story, roomId }: Ending, { device }: Player) {
+  if (!device.parts.rooms.get(roomId)) return;
+  for (const { key, text } of await device.messages(roomId)) {
+    const message = story.messages.find(({ id }) => id === key);
+    assert(message, `"${text}" is shown, though its send failed.`);
     assert(
-      text === "" ? deleted.has(id) : (sent.get(id)?.text ?? text) === text,
+      text === "" ? story.deleted.has(key) : text === message.text,
       "A text was changed.",
-    );
-  assert.deepEqual(seen, await sight(outcome, admin));
-  const { read, unread } = device.room(roomId).summary.value;
-  const unseen = (await device.messages(roomId)).filter(
-    (row) => row.author && row.text && Number(row.ref.seq) > (read?.seq ?? 0),
-  );
-  assert.equal(unread, unseen.length, "The unread count has drifted.");
-}
-
-/** A device that shows the room knows how far every device says it has read. */
-async function checkReceipts(outcome: Outcome, viewer: Player) {
-  const { roomId, roster, common, players } = outcome;
-  const told = ({ device }: Player) =>
-    device.room(roomId).summary.value.receipt?.readUpTo.seq ?? 0;
-  const { markers } = await viewer.device.state(roomId);
-  for (const reader of players) {
-    const id = roster.get(reader.owner)?.id;
-    if (!id || hasLeft(outcome, reader.owner)) continue;
-    const heard =
-      reader.owner === viewer.owner ? told(viewer) : markers.value[id]?.seq;
-    assert.equal(
-      Math.max(heard ?? 0, common),
-      Math.max(told(reader), common),
-      `${viewer.owner} is wrong about how far ${reader.owner} has read.`,
     );
   }
 }
 
-async function checkDevice(outcome: Outcome, player: Player): Promise<void> {
-  const { roomId, roster } = outcome;
+async function checkTimeline(ending: Ending, { device, owner }: Player) {
+  const { roomId, log, story, roster, admin, governance } = ending;
+  const { ledger, summary } = await device.state(roomId);
+  assert.deepEqual(ledger.value.governance, governance);
+  const rows = await logged(ending, device);
+  const start = roster.get(owner)?.stay.readsFrom ?? 0;
+  const sent = new Set(story.messages.map(({ id }) => id));
+  assert.deepEqual(
+    rows.flatMap(({ key, seq }) => (seq > start ? [[key, seq]] : [])),
+    log.flatMap(({ id, seq }) =>
+      seq > start && sent.has(id) ? [[id, seq]] : [],
+    ),
+    `${owner}'s history is not the log's.`,
+  );
+  assert.deepEqual(await sight(ending, device), await sight(ending, admin));
+  const { read, unread } = summary.saved;
+  const unseen = rows.filter(
+    ({ author, text, seq }) => author && text && seq > (read?.seq ?? 0),
+  );
+  assert.equal(unread, unseen.length, "The unread count has drifted.");
+}
+
+/** Those whose read marker `viewer` has wrong. */
+async function misjudgedReaders(ending: Ending, viewer: Player) {
+  const { roomId, roster, common, story } = ending;
+  const told = ({ device }: Player) =>
+    device.room(roomId).summary.saved.receipt?.readUpTo.seq ?? 0;
+  const { markers } = await viewer.device.state(roomId);
+  return story.players.flatMap((reader) => {
+    const id = roster.get(reader.owner)?.id;
+    // A leave gives up the read marker on all of an owner's devices.
+    const hasLeft = story.leaves.some(
+      ({ owner, outcome }) => owner === reader.owner && outcome === "done",
+    );
+    if (!id || hasLeft) return [];
+    const heard =
+      reader.owner === viewer.owner ? told(viewer) : markers.value[id]?.seq;
+    const isRight =
+      Math.max(heard ?? 0, common) === Math.max(told(reader), common);
+    return isRight ? [] : reader.owner;
+  });
+}
+
+async function checkDevice(ending: Ending, player: Player): Promise<void> {
+  const { roomId, roster } = ending;
   const { device, owner } = player;
   const isMember = () => device.messenger.membership.isMember(roomId);
   await until(async () => {
@@ -154,31 +118,37 @@ async function checkDevice(outcome: Outcome, player: Player): Promise<void> {
     assert.equal(
       isMember(),
       roster.has(owner),
-      "A device is wrong about being in the room.",
+      `A device of ${owner}'s is wrong about being in the room.`,
     );
-    if (isMember()) await checkTimeline(outcome, player);
+    const pending = device.parts.rooms.get(roomId)?.view.getState().pending;
+    assert(
+      !pending?.some(({ state }) => state === "unconfirmed"),
+      "A request stays unconfirmed.",
+    );
+    if (isMember()) await checkTimeline(ending, player);
     return true;
   });
+  await checkTexts(ending, player);
   if (!isMember()) return;
   const view = await device.open(roomId);
-  await until(() => checkReceipts(outcome, player).then(() => true));
+  await poll(() => misjudgedReaders(ending, player)).toHaveLength(0);
   view.close();
 }
 
-async function checkOutsiders(outcome: Outcome): Promise<void> {
-  const { roomId, players, leavers, last, roster } = outcome;
+async function checkOutsiders(ending: Ending): Promise<void> {
+  const { roomId, story, lastEpoch, governance } = ending;
   const states = await Promise.all([
-    ...leavers.map(({ state }) => state),
-    ...players.flatMap(
+    ...story.leaves.map(({ state }) => state),
+    ...story.players.flatMap(
       ({ device }) => device.parts.rooms.get(roomId)?.store.state() ?? [],
     ),
   ]);
   for (const { me, ports, ledger } of states) {
-    if ([...roster.values()].some(({ id }) => id === me.id)) continue;
+    if (governance.members[me.id]) continue;
     const keys = [
-      await unwrapAsMember(ports.crypto, last, me),
+      await unwrapAsMember(ports.crypto, lastEpoch, me),
       ...ledger.value.secrets.map((secret) =>
-        unwrapAsInvitee(ports.crypto, last, secret),
+        unwrapAsInvitee(ports.crypto, lastEpoch, secret),
       ),
     ];
     assert(
@@ -189,10 +159,16 @@ async function checkOutsiders(outcome: Outcome): Promise<void> {
 }
 
 /** Throws at the first broken promise. */
-export async function judge(chronicle: Chronicle): Promise<void> {
-  const { admin } = chronicle;
-  const outcome = { ...chronicle, admin, ...(await readOutcome(chronicle)) };
-  checkLog(outcome);
-  for (const player of outcome.players) await checkDevice(outcome, player);
-  await checkOutsiders(outcome);
+export async function judge(story: Chronicle, admin: ExposedDevice) {
+  const ending = await readEnding(story, admin);
+  for (const player of story.players) await checkDevice(ending, player);
+  // After a rollback, the disk has to be as right as memory.
+  for (const player of story.players) {
+    if (player.device.failedWrites === 0) continue;
+    await player.device.restart();
+    await checkDevice(ending, player);
+  }
+  await checkOutsiders(ending);
+  await story.inspect();
+  await checkOutcomes(story, readTruth(story));
 }

@@ -1,28 +1,44 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { standardPorts } from "@alcove/client";
 import { readRecord } from "@alcove/protocol";
 import { Device } from "../device";
 import { NO_RATE_LIMITS, TestServer } from "../testServer";
 import { Wire } from "../wire";
+import type { HttpRequest, Ports } from "@alcove/client";
+import type { LogRecord } from "@alcove/protocol";
 
-/** A device whose frames can be delayed or lost, and that can die at any write. */
+const SILENT_HTTP_MS = 400;
+
+/** Hears what a device does. */
+export interface Witness {
+  /** A record has left it, whether or not it arrives. */
+  sent(device: ExposedDevice, record: LogRecord): void;
+  acked(record: LogRecord, seq: number): void;
+}
+
+/** A device whose frames can be delayed or lost, and whose writes can fail or kill it. */
 export class ExposedDevice extends Device {
   /** Frames in both directions wait this long, in order. */
   delayMs = 0;
   /** Swallows the frames of the present link, as a dead network does. */
   silence: "none" | "incoming" | "outgoing" = "none";
   isDead = false;
+  /** How many writes have failed while it ran on. */
+  failedWrites = 0;
+  /** How often its room was erased. */
+  erasures = 0;
   private writesLeft = Infinity;
+  private failing = { after: 0, count: 0 };
+  private ambushes: { stepsLeft: number; spring(): void }[] = [];
+  private hasRoom = false;
 
-  /** `onAck` hears of every content envelope that the server acks. */
-  constructor(server: string, onAck: (id: string, seq: number) => void) {
+  constructor(server: string, witness: Witness) {
     const dial = standardPorts().openSocket;
     const wire = new Wire((url, handlers) => {
       const delayed = () => {
         let last: Promise<unknown> = Promise.resolve();
         return (pass: () => void) => {
-          const due =
-            this.delayMs > 0 &&
-            new Promise((resolve) => setTimeout(resolve, this.delayMs));
+          const due = this.delayMs > 0 && sleep(this.delayMs);
           last = Promise.all([last, due]).then(pass);
         };
       };
@@ -49,38 +65,112 @@ export class ExposedDevice extends Device {
       longestRetryMs: 60,
     });
 
+    wire.outgoing = (event) => {
+      // A repair only offers the server records that it took before.
+      if (event.type === "send" && !event.repair)
+        witness.sent(this, readRecord(event.record));
+      this.step();
+      return "pass";
+    };
     wire.incoming = (event) => {
-      const sent =
-        event.type === "ack" &&
-        wire.sent.findLast(({ ref }) => ref === event.ref);
-      const record = sent && sent.type === "send" && readRecord(sent.record);
-      if (
-        record &&
-        record.type === "envelope" &&
-        record.fields.class === "content"
-      )
-        onAck(record.fields.id, event.seq);
+      if (event.type === "ack") {
+        const sent = wire.sent.findLast(({ ref }) => ref === event.ref);
+        if (sent?.type === "send")
+          witness.acked(readRecord(sent.record), event.seq);
+      }
+      this.step();
       return [event];
     };
-    this.storage.beforeWrite = () => {
-      if (this.writesLeft-- > 0) return;
-      this.isDead = wire.isOffline = true;
-      setTimeout(() => this.isDead && wire.cut());
-      throw new Error("The device has crashed.");
+    wire.request = (request, pass) => {
+      if (request.method !== "DELETE" || !request.body) return pass(request);
+      witness.sent(this, readRecord(request.body));
+      return this.carryWipe(request, pass);
     };
+    this.storage.beforeWrite = () => this.beforeWrite();
+  }
+
+  override async setUp(words?: string[]): Promise<this> {
+    await super.setUp(words);
+    this.countErasures();
+    return this;
+  }
+
+  override async restart(): Promise<void> {
+    await super.restart();
+    this.countErasures();
   }
 
   crashAfter(writes: number): void {
     this.writesLeft = Math.min(this.writesLeft, writes);
   }
 
-  /** Calls off a crash that has not come, or starts again after one that has. */
+  /** Lets `after` writes land, and fails the next `count`. */
+  failWrites(after: number, count: number): void {
+    this.failing = { after, count };
+  }
+
+  /** Springs after so many writes, frames and wipes. Returns a way to call it off. */
+  ambush(steps: number, spring: () => void): () => void {
+    const ambush = { stepsLeft: steps, spring };
+    this.ambushes.push(ambush);
+    return () => {
+      this.ambushes = this.ambushes.filter((it) => it !== ambush);
+    };
+  }
+
+  /** Calls off the disk's faults that have not come, and starts again after a crash. */
   async revive(): Promise<void> {
     if (this.isDead) await this.account.close();
+    this.ambushes = [];
     this.writesLeft = Infinity;
+    this.failWrites(0, 0);
     if (!this.isDead) return;
     this.isDead = this.wire.isOffline = false;
     await this.restart();
+  }
+
+  private step(): void {
+    for (const ambush of this.ambushes)
+      if (ambush.stepsLeft-- === 0) ambush.spring();
+  }
+
+  private beforeWrite(): void {
+    this.step();
+    if (this.writesLeft-- <= 0) {
+      this.isDead = this.wire.isOffline = true;
+      setTimeout(() => this.isDead && this.wire.cut());
+      throw new Error("The device has crashed.");
+    }
+    if (this.failing.after-- > 0 || this.failing.count-- <= 0) return;
+    this.failedWrites++;
+    throw new Error("The write has failed.");
+  }
+
+  /** A wipe goes over HTTP. Once it has left, to cancel it only ends the wait. */
+  private carryWipe({ signal, ...request }: HttpRequest, pass: Ports["http"]) {
+    const cancelled = new Promise<never>((_, reject) =>
+      signal?.addEventListener("abort", () => reject(new Error("Cancelled."))),
+    );
+    const travel = async (direction: string) => {
+      this.step();
+      const isLost = this.silence === direction;
+      await sleep(isLost ? SILENT_HTTP_MS : this.delayMs);
+      if (isLost) throw new Error("Timed out.");
+    };
+    const answered = travel("outgoing")
+      .then(() => pass(request))
+      .then((answer) => travel("incoming").then(() => answer));
+    return Promise.race([cancelled, answered]);
+  }
+
+  private countErasures(): void {
+    const look = () => {
+      const hasRoom = this.view.rooms.length > 0;
+      if (this.hasRoom && !hasRoom) this.erasures++;
+      this.hasRoom = hasRoom;
+    };
+    look();
+    this.messenger.store.subscribe(look);
   }
 }
 
@@ -94,6 +184,13 @@ export class ExposedServer extends TestServer {
 
   get isDead(): boolean {
     return this.isDoomed && this.running?.child.signalCode !== null;
+  }
+
+  /** Copies each record into `archive` in its own commit, where no wipe reaches it. */
+  keepArchive(): void {
+    this.rows("CREATE TABLE archive (seq, id, kind, bytes)");
+    this.rows(`CREATE TRIGGER archiving AFTER INSERT ON records BEGIN
+      INSERT INTO archive VALUES (new.seq, new.id, new.kind, new.bytes); END`);
   }
 
   crashAfter(steps: number): void {

@@ -1,0 +1,182 @@
+// What the players do. Each action is noted with what its user was told.
+import { isRelation } from "@alcove/protocol";
+import { FOUNDER } from "./chronicle";
+import type {
+  Chronicle,
+  Leave,
+  Message,
+  Player,
+  Request,
+  Wish,
+} from "./chronicle";
+import type { ExposedDevice } from "./weather";
+import type { LocalRef, RoomHandle } from "@alcove/client";
+
+/** Gives a number below its argument. */
+export type Dice = (below: number) => number;
+
+export async function act(story: Chronicle, player: Player, roll: Dice) {
+  const { roomId } = story;
+  const { device, owner } = player;
+  if (!device.messenger.membership.isMember(roomId))
+    return getIn(story, player, roll);
+  const choice = roll(100);
+  if (choice < 32) return say(story, player);
+  if (choice < 80) return answer(story, player, roll);
+  const info = device.info(roomId);
+  if (!info?.isAdmin)
+    return choice >= 93 && owner !== FOUNDER && leave(story, player);
+  if (choice < 83) return request(story, player, { type: "invite" }, roll);
+  if (choice < 87) return request(story, player, { type: "revoke" }, roll);
+  if (choice < 92) return request(story, player, { type: "wipe" }, roll);
+  const type = choice < 97 ? "remove" : "hand-over";
+  const others = info.members.filter(
+    ({ isMe, name }) => !isMe && (type !== "remove" || name !== FOUNDER),
+  );
+  const memberId = others[roll(2) % others.length]?.id;
+  return memberId && request(story, player, { type, memberId }, roll);
+}
+
+export function say(story: Chronicle, player: Player, replyTo?: LocalRef) {
+  const { device } = player;
+  const room = device.in(story.roomId);
+  const message: Message = {
+    ...story.begin(player),
+    text: `Message ${story.messages.length}`,
+    quotedId: replyTo?.id,
+    erasures: device.erasures,
+  };
+  story.messages.push(message);
+  const queued = room.sendText(message.text, replyTo).then((id) => {
+    message.id = id;
+  });
+  return story.follow("send", message, queued);
+}
+
+export async function retry(story: Chronicle, { device }: Player, id: string) {
+  const room = device.in(story.roomId);
+  // Side by side in the room's lock, so that nothing can come between them.
+  await Promise.all([
+    device.room(story.roomId).store.read(({ outbox }) => {
+      for (const { id: it, body } of outbox.value)
+        if (it === id || (isRelation(body) && body.target.id === id))
+          story.failed.delete(it);
+    }),
+    room.retry(id).then(() => story.retries.push(id)),
+  ]);
+  story.count("retry: done");
+}
+
+async function answer(story: Chronicle, player: Player, roll: Dice) {
+  const { roomId } = story;
+  const { device } = player;
+  const room = device.in(roomId);
+  const rows = await device.messages(roomId);
+  const failed = rows.find(({ failure }) => failure);
+  if (failed && roll(4) === 0) return retry(story, player, failed.key);
+  const row = rows[roll(1000) % rows.length];
+  const choice = roll(50);
+  if (!row) return;
+  if (choice < 10) return say(story, player, row.ref);
+  if (choice < 27) return room.react(row.ref, roll(3) ? "👍" : "🎉");
+  if (choice < 40 || row.author !== null)
+    return (await device.read(roomId, row.ref)).close();
+  await room.deleteMessage(row.ref);
+  story.deleted.add(row.key);
+}
+
+async function getIn(story: Chronicle, player: Player, roll: Dice) {
+  const { roomId, players, joins } = story;
+  const admin = players.find(
+    ({ device }) =>
+      !device.isDead &&
+      device.messenger.membership.isMember(roomId) &&
+      device.info(roomId)?.isAdmin,
+  );
+  if (!admin) return;
+  if (!admin.device.info(roomId)?.invite)
+    return request(story, { ...admin }, { type: "invite" }, roll);
+  const invite = admin.device.invite(roomId);
+  const join = story.begin(player);
+  joins.push(join);
+  const { membership } = player.device.messenger;
+  return story.follow("join", join, membership.join(invite, player.owner));
+}
+
+async function leave(story: Chronicle, player: Player) {
+  const { roomId, players } = story;
+  const { device, owner } = player;
+  const state = await device.state(roomId);
+  const { membership } = device.messenger;
+  const isContested = players.some(
+    (twin) =>
+      twin.owner === owner &&
+      twin.device !== device &&
+      twin.device.parts.rooms.get(roomId)?.summary.saved.entrance,
+  );
+  const stay = state.ledger.value.governance?.members[state.me.id]?.stay;
+  const deed: Leave = { ...story.begin(player), state, stay, isContested };
+  story.leaves.push(deed);
+  return story.follow("leave", deed, membership.leave(roomId));
+}
+
+function submit(room: RoomHandle, wish: Wish, signal: AbortSignal) {
+  switch (wish.type) {
+    case "invite":
+      return room.makeInvite(signal);
+    case "revoke":
+      return room.revokeInvite(signal);
+    case "wipe":
+      return room.wipe(signal);
+    case "remove":
+      return room.removeMember(wish.memberId, signal);
+    case "hand-over":
+      return room.handOver(wish.memberId, signal);
+  }
+}
+
+/** Plans what befalls a request on its way. Returns a way to call that off. */
+function waylay(device: ExposedDevice, cancel: () => void, roll: Dice) {
+  const [plan, steps] = [roll(10), roll(7)];
+  if (plan < 4) return () => {};
+  return device.ambush(steps, () => {
+    if (plan < 7) return cancel();
+    if (plan === 9) return device.failWrites(0, 1 + roll(2));
+    device.silence = plan === 7 ? "incoming" : "outgoing";
+    setTimeout(cancel, roll(60));
+  });
+}
+
+async function request(
+  story: Chronicle,
+  player: Player,
+  wish: Wish,
+  roll: Dice,
+) {
+  const { device } = player;
+  const { store, summary } = device.room(story.roomId);
+  const room = device.in(story.roomId);
+  const deed: Request = {
+    ...story.begin(player),
+    wish,
+    known: null,
+    answeredAtSeq: 0,
+  };
+  story.requests.push(deed);
+  const controller = new AbortController();
+  const cancel = () => {
+    const link = device.silence === "none" ? "sound" : "silent";
+    if (deed.outcome === "pending") story.count(`cancel on a ${link} link`);
+    controller.abort();
+  };
+  const callOff = waylay(device, cancel, roll);
+  // Just ahead of the request in the room's lock, so both see the same.
+  store
+    .read(({ ledger }) => (deed.known = ledger.value.governance))
+    .catch(device.ports.report);
+  const answered = submit(room, wish, controller.signal).finally(() => {
+    deed.answeredAtSeq = summary.value.controlCursor;
+    callOff();
+  });
+  return story.follow(wish.type, deed, answered);
+}

@@ -1,0 +1,155 @@
+import { errorCode } from "@alcove/client";
+import { recordHash } from "@alcove/protocol";
+import { nodePrimitives } from "../nodePrimitives";
+import { ExposedServer } from "./weather";
+import type { ExposedDevice, Witness } from "./weather";
+import type { ErrorCode } from "@alcove/client";
+import type { RoomState } from "@alcove/client/testing";
+import type { Governance, LogRecord } from "@alcove/protocol";
+
+/** Never leaves and is never removed, so that the room lasts. */
+export const FOUNDER = "Founder";
+
+export interface Player {
+  /** The identity's nickname. */
+  owner: string;
+  device: ExposedDevice;
+}
+
+/** Something that a user asked for, and what they were told. Times are the chronicle's. */
+export interface Deed extends Player {
+  startedAt: number;
+  endedAt: number;
+  outcome: "pending" | "done" | "threw" | ErrorCode;
+}
+
+export interface Message extends Deed {
+  text: string;
+  /** Once it is queued. */
+  id?: string;
+  quotedId?: string;
+  /** Its device's count at the time. */
+  erasures: number;
+}
+
+export type Wish =
+  | { type: "invite" | "revoke" | "wipe" }
+  | { type: "remove" | "hand-over"; memberId: string };
+
+export interface Request extends Deed {
+  wish: Wish;
+  /** The room as the device knew it when it asked. */
+  known: Governance | null;
+  /** How far the device had read the log when it answered. */
+  answeredAtSeq: number;
+}
+
+export interface Leave extends Deed {
+  /** All that the leaver knew. */
+  state: RoomState;
+  stay: string | undefined;
+  /** Another of the owner's devices was still getting in. */
+  isContested: boolean;
+}
+
+/** How often each fault and outcome occurred. */
+export type Tally = Map<string, number>;
+
+/** What happened in a run. */
+export class Chronicle implements Witness {
+  readonly server = new ExposedServer();
+  readonly players: Player[] = [];
+  roomId = "";
+  readonly messages: Message[] = [];
+  readonly requests: Request[] = [];
+  readonly joins: Deed[] = [];
+  readonly leaves: Leave[] = [];
+  readonly deleted = new Set<string>();
+  /** Entries that were seen to have failed, and that nobody has retried since. */
+  readonly failed = new Set<string>();
+  readonly retries: string[] = [];
+  readonly acks: { id: string; seq: number }[] = [];
+  /** Each time that an epoch left a device. */
+  readonly epochs: { hash: string; device: ExposedDevice; at: number }[] = [];
+  /** Promises that were seen to break on the way. */
+  readonly breaches: string[] = [];
+  /** For whoever looks into a failure, which may not repeat. */
+  readonly diary: string[] = [];
+  private time = 0;
+
+  constructor(private readonly tally: Tally) {}
+
+  get deeds(): Deed[] {
+    return [...this.messages, ...this.requests, ...this.joins, ...this.leaves];
+  }
+
+  count(what: string, times = 1): void {
+    this.tally.set(what, (this.tally.get(what) ?? 0) + times);
+  }
+
+  note(device: ExposedDevice, what: string): void {
+    const place = this.players.findIndex((it) => it.device === device);
+    this.diary.push(`${this.time} device ${place}: ${what}`);
+  }
+
+  begin({ owner, device }: Player): Deed {
+    const times = { startedAt: ++this.time, endedAt: Infinity };
+    return { owner, device, ...times, outcome: "pending" };
+  }
+
+  /** Notes how `work` ends, and passes its failure on. */
+  async follow(name: string, deed: Deed, work: Promise<unknown>) {
+    try {
+      await work;
+      deed.outcome = "done";
+    } catch (error) {
+      deed.outcome = errorCode(error) ?? "threw";
+      throw error;
+    } finally {
+      deed.endedAt = ++this.time;
+      this.count(`${name}: ${deed.outcome}`);
+      this.note(deed.device, `${name} of ${deed.startedAt}: ${deed.outcome}`);
+    }
+  }
+
+  sent(device: ExposedDevice, record: LogRecord): void {
+    if (record.type === "join" || record.type === "leave")
+      this.note(device, `sends a ${record.type}`);
+    if (record.type === "epoch") {
+      const hash = recordHash(nodePrimitives, record);
+      this.epochs.push({ hash, device, at: ++this.time });
+      const { wipe, number } = record.fields;
+      this.note(device, `sends ${wipe ? "wipe" : "epoch"} ${number}`);
+    } else if (record.type === "envelope" && this.failed.has(record.fields.id))
+      this.breaches.push("A failed entry posted itself.");
+  }
+
+  acked(record: LogRecord, seq: number): void {
+    if (record.type === "envelope" && record.fields.class === "content")
+      this.acks.push({ id: record.fields.id, seq });
+  }
+
+  /** Looks into every outbox, for what a later wipe or leave would hide. */
+  async inspect(): Promise<void> {
+    for (const { device } of this.players) {
+      const store = device.parts.rooms.get(this.roomId)?.store;
+      await store
+        ?.read((state) => this.inspectOutbox(state))
+        .catch(device.ports.report);
+    }
+  }
+
+  private inspectOutbox({ outbox }: RoomState): void {
+    for (const { id, body, failure } of outbox.value) {
+      if (failure && !this.failed.has(id)) {
+        this.failed.add(id);
+        this.count(`queued ${body.type} failed: ${failure}`);
+      }
+      const message =
+        body.type === "text" &&
+        this.messages.find(({ text }) => text === body.text);
+      if (message && !["pending", "done"].includes(message.outcome))
+        this.breaches.push("A message whose send failed is queued.");
+    }
+  }
+}
