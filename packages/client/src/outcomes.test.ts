@@ -194,3 +194,25 @@ test("the right PIN on a disk that fails names the cause, and is no wrong try", 
   ann.storage.beforeWrite = () => {};
   await ann.account.unlock("314159");
 });
+
+test.each(["before", "after"])(
+  "a device that hears of my removal %s my other device has rejoined comes back",
+  async (when) => {
+    const twin = await twinOf(cy);
+    const held = [];
+    if (when === "after")
+      twin.wire.incoming = (event) =>
+        event.type === "message" ? (held.push(event), []) : [event];
+    await ann.in(roomId).removeMember(idOf(cy));
+    await until(() => !cy.messenger.membership.isMember(roomId));
+    await ann.in(roomId).makeInvite();
+    await cy.join(ann.invite(roomId), "Cy");
+    await cy.backedUp();
+    await twin.backedUp();
+    await twin.parts.rooms.reconcile();
+    twin.wire.incoming = (event) => [event];
+    twin.wire.inject(...held);
+    await ann.say(roomId, "welcome back");
+    await sees(twin, ["welcome back"]);
+  },
+);

@@ -19,7 +19,7 @@ import type { RoomContext } from "./context";
 import type { RoomListing } from "./listing";
 import type { RoomState } from "./store/state";
 import type { RoomView } from "./view";
-import type { Bytes } from "@alcove/protocol";
+import type { Bytes, RoomEntry } from "@alcove/protocol";
 
 export interface RoomEvents {
   /** Its row in the list may be new. */
@@ -42,6 +42,8 @@ export class Room {
   private viewers = 0;
   private describedRevision = -1;
   private retry: Alarm | undefined;
+  /** What the backup said when the session began. */
+  private triedStanding: RoomEntry["standing"] | undefined;
 
   static async open(
     context: RoomContext,
@@ -120,6 +122,7 @@ export class Room {
     });
     const uploads = new Uploads(store, this.transfers);
     this.retry = retry;
+    this.triedStanding = this.context.backupEntry()?.standing;
     this.queue = new SendQueue(store, session, this.admin, uploads);
     return (this.session = session);
   }
@@ -153,6 +156,7 @@ export class Room {
 
   /** With receipts off, the marker reaches my other devices by the backup. */
   async adoptBackup(): Promise<void> {
+    this.askAgainIfRejoined();
     const read = this.context.backupEntry()?.read;
     if (read && read.seq > (this.summary.saved.read?.seq ?? 0))
       await this.store.transact((state) => moveMarker(state, read));
@@ -170,6 +174,15 @@ export class Room {
     this.session?.end();
     this.queue?.stop();
     this.retry?.stop();
+  }
+
+  /** My other device may have got back in, before or after this one heard that it is out. */
+  private askAgainIfRejoined(): void {
+    const { session, summary, context } = this;
+    if (!summary.saved.refusal || !session || session.isSyncing) return;
+    const standing = context.backupEntry()?.standing;
+    const isNews = standing?.joined && !deepEqual(standing, this.triedStanding);
+    if (isNews && !session.socket.isClosed) this.connect(session.socket);
   }
 
   private livePager() {
@@ -191,6 +204,7 @@ export class Room {
     this.publish(state);
     this.noteInBackup(state);
     this.events.changed();
+    this.askAgainIfRejoined();
     this.sendDue();
   }
 

@@ -141,14 +141,7 @@ export class RoomRegistry {
     const { backup, servers, ports } = this.identity;
     const { document } = backup;
     const socket = servers.find(room.server)?.socket;
-    const standingIn = (it?: Backup) => it?.rooms[room.id]?.standing;
-    // My other device may have got in, after this one was turned away.
-    const mayBeBack =
-      room.summary.saved.refusal &&
-      room.link === "offline" &&
-      !deepEqual(standingIn(document), standingIn(before));
-    if (socket && (room.session?.socket !== socket || mayBeBack))
-      room.connect(socket);
+    if (socket && room.session?.socket !== socket) room.connect(socket);
     if (document !== before) room.adoptBackup().catch(ports.report);
     if (room.isViewed && !deepEqual(document.settings, before?.settings))
       room.redraw();
