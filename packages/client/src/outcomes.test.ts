@@ -216,3 +216,24 @@ test.each(["before", "after"])(
     await sees(twin, ["welcome back"]);
   },
 );
+
+test("a room that my other device left goes once its join is turned down", async () => {
+  const twin = await twinOf(cy);
+  await ann.in(roomId).removeMember(idOf(cy));
+  for (const { messenger } of [cy, twin])
+    await until(() => !messenger.membership.isMember(roomId));
+  await ann.in(roomId).makeInvite();
+  cy.wire.outgoing = ({ type }) => (type === "subscribe" ? "drop" : "pass");
+  const joining = cy.messenger.membership.join(ann.invite(roomId), "Cy");
+  await until(() => cy.listing(roomId).isEntering);
+  await cy.backedUp();
+  await twin.backedUp();
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await cy.backedUp();
+  await ann.in(roomId).revokeInvite();
+  cy.wire.outgoing = () => "pass";
+  cy.wire.cut();
+  await joining;
+  await poll(() => cy.view.rooms).toEqual([]);
+});

@@ -124,10 +124,7 @@ export class RoomRegistry {
       ),
     );
     const left = rooms.filter((room) => {
-      const { entrance, refusal } = room.summary.saved;
-      // A join that is under way decides for itself.
-      if (!document.rooms[room.id]?.standing.joined && (!entrance || refusal))
-        return true;
+      if (this.isLeft(room)) return true;
       this.rooms.set(room.id, room);
       device.addRoom(room.id, room.server);
       this.follow(room, before);
@@ -135,6 +132,12 @@ export class RoomRegistry {
     });
     this.events.changed();
     for (const room of left) await this.erase(room);
+  }
+
+  /** A join that is under way decides for itself. */
+  private isLeft({ context, summary }: Room): boolean {
+    const { entrance, refusal } = summary.saved;
+    return !context.backupEntry()?.standing.joined && (!entrance || !!refusal);
   }
 
   private follow(room: Room, before: Backup | undefined): void {
@@ -152,7 +155,11 @@ export class RoomRegistry {
     const { home, backup, backupSync } = identity;
     const context = roomContext(identity, id, server);
     const room: Room = await Room.open(context, home.separate(), {
-      changed: () => events.changed(id),
+      changed: () => {
+        events.changed(id);
+        // Its join has ended, and the backup moved on meanwhile.
+        if (this.isLeft(room)) this.retry.within(0);
+      },
       joined: (seq) =>
         backupSync.change(() => {
           // It may have been left while the server's answer was on its way.
