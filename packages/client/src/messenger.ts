@@ -63,6 +63,7 @@ export class Messenger {
         this.voice.leaveRoom(room.id);
         this.handles.forget(room);
       },
+      reconciled: () => this.leaves.sendAll(),
     }));
     this.handles = new RoomHandles(identity, rooms);
     this.leaves = new PendingLeaves(identity, rooms);
@@ -181,8 +182,7 @@ export class Messenger {
       },
     };
     home.onSettled = () => {
-      if (rooms.isBehindBackup)
-        void rooms.reconcile().then(() => leaves.sendAll());
+      if (rooms.isBehindBackup) void rooms.reconcile();
       this.publish();
     };
     backupSync.onStatus = () => this.publish();

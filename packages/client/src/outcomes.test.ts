@@ -195,6 +195,15 @@ test("the right PIN on a disk that fails names the cause, and is no wrong try", 
   await ann.account.unlock("314159");
 });
 
+/** Fails the next write that `isHit` picks, and no other. */
+function failOnce(device, isHit = (_changes) => true) {
+  device.storage.beforeWrite = (changes) => {
+    if (!isHit(changes)) return;
+    device.storage.beforeWrite = () => {};
+    throw new Error("disk full");
+  };
+}
+
 test.each(["before", "after"])(
   "a device that hears of my removal %s my other device has rejoined comes back",
   async (when) => {
@@ -236,4 +245,16 @@ test("a room that my other device left goes once its join is turned down", async
   cy.wire.cut();
   await joining;
   await poll(() => cy.view.rooms).toEqual([]);
+});
+
+test("my other device sends a lost leave, even if it fails to erase the room at first", async () => {
+  const twin = await twinOf(cy);
+  await twin.backedUp();
+  failOnce(twin, (changes) => changes.some(({ value }) => value === null));
+  cy.wire.outgoing = () => "drop";
+  await cy.messenger.membership.leave(roomId);
+  await cy.backedUp();
+  await cy.account.close();
+  await twin.backedUp();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
 });

@@ -14,6 +14,8 @@ interface RegistryEvents {
   /** Without an id, any room may have changed, come or gone. */
   changed(id?: string): void;
   removed(room: Room): void;
+  /** The rooms are now those that the backup names. */
+  reconciled(): void;
 }
 
 /** The rooms on this device. They come and go only under the home store's lock. */
@@ -46,6 +48,7 @@ export class RoomRegistry {
     const { home, ports } = this.identity;
     try {
       await home.transact(() => this.matchBackup());
+      this.events.reconciled();
       await home.transact(() => this.destroyRemains());
     } catch (error) {
       ports.report(error);
