@@ -258,3 +258,30 @@ test("my other device sends a lost leave, even if it fails to erase the room at 
   await twin.backedUp();
   await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
 });
+
+test("a restore whose first records are rolled back still gets all that follows a wipe", async () => {
+  await ann.in(roomId).wipe();
+  await ann.say(roomId, "after the wipe");
+  await bo.backedUp();
+  const restored = world.adopt();
+  const held = [];
+  restored.wire.incoming = (event) =>
+    event.type === "records" ? (held.push(event), []) : [event];
+  await restored.setUp(bo.words);
+  await until(() => held.length > 0);
+  await restored.backedUp();
+
+  // The send takes its turn between the page and the saving of it.
+  const room = restored.in(roomId);
+  const { store } = restored.room(roomId);
+  let release;
+  void store.read(() => new Promise((resolve) => (release = resolve)));
+  restored.wire.incoming = (event) => [event];
+  restored.wire.inject(...held);
+  await new Promise((resolve) => setTimeout(resolve));
+  const sending = room.sendText("too early");
+  failOnce(restored);
+  release();
+  await expect(sending).rejects.toThrow("device-storage");
+  await sees(restored, ["after the wipe"]);
+});

@@ -155,6 +155,8 @@ export class RoomSession {
     );
     await pager.catchUp("control", summary.value.controlCursor, controlHead);
     await store.transact(async (state) => {
+      // A rollback may have taken the control records just fetched, and a wipe with them.
+      this.requireOpen();
       summary.startAt(head);
       const { receipt } = summary.value;
       if (receipt && receipts.length === 0)
