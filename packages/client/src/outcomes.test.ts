@@ -285,3 +285,19 @@ test("a restore whose first records are rolled back still gets all that follows 
   await expect(sending).rejects.toThrow("device-storage");
   await sees(restored, ["after the wipe"]);
 });
+
+test("leaving a room that my other device has rejoined reaches the roster", async () => {
+  const twin = await twinOf(cy);
+  await ann.in(roomId).removeMember(idOf(cy));
+  for (const { messenger } of [cy, twin])
+    await until(() => !messenger.membership.isMember(roomId));
+  twin.wire.outgoing = () => "drop";
+  await ann.in(roomId).makeInvite();
+  await cy.join(ann.invite(roomId), "Cy");
+  await cy.backedUp();
+  await twin.backedUp();
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await cy.backedUp();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+});

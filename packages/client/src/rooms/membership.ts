@@ -118,7 +118,10 @@ export class Membership {
       if (!leave) throw new Refusal("hand-over-first");
       const me = state.ledger.value.governance?.members[state.me.id];
       const stay = (!entrance && me?.stay) || null;
-      const isOut = refusal !== null && refusal !== "bad-signature" && !stay;
+      // My other device may have got back in, later than this one can see.
+      const isCurrent = (state.backupEntry()?.standing.seq ?? 0) <= cursor;
+      const isOut =
+        refusal !== null && refusal !== "bad-signature" && !stay && isCurrent;
       const intent = {
         joined: false,
         ...(!isOut && { pendingLeave: { stay } }),
