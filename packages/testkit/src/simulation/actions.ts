@@ -87,6 +87,8 @@ async function answer(story: Chronicle, player: Player, roll: Dice) {
 
 async function getIn(story: Chronicle, player: Player, roll: Dice) {
   const { roomId, players, joins } = story;
+  const isTurnedAway = player.device.parts.rooms.get(roomId) !== undefined;
+  if (isTurnedAway && roll(6) === 0) return leave(story, player);
   const admin = players.find(
     ({ device }) =>
       !device.isDead &&
@@ -115,7 +117,14 @@ async function leave(story: Chronicle, player: Player) {
       twin.device.parts.rooms.get(roomId)?.summary.saved.entrance,
   );
   const stay = state.ledger.value.governance?.members[state.me.id]?.stay;
-  const deed: Leave = { ...story.begin(player), state, stay, isContested };
+  const deed: Leave = {
+    ...story.begin(player),
+    state,
+    stay,
+    isContested,
+    wasOut: !membership.isMember(roomId),
+    backupSeq: state.backupEntry()?.standing.seq ?? 0,
+  };
   story.leaves.push(deed);
   return story.follow("leave", deed, membership.leave(roomId));
 }

@@ -48,6 +48,10 @@ export interface Leave extends Deed {
   /** All that the leaver knew. */
   state: RoomState;
   stay: string | undefined;
+  /** The room was read-only already. */
+  wasOut: boolean;
+  /** Where in the log the device's backup had last seen its owner in or out. */
+  backupSeq: number;
   /** Another of the owner's devices was still getting in. */
   isContested: boolean;
 }

@@ -120,9 +120,9 @@ async function checkDevice(ending: Ending, player: Player): Promise<void> {
       roster.has(owner),
       `A device of ${owner}'s is wrong about being in the room.`,
     );
-    const pending = device.parts.rooms.get(roomId)?.view.getState().pending;
+    const state = await device.parts.rooms.get(roomId)?.store.state();
     assert(
-      !pending?.some(({ state }) => state === "unconfirmed"),
+      !state?.adminLog.value.unconfirmed.length,
       "A request stays unconfirmed.",
     );
     if (isMember()) await checkTimeline(ending, player);
