@@ -10,7 +10,7 @@ import type {
   Wish,
 } from "./chronicle";
 import type { ExposedDevice } from "./weather";
-import type { LocalRef, RoomHandle } from "@alcove/client";
+import type { LocalRef, RoomHandle, RoomInfo } from "@alcove/client";
 
 /** Gives a number below its argument. */
 export type Dice = (below: number) => number;
@@ -20,16 +20,21 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   const { device, owner } = player;
   if (!device.messenger.membership.isMember(roomId))
     return getIn(story, player, roll);
-  const choice = roll(100);
-  if (choice < 32) return say(story, player);
-  if (choice < 80) return answer(story, player, roll);
   const info = device.info(roomId);
-  if (!info?.isAdmin)
-    return choice >= 93 && owner !== FOUNDER && leave(story, player);
-  if (choice < 83) return request(story, player, { type: "invite" }, roll);
-  if (choice < 87) return request(story, player, { type: "revoke" }, roll);
-  if (choice < 92) return request(story, player, { type: "wipe" }, roll);
-  const type = choice < 97 ? "remove" : "hand-over";
+  if (info?.isAdmin && roll(10) < 3) return govern(story, player, info, roll);
+  const choice = roll(100);
+  if (choice < 40) return say(story, player);
+  if (choice < 93 || info?.isAdmin || owner === FOUNDER)
+    return answer(story, player, roll);
+  return leave(story, player);
+}
+
+function govern(story: Chronicle, player: Player, info: RoomInfo, roll: Dice) {
+  const choice = roll(20);
+  if (choice < 2) return request(story, player, { type: "invite" }, roll);
+  if (choice < 5) return request(story, player, { type: "revoke" }, roll);
+  if (choice < 11) return request(story, player, { type: "wipe" }, roll);
+  const type = choice < 17 ? "remove" : "hand-over";
   const others = info.members.filter(
     ({ isMe, name }) => !isMe && (type !== "remove" || name !== FOUNDER),
   );
@@ -73,7 +78,7 @@ async function answer(story: Chronicle, player: Player, roll: Dice) {
   const room = device.in(roomId);
   const rows = await device.messages(roomId);
   const failed = rows.find(({ failure }) => failure);
-  if (failed && roll(4) === 0) return retry(story, player, failed.key);
+  if (failed && roll(3) === 0) return retry(story, player, failed.key);
   const row = rows[roll(1000) % rows.length];
   const choice = roll(50);
   if (!row) return;
