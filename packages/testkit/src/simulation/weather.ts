@@ -179,7 +179,8 @@ export class ExposedServer extends TestServer {
   private isDoomed = false;
 
   constructor() {
-    super(NO_RATE_LIMITS);
+    // The UDP twin of a free TCP port may be taken, and nobody calls here.
+    super({ ...NO_RATE_LIMITS, stunPort: null });
   }
 
   get isDead(): boolean {
