@@ -301,3 +301,29 @@ test("leaving a room that my other device has rejoined reaches the roster", asyn
   await cy.backedUp();
   await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
 });
+
+test("a message whose ack could not be saved is still deleted for everyone", async () => {
+  const held = [];
+  bo.wire.incoming = (event) =>
+    event.type === "pong" ? [event] : (held.push(event), []);
+  const id = await bo.in(roomId).sendText("regret");
+  await sees(ann, ["regret"]);
+  await ann.say(roomId, "next");
+  await until(() => held.some(({ type }) => type === "message"));
+
+  // One write lands, and must not move the cursor past a message that it lacks.
+  let writes = 0;
+  bo.storage.beforeWrite = () => {
+    if (writes++ > 0) throw new Error("disk full");
+  };
+  bo.wire.outgoing = () => "drop";
+  bo.wire.incoming = (event) => [event];
+  bo.wire.inject(...held);
+  await poll(() => bo.texts(roomId)).toContain("next");
+  bo.setOffline(true);
+  bo.storage.beforeWrite = () => {};
+  await bo.in(roomId).deleteMessage({ id, seq: "queued" });
+  bo.wire.outgoing = () => "pass";
+  bo.setOffline(false);
+  await sees(ann, ["<deleted>", "next"]);
+});

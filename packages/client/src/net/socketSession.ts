@@ -37,6 +37,7 @@ const REPLIES = {
 
 type WithoutRef<E> = E extends unknown ? Omit<E, "ref"> : never;
 type Question = WithoutRef<ClientEvent>;
+type Answer<Q extends Question> = EventOf<(typeof REPLIES)[Q["type"]]>;
 
 /** The time in a pong that took longer is too old to set a clock by. */
 const TIMELY_PONG_MS = 2000;
@@ -90,11 +91,17 @@ export class SocketSession {
     this.heartbeat = setInterval(() => this.pulse(), ports.pace.heartbeatMs);
   }
 
-  /** Waits when told to. Rejects with any other `Refusal`, or as unreachable. */
-  async ask<Q extends Question>(question: Q) {
+  /**
+   * Waits when told to. Rejects with any other `Refusal`, or as unreachable.
+   * Unlike the promise, `heard` has the answer before any news that follows it.
+   */
+  async ask<Q extends Question>(
+    question: Q,
+    heard?: (answer: Answer<Q>) => void,
+  ) {
     for (;;) {
       try {
-        return await this.askOnce(question);
+        return await this.askOnce(question, heard);
       } catch (error) {
         if (!isRefusal(error, "slow-down")) throw error;
         await pause(waitAsked(error) || 1000, this.ended);
@@ -103,8 +110,11 @@ export class SocketSession {
   }
 
   /** For what must never be sent again unasked. */
-  askOnce<Q extends Question>(question: Q) {
-    return new Promise<ServerEvent>((resolve, reject) => {
+  askOnce<Q extends Question>(
+    question: Q,
+    heard?: (answer: Answer<Q>) => void,
+  ) {
+    return new Promise<Answer<Q>>((resolve, reject) => {
       if (this.isClosed) return reject(new ClientError("unreachable"));
       const ref = ++this.lastRef;
       const expects = REPLIES[question.type];
@@ -113,12 +123,15 @@ export class SocketSession {
         askedAt,
         expects,
         beat: this.beat,
-        resolve,
+        resolve(answer: Answer<Q>) {
+          heard?.(answer);
+          resolve(answer);
+        },
         reject,
       });
       if (this.outgoing.push(pack({ ...question, ref })) === 1)
         queueMicrotask(() => this.flush());
-    }) as Promise<EventOf<(typeof REPLIES)[Q["type"]]>>;
+    });
   }
 
   prove<T extends "subscribe" | "invite">(

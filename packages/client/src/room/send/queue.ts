@@ -5,15 +5,13 @@
 import { hasFile, isRefusal } from "@alcove/protocol";
 import { failureOf } from "../../net/rest";
 import { Alarm, coalesce, retryDelay, waitAsked } from "../../scheduling";
-import { takeOwn } from "../ingest/own";
-import { takeEnvelope } from "../ingest/verify";
 import { sealNext, sealNow } from "./seal";
 import type { SocketSession } from "../../net/socketSession";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
 import type { AdminQueue, EpochTurn } from "./adminQueue";
 import type { Uploads } from "./uploads";
-import type { Refusal, RefusalCode } from "@alcove/protocol";
+import type { Refusal, RefusalCode, Signed } from "@alcove/protocol";
 
 const MOST_REFUSALS = 6;
 const MAY_PASS: RefusalCode[] = ["busy", "storage", "unaccounted", "slow-down"];
@@ -22,6 +20,8 @@ const MAY_PASS: RefusalCode[] = ["busy", "storage", "unaccounted", "slow-down"];
 interface Session {
   readonly socket: SocketSession;
   readonly isLive: boolean;
+  /** Once it is acked, the next drain takes it out of the outbox. */
+  sendOwn(record: Signed<"envelope">): Promise<{ seq: number }>;
   /** Applies what has arrived, and `then`, in one transaction. */
   drain(then: (state: RoomState) => Promise<void> | void): Promise<void>;
   fail(error: unknown): unknown;
@@ -126,7 +126,7 @@ export class SendQueue {
 
   private async sendQueued(state: RoomState): Promise<boolean> {
     const { store, session } = this;
-    const { outbox, summary, ledger } = state;
+    const { outbox, ledger } = state;
     if (outbox.value.every((it) => it.failure && it.stage !== "withdrawn"))
       return false;
     const record = await store.transact(sealNext, { notify: false });
@@ -137,19 +137,12 @@ export class SendQueue {
       return false;
     }
     const { fields } = record;
-    const outcome = await this.send(record.bytes);
-    await session.drain(async () => {
-      if (isRefusal(outcome)) {
-        const hasRotated = ledger.value.governance?.number !== fields.epoch;
-        if (!hasRotated && !this.mayRetry(outcome))
-          this.markRefused(state, fields.id, outcome);
-        return;
-      }
-      const { seq } = outcome;
-      if (fields.class === "content")
-        await takeEnvelope(state, { seq, record });
-      takeOwn(state, seq, fields);
-      summary.advanceCursor(seq);
+    const outcome = await this.transmit(() => session.sendOwn(record));
+    await session.drain(() => {
+      if (!isRefusal(outcome)) return;
+      const hasRotated = ledger.value.governance?.number !== fields.epoch;
+      if (!hasRotated && !this.mayRetry(outcome))
+        this.markRefused(state, fields.id, outcome);
     });
     return true;
   }

@@ -1,6 +1,7 @@
 import { isRefusal } from "@alcove/protocol";
 import { ClientError, errorCode, storageCode } from "../../errors";
-import { takeEntries } from "../ingest/verify";
+import { takeOwn } from "../ingest/own";
+import { takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
 import { enterRoom } from "./entry";
 import { Pager } from "./pager";
@@ -13,6 +14,7 @@ import type {
   LogEntry,
   RefusalCode,
   RoomNews,
+  Signed,
 } from "@alcove/protocol";
 
 const MAY_PASS: RefusalCode[] = ["busy", "storage", "stale-epoch"];
@@ -37,6 +39,7 @@ export class RoomSession {
   readonly established: Promise<unknown>;
   private isWatching = false;
   private readonly inbox: LogEntry[] = [];
+  private readonly acked: { seq: number; record: Signed<"envelope"> }[] = [];
 
   constructor(
     private readonly store: RoomStore,
@@ -69,6 +72,16 @@ export class RoomSession {
       this.drain().catch((error: unknown) => this.fail(error));
   }
 
+  /**
+   * The server does not echo my envelope. So the next drain takes it, along with
+   * whatever followed it, and no saved cursor is past a message that is missing.
+   */
+  sendOwn(record: Signed<"envelope">) {
+    return this.socket.ask({ type: "send", record: record.bytes }, ({ seq }) =>
+      this.acked.push({ seq, record }),
+    );
+  }
+
   /** Applies what has arrived live, with `then` in the same transaction. */
   async drain(
     then?: (state: RoomState) => Promise<void> | void,
@@ -80,10 +93,19 @@ export class RoomSession {
       const { cursor, unread } = summary.value;
       // A receipt carries the `seq` of the record before it, so it may tie.
       const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
-      await takeEntries(state, entries).catch((error: unknown) => {
+      const acked = this.acked.splice(0);
+      try {
+        await takeEntries(state, entries);
+        for (const { seq, record } of acked) {
+          if (record.fields.class === "content")
+            await takeEnvelope(state, { seq, record });
+          takeOwn(state, seq, record.fields);
+          summary.advanceCursor(seq);
+        }
+      } catch (error) {
         void this.fail(error);
         throw error;
-      });
+      }
       summary.advanceCursor(entries.at(-1)?.seq ?? 0);
       const hasUnread = summary.value.unread > unread;
       await then?.(state);
