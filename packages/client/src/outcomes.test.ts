@@ -194,3 +194,136 @@ test("the right PIN on a disk that fails names the cause, and is no wrong try", 
   ann.storage.beforeWrite = () => {};
   await ann.account.unlock("314159");
 });
+
+/** Fails the next write that `isHit` picks, and no other. */
+function failOnce(device, isHit = (_changes) => true) {
+  device.storage.beforeWrite = (changes) => {
+    if (!isHit(changes)) return;
+    device.storage.beforeWrite = () => {};
+    throw new Error("disk full");
+  };
+}
+
+test.each(["before", "after"])(
+  "a device that hears of my removal %s my other device has rejoined comes back",
+  async (when) => {
+    const twin = await twinOf(cy);
+    const held = [];
+    if (when === "after")
+      twin.wire.incoming = (event) =>
+        event.type === "message" ? (held.push(event), []) : [event];
+    await ann.in(roomId).removeMember(idOf(cy));
+    await until(() => !cy.messenger.membership.isMember(roomId));
+    await ann.in(roomId).makeInvite();
+    await cy.join(ann.invite(roomId), "Cy");
+    await cy.backedUp();
+    await twin.backedUp();
+    await twin.parts.rooms.reconcile();
+    twin.wire.incoming = (event) => [event];
+    twin.wire.inject(...held);
+    await ann.say(roomId, "welcome back");
+    await sees(twin, ["welcome back"]);
+  },
+);
+
+test("a room that my other device left goes once its join is turned down", async () => {
+  const twin = await twinOf(cy);
+  await ann.in(roomId).removeMember(idOf(cy));
+  for (const { messenger } of [cy, twin])
+    await until(() => !messenger.membership.isMember(roomId));
+  await ann.in(roomId).makeInvite();
+  cy.wire.outgoing = ({ type }) => (type === "subscribe" ? "drop" : "pass");
+  const joining = cy.messenger.membership.join(ann.invite(roomId), "Cy");
+  await until(() => cy.listing(roomId).isEntering);
+  await cy.backedUp();
+  await twin.backedUp();
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await cy.backedUp();
+  await ann.in(roomId).revokeInvite();
+  cy.wire.outgoing = () => "pass";
+  cy.wire.cut();
+  await joining;
+  await poll(() => cy.view.rooms).toEqual([]);
+});
+
+test("my other device sends a lost leave, even if it fails to erase the room at first", async () => {
+  const twin = await twinOf(cy);
+  await twin.backedUp();
+  failOnce(twin, (changes) => changes.some(({ value }) => value === null));
+  cy.wire.outgoing = () => "drop";
+  await cy.messenger.membership.leave(roomId);
+  await cy.backedUp();
+  await cy.account.close();
+  await twin.backedUp();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+});
+
+test("a restore whose first records are rolled back still gets all that follows a wipe", async () => {
+  await ann.in(roomId).wipe();
+  await ann.say(roomId, "after the wipe");
+  await bo.backedUp();
+  const restored = world.adopt();
+  const held = [];
+  restored.wire.incoming = (event) =>
+    event.type === "records" ? (held.push(event), []) : [event];
+  await restored.setUp(bo.words);
+  await until(() => held.length > 0);
+  await restored.backedUp();
+
+  // The send takes its turn between the page and the saving of it.
+  const room = restored.in(roomId);
+  const { store } = restored.room(roomId);
+  let release;
+  void store.read(() => new Promise((resolve) => (release = resolve)));
+  restored.wire.incoming = (event) => [event];
+  restored.wire.inject(...held);
+  await new Promise((resolve) => setTimeout(resolve));
+  const sending = room.sendText("too early");
+  failOnce(restored);
+  release();
+  await expect(sending).rejects.toThrow("device-storage");
+  await sees(restored, ["after the wipe"]);
+});
+
+test("leaving a room that my other device has rejoined reaches the roster", async () => {
+  const twin = await twinOf(cy);
+  await ann.in(roomId).removeMember(idOf(cy));
+  for (const { messenger } of [cy, twin])
+    await until(() => !messenger.membership.isMember(roomId));
+  twin.wire.outgoing = () => "drop";
+  await ann.in(roomId).makeInvite();
+  await cy.join(ann.invite(roomId), "Cy");
+  await cy.backedUp();
+  await twin.backedUp();
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await cy.backedUp();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+});
+
+test("a message whose ack could not be saved is still deleted for everyone", async () => {
+  const held = [];
+  bo.wire.incoming = (event) =>
+    event.type === "pong" ? [event] : (held.push(event), []);
+  const id = await bo.in(roomId).sendText("regret");
+  await sees(ann, ["regret"]);
+  await ann.say(roomId, "next");
+  await until(() => held.some(({ type }) => type === "message"));
+
+  // One write lands, and must not move the cursor past a message that it lacks.
+  let writes = 0;
+  bo.storage.beforeWrite = () => {
+    if (writes++ > 0) throw new Error("disk full");
+  };
+  bo.wire.outgoing = () => "drop";
+  bo.wire.incoming = (event) => [event];
+  bo.wire.inject(...held);
+  await poll(() => bo.texts(roomId)).toContain("next");
+  bo.setOffline(true);
+  bo.storage.beforeWrite = () => {};
+  await bo.in(roomId).deleteMessage({ id, seq: "queued" });
+  bo.wire.outgoing = () => "pass";
+  bo.setOffline(false);
+  await sees(ann, ["<deleted>", "next"]);
+});

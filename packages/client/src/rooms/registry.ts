@@ -14,6 +14,8 @@ interface RegistryEvents {
   /** Without an id, any room may have changed, come or gone. */
   changed(id?: string): void;
   removed(room: Room): void;
+  /** The rooms are now those that the backup names. */
+  reconciled(): void;
 }
 
 /** The rooms on this device. They come and go only under the home store's lock. */
@@ -46,6 +48,7 @@ export class RoomRegistry {
     const { home, ports } = this.identity;
     try {
       await home.transact(() => this.matchBackup());
+      this.events.reconciled();
       await home.transact(() => this.destroyRemains());
     } catch (error) {
       ports.report(error);
@@ -124,10 +127,7 @@ export class RoomRegistry {
       ),
     );
     const left = rooms.filter((room) => {
-      const { entrance, refusal } = room.summary.saved;
-      // A join that is under way decides for itself.
-      if (!document.rooms[room.id]?.standing.joined && (!entrance || refusal))
-        return true;
+      if (this.isLeft(room)) return true;
       this.rooms.set(room.id, room);
       device.addRoom(room.id, room.server);
       this.follow(room, before);
@@ -137,18 +137,17 @@ export class RoomRegistry {
     for (const room of left) await this.erase(room);
   }
 
+  /** A join that is under way decides for itself. */
+  private isLeft({ context, summary }: Room): boolean {
+    const { entrance, refusal } = summary.saved;
+    return !context.backupEntry()?.standing.joined && (!entrance || !!refusal);
+  }
+
   private follow(room: Room, before: Backup | undefined): void {
     const { backup, servers, ports } = this.identity;
     const { document } = backup;
     const socket = servers.find(room.server)?.socket;
-    const standingIn = (it?: Backup) => it?.rooms[room.id]?.standing;
-    // My other device may have got in, after this one was turned away.
-    const mayBeBack =
-      room.summary.saved.refusal &&
-      room.link !== "syncing" &&
-      !deepEqual(standingIn(document), standingIn(before));
-    if (socket && (room.session?.socket !== socket || mayBeBack))
-      room.connect(socket);
+    if (socket && room.session?.socket !== socket) room.connect(socket);
     if (document !== before) room.adoptBackup().catch(ports.report);
     if (room.isViewed && !deepEqual(document.settings, before?.settings))
       room.redraw();
@@ -159,7 +158,11 @@ export class RoomRegistry {
     const { home, backup, backupSync } = identity;
     const context = roomContext(identity, id, server);
     const room: Room = await Room.open(context, home.separate(), {
-      changed: () => events.changed(id),
+      changed: () => {
+        events.changed(id);
+        // Its join has ended, and the backup moved on meanwhile.
+        if (this.isLeft(room)) this.retry.within(0);
+      },
       joined: (seq) =>
         backupSync.change(() => {
           // It may have been left while the server's answer was on its way.
