@@ -31,7 +31,7 @@ const LAYERS = {
     "handle.ts",
     "draft.ts",
     "room.ts",
-    ["view.ts", "listing.ts"],
+    ["view.ts", "listing.ts", "backupNotes.ts"],
     ["sync/", "send/", "timeline/"],
     "files/",
     "ingest/",

@@ -65,3 +65,7 @@ export function storageError(error: unknown): ClientError {
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new ClientError("cancelled");
 }
+
+/** For work that will be tried again: a failure of the link or the server is no news. */
+export const isWorthReporting = (error: unknown) =>
+  !errorCode(error) || storageCode(error) !== null;

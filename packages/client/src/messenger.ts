@@ -51,7 +51,12 @@ export class Messenger {
 
   static async open(ports: Ports, keys: IdentityKeys): Promise<Messenger> {
     const messenger = new Messenger(await openIdentity(ports, keys));
-    await messenger.start();
+    try {
+      await messenger.start();
+    } catch (error) {
+      await messenger.close();
+      throw error;
+    }
     return messenger;
   }
 
@@ -115,7 +120,8 @@ export class Messenger {
   async countUnsent(): Promise<number> {
     const counts = await Promise.all(
       this.rooms.all.map(({ store }) =>
-        store.read(({ outbox }) => outbox.value.length),
+        // A room that cannot be read has nothing left to lose.
+        store.read(({ outbox }) => outbox.value.length).catch(() => 0),
       ),
     );
     return counts.reduce((sum, count) => sum + count, 0);
@@ -164,6 +170,7 @@ export class Messenger {
 
   private async start(): Promise<void> {
     const { ports, backupSync } = this.identity;
+    await this.rooms.load();
     await this.rooms.reconcile();
     await this.leaves.adoptSigned().catch(ports.report);
     await this.expiry.check();

@@ -327,3 +327,132 @@ test("a message whose ack could not be saved is still deleted for everyone", asy
   bo.setOffline(false);
   await sees(ann, ["<deleted>", "next"]);
 });
+
+test("a room that cannot be read stops the unlock, rather than hide the others", async () => {
+  await ann.create("Shed", "Ann");
+  const { diskName: name } = ann.room(roomId).summary["stored"];
+  await ann.relaunch();
+  await ann.storage.write([{ shelf: "home", name, value: new Uint8Array(80) }]);
+  await expect(ann.account.unlock("314159")).rejects.toThrow("device-storage");
+});
+
+test("a leave that is refused in the middle of a catch-up leaves the room as it was", async () => {
+  ann.setOffline(true);
+  for (const text of ["one", "two"]) await bo.say(roomId, text);
+  const held = [];
+  let pages = 0;
+  ann.wire.incoming = (event) => {
+    if (event.type !== "records" || event.entries.length === 0) return [event];
+    if (++pages === 1)
+      return [{ ...event, entries: event.entries.slice(0, 1), more: true }];
+    return (held.push(event), []);
+  };
+  ann.setOffline(false);
+  await until(
+    () => held.length > 0 && ann.room(roomId).summary.value.unread === 1,
+  );
+  await expect(ann.messenger.membership.leave(roomId)).rejects.toThrow(
+    "hand-over-first",
+  );
+  ann.wire.incoming = (event) => [event];
+  ann.wire.inject(...held);
+  await ann.say(roomId, "three");
+  await sees(ann, ["one", "two", "three"]);
+});
+
+test("a room that cannot save says so, though smaller writes land", async () => {
+  ann.storage.beforeWrite = (changes) => {
+    if (changes.some(({ value }) => value?.length > 3000))
+      throw new DOMException("", "QuotaExceededError");
+  };
+  await bo.say(roomId, "x".repeat(4000));
+  await poll(() => ann.listing(roomId).storageFailure).toBe("device-full");
+  await ann.saveDraft(roomId, "small");
+  expect(ann.listing(roomId).storageFailure).toBe("device-full");
+  ann.storage.beforeWrite = () => {};
+  await poll(() => ann.listing(roomId)).toMatchObject({
+    storageFailure: null,
+    unread: 1,
+  });
+});
+
+test("a message that may have landed before my removal is not called unsent", async () => {
+  cy.wire.incoming = () => [];
+  await cy.in(roomId).sendText("landed");
+  await sees(ann, ["landed"]);
+  cy.setOffline(true);
+  await cy.in(roomId).sendText("never left");
+  await ann.in(roomId).removeMember(idOf(cy));
+  cy.wire.incoming = (event) => [event];
+  cy.setOffline(false);
+  await poll(() => cy.messages(roomId)).toMatchObject([
+    { failure: "not-member", unsentNote: "may-have-landed" },
+    { failure: "not-member", unsentNote: null },
+  ]);
+});
+
+test("a reply to a failed message says what it waits for", async () => {
+  bo.wire.outgoing = ({ type }) => (type === "send" ? "malformed" : "pass");
+  const id = await bo.in(roomId).sendText("question");
+  await bo.in(roomId).sendText("answer", { id, seq: "queued" });
+  await poll(() => bo.messages(roomId)).toMatchObject([
+    { tick: "failed" },
+    { tick: "queued", unsentNote: "behind-failure" },
+  ]);
+});
+
+test("a rename that is cancelled does not reach the backup", async () => {
+  ann.setOffline(true);
+  const room = ann.in(roomId);
+  await room.changeSetting({ type: "name", value: "Regretted" });
+  await room.discard(room.store.getState().pending[0].id);
+  ann.setOffline(false);
+  await ann.backedUp();
+  expect(ann.parts.backup.document.rooms[roomId].title.text).toBe("Garden");
+});
+
+test("a join fails while the leave before it cannot be sent", async () => {
+  cy.wire.outgoing = ({ type }) => (type === "send" ? "busy" : "pass");
+  const { membership } = cy.messenger;
+  await membership.leave(roomId);
+  await expect(membership.join(ann.invite(roomId), "Cyril")).rejects.toThrow(
+    "busy",
+  );
+  expect(cy.view.rooms).toEqual([]);
+});
+
+test("a server change whose answer is lost leaves a copy that leads back", async () => {
+  const other = await new TestServer().start();
+  try {
+    ann.wire.request = async (request, pass) => {
+      const answer = await pass(request);
+      if (request.method === "PUT" && request.url.startsWith(other.url))
+        throw new Error("reset");
+      return answer;
+    };
+    await expect(ann.messenger.changeServer(other.url)).rejects.toThrow(
+      "unreachable",
+    );
+    const restored = await world.adopt(new Device(other.url)).setUp(ann.words);
+    expect(restored.view.preferences.server).toBe(world.server.url);
+  } finally {
+    await other.dispose();
+  }
+});
+
+test("a delete reaches a message whose session was replaced before its ack", async () => {
+  const { socket } = bo.room(roomId).session;
+  const held = [];
+  bo.wire.outgoing = (event) =>
+    event.type === "send" ? (held.push(event), "drop") : "pass";
+  const id = await bo.in(roomId).sendText("regret");
+  await until(() => held.length > 0);
+  bo.wire.outgoing = () => "pass";
+  await bo.in(roomId).deleteMessage({ id, seq: "queued" });
+  bo.room(roomId).connect(socket);
+  await ann.say(roomId, "first");
+  // The frame gets through only now.
+  const ack = await socket.ask({ type: "send", record: held[0].record });
+  bo.wire.inject({ ...ack, ref: held[0].ref });
+  await sees(ann, ["first", "<deleted>"]);
+});

@@ -63,7 +63,8 @@ export class Account {
     biometricEnabled: false,
     storageFailure: null,
   }));
-  readonly lockout: Lockout;
+  readonly lockout: Pick<Lockout, "store">;
+  private readonly attempts: Lockout;
   private readonly vault: Vault;
   private readonly autoLock: Alarm;
   private readonly mutex = createMutex();
@@ -78,12 +79,15 @@ export class Account {
         this.store.setState({ storageFailure });
     }));
     this.vault = new Vault(ports);
-    this.lockout = new Lockout(ports);
+    this.lockout = this.attempts = new Lockout(ports);
     this.autoLock = new Alarm(ports, () => this.lock());
   }
 
   async load(): Promise<void> {
-    const [phase] = await Promise.all([this.vault.load(), this.lockout.load()]);
+    const [phase] = await Promise.all([
+      this.vault.load(),
+      this.attempts.load(),
+    ]);
     this.update({ phase });
   }
 
@@ -192,14 +196,14 @@ export class Account {
   }
 
   async close(): Promise<void> {
-    this.lockout.stop();
+    this.attempts.stop();
     this.autoLock.stop();
     await this.store.getState().messenger?.close();
   }
 
   private async openWithPin(pin: string): Promise<OpenVault> {
     checkPin(pin);
-    return this.lockout.attempt(() => this.vault.openWithPin(pin));
+    return this.attempts.attempt(() => this.vault.openWithPin(pin));
   }
 
   private async install(
@@ -212,7 +216,7 @@ export class Account {
     checkPin(pin);
     let opened = vault.openWithPhrase(keys.master);
     if (!opened) await this.wipeDevice();
-    await this.lockout.reset();
+    await this.attempts.reset();
     if (opened) await vault.setPin(opened.vaultKey, pin);
     else {
       opened = { ...keys, vaultKey: randomKey<VaultKey>(ports.crypto) };

@@ -1,6 +1,6 @@
 import { mergeBackups } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { ClientError, errorCode } from "../errors";
+import { ClientError, errorCode, throwIfCancelled } from "../errors";
 import { Alarm, coalesce, retryDelay, waitAsked } from "../scheduling";
 import { withSetting } from "./localBackup";
 import { fetchBackup, putBackup } from "./remote";
@@ -63,23 +63,26 @@ export class BackupSync {
   /** Nothing changes on this device until the new server holds the backup. */
   async moveTo(server: string, signal?: AbortSignal): Promise<void> {
     const { backup } = this.deps;
-    const moved = await this.exchange(
+    const former = backup.preferences.server;
+    // This copy leads back, in case the move gets no further. Any older one there must lose.
+    const copied = await this.exchange(
       server,
-      // The new server may hold an older copy, whose own setting must lose.
       async (remote) =>
         withSetting(
           mergeBackups(backup.document, remote ?? backup.document),
           "server",
-          server,
+          former,
         ),
       signal,
     );
+    throwIfCancelled(signal);
     await this.change(() => {
-      backup.setFormerServer(backup.preferences.server, true);
-      backup.merge(moved);
-      // Another device may have moved it elsewhere meanwhile.
+      backup.setFormerServer(former, true);
+      backup.merge(copied);
       backup.setSetting("server", server);
     });
+    // If this fails, the next sync shows it.
+    await this.syncWith(server).catch(() => undefined);
   }
 
   /** Fetches, merges and uploads. The outcome shows in `status`. */

@@ -2,7 +2,7 @@ import { findPreview } from "./ingest/preview";
 import { titleOf } from "./ingest/settings";
 import { isExpired } from "./store/state";
 import { hasUnreadToFetch } from "./store/summary";
-import type { ErrorCode } from "../errors";
+import type { ErrorCode, StorageCode } from "../errors";
 import type { RoomStore } from "./store/roomStore";
 import type { RoomState } from "./store/state";
 import type { Preview } from "./store/summary";
@@ -26,6 +26,8 @@ export interface RoomListing {
   callers: number;
   /** Its server cannot be reached. */
   isOffline: boolean;
+  /** Why it cannot save what arrives, and so has stopped. */
+  storageFailure: StorageCode | null;
   isEntering: boolean;
   isRestoring: boolean;
 }
@@ -38,10 +40,10 @@ export async function summarize(state: RoomState): Promise<void> {
   summary.setPreview(await findPreview(state));
 }
 
-export function listingOf(
-  { context, summary }: RoomStore,
-  callers: number,
-): RoomListing {
+export function listingOf({
+  context,
+  summary,
+}: RoomStore): Omit<RoomListing, "callers" | "storageFailure"> {
   const { kind, title, preview, unread, activityAt, refusal, ...progress } =
     summary.saved;
   const isEntering = progress.entrance !== null;
@@ -59,7 +61,6 @@ export function listingOf(
     isUnreadPartial: hasUnreadToFetch(summary.saved),
     activityAt,
     refusal,
-    callers,
     isOffline,
     isEntering,
     isRestoring:

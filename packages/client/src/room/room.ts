@@ -2,9 +2,9 @@ import { deepEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
 import { ClientError, storageCode } from "../errors";
 import { Alarm, retryDelay } from "../scheduling";
+import { noteForRestore, syncMarker } from "./backupNotes";
 import { Attachments } from "./files/attachments";
 import { Transfers } from "./files/transfers";
-import { moveMarker } from "./ingest/receipts";
 import { listingOf, summarize } from "./listing";
 import { AdminQueue } from "./send/adminQueue";
 import { SendQueue } from "./send/queue";
@@ -13,6 +13,7 @@ import { RoomStore } from "./store/roomStore";
 import { Summary } from "./store/summary";
 import { RoomSession } from "./sync/session";
 import { describeRoom, pendingChanges, permissionsOf } from "./view";
+import type { StorageCode } from "../errors";
 import type { SocketSession } from "../net/socketSession";
 import type { SealedStore } from "../store/sealedStore";
 import type { RoomContext } from "./context";
@@ -39,6 +40,7 @@ export class Room {
   queue: SendQueue | null = null;
   /** Set while this device is in the room's call. */
   onSignal: ((from: string, sealed: Bytes) => void) | null = null;
+  private storageFailure: StorageCode | null = null;
   private viewers = 0;
   private describedRevision = -1;
   private retry: Alarm | undefined;
@@ -69,7 +71,7 @@ export class Room {
       rolledBack: (error) => {
         if (storageCode(error)) this.admin.failUnsent(error as Error);
         // It may have counted on what was undone, so it starts again from the disk.
-        void this.session?.fail(error);
+        this.session?.interrupt(error);
       },
     }));
     this.admin = new AdminQueue(store);
@@ -101,24 +103,32 @@ export class Room {
   }
 
   get listing(): RoomListing {
-    const { session } = this;
-    return listingOf(this.store, session?.isLive ? session.callers.length : 0);
+    const { session, storageFailure } = this;
+    const callers = session?.isLive ? session.callers.length : 0;
+    return { ...listingOf(this.store), callers, storageFailure };
   }
 
   /** Starts a session on `socket`, in place of any earlier one. */
   connect(socket: SocketSession, failures = 0): RoomSession | null {
     const { store, events } = this;
     const { ports } = this.context;
+    // What is on its way would be acked to the old session, and never echoed to the new.
+    const after =
+      this.session?.socket === socket ? this.queue?.flush() : undefined;
     this.disconnect();
     if (store.isClosed) return null;
     const retry = new Alarm(ports, () => {
       if (!socket.isClosed) this.connect(socket, failures + 1);
     });
-    const session = new RoomSession(store, socket, {
+    const session = new RoomSession(store, socket, after, {
       joined: events.joined,
       signal: (from, sealed) => this.onSignal?.(from, sealed),
       unread: () => ports.push.wake(),
-      interrupted: () => retry.within(retryDelay(ports, failures)),
+      live: () => (this.storageFailure = null),
+      interrupted: (error) => {
+        this.storageFailure = storageCode(error);
+        retry.within(retryDelay(ports, failures));
+      },
     });
     const uploads = new Uploads(store, this.transfers);
     this.retry = retry;
@@ -154,17 +164,10 @@ export class Room {
     await this.livePager().fetchOne(seq);
   }
 
-  /** With receipts off, the marker reaches my other devices by the backup. */
+  /** Call when the backup has changed. */
   async adoptBackup(): Promise<void> {
     this.askAgainIfRejoined();
-    const { context } = this;
-    const read = context.backupEntry()?.read;
-    const own = this.summary.saved.read;
-    if (read && read.seq > (own?.seq ?? 0))
-      await this.store.transact((state) => moveMarker(state, read));
-    // The app may have closed between saving the marker and noting it.
-    else if (own && own.seq > (read?.seq ?? 0) && !context.sharesReceipts())
-      context.noteInBackup({ read: own });
+    await syncMarker(this.store);
     this.sendDue();
   }
 
@@ -207,7 +210,7 @@ export class Room {
     if (refusal) this.admin.giveUpAll();
     if (discarded.length + discardedFiles.length > 0) this.removeDiscarded();
     this.publish(state);
-    this.noteInBackup(state);
+    noteForRestore(state);
     this.events.changed();
     this.askAgainIfRejoined();
     this.sendDue();
@@ -236,19 +239,5 @@ export class Room {
       state.summary.forgetDiscarded();
     };
     this.store.transact(remove, { notify: false }).catch(ports.report);
-  }
-
-  /** The backup keeps the newest verified epoch, and the title, for a restore. */
-  private noteInBackup({ ledger, summary }: RoomState): void {
-    const entry = this.context.backupEntry();
-    const epoch = ledger.currentKey;
-    const adminLink = ledger.value.governance?.succession.at(-1)?.signature;
-    if (!entry?.standing.joined || !epoch || !adminLink) return;
-    const { title, controlCursor: seq } = summary.value;
-    const text = title ?? "";
-    if (epoch.number > (entry.anchor?.number ?? 0))
-      this.context.noteInBackup({ anchor: { ...epoch, adminLink } });
-    if (text !== entry.title.text && seq > entry.title.seq)
-      this.context.noteInBackup({ title: { seq, text } });
   }
 }

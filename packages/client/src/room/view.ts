@@ -1,6 +1,7 @@
 import { deriveInviteSecret, isSetting } from "@alcove/protocol";
 import { partnerOf, shownSettings, titleOf } from "./ingest/settings";
 import { obstacleTo } from "./send/adminRequests";
+import { memberIn } from "./store/adminLog";
 import type { ErrorCode } from "../errors";
 import type { AdminRequest } from "./store/adminLog";
 import type { RoomState } from "./store/state";
@@ -126,26 +127,21 @@ export function pendingChanges(
 ): PendingChange[] {
   const { unconfirmed, missed } = state.adminLog.value;
   const isWritable = !state.summary.value.refusal;
-  const describe = (
-    request: AdminRequest,
-    stage: "unconfirmed" | "missed",
-  ) => ({
-    id: request.id,
-    type: request.type,
-    state: stage,
-    member:
-      "memberId" in request
-        ? {
-            id: request.memberId,
-            name: state.ledger.names[request.memberId] ?? "",
-          }
-        : null,
-    canRetry: stage === "missed" && isWritable && !obstacleTo(state, request),
-  });
+  function describe(request: AdminRequest, stage: "unconfirmed" | "missed") {
+    const id = memberIn(request);
+    return {
+      id: request.id,
+      type: request.type,
+      state: stage,
+      member: id ? { id, name: state.ledger.names[id] ?? "" } : null,
+      canRetry: stage === "missed" && isWritable && !obstacleTo(state, request),
+    };
+  }
   return [
-    ...unconfirmed.flatMap(({ request }) =>
-      isAwaited(request.id) ? [] : describe(request, "unconfirmed"),
-    ),
+    // A room that is read-only has no way to find out.
+    ...unconfirmed
+      .filter(({ request }) => isWritable && !isAwaited(request.id))
+      .map(({ request }) => describe(request, "unconfirmed")),
     ...missed.map((request) => describe(request, "missed")),
     ...state.outbox.value.flatMap(({ id, body, failure }): PendingChange[] =>
       isSetting(body)

@@ -11,7 +11,7 @@ import {
   writeLeave,
 } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { ClientError, errorCode, storageCode } from "../errors";
+import { ClientError, isWorthReporting } from "../errors";
 import { Alarm } from "../scheduling";
 import type { SocketSession } from "../net/socketSession";
 import type { Identity } from "./identity";
@@ -98,7 +98,11 @@ export class PendingLeaves {
   }
 
   sendAll(): void {
-    for (const { roomId } of this.all) void this.send(roomId);
+    const { ports } = this.identity;
+    for (const { roomId } of this.all)
+      this.send(roomId).catch((error: unknown) => {
+        if (isWorthReporting(error)) ports.report(error);
+      });
   }
 
   /** Tries once, if the room has a leave pending and its server is connected. */
@@ -108,8 +112,8 @@ export class PendingLeaves {
       this.running.get(roomId) ??
       this.deliver(roomId)
         .catch((error: unknown) => {
-          if (!errorCode(error) || storageCode(error)) ports.report(error);
           this.retry.within(ports.pace.longestRetryMs);
+          throw error;
         })
         .finally(() => this.running.delete(roomId));
     this.running.set(roomId, running);

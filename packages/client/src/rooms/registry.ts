@@ -43,6 +43,14 @@ export class RoomRegistry {
     return this.reconciled !== this.identity.backup.document;
   }
 
+  /** Reads the rooms' summaries. It writes nothing, so a full disk cannot fail it. */
+  load(): Promise<void> {
+    return this.identity.home.transact(async () => {
+      for (const room of await this.openAll())
+        if (!this.isLeft(room)) this.rooms.set(room.id, room);
+    });
+  }
+
   /** Makes the rooms on this device those that the backup says we are in. */
   readonly reconcile = coalesce(async () => {
     const { home, ports } = this.identity;
@@ -112,20 +120,26 @@ export class RoomRegistry {
     await Promise.all(this.all.map((room) => room.close()));
   }
 
-  private async matchBackup(): Promise<void> {
+  /** Those that have data here, and those that the backup says we are in. */
+  private openAll(): Promise<Room[]> {
     const { backup, device } = this.identity;
-    const { document } = backup;
-    const before = this.reconciled;
-    this.reconciled = document;
-    const joined = Object.entries(document.rooms).flatMap(([id, entry]) =>
-      entry.standing.joined ? [[id, entry.server] as const] : [],
+    const joined = Object.entries(backup.document.rooms).flatMap(
+      ([id, entry]) =>
+        entry.standing.joined ? [[id, entry.server] as const] : [],
     );
     const wanted = { ...Object.fromEntries(joined), ...device.saved.rooms };
-    const rooms = await Promise.all(
+    return Promise.all(
       Object.entries(wanted).map(
         ([id, server]) => this.rooms.get(id) ?? this.open(id, server),
       ),
     );
+  }
+
+  private async matchBackup(): Promise<void> {
+    const { backup, device } = this.identity;
+    const before = this.reconciled;
+    this.reconciled = backup.document;
+    const rooms = await this.openAll();
     const left = rooms.filter((room) => {
       if (this.isLeft(room)) return true;
       this.rooms.set(room.id, room);

@@ -91,13 +91,16 @@ export function QuickReactions({
 export function MessageActions({ chat, row }: Props) {
   const choose = useChoose();
   const mayWrite = useMayWrite(chat);
-  const isQueued = row.ref.seq === "queued";
+  const isQueued =
+    row.ref.seq === "queued" && row.unsentNote !== "may-have-landed";
   const confirmDelete = () =>
     askToConfirm({
       title: "Delete this message?",
       message: isQueued
         ? "It hasn't been sent yet, and now it won't be."
-        : "It goes from the server, and everyone sees “Message deleted” in its place.",
+        : row.ref.seq === "queued"
+          ? "The server may already have it. If so, it is deleted for everyone once this room is connected again."
+          : "It goes from the server, and everyone sees “Message deleted” in its place.",
       action: "Delete",
       isDanger: true,
       onConfirm: () => chat.room.deleteMessage(row.ref),
@@ -129,7 +132,7 @@ export function MessageActions({ chat, row }: Props) {
           openDialog(<MessageInfo chat={chat} id={row.key} />),
         )}
       />
-      {row.author === null && (mayWrite || isQueued) && (
+      {row.canDelete && (
         <LinkRow
           isPlain
           isDanger

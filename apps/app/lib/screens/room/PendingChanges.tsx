@@ -1,5 +1,6 @@
 import { isolate } from "@alcove/protocol";
 import { Button } from "../../components/Button";
+import { Delayed } from "../../components/Delayed";
 import { Banner } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { openDialog } from "../../dialogs/stack";
@@ -51,24 +52,17 @@ function tryAgain(room: RoomHandle, change: PendingChange): void {
   else (change.type === "wipe" ? askToWipe : askToRevoke)(room);
 }
 
-/** What was asked of the room on this device, and has not happened. */
-export function PendingChanges({
-  room,
-  changes,
-}: {
-  room: RoomHandle;
-  changes: PendingChange[];
-}) {
-  return changes.map((change) => (
+function Notice({ room, change }: { room: RoomHandle; change: PendingChange }) {
+  const isQueued = change.state === "queued";
+  return (
     <Banner
-      key={change.id}
-      icon={change.state === "queued" ? "time-outline" : "alert-circle-outline"}
+      icon={isQueued ? "time-outline" : "alert-circle-outline"}
       text={describe(change)}
     >
       {change.state !== "unconfirmed" && (
         <Button
           kind="quiet"
-          label={change.state === "queued" ? "Cancel" : "Dismiss"}
+          label={isQueued ? "Cancel" : "Dismiss"}
           onPress={() => room.discard(change.id).catch(toastFailure)}
         />
       )}
@@ -80,5 +74,23 @@ export function PendingChanges({
         />
       )}
     </Banner>
-  ));
+  );
+}
+
+/** What was asked of the room on this device, and has not happened. */
+export function PendingChanges({
+  room,
+  changes,
+}: {
+  room: RoomHandle;
+  changes: PendingChange[];
+}) {
+  return changes.map((change) => {
+    const notice = <Notice key={change.id} room={room} change={change} />;
+    return change.state === "queued" ? (
+      <Delayed key={change.id}>{notice}</Delayed>
+    ) : (
+      notice
+    );
+  });
 }

@@ -6,11 +6,7 @@ import { Banner, Column, Waiting } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { goBack, Header, Screen } from "../../components/Screen";
 import { openDialog, useDialogs } from "../../dialogs/stack";
-import {
-  useAccount,
-  useMessenger,
-  useMessengerView,
-} from "../../state/account";
+import { useMessenger, useMessengerView } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { space, themedStyles, useIsWide, width } from "../../theme";
@@ -23,7 +19,7 @@ import {
 } from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
 import { RefusalNotice } from "../rooms/RefusalNotice";
-import { StorageNotice } from "../rooms/StorageNotice";
+import { StorageNotice, useStorageFailure } from "../rooms/StorageNotice";
 import { CallBar } from "../voice/CallBar";
 import { Chat, ChatContext, useChat } from "./chat";
 import { Composer } from "./Composer";
@@ -78,13 +74,11 @@ function RoomHeader({ room }: { room: RoomHandle }) {
 function Footer({ isReady }: { isReady: boolean }) {
   const styles = useStyles();
   const { room } = useChat();
-  const refused = useMessengerView((view) =>
-    view.rooms.find(({ id, refusal }) => id === room.id && refusal),
-  );
-  if (!refused) return isReady && <Composer />;
+  const { can, listing } = useRoom(room);
+  if (can.send || !listing) return isReady && <Composer />;
   return (
     <Column style={styles.notice}>
-      <RefusalNotice room={room} listing={refused} />
+      <RefusalNotice room={room} listing={listing} />
     </Column>
   );
 }
@@ -95,8 +89,7 @@ function Notices() {
   const reach = useMessengerView((view) => view.reach[room.server]);
   const isWide = useIsWide();
   // On a wide screen the list, which has that notice too, is in sight.
-  const showsStorage =
-    useAccount((view) => view.storageFailure !== null) && !isWide;
+  const showsStorage = useStorageFailure() !== null && !isWide;
   const isHeldUp = reach === "offline" || reach === "waiting";
   const changes = useStore(room.store, (view) => view.pending).filter(
     ({ state }) => state !== "queued",

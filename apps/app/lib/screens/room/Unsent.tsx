@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 import { Button } from "../../components/Button";
 import { ErrorText, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
+import { Text } from "../../components/Text";
 import { useMessengerView } from "../../state/account";
 import { notSentText } from "../../wording";
 import { useChat } from "./chat";
@@ -15,7 +16,7 @@ const LEADS = {
 
 /** Below a message: why it, or my change to it, has not gone, and the ways on. */
 export function Unsent({
-  row: { key, failure, unsentPart },
+  row: { key, failure, unsentPart, unsentNote },
 }: {
   row: MessageRow;
 }) {
@@ -26,14 +27,21 @@ export function Unsent({
   );
   const discard = () => room.discard(key).catch(toastFailure);
   if (!unsentPart) return null;
+  if (!failure && unsentNote === "behind-failure")
+    return (
+      <Text variant="caption" tone="secondary">
+        Waits for the message that it replies to.
+      </Text>
+    );
   if (!failure)
     return (
       unsentPart === "delete" &&
+      !unsentNote &&
       isOffline && <Button kind="quiet" label="Undo delete" onPress={discard} />
     );
   return (
     <Line style={{ maxWidth: "90%" }}>
-      <ErrorText>{`${LEADS[unsentPart]} ${notSentText(failure)}`}</ErrorText>
+      <ErrorText>{`${unsentNote === "may-have-landed" ? "May not have been sent." : LEADS[unsentPart]} ${notSentText(failure)}`}</ErrorText>
       {unsentPart !== "message" && (
         <Button kind="quiet" label="Dismiss" onPress={discard} />
       )}

@@ -1,10 +1,18 @@
 import { Banner } from "../../components/layout";
-import { useAccount } from "../../state/account";
+import { useAccount, useMessengerView } from "../../state/account";
 import { ERROR_TEXT } from "../../wording";
+
+/** A small write may land, and clear the device's failure, while a room is still stuck. */
+export function useStorageFailure() {
+  const ofRoom = useMessengerView(
+    ({ rooms }) => rooms.find((room) => room.storageFailure)?.storageFailure,
+  );
+  return useAccount((view) => view.storageFailure) ?? ofRoom ?? null;
+}
 
 /** Nothing can arrive, or be sent, while the device cannot save it. */
 export function StorageNotice() {
-  const failure = useAccount((view) => view.storageFailure);
+  const failure = useStorageFailure();
   return (
     failure && (
       <Banner

@@ -26,7 +26,7 @@ import {
 import { SharedIceCard } from "./IceCards";
 import { MembersCard } from "./MembersCard";
 import { askToWipe } from "./roomQuestions";
-import type { RoomHandle, RoomInfo, RoomListing } from "@alcove/client";
+import type { RoomHandle, RoomInfo } from "@alcove/client";
 import type { Retention } from "@alcove/protocol";
 
 const RETENTIONS = Object.entries(RETENTION_LABELS) as [Retention, string][];
@@ -133,10 +133,9 @@ function ReceiptsCard({ room }: Pick<Props, "room">) {
 
 function leaveMessage(
   server: string,
-  info: RoomInfo | null,
-  listing?: RoomListing,
+  { info, can, listing }: ReturnType<typeof useRoom>,
 ) {
-  const members = info?.isAdmin && !listing?.refusal ? info.members.length : 0;
+  const members = (can.manageMembers && info?.members.length) || 0;
   const erased =
     "Its history, and anything not yet sent, goes from your devices.";
   const offline = listing?.isOffline ? `\n\n${cannotReach(server)}.` : "";
@@ -151,11 +150,8 @@ function leaveMessage(
 
 function Sections({ room }: { room: RoomHandle }) {
   const { membership } = useMessenger();
-  const { info, can, pending, listing } = useRoom(room);
-  // Online, a queued change is over before it could be read.
-  const changes = pending.filter(
-    ({ state }) => state !== "queued" || listing?.isOffline,
-  );
+  const view = useRoom(room);
+  const { info, can, pending, listing } = view;
   const refusal = listing?.refusal;
   const props = info && can.changeSettings && { room, info };
 
@@ -163,7 +159,7 @@ function Sections({ room }: { room: RoomHandle }) {
     can.leave
       ? askToConfirm({
           title: "Leave this room?",
-          message: leaveMessage(room.server, info, listing),
+          message: leaveMessage(room.server, view),
           action: "Leave",
           isDanger: true,
           onConfirm: () => membership.leave(room.id),
@@ -181,7 +177,7 @@ function Sections({ room }: { room: RoomHandle }) {
           text={`This room's settings appear once ${hostOf(room.server)} has been reached.`}
         />
       )}
-      <PendingChanges room={room} changes={changes} />
+      <PendingChanges room={room} changes={pending} />
       {props && props.info.isKeyChangePending && (
         <Banner
           icon="key-outline"

@@ -12,9 +12,9 @@ import {
 } from "@alcove/protocol";
 import { scheduleExpiry } from "../store/expiry";
 import { isInLog } from "../store/model";
+import { isRelatedTo } from "../store/outbox";
 import { believableTime } from "../store/state";
 import { storeMessage } from "./messages";
-import type { ErrorCode } from "../../errors";
 import type {
   LocalRef,
   Rank,
@@ -102,10 +102,7 @@ export interface LocalMessage
   extends LocalRef, Omit<StoredMessage, keyof LocalRef | "kind"> {
   reactions: readonly Reaction[];
   /** What the outbox holds of it: the message itself, and my relations to it. */
-  unsent: {
-    part: "message" | RelationBody["type"];
-    failure: ErrorCode | null;
-  }[];
+  unsent: OutboxEntry[];
 }
 
 /** Mine outrank all that the log holds, and each other in the outbox's order. */
@@ -120,12 +117,11 @@ export function withUnsent(
   reactions: readonly Reaction[],
 ): LocalMessage {
   let content = { body: message.body, reactions };
-  const unsent: LocalMessage["unsent"] = [];
-  outbox.value.forEach(({ id, body, failure }, index) => {
-    if (id === message.id) unsent.push({ part: "message", failure });
-    if (!isRelation(body) || body.target.id !== message.id) return;
-    unsent.push({ part: body.type, failure });
-    if (!failure)
+  const unsent = outbox.value.filter(
+    (entry) => entry.id === message.id || isRelatedTo(message.id, entry),
+  );
+  unsent.forEach(({ body, failure }, index) => {
+    if (isRelation(body) && !failure)
       content = apply(content, body, me.id, [QUEUED_EPOCH, 0, index]);
   });
   return { ...message, ...content, unsent };

@@ -92,3 +92,33 @@ test("a hand-over fails if the heir leaves first", async () => {
   expect(await handing).toBe("member-gone");
   expect(ann.info(roomId).isAdmin).toBe(true);
 });
+
+test("the same request is asked about once, however often it was missed", async () => {
+  for (let tries = 0; tries < 2; tries++) {
+    const cancel = new AbortController();
+    const { outcome } = await strandWipe(cancel.signal);
+    cancel.abort();
+    await outcome;
+    ann.setOffline(false);
+    await ann.say(roomId, `back ${tries}`);
+  }
+  await poll(pending).toMatchObject([{ type: "wipe", state: "missed" }]);
+});
+
+test("a room that can no longer find out stops saying that it will", async () => {
+  const [me, heir] = ann.info(roomId).members;
+  ann.wire.incoming = (event) => (event.type === "pong" ? [event] : []);
+  const cancel = new AbortController();
+  const outcome = room
+    .handOver(heir.id, cancel.signal)
+    .catch((error) => error.code);
+  await until(() => bo.info(roomId).isAdmin);
+  cancel.abort();
+  expect(await outcome).toBe("unconfirmed");
+  ann.setOffline(true);
+  await bo.in(roomId).removeMember(me.id);
+  ann.wire.incoming = (event) => [event];
+  ann.setOffline(false);
+  await poll(() => ann.listing(roomId).refusal).toBe("not-member");
+  expect(pending()).toEqual([]);
+});

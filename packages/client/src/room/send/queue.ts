@@ -14,7 +14,12 @@ import type { Uploads } from "./uploads";
 import type { Refusal, RefusalCode, Signed } from "@alcove/protocol";
 
 const MOST_REFUSALS = 6;
-const MAY_PASS: RefusalCode[] = ["busy", "storage", "unaccounted", "slow-down"];
+const WORTH_RETRYING: RefusalCode[] = [
+  "busy",
+  "storage",
+  "unaccounted",
+  "slow-down",
+];
 
 /** The room's place on one socket. */
 interface Session {
@@ -127,13 +132,7 @@ export class SendQueue {
   private async sendQueued(state: RoomState): Promise<boolean> {
     const { store, session } = this;
     const { outbox, ledger } = state;
-    if (
-      outbox.value.every(
-        ({ failure, stage }) =>
-          failure && stage !== "withdrawn" && stage !== "overtaken",
-      )
-    )
-      return false;
+    if (!outbox.hasWork) return false;
     const notify = outbox.value.some(({ stage }) => stage === "overtaken");
     const sealed = await store.transact(sealNext, { notify });
     if (!sealed) {
@@ -209,7 +208,7 @@ export class SendQueue {
 
   /** Waits out a refusal that may pass, up to a point. */
   private mayRetry(refusal: Refusal, ...also: RefusalCode[]): boolean {
-    const mayPass = isRefusal(refusal, ...MAY_PASS, ...also);
+    const mayPass = isRefusal(refusal, ...WORTH_RETRYING, ...also);
     if (mayPass && ++this.refusals <= MOST_REFUSALS)
       this.pause(waitAsked(refusal));
     else this.refusals = 0;

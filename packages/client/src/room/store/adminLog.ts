@@ -13,6 +13,14 @@ export type AdminRequest = { id: string } & (
   | { type: "wipe"; afterEpoch: number }
 );
 
+export const memberIn = (request: AdminRequest) =>
+  request.type === "remove" || request.type === "hand-over"
+    ? request.memberId
+    : null;
+
+const subjectOf = (request: AdminRequest) =>
+  `${request.type} ${memberIn(request)}`;
+
 const request = z.custom<AdminRequest>();
 
 const schema = z
@@ -65,7 +73,11 @@ export class AdminLog {
 
   markMissed(request: AdminRequest): void {
     this.forget(request.id);
-    this.stored.edit().missed.push(request);
+    const fields = this.stored.edit();
+    const others = fields.missed.filter(
+      (it) => subjectOf(it) !== subjectOf(request),
+    );
+    fields.missed = [...others, request];
   }
 
   forget(id: string): void {

@@ -86,6 +86,21 @@ export class Outbox {
     );
   }
 
+  /** Whether anything waits for the send queue, rather than for the user. */
+  get hasWork(): boolean {
+    return this.value.some(
+      ({ failure, stage }) =>
+        !failure || stage === "withdrawn" || stage === "overtaken",
+    );
+  }
+
+  /** Whether the entry refers, perhaps by way of others, to one that has failed. */
+  isBehindFailure({ body }: OutboxEntry): boolean {
+    const reference = referenceIn(body);
+    const earlier = reference?.seq === "queued" && this.find(reference.id);
+    return !!earlier && (!!earlier.failure || this.isBehindFailure(earlier));
+  }
+
   find(id: string): OutboxEntry | undefined {
     return this.value.find((entry) => entry.id === id);
   }

@@ -1,5 +1,5 @@
 import { isRefusal } from "@alcove/protocol";
-import { ClientError, errorCode, storageCode } from "../../errors";
+import { ClientError, isWorthReporting } from "../../errors";
 import { takeOwn } from "../ingest/own";
 import { takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
@@ -17,7 +17,7 @@ import type {
   Signed,
 } from "@alcove/protocol";
 
-const MAY_PASS: RefusalCode[] = ["busy", "storage", "stale-epoch"];
+const PASSING_REFUSALS: RefusalCode[] = ["busy", "storage", "stale-epoch"];
 
 export interface SessionEvents {
   /** The server has this identity in the room, whose log ends at `seq`. */
@@ -25,8 +25,10 @@ export interface SessionEvents {
   signal(from: string, sealed: Bytes): void;
   /** An unread message has arrived live. */
   unread(): void;
+  /** It has caught up, and saved that. */
+  live(): void;
   /** It has ended for a cause that may pass. */
-  interrupted(): void;
+  interrupted(cause: unknown): void;
 }
 
 /** One room on one socket: gets in, catches up, then follows the live log. */
@@ -35,8 +37,8 @@ export class RoomSession {
   /** Who the server says is in voice. */
   callers: Caller[] = [];
   readonly pager: Pager;
-  /** Resolves once it is live, with null, or with what ended it before that. */
-  readonly established: Promise<unknown>;
+  /** Resolves once it is live, or has ended and saved why. */
+  readonly established: Promise<void>;
   private isWatching = false;
   private readonly inbox: LogEntry[] = [];
   private readonly acked: { seq: number; record: Signed<"envelope"> }[] = [];
@@ -44,12 +46,12 @@ export class RoomSession {
   constructor(
     private readonly store: RoomStore,
     readonly socket: SocketSession,
+    after: Promise<void> | undefined,
     private readonly events: SessionEvents,
   ) {
     this.pager = new Pager(store, this);
-    this.established = this.establish().then(
-      () => null,
-      (error: unknown) => this.fail(error).then(() => error),
+    this.established = this.establish(after).catch((error: unknown) =>
+      this.fail(error),
     );
   }
 
@@ -103,7 +105,7 @@ export class RoomSession {
           summary.advanceCursor(seq);
         }
       } catch (error) {
-        void this.fail(error);
+        this.interrupt(error);
         throw error;
       }
       summary.advanceCursor(entries.at(-1)?.seq ?? 0);
@@ -142,30 +144,40 @@ export class RoomSession {
 
   /** A lasting refusal makes the room read-only. Nothing is erased on the server's word. */
   async fail(cause: unknown): Promise<void> {
+    if (!isRefusal(cause) || PASSING_REFUSALS.includes(cause.code))
+      return this.interrupt(cause);
     if (this.phase === "ended") return;
-    this.phase = "ended";
-    const { store } = this;
-    try {
-      if (!isRefusal(cause) || MAY_PASS.includes(cause.code)) throw cause;
-      await store.transact((state) => {
+    this.end();
+    await this.store
+      .transact((state) => {
         setRefusal(state, cause.code);
         // A room that the server would not found is offered to it again later.
         if (state.summary.value.entrance?.by !== "founding")
           state.summary.setPendingJoin(null);
-      });
-    } catch (error) {
-      if (!errorCode(error) || storageCode(error))
-        store.context.ports.report(error);
-      this.events.interrupted();
-    }
-    store.notify();
+      })
+      .catch((error: unknown) => this.askToRestart(error));
+    this.store.notify();
+  }
+
+  /** Ends it for a cause that says nothing of this identity's place in the room. */
+  interrupt(cause: unknown): void {
+    if (this.phase === "ended") return;
+    this.end();
+    this.askToRestart(cause);
+    this.store.notify();
   }
 
   end(): void {
     this.phase = "ended";
   }
 
-  private async establish(): Promise<void> {
+  private askToRestart(cause: unknown): void {
+    if (isWorthReporting(cause)) this.store.context.ports.report(cause);
+    this.events.interrupted(cause);
+  }
+
+  private async establish(after?: Promise<void>): Promise<void> {
+    await after;
     const { store, pager, ask, socket } = this;
     const { summary } = await store.context.slices.run(() => store.state());
     const join = summary.saved.entrance;
@@ -194,6 +206,7 @@ export class RoomSession {
       summary.setPendingJoin(null);
       setRefusal(state, null);
     });
+    if (this.isLive) this.events.live();
     store.notify();
   }
 }

@@ -8,11 +8,12 @@ import { chipsFor } from "./chips";
 import { foldRuns } from "./folds";
 import { resolveQuote } from "./quotes";
 import { audienceOf } from "./readers";
+import { describeUnsent } from "./unsent";
 import type { LocalMessage } from "../ingest/relations";
 import type { EntryWithReactions, StoredLine } from "../store/model";
 import type { RoomState } from "../store/state";
 import type { Reader } from "./readers";
-import type { MessageRow, Row, Tick } from "./rows";
+import type { Row, Tick } from "./rows";
 
 const RUN_GAP_MS = 5 * 60_000;
 
@@ -73,16 +74,14 @@ export async function buildRows(
   }
 
   async function addMessage(message: LocalMessage): Promise<void> {
-    const { id, seq, senderId, sentAt, expiresAt, body, unsent } = message;
+    const { id, seq, senderId, sentAt, expiresAt, body } = message;
     openDay(sentAt);
     const before = rows.at(-1);
-    const failed = unsent.find(({ failure }) => failure);
-    const awaited = unsent.find(({ part }) => part !== "reaction");
-    let tick: MessageRow["tick"] = null;
-    if (awaited || seq === "queued")
-      tick = awaited?.failure ? "failed" : "queued";
-    else if (senderId === state.me.id && body.type !== "deleted")
-      tick = tickFor(readersOf(seq, senderId));
+    const isMine = senderId === state.me.id;
+    const isDeleted = body.type === "deleted";
+    const unsent = describeUnsent(state, message);
+    if (isMine && !isDeleted && seq !== "queued")
+      unsent.tick ??= tickFor(readersOf(seq, senderId));
     rows.push({
       kind: "message",
       key: id,
@@ -99,9 +98,11 @@ export async function buildRows(
           ? await resolveQuote(state, body.replyTo)
           : null,
       chips: chipsFor(state, message),
-      tick,
-      failure: failed?.failure ?? null,
-      unsentPart: (failed ?? awaited)?.part ?? null,
+      ...unsent,
+      canDelete:
+        isMine &&
+        !isDeleted &&
+        (seq === "queued" || !state.summary.value.refusal),
       startsRun:
         before?.kind !== "message" ||
         before.authorId !== senderId ||

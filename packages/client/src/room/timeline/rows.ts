@@ -1,9 +1,9 @@
 import { deepEqual } from "fast-equals";
 import type { ErrorCode } from "../../errors";
-import type { LocalMessage } from "../ingest/relations";
 import type {
   LocalAttachment,
   LocalRef,
+  RelationBody,
   RoomEvent,
   StoredMessage,
 } from "../store/model";
@@ -44,7 +44,10 @@ export interface MessageRow {
   tick: Tick | null;
   failure: ErrorCode | null;
   /** What has failed, or else what the clock is for. */
-  unsentPart: LocalMessage["unsent"][number]["part"] | null;
+  unsentPart: "message" | RelationBody["type"] | null;
+  /** The server has been given it; or it waits for a failed message that it refers to. */
+  unsentNote: "may-have-landed" | "behind-failure" | null;
+  canDelete: boolean;
   startsRun: boolean;
 }
 
