@@ -195,7 +195,7 @@ export class Messenger {
         this.expiry.checkSoon();
       },
     };
-    home.onSettled = () => {
+    home.onSaved = () => {
       if (rooms.isBehindBackup) void rooms.reconcile();
       this.publish();
     };

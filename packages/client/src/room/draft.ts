@@ -28,7 +28,9 @@ export class Draft {
   ) {
     const { ports } = room.context;
     this.alarm = new Alarm(ports, () => void this.save().catch(ports.report));
-    room.store.listeners.add((state) => this.refresh(state));
+    const refresh = this.refresh.bind(this);
+    room.store.listeners.add(refresh);
+    room.store.read(refresh).catch(ports.report);
   }
 
   /** Null if the disk has all that was typed. */
@@ -90,7 +92,7 @@ export class Draft {
     const replyTo = saved.replyTo && (await resolveQuote(state, saved.replyTo));
     if (!deepEqual(replyTo, this.store.getState().replyTo))
       this.store.setState({ replyTo });
-    if (!this.hasText) this.store.setState({ text: saved.text });
+    if (!this.hasText && saved.text) this.store.setState({ text: saved.text });
     this.hasText = true;
   }
 }

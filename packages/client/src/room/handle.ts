@@ -36,8 +36,7 @@ export class RoomHandle {
     this.store = room.view;
     this.attachments = room.attachments;
     this.draft = new Draft(room, onDraftSaved);
-    // Reads the room from the disk, and fills the view and the draft.
-    room.store.notify();
+    room.describe();
   }
 
   /** Each screen has its own, with its own place. `report` hears of its failures. */

@@ -151,6 +151,13 @@ export class Room {
     void this.queue?.flush();
   }
 
+  /** Brings the view up to date, for the first screen to show it. */
+  describe(): void {
+    this.store
+      .read((state) => this.publish(state))
+      .catch(this.context.ports.report);
+  }
+
   /** For a change outside the room's own state that its screens show. */
   redraw(): void {
     if (this.store.isLoaded) this.store.notify();

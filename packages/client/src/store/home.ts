@@ -7,8 +7,8 @@ import type { VaultKey } from "./sealedStore";
 /** The values that belong to the identity as a whole, and their lock. */
 export class HomeStore {
   readonly values: SealedStore;
-  /** Runs after each transaction, whatever its end. */
-  onSettled = () => {};
+  /** Runs after each transaction that saved something, however it then ended. */
+  onSaved = () => {};
   private isClosed = false;
   private readonly mutex = createMutex();
 
@@ -31,6 +31,7 @@ export class HomeStore {
   transact<T>(work: () => Promise<T> | T): Promise<T> {
     return this.mutex(async () => {
       if (this.isClosed) throw new ClientError("closed");
+      const { commits } = this.values;
       try {
         const result = await work();
         await commit(this.ports, [this.values]);
@@ -39,7 +40,7 @@ export class HomeStore {
         this.values.rollBack();
         throw error;
       } finally {
-        this.onSettled();
+        if (this.values.commits > commits) this.onSaved();
       }
     });
   }

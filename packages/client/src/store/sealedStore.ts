@@ -21,6 +21,8 @@ const contextOf = (diskName: string) => labelled("stored-value", diskName);
 
 /** Encrypted values under blinded names on one shelf, cached once read. */
 export class SealedStore {
+  /** How many commits have changed it. */
+  commits = 0;
   readonly changed = new Set<AnyValue>();
   private readonly cache = new Map<string, AnyValue>();
 
@@ -103,5 +105,6 @@ export async function commit(
     }
   if (changes.length === 0) return;
   await disk.write(changes, erase);
+  for (const store of stores) if (store.changed.size > 0) store.commits++;
   for (const [value, plain] of encoded) value.markSaved(plain);
 }

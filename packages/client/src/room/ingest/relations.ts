@@ -99,7 +99,7 @@ export async function takeRelation(
 
 /** A message as it is shown: from the log or the outbox, with my queued relations. */
 export interface LocalMessage
-  extends LocalRef, Omit<StoredMessage, keyof LocalRef | "kind"> {
+  extends LocalRef, Omit<StoredMessage, keyof LocalRef | "kind" | "salt"> {
   reactions: readonly Reaction[];
   /** What the outbox holds of it: the message itself, and my relations to it. */
   unsent: OutboxEntry[];
@@ -116,30 +116,37 @@ export function withUnsent(
   message: Omit<LocalMessage, "reactions" | "unsent">,
   reactions: readonly Reaction[],
 ): LocalMessage {
-  let content = { body: message.body, reactions };
-  const unsent = outbox.value.filter(
-    (entry) => entry.id === message.id || isRelatedTo(message.id, entry),
-  );
-  unsent.forEach(({ body, failure }, index) => {
-    if (isRelation(body) && !failure)
-      content = apply(content, body, me.id, [QUEUED_EPOCH, 0, index]);
-  });
-  return { ...message, ...content, unsent };
+  const { id, seq, senderId, sentAt, expiresAt, deadline, body } = message;
+  // Spelt out, since a spread would make every row a third slower to build.
+  const shown: LocalMessage = {
+    id,
+    seq,
+    senderId,
+    sentAt,
+    expiresAt,
+    deadline,
+    body,
+    reactions,
+    unsent: [],
+  };
+  for (const entry of outbox.value) {
+    if (entry.id !== id && !isRelatedTo(id, entry)) continue;
+    const rank: Rank = [QUEUED_EPOCH, 0, shown.unsent.push(entry)];
+    if (isRelation(entry.body) && !entry.failure)
+      Object.assign(shown, apply(shown, entry.body, me.id, rank));
+  }
+  return shown;
 }
 
 /** Undefined unless the entry is a message that is still to be sent. */
 export function queuedMessage(
   state: RoomState,
-  { id, salt, body, queuedAt, stage }: OutboxEntry,
+  { id, body, queuedAt, stage }: OutboxEntry,
 ): LocalMessage | undefined {
   if (stage === "withdrawn" || !isMessage(body)) return;
   const times = { sentAt: queuedAt, expiresAt: null, deadline: null };
   const senderId = state.me.id;
-  return withUnsent(
-    state,
-    { id, seq: "queued", senderId, salt, body, ...times },
-    [],
-  );
+  return withUnsent(state, { id, seq: "queued", senderId, body, ...times }, []);
 }
 
 export async function findMessage(

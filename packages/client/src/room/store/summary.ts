@@ -1,9 +1,4 @@
-import {
-  keySchema,
-  messageRefSchema,
-  randomKey,
-  toHex,
-} from "@alcove/protocol";
+import { keySchema, randomKey, toHex } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { z } from "zod";
 import { fileNameOf } from "./fileNames";
@@ -37,6 +32,7 @@ export type PendingJoin =
   | { by: "memory" };
 
 const orNull = <T>(schema: z.ZodType<T>) => schema.nullable().default(null);
+const ref = z.custom<MessageRef>();
 const count = z.number().default(0);
 const names = z.array(z.string()).default([]);
 
@@ -45,16 +41,14 @@ const sinceWipe = z.object({
   history: z.object({ id: z.string(), key: keySchema<HistoryKey>() }),
   /** Content up to this `seq` has yet to be fetched; 0 once all is here. */
   backfill: count,
-  latest: orNull(messageRefSchema),
-  latestReaction: orNull(z.object({ target: messageRefSchema, seq: count })),
+  latest: orNull(ref),
+  latestReaction: orNull(z.object({ target: ref, seq: count })),
   preview: orNull(z.custom<Preview>()),
   nextDeadline: orNull(z.number()),
   unread: count,
-  read: orNull(messageRefSchema),
+  read: orNull(ref),
   /** The marker that the room should know, and whether the server has it. */
-  receipt: orNull(
-    z.object({ readUpTo: messageRefSchema, isOwed: z.boolean() }),
-  ),
+  receipt: orNull(z.object({ readUpTo: ref, isOwed: z.boolean() })),
 });
 
 const schema = sinceWipe.extend({

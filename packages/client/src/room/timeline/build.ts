@@ -80,8 +80,9 @@ export async function buildRows(
     const isMine = senderId === state.me.id;
     const isDeleted = body.type === "deleted";
     const unsent = describeUnsent(state, message);
+    let tick = unsent?.tick ?? null;
     if (isMine && !isDeleted && seq !== "queued")
-      unsent.tick ??= tickFor(readersOf(seq, senderId));
+      tick ??= tickFor(readersOf(seq, senderId));
     rows.push({
       kind: "message",
       key: id,
@@ -98,7 +99,10 @@ export async function buildRows(
           ? await resolveQuote(state, body.replyTo)
           : null,
       chips: chipsFor(state, message),
-      ...unsent,
+      tick,
+      failure: unsent?.failure ?? null,
+      unsentPart: unsent?.unsentPart ?? null,
+      unsentNote: unsent?.unsentNote ?? null,
       canDelete:
         isMine &&
         !isDeleted &&

@@ -13,6 +13,7 @@ export interface Chip {
 }
 
 export function chipsFor(state: RoomState, message: LocalMessage): Chip[] {
+  if (message.reactions.length === 0) return [];
   const chips = new Map<string, Chip>();
   for (const reaction of standingReactions(message)) {
     const { memberId, emoji } = reaction;

@@ -12,12 +12,12 @@ type Unsent = Pick<
 export function describeUnsent(
   { outbox }: RoomState,
   { unsent }: LocalMessage,
-): Unsent {
+): Unsent | null {
+  if (unsent.length === 0) return null;
   // A reaction that is only queued shows on its chip.
   const awaited = unsent.find(({ body }) => body.type !== "reaction");
   const entry = unsent.find(({ failure }) => failure) ?? awaited;
-  if (!entry)
-    return { tick: null, failure: null, unsentPart: null, unsentNote: null };
+  if (!entry) return null;
   const { body, failure, stage } = entry;
   let unsentNote: Unsent["unsentNote"] = null;
   if (stage === "transmitted") unsentNote = "may-have-landed";
