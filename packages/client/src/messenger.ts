@@ -98,12 +98,16 @@ export class Messenger {
     return this.setSetting(roomReceiptsSetting(roomId), on);
   }
 
-  /** New rooms and the backup go there from now on. Other rooms stay put. */
-  async changeServer(server: string, signal?: AbortSignal): Promise<void> {
+  /**
+   * New rooms and the backup go there from now on. Other rooms stay put. False
+   * if the backup has yet to finish its move.
+   */
+  async changeServer(server: string, signal?: AbortSignal): Promise<boolean> {
     const { servers, backup, backupSync } = this.identity;
     await servers.rest(server).health(signal);
-    if (server !== backup.preferences.server)
-      await backupSync.moveTo(server, signal);
+    return (
+      server === backup.preferences.server || backupSync.moveTo(server, signal)
+    );
   }
 
   /** The outcome shows in the view's `backup`. */

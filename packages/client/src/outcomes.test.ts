@@ -440,7 +440,7 @@ test("a server change whose answer is lost leaves a copy that leads back", async
   }
 });
 
-test("a delete reaches a message whose session was replaced before its ack", async () => {
+test("a delete reaches a message whose session was replaced, twice, before its ack", async () => {
   const { socket } = bo.room(roomId).session;
   const held = [];
   bo.wire.outgoing = (event) =>
@@ -450,9 +450,44 @@ test("a delete reaches a message whose session was replaced before its ack", asy
   bo.wire.outgoing = () => "pass";
   await bo.in(roomId).deleteMessage({ id, seq: "queued" });
   bo.room(roomId).connect(socket);
+  bo.room(roomId).connect(socket);
   await ann.say(roomId, "first");
   // The frame gets through only now.
   const ack = await socket.ask({ type: "send", record: held[0].record });
   bo.wire.inject({ ...ack, ref: held[0].ref });
   await sees(ann, ["first", "<deleted>"]);
+});
+
+test("a room stops saying that it cannot save once it is read-only", async () => {
+  cy.storage.beforeWrite = () => {
+    throw new Error("disk full");
+  };
+  await ann.in(roomId).removeMember(idOf(cy));
+  await poll(() => cy.listing(roomId).storageFailure).toBe("device-storage");
+  cy.storage.beforeWrite = () => {};
+  await poll(() => cy.listing(roomId)).toMatchObject({
+    refusal: "not-member",
+    storageFailure: null,
+  });
+});
+
+test("a join goes ahead when my other device has already sent the leave before it", async () => {
+  const twin = await twinOf(cy);
+  await cy.account.close();
+  const restored = world.adopt();
+  restored.ports.pace.longestRetryMs = 60_000;
+  restored.wire.outgoing = ({ type }) =>
+    type === "subscribe" ? "busy" : "pass";
+  await restored.setUp(cy.words);
+  await restored.messenger.membership.leave(roomId);
+  await restored.backedUp();
+  await twin.backedUp();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+  await poll(() => twin.view.pendingLeaves).toEqual([]);
+  await twin.backedUp();
+  await until(() => !ann.info(roomId).isKeyChangePending);
+  await ann.in(roomId).makeInvite();
+  restored.wire.outgoing = () => "pass";
+  await restored.join(ann.invite(roomId), "Cyril");
+  await poll(() => names(ann)).toEqual(["Ann", "Bo", "Cyril"]);
 });

@@ -60,8 +60,11 @@ export class BackupSync {
     this.alarm.within(ports.pace.backupBatchMs);
   }
 
-  /** Nothing changes on this device until the new server holds the backup. */
-  async moveTo(server: string, signal?: AbortSignal): Promise<void> {
+  /**
+   * Nothing changes on this device until the new server holds the backup. False
+   * if its copy has yet to be told of the move, which the next sync then does.
+   */
+  async moveTo(server: string, signal?: AbortSignal): Promise<boolean> {
     const { backup } = this.deps;
     const former = backup.preferences.server;
     // This copy leads back, in case the move gets no further. Any older one there must lose.
@@ -81,8 +84,10 @@ export class BackupSync {
       backup.merge(copied);
       backup.setSetting("server", server);
     });
-    // If this fails, the next sync shows it.
-    await this.syncWith(server).catch(() => undefined);
+    return this.syncWith(server, signal).then(
+      () => true,
+      () => false,
+    );
   }
 
   /** Fetches, merges and uploads. The outcome shows in `status`. */
@@ -134,12 +139,16 @@ export class BackupSync {
         await home.transact(() => backup.setFormerServer(former, false));
   }
 
-  private syncWith(server: string): Promise<Backup> {
+  private syncWith(server: string, signal?: AbortSignal): Promise<Backup> {
     const { home, backup } = this.deps;
-    return this.exchange(server, async (remote) => {
-      if (remote) await home.transact(() => backup.merge(remote));
-      return backup.document;
-    });
+    return this.exchange(
+      server,
+      async (remote) => {
+        if (remote) await home.transact(() => backup.merge(remote));
+        return backup.document;
+      },
+      signal,
+    );
   }
 
   /** Has the server hold what `combine` makes of its copy, and returns that. */

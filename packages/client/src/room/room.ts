@@ -43,6 +43,8 @@ export class Room {
   private storageFailure: StorageCode | null = null;
   private viewers = 0;
   private describedRevision = -1;
+  /** Resolves once no earlier session on this socket has a send unanswered. */
+  private idle: Promise<unknown> = Promise.resolve();
   private retry: Alarm | undefined;
   /** What the backup said when the session began. */
   private triedStanding: RoomEntry["standing"] | undefined;
@@ -103,7 +105,10 @@ export class Room {
   }
 
   get listing(): RoomListing {
-    const { session, storageFailure } = this;
+    const { session } = this;
+    const isTrying =
+      session?.socket.isClosed === false && !this.summary.saved.refusal;
+    const storageFailure = isTrying ? this.storageFailure : null;
     const callers = session?.isLive ? session.callers.length : 0;
     return { ...listingOf(this.store), callers, storageFailure };
   }
@@ -113,14 +118,14 @@ export class Room {
     const { store, events } = this;
     const { ports } = this.context;
     // What is on its way would be acked to the old session, and never echoed to the new.
-    const after =
-      this.session?.socket === socket ? this.queue?.flush() : undefined;
+    const isSame = this.session?.socket === socket;
+    this.idle = Promise.all(isSame ? [this.idle, this.queue?.flush()] : []);
     this.disconnect();
     if (store.isClosed) return null;
     const retry = new Alarm(ports, () => {
       if (!socket.isClosed) this.connect(socket, failures + 1);
     });
-    const session = new RoomSession(store, socket, after, {
+    const session = new RoomSession(store, socket, this.idle, {
       joined: events.joined,
       signal: (from, sealed) => this.onSignal?.(from, sealed),
       unread: () => ports.push.wake(),

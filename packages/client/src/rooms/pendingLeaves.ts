@@ -141,7 +141,7 @@ export class PendingLeaves {
     // A room that is still here is about to go, or is being joined again.
     if (!entry?.standing.pendingLeave || !socket || this.rooms.get(roomId))
       return;
-    const { joined, seq = 0 } = await this.ask(socket, roomId, entry).catch(
+    const answer = await this.ask(socket, roomId, entry).catch(
       (error: unknown): Answer => {
         if (isRefusal(error, "not-member", "unknown-room"))
           return { joined: false };
@@ -151,6 +151,9 @@ export class PendingLeaves {
         throw error;
       },
     );
+    // The backup changed meanwhile, and may have nothing pending any more.
+    if (!answer) return this.deliver(roomId);
+    const { joined, seq = 0 } = answer;
     await backupSync.change(() => {
       if (seq > (backup.document.rooms[roomId]?.standing.seq ?? 0))
         backup.confirm(roomId, entry.server, joined, seq);
@@ -163,7 +166,7 @@ export class PendingLeaves {
     socket: SocketSession,
     roomId: string,
     entry: RoomEntry,
-  ): Promise<Answer> {
+  ): Promise<Answer | null> {
     const { ports, master, backupSync, servers } = this.identity;
     const me = await deriveMemberKeys(ports.crypto, master, roomId);
     let stay = entry.standing.pendingLeave?.stay;
@@ -173,7 +176,7 @@ export class PendingLeaves {
       if (this.stands(roomId, entry))
         stay = await findStay(ports.crypto, socket, me, roomId);
     }
-    if (!this.stands(roomId, entry)) throw new ClientError("cancelled");
+    if (!this.stands(roomId, entry)) return null;
     if (!stay) return { joined: false };
     const { bytes } = writeLeave(me, roomId, stay, servers.now(entry.server));
     const { seq } = await socket.ask({ type: "send", record: bytes });

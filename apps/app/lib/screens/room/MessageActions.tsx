@@ -91,15 +91,12 @@ export function QuickReactions({
 export function MessageActions({ chat, row }: Props) {
   const choose = useChoose();
   const mayWrite = useMayWrite(chat);
-  const isQueued =
-    row.ref.seq === "queued" && row.unsentNote !== "may-have-landed";
   const confirmDelete = () =>
     askToConfirm({
       title: "Delete this message?",
-      message: isQueued
-        ? "It hasn't been sent yet, and now it won't be."
-        : row.ref.seq === "queued"
-          ? "The server may already have it. If so, it is deleted for everyone once this room is connected again."
+      message:
+        row.ref.seq === "queued"
+          ? "It won't be sent. If the server already has it, it is deleted for everyone once this room is connected."
           : "It goes from the server, and everyone sees “Message deleted” in its place.",
       action: "Delete",
       isDanger: true,

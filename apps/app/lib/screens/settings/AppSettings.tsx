@@ -39,8 +39,12 @@ function ServerCard() {
         hint: "Your backup moves there. Write the new address down with your phrase.",
       },
       async onSubmit(text, signal) {
-        await messenger.changeServer(serverIn(text), signal);
-        toast("Server saved");
+        const isMoved = await messenger.changeServer(serverIn(text), signal);
+        toast(
+          isMoved
+            ? "Server saved"
+            : "Server saved. The backup is still moving.",
+        );
       },
     });
   return (

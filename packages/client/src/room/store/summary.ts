@@ -68,6 +68,15 @@ const schema = sinceWipe.extend({
 
 type Fields = z.infer<typeof schema>;
 
+const NAMES = Object.keys(schema.shape);
+
+// Unlocking reads every room's summary, and one that lacks no field needs no defaults.
+const format = {
+  schema: z
+    .custom<Fields>((value) => NAMES.every((name) => name in Object(value)))
+    .or(schema),
+};
+
 const newHistory = (crypto: Primitives) => ({
   history: { id: toHex(crypto.random(16)), key: randomKey<HistoryKey>(crypto) },
 });
@@ -80,7 +89,7 @@ export const hasUnreadToFetch = ({ backfill, read }: Readonly<Fields>) =>
 export class Summary {
   static async open({ id, ports }: RoomContext, store: SealedStore) {
     const initial = () => newHistory(ports.crypto);
-    return new Summary(await store.load(`${id}/summary`, { schema }, initial));
+    return new Summary(await store.load(`${id}/summary`, format, initial));
   }
 
   private constructor(private readonly stored: StoredValue<Fields>) {}

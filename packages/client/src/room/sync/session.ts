@@ -46,7 +46,7 @@ export class RoomSession {
   constructor(
     private readonly store: RoomStore,
     readonly socket: SocketSession,
-    after: Promise<void> | undefined,
+    after: Promise<unknown>,
     private readonly events: SessionEvents,
   ) {
     this.pager = new Pager(store, this);
@@ -176,7 +176,7 @@ export class RoomSession {
     this.events.interrupted(cause);
   }
 
-  private async establish(after?: Promise<void>): Promise<void> {
+  private async establish(after: Promise<unknown>): Promise<void> {
     await after;
     const { store, pager, ask, socket } = this;
     const { summary } = await store.context.slices.run(() => store.state());
