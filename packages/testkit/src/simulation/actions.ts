@@ -58,7 +58,7 @@ export function say(story: Chronicle, player: Player, replyTo?: LocalRef) {
   return story.follow("send", message, queued);
 }
 
-export async function retry(story: Chronicle, { device }: Player, id: string) {
+async function retry(story: Chronicle, { device }: Player, id: string) {
   const room = device.in(story.roomId);
   // Side by side in the room's lock, so that nothing can come between them.
   await Promise.all([
