@@ -178,7 +178,7 @@ export class Messenger {
     await this.rooms.reconcile();
     await this.leaves.adoptSigned().catch(ports.report);
     await this.expiry.check();
-    this.handles.recoverDrafts();
+    this.handles.recoverDrafts().catch(ports.report);
     this.publish();
     void backupSync.sync();
     ports.push.register(toHex(ports.crypto.random(16))).catch(ports.report);

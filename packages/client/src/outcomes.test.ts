@@ -491,3 +491,30 @@ test("a join goes ahead when my other device has already sent the leave before i
   await restored.join(ann.invite(roomId), "Cyril");
   await poll(() => names(ann)).toEqual(["Ann", "Bo", "Cyril"]);
 });
+
+test("a leave counts on a device that has heard only from the backup of my return", async () => {
+  const twin = await twinOf(cy);
+  twin.wire.incoming = () => [];
+  twin.ports.pace.heartbeatMs = 60_000;
+  twin.parts.backupSync.stop();
+  await cy.messenger.membership.leave(roomId);
+  await until(
+    () => names(ann).length === 2 && !ann.info(roomId).isKeyChangePending,
+  );
+  await ann.in(roomId).makeInvite();
+  await cy.join(ann.invite(roomId), "Cy");
+  await cy.backedUp();
+  await twin.restart();
+  await twin.backedUp();
+  await twin.messenger.membership.leave(roomId);
+  twin.wire.incoming = (event) => [event];
+  twin.wire.cut();
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+});
+
+test("a damaged note of drafts does not stop the unlock", async () => {
+  ann.notes.set("unsaved-drafts", "not base64!");
+  await ann.restart();
+  expect(ann.reported.splice(0)).toHaveLength(1);
+  expect(ann.notes.size).toBe(0);
+});

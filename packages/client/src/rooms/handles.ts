@@ -59,15 +59,23 @@ export class RoomHandles {
     notes.setItem(DRAFTS_NOTE, base64.encode(sealed));
   }
 
-  recoverDrafts(): void {
+  async recoverDrafts(): Promise<void> {
     const { crypto, notes } = this.identity.ports;
     const note = notes.getItem(DRAFTS_NOTE);
     if (!note) return;
-    const plain = unseal(crypto, this.noteKey(), CONTEXT, base64.decode(note));
-    for (const [roomId, { text }] of plain ? unpack<Noted>(plain) : [])
-      this.get(roomId)?.draft.edit(text);
-    this.dropStaleNote();
-    void this.saveDrafts();
+    try {
+      const plain = unseal(
+        crypto,
+        this.noteKey(),
+        CONTEXT,
+        base64.decode(note),
+      );
+      for (const [roomId, { text }] of plain ? unpack<Noted>(plain) : [])
+        this.get(roomId)?.draft.edit(text);
+    } finally {
+      this.dropStaleNote();
+    }
+    await this.saveDrafts();
   }
 
   private unsaved(): Noted {

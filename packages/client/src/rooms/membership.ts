@@ -116,23 +116,24 @@ export class Membership {
   leave(roomId: string): Promise<void> {
     const { backup } = this.identity;
     return this.rooms.remove(roomId, (state) => {
-      const { entrance, refusal, cursor } = state.summary.value;
+      const { entrance, refusal, cursor, controlCursor } = state.summary.value;
       const { leave } = permissionsOf(describeRoom(state), {
         isReadOnly: refusal !== null,
         isOffline: state.reach() === "offline",
       });
       if (!leave) throw new Refusal("hand-over-first");
       const me = state.ledger.value.governance?.members[state.me.id];
-      const stay = (!entrance && me?.stay) || null;
+      const seq = Math.max(cursor, controlCursor);
       // My other device may have got back in, later than this one can see.
-      const isCurrent = (state.backupEntry()?.standing.seq ?? 0) <= cursor;
+      const isCurrent = (state.backupEntry()?.standing.seq ?? 0) <= seq;
+      const stay = (isCurrent && !entrance && me?.stay) || null;
       const isOut =
         refusal !== null && refusal !== "bad-signature" && !stay && isCurrent;
       const intent = {
         joined: false,
         ...(!isOut && { pendingLeave: { stay } }),
       };
-      backup.intend(roomId, state.server, intent, cursor);
+      backup.intend(roomId, state.server, intent, seq);
     });
   }
 

@@ -158,9 +158,9 @@ function endOf(story: Chronicle, { governance, turns }: Truth, leave: Leave) {
     (join) => join.owner === owner && join.endedAt > startedAt,
   );
   if (isSuperseded || isContested) return "superseded by a join";
-  // A device that was out may have yet to hear that its twin got back in.
+  // A device that was out, or only asking to get in, may have yet to hear that its twin got back in.
   const began = turns.find(({ after }) => after.members[id]?.stay === now);
-  if (leave.wasOut && began && began.seq > leave.backupSeq)
+  if ((leave.wasOut || !stay) && began && began.seq > leave.backupSeq)
     return "superseded by a join";
   // A server turns down the leave of someone who was made admin meanwhile.
   const knew = state.ledger.value.governance?.number ?? 0;
