@@ -11,7 +11,7 @@ test("arrivals take no message from under a finger", async ({ reading }) => {
   await expect(reading.message(60)).toBeInViewport();
   await reading.atRest();
 
-  const swipe = { dx: 110, stride: 2 };
+  const swipe = { dx: 110, stride: 2, firstStride: 24 };
   await Promise.all([bo.finger.drag(reading.message(58), swipe), later(45)]);
   await expect(bo.page.getByTestId("quote")).toContainText("#58");
   await expect(reading.message(105)).toBeInViewport();

@@ -15,6 +15,8 @@ interface Drag {
   flings?: boolean;
   /** Points for each touch event. */
   stride?: number;
+  /** Points for the first, so that a slow drag is not taken for a long press. */
+  firstStride?: number;
 }
 
 /** Long enough for the browser to see a finger that has stopped. */
@@ -36,7 +38,8 @@ export class Finger {
     await this.send("touchStart", { x, y });
     await this.page.waitForTimeout(holdMs);
     const steps = Math.ceil(Math.hypot(dx, dy) / stride);
-    for (let step = 1; step <= steps; step++)
+    const first = Math.ceil((drag.firstStride ?? stride) / stride);
+    for (let step = first; step <= steps; step++)
       await this.send("touchMove", {
         x: x + (dx * step) / steps,
         y: y + (dy * step) / steps,
