@@ -11,6 +11,7 @@ export * from "./fileNames";
 export * from "./files";
 export * from "./founding";
 export * from "./governance";
+export * from "./greeting";
 export * from "./ice";
 export * from "./invites";
 export * from "./keys";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { field, labelled, parse } from "./encoding";
+import { greetings } from "./greeting";
 import { keySchema } from "./keyTypes";
 import { LIMITS } from "./limits";
 import { endOfValue } from "./nesting";
@@ -7,9 +8,6 @@ import { Refusal, REFUSALS } from "./refusals";
 import { callerSchema } from "./signals";
 import type { Bytes } from "./encoding";
 import type { SigningKey } from "./keyTypes";
-
-export const PROTOCOL_VERSION = 1;
-export const SOCKET_PATH = "/socket";
 
 const ref = field.count;
 const roomId = field.uuid;
@@ -59,7 +57,7 @@ const clientEventSchema = z.discriminatedUnion("type", [
 ]);
 
 export const serverEventSchema = z.discriminatedUnion("type", [
-  event("hello", { challenge: field.bytes(32), time: field.time }),
+  ...greetings,
   event("pong", { ref, time: field.time }),
   event("subscribed", {
     ref,
@@ -122,11 +120,3 @@ export const socketStatement = (
   origin: string,
   roomId: string,
 ) => labelled(purpose, challenge, origin, roomId);
-
-export const healthSchema = z.object({
-  service: z.literal("alcove"),
-  protocol: z.number(),
-  /** The UDP port on which this server answers STUN. */
-  stunPort: z.int().min(1).max(65_535).nullish(),
-  time: field.time,
-});
