@@ -51,6 +51,7 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   "too-many-reactions": `You can add up to ${LIMITS.reactionsPerPerson} reactions to a message.`,
   "not-admin": "Only the room's creator can do that.",
   "already-paired": "A one-to-one admits one other person, and this one has.",
+  "room-too-new": "Update Alcove to make that change to this room.",
   "read-only": "This room is read-only.",
   "message-gone": "That message is no longer here.",
   "file-too-large": "File too large (max 100 MB)",
@@ -64,6 +65,10 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
     "This server needs a token to create rooms. Get it from the host.",
   "too-many-rooms":
     "Too many rooms were created from your network today. Alcove will try again when it next connects.",
+  "too-many-settings":
+    "You've changed many settings here. Try again once the room's creator has been online.",
+  behind:
+    "The server has lost part of this room. It comes back when the creator or an earlier member connects. If it doesn't, leave and ask for a new invite.",
   "room-storage-full":
     "This room has used all its storage on the server. Delete some files, or wipe its history.",
   "server-full": "The server has no storage left. Tell its host.",
@@ -179,12 +184,24 @@ export function describeLength({ unit, amount, most }: Excess): string {
 export function describeLine({ actor, subject, event }: LineRow): string {
   const name = who(actor);
   const other = subject === null ? "you" : isolate(subject);
+  const summary = event.isSummary && describeState(event);
+  if (summary) return summary;
   switch (event.type) {
     case "joined":
     case "left":
       return `${name} ${event.type}`;
+    case "added":
+      return `${name} added ${other}`;
+    case "arrived":
+      return `${subject === null ? "You are" : `${other} is`} now in the room`;
+    case "gone":
+      return `${subject === null ? "You are" : `${other} is`} no longer in the room`;
     case "removed":
-      return `${name} removed ${other}`;
+      return event.isByEndedLink
+        ? `${who(subject)} came in by a link that had ended, and ${subject === null ? "were" : "was"} put out`
+        : `${name} removed ${other}`;
+    case "returned":
+      return `The server had lost messages by ${name}. They are back above, from ${moment(event.from)}`;
     case "handed-over":
       return `${name} handed the room over to ${other}`;
     case "invites-ended":
@@ -199,6 +216,22 @@ export function describeLine({ actor, subject, event }: LineRow): string {
         : `${name} set new messages to disappear after ${RETENTION_LABELS[event.value]}`;
     case "ice":
       return `${name} ${event.value.length ? "shared a TURN server with" : "removed the TURN servers of"} the room`;
+  }
+}
+
+/** For a change that this device knows only the outcome of. */
+function describeState(event: LineRow["event"]): string | undefined {
+  switch (event.type) {
+    case "name":
+      return `The room is now called ${quoted(event.value)}`;
+    case "nickname":
+      return `The room's creator now lists ${quoted(event.before)} as ${quoted(event.value)}`;
+    case "retention":
+      return event.value === "off"
+        ? "Disappearing messages are now off"
+        : `New messages now disappear after ${RETENTION_LABELS[event.value]}`;
+    case "ice":
+      return "The room's TURN servers have changed";
   }
 }
 

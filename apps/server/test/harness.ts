@@ -164,7 +164,7 @@ export async function foundedRoom(url: string, address?: string) {
     roomId,
     invites[0]?.id ?? "",
   );
-  const governance = protocol.afterEpoch(crypto, first);
+  const governance = protocol.advance(crypto, null, first, { seq: 1 });
   const key = protocol.unwrapAsInvitee(crypto, first.fields, secret);
   if (!key) throw new Error("The invite does not open its room.");
   const epoch = { number: 1, hash: governance.hash, key };
@@ -202,14 +202,19 @@ export async function foundedRoom(url: string, address?: string) {
     await it.line.ask(it.line.prove("subscribe", it.keys, roomId));
     return it;
   }
-  const rotation = (accounts: string[] = []) =>
+  /** Signed in knowledge of the founding, and of nothing else unless `changes` say so. */
+  const rotation = (changes: Partial<protocol.EpochPlan> = {}) =>
     protocol.writeEpoch(
       crypto,
       {
-        ...first.fields,
-        ...{ number: 2, previous: governance.hash, invites: [], accounts },
+        ...governance,
+        ...{ number: 2, previous: governance.hash, invites: [], merges: [] },
+        after: founding.type === "ack" ? founding.seq : 0,
+        madeAt: 1,
+        members: Object.values(governance.members),
         roster: Object.values(governance.members),
         details: { name: "Garden", retention: "off", ice: [], nicknames: {} },
+        ...changes,
       },
       admin,
     );

@@ -32,6 +32,7 @@ type ClientCode =
   | "too-many-reactions"
   | "not-admin"
   | "already-paired"
+  | "room-too-new"
   | "read-only"
   | "message-gone"
   | "file-too-large"

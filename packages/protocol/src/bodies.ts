@@ -19,7 +19,19 @@ const retention = z.enum(Object.keys(RETENTION_MS) as Retention[]);
 const text = written(TEXT_LIMITS.message);
 const ice = z.array(iceServerSchema).max(LIMITS.iceServers);
 
-const attachment = z.object({
+/** Keeps the fields that it does not know, for a later release to read. */
+const keeping = <S extends z.ZodRawShape>(shape: S) =>
+  z.looseObject(shape) as z.ZodType as z.ZodObject<S>;
+
+const previousSchema = z.tuple([
+  field.uuid,
+  field.count,
+  field.time.nullable(),
+]);
+/** The sender's message before this one: its id, place and expiry. */
+export type Previous = z.infer<typeof previousSchema>;
+
+const attachment = keeping({
   blobId: field.id,
   fileKey: keySchema<FileKey>(),
   cipherHash: field.bytes(32),
@@ -33,16 +45,18 @@ const attachment = z.object({
 
 export const bodySchemas = {
   content: z.discriminatedUnion("type", [
-    z.object({
+    keeping({
       type: z.literal("text"),
       text,
       replyTo: messageRefSchema.optional(),
+      previous: previousSchema.optional(),
     }),
-    z.object({
+    keeping({
       type: z.enum(["file", "image"]),
       attachment,
       text: text.optional(),
       replyTo: messageRefSchema.optional(),
+      previous: previousSchema.optional(),
     }),
     z.object({
       type: z.literal("reaction"),
@@ -64,8 +78,16 @@ export const bodySchemas = {
     z.object({ type: z.literal("retention"), value: retention }),
     z.object({ type: z.literal("ice"), value: ice }),
   ]),
-  receipt: z.object({ type: z.literal("receipt"), readUpTo: messageRefSchema }),
+  receipt: z.object({
+    type: z.literal("receipt"),
+    readUpTo: messageRefSchema,
+    /** How much of the log the reader had, since a lost message comes back late. */
+    cursor: field.count.optional(),
+  }),
 };
+
+/** A body that asks a reader who doesn't know its type to pass over it. */
+export const quietBodySchema = z.object({ quiet: z.literal(true) });
 
 export const detailsSchema = z.object({
   name: roomName,
@@ -95,6 +117,9 @@ const KINDS = {
   ice: "setting",
   receipt: "receipt",
 } as const satisfies Record<Body["type"], string>;
+
+/** Differs in a release that can read more. */
+export const KNOWN_BODY_TYPES = Object.keys(KINDS).join();
 
 type Kinds = typeof KINDS;
 type Typed = { type: string };

@@ -1,57 +1,64 @@
-import { detailsSchema } from "./bodies";
-import { exchangeKeys } from "./curves";
-import {
-  equalBytes,
-  fromHex,
-  labelled,
-  pack,
-  pad,
-  tryParse,
-  unpad,
-} from "./encoding";
+import { z } from "zod";
+import { detailsSchema, nicknameSchema } from "./bodies";
+import { equalBytes, labelled, pack, pad, tryParse, unpad } from "./encoding";
 import { deriveInviteKeys, memberIdOf, roomIdOf } from "./keys";
 import { randomKey } from "./keyTypes";
-import { derive, hash, seal, unseal } from "./primitives";
-import { isSignedBy, writeRecord } from "./records";
+import { hash, seal, unseal } from "./primitives";
+import { isSignedBy, RECORD_VERSIONS, withAnnex, writeRecord } from "./records";
 import { Refusal } from "./refusals";
-import { epochSigner } from "./succession";
+import {
+  attachedRoster,
+  hashRoster,
+  inRosterOrder,
+  packRoster,
+} from "./roster";
+import { adminKeyOf, epochSigner } from "./succession";
+import { commitmentTo, wrapForInvite, wrapForMembers } from "./wraps";
 import type { Details } from "./bodies";
 import type { Bytes } from "./encoding";
+import type { Epoch, Member, Wipe } from "./epochFormats";
 import type { MemberKeys } from "./keys";
-import type { ExchangeKey, InviteSecret, RoomKey } from "./keyTypes";
+import type { InviteSecret, RoomKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
-import type { Epoch, LiveInvite, Member, Signed } from "./records";
+import type { Signed } from "./records";
 
-type Place = Pick<Epoch, "roomId" | "number">;
-
-export interface EpochPlan extends Omit<
+export interface EpochPlan extends Pick<
   Epoch,
-  "roster" | "invites" | "accounts" | "ephemeralKey" | "commitment" | "details"
+  | "roomId"
+  | "number"
+  | "previous"
+  | "merges"
+  | "foundingKey"
+  | "succession"
+  | "kind"
+  | "madeAt"
 > {
+  after: number;
+  /** The members before this epoch, and after it. */
+  members: Member[];
   roster: Member[];
-  invites: (Omit<LiveInvite, "key"> & { secret: InviteSecret })[];
-  accounts: string[];
+  invites: {
+    id: string;
+    createdAt: number;
+    after: number;
+    secret: InviteSecret;
+  }[];
+  wipe: Wipe | null;
   details: Details;
 }
 
-const wrapContext = ({ roomId, number }: Place, recipientId: string) =>
-  labelled("key-wrap", roomId, number, recipientId);
+const nicknamesSchema = z.array(nicknameSchema.catch(""));
 
-const detailsContext = ({ roomId, number }: Place) =>
-  labelled("details", roomId, number);
+const context = (label: string, epoch: Pick<Epoch, "roomId" | "number">) =>
+  labelled(label, epoch.roomId, epoch.number);
 
-const commitmentTo = (crypto: Primitives, place: Place, key: RoomKey) =>
-  hash(crypto, "key-commitment", place.roomId, place.number, key);
+const hashNicknames = (crypto: Primitives, sealed: Bytes) =>
+  hash(crypto, "nicknames", sealed);
 
-const inviteWrapKey = (crypto: Primitives, secret: InviteSecret) =>
-  derive(crypto, secret, "invite-wrap");
-
-const memberWrapKey = (
-  crypto: Primitives,
-  shared: Bytes,
-  ephemeralKey: ExchangeKey,
-  exchangeKey: ExchangeKey,
-) => derive(crypto, shared, "member-wrap", ephemeralKey, exchangeKey);
+function without(members: Member[], others: Member[]): Member[] {
+  const stays = new Set(others.map(({ id, stay }) => id + stay));
+  return members.filter(({ id, stay }) => !stays.has(id + stay));
+}
 
 /** Makes a fresh room key, and wraps it for everyone in the plan. */
 export async function writeEpoch(
@@ -59,40 +66,43 @@ export async function writeEpoch(
   plan: EpochPlan,
   admin: MemberKeys,
 ): Promise<Signed<"epoch">> {
+  const { roomId, number, previous, merges, foundingKey, succession } = plan;
+  const { kind, after, wipe, madeAt, members, details } = plan;
   const key = randomKey<RoomKey>(crypto);
-  const { exchangeSecret, exchangeKey: ephemeralKey } = await exchangeKeys(
-    crypto,
-    crypto.random(32),
+  const sealed = (label: string, value: unknown) =>
+    seal(crypto, key, context(label, plan), pad(pack(value)));
+  const nameOf = (id: string) => details.nicknames[id] ?? "";
+  const roster = inRosterOrder(plan.roster);
+  const added = without(roster, members);
+  const nicknames = sealed(
+    "nicknames",
+    roster.map(({ id }) => nameOf(id)),
   );
-  const wrap = (wrapKey: Bytes, recipientId: string) =>
-    seal(crypto, wrapKey, wrapContext(plan, recipientId), key);
-  const shared = await Promise.all(
-    plan.roster.map(async (member) => ({
-      member,
-      secret: await crypto.x25519(exchangeSecret, member.exchangeKey),
-    })),
-  );
+  // An invite's preview shows the admin's, and members need those of the added.
+  const named = [
+    memberIdOf(crypto, adminKeyOf(plan)),
+    ...added.map(({ id }) => id),
+  ];
   const fields: Epoch = {
-    ...plan,
-    roster: shared.map(({ member, secret }) => ({
-      ...member,
-      wrap: wrap(
-        memberWrapKey(crypto, secret, ephemeralKey, member.exchangeKey),
-        member.id,
-      ),
+    ...{ roomId, number, previous, merges, foundingKey, succession, kind },
+    ...{ after, wipe, madeAt, added },
+    removed: without(members, roster).map(({ id }) => id),
+    rosterHash: hashRoster(crypto, packRoster(roster)),
+    nicknamesHash: hashNicknames(crypto, nicknames),
+    invites: plan.invites.map(({ secret, ...invite }) => ({
+      ...invite,
+      key: deriveInviteKeys(crypto, secret, roomId).signingKey,
+      wrap: wrapForInvite(crypto, plan, key, { id: invite.id, secret }),
     })),
-    invites: plan.invites.map(({ id, createdAt, secret }) => ({
-      id,
-      createdAt,
-      key: deriveInviteKeys(crypto, secret, plan.roomId).signingKey,
-      wrap: wrap(inviteWrapKey(crypto, secret), id),
-    })),
-    accounts: plan.accounts.map(fromHex),
-    details: seal(crypto, key, detailsContext(plan), pad(pack(plan.details))),
-    ephemeralKey,
+    details: sealed("details", {
+      ...details,
+      nicknames: Object.fromEntries(named.map((id) => [id, nameOf(id)])),
+    }),
     commitment: commitmentTo(crypto, plan, key),
+    nextVersion: RECORD_VERSIONS.epoch,
   };
-  return writeRecord("epoch", fields, admin);
+  const wraps = await wrapForMembers(crypto, plan, key, roster);
+  return withAnnex(writeRecord("epoch", fields, admin), { wraps, nicknames });
 }
 
 /** Throws a `Refusal` unless the epoch stands on its room id alone. */
@@ -100,77 +110,60 @@ export async function checkEpoch(
   crypto: Primitives,
   record: Signed<"epoch">,
 ): Promise<void> {
-  const { roomId, number, previous, kind, roster, invites, ...epoch } =
+  const { roomId, number, previous, foundingKey, added, wipe, after } =
     record.fields;
   const signer =
-    roomId === roomIdOf(crypto, epoch.foundingKey) &&
+    roomId === roomIdOf(crypto, foundingKey) &&
     (await epochSigner(crypto, record.fields));
   if (!signer || !(await isSignedBy(crypto, record, signer)))
     throw new Refusal("bad-signature");
-  const ids = new Set(roster.map((member) => member.id));
-  const adminKey = epoch.succession.at(-1)?.adminKey ?? signer;
   if (
     (number === 1) !== (previous === null) ||
-    ids.size !== roster.length ||
-    !ids.has(memberIdOf(crypto, adminKey)) ||
-    roster.some(
+    (wipe && (wipe.number > number || (wipe.through ?? 0) > (after ?? 0))) ||
+    (record.annex?.inline?.roster ?? added).some(
       ({ id, signingKey }) => id !== memberIdOf(crypto, signingKey),
-    ) ||
-    (kind === "direct" && roster.length + invites.length > 2)
+    )
   )
     throw new Refusal("malformed");
 }
 
-/** Without this check an admin could give each member a different key. */
-export const isKeyOf = (crypto: Primitives, epoch: Epoch, key: RoomKey) =>
-  equalBytes(commitmentTo(crypto, epoch, key), epoch.commitment);
-
-function unwrap(
+const open = <T>(
   crypto: Primitives,
+  [label, schema]: [string, z.ZodType<T>],
   epoch: Epoch,
-  wrapKey: Bytes,
-  { id, wrap }: { id: string; wrap: Bytes },
-): RoomKey | null {
-  const key = unseal(
-    crypto,
-    wrapKey,
-    wrapContext(epoch, id),
-    wrap,
-  ) as RoomKey | null;
-  return key && isKeyOf(crypto, epoch, key) ? key : null;
-}
-
-export async function unwrapAsMember(
-  crypto: Primitives,
-  epoch: Epoch,
-  me: MemberKeys,
-): Promise<RoomKey | null> {
-  const entry = epoch.roster.find((member) => member.id === me.id);
-  if (!entry) return null;
-  const { ephemeralKey } = epoch;
-  const shared = await crypto
-    .x25519(me.exchangeSecret, ephemeralKey)
-    .catch(() => null);
-  if (!shared) return null;
-  const wrapKey = memberWrapKey(crypto, shared, ephemeralKey, me.exchangeKey);
-  return unwrap(crypto, epoch, wrapKey, entry);
-}
-
-export function unwrapAsInvitee(
-  crypto: Primitives,
-  epoch: Epoch,
-  secret: InviteSecret,
-): RoomKey | null {
-  const wrapKey = inviteWrapKey(crypto, secret);
-  for (const invite of epoch.invites) {
-    const key = unwrap(crypto, epoch, wrapKey, invite);
-    if (key) return key;
-  }
-  return null;
-}
+  key: RoomKey,
+  sealed: Bytes,
+) =>
+  tryParse(schema, unpad(unseal(crypto, key, context(label, epoch), sealed)));
 
 export const openDetails = (crypto: Primitives, epoch: Epoch, key: RoomKey) =>
-  tryParse(
-    detailsSchema,
-    unpad(unseal(crypto, key, detailsContext(epoch), epoch.details)),
+  open(crypto, ["details", detailsSchema], epoch, key, epoch.details);
+
+/** The sealed nicknames that came with the epoch, if they are the signed ones. */
+export function attachedNicknames(
+  crypto: Primitives,
+  { fields: { nicknamesHash }, annex }: Signed<"epoch">,
+): Bytes | null {
+  const sealed = annex?.nicknames;
+  return sealed &&
+    nicknamesHash &&
+    equalBytes(hashNicknames(crypto, sealed), nicknamesHash)
+    ? sealed
+    : null;
+}
+
+/** Everyone's nickname by id, if they and the roster came with the epoch. */
+export function openNicknames(
+  crypto: Primitives,
+  record: Signed<"epoch">,
+  key: RoomKey,
+): Details["nicknames"] {
+  const sealed = attachedNicknames(crypto, record);
+  const names =
+    sealed &&
+    open(crypto, ["nicknames", nicknamesSchema], record.fields, key, sealed);
+  const roster = (names && attachedRoster(crypto, record)) ?? [];
+  return Object.fromEntries(
+    roster.map(({ id }, index) => [id, names?.[index] ?? ""]),
   );
+}

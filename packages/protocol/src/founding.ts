@@ -3,9 +3,10 @@ import { toHex } from "./encoding";
 import { writeEpoch } from "./epochs";
 import { deriveInviteSecret, deriveMemberKeys, roomIdOf } from "./keys";
 import { nameAdmin } from "./succession";
+import type { RoomKind } from "./epochFormats";
 import type { MasterKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
-import type { RoomKind, Signed } from "./records";
+import type { Signed } from "./records";
 
 export interface RoomOptions {
   kind: RoomKind;
@@ -17,11 +18,11 @@ export function planInvite(
   crypto: Primitives,
   master: MasterKey,
   roomId: string,
-  createdAt: number,
+  { createdAt, after }: { createdAt: number; after: number },
   id = toHex(crypto.random(16)),
 ) {
   const secret = deriveInviteSecret(crypto, master, roomId, id);
-  return { id, createdAt, secret };
+  return { id, createdAt, after, secret };
 }
 
 /** A room's first epoch, with one live invite. The founding key dies here. */
@@ -42,19 +43,23 @@ export async function foundRoom(
       roomId,
       number: 1,
       previous: null,
+      merges: [],
+      after: 0,
+      members: [],
       foundingKey: founding.signingKey,
       succession: nameAdmin(roomId, [], founding, signingKey, 1),
       kind,
       roster: [{ id, signingKey, exchangeKey, joinedAt: now, stay }],
-      invites: [planInvite(crypto, master, roomId, now)],
-      accounts: [],
+      invites: [
+        planInvite(crypto, master, roomId, { createdAt: now, after: 0 }),
+      ],
       details: {
         name,
         retention: "off",
         ice: [],
         nicknames: { [id]: nickname },
       },
-      wipe: false,
+      wipe: null,
       madeAt: now,
     },
     me,

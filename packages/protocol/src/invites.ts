@@ -2,6 +2,7 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { base32nopad, utf8 } from "@scure/base";
 import { readServerAddress } from "./address";
 import { concatBytes, formatUuid, labelled, uuidBytes } from "./encoding";
+import { PIN_BYTES } from "./succession";
 import type { Bytes } from "./encoding";
 import type { InviteSecret } from "./keyTypes";
 
@@ -9,6 +10,8 @@ export interface Invite {
   server: string;
   roomId: string;
   secret: InviteSecret;
+  /** Names the latest succession link. A link of version 1 has none. */
+  pin?: Bytes;
 }
 
 export type InviteProblem =
@@ -17,19 +20,20 @@ export type InviteProblem =
 export type InviteReading =
   ({ ok: true } & Invite) | { ok: false; reason: InviteProblem };
 
-const VERSION = 1;
+const NEWEST_VERSION = 2;
 const HEADER_BYTES = 3;
 const SECRET_END = HEADER_BYTES + 16 + 32;
 const CHECK_BYTES = 4;
 const LONGEST_TEXT = 20_000;
 
 // Base32 has no punctuation for a chat app to trim, and survives a change of case.
-function writeToken({ roomId, secret }: Invite, server: string): string {
+function writeToken({ roomId, secret, pin }: Invite, server: string): string {
   const address = utf8.decode(server);
   const payload = concatBytes(
-    Uint8Array.of(VERSION, address.length >> 8, address.length & 0xff),
+    Uint8Array.of(pin ? 2 : 1, address.length >> 8, address.length & 0xff),
     uuidBytes(roomId),
     secret,
+    pin ?? new Uint8Array(),
     address,
   );
   const check = sha256(labelled("invite-check", payload));
@@ -55,17 +59,18 @@ function readToken(token: string, origin: string | undefined): InviteReading {
   if (token.length < 8) return { ok: false, reason: "cut-off" };
   try {
     const [version = 0, high = 0, low = 0] = decode(token.slice(0, 8));
-    if (version !== VERSION)
+    if (version === 0 || version > NEWEST_VERSION)
       return {
         ok: false,
-        reason: version > VERSION && version < 8 ? "newer-version" : "damaged",
+        reason: version > 0 && version < 8 ? "newer-version" : "damaged",
       };
-    const addressEnd = SECRET_END + (high << 8) + low;
+    const pinEnd = SECRET_END + (version === 1 ? 0 : PIN_BYTES);
+    const addressEnd = pinEnd + (high << 8) + low;
     const length = Math.ceil(((addressEnd + CHECK_BYTES) * 8) / 5);
     if (token.length < length) return { ok: false, reason: "cut-off" };
     const written = token.slice(0, length);
     const bytes = decode(written);
-    const embedded = utf8.encode(bytes.subarray(SECRET_END, addressEnd));
+    const embedded = utf8.encode(bytes.subarray(pinEnd, addressEnd));
     const invite = {
       server: embedded || (origin ?? ""),
       roomId: formatUuid(bytes.subarray(HEADER_BYTES, HEADER_BYTES + 16)),
@@ -73,6 +78,7 @@ function readToken(token: string, origin: string | undefined): InviteReading {
         HEADER_BYTES + 16,
         SECRET_END,
       ) as Bytes as InviteSecret,
+      ...(version > 1 && { pin: bytes.slice(SECRET_END, pinEnd) }),
     };
     if (writeToken(invite, embedded) !== written.toLowerCase())
       return { ok: false, reason: "damaged" };

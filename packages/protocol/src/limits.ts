@@ -21,8 +21,9 @@ export const LIMITS = {
   liveInvites: 16,
   admins: 256,
   iceServers: 8,
-  /** Joins and settings that may wait for the admin's next epoch. */
-  unsettledRecords: 4096,
+  /** By one member, between two epochs. */
+  settingsPerEpoch: 32,
+  forks: 16,
   envelopeBytes: 64 * 1024 + 16,
   backupBytes: 1024 * 1024 + 64,
   fileBytes: 100 * 1024 * 1024,
@@ -34,6 +35,17 @@ export const LIMITS = {
   nesting: 8,
   pageRecords: 500,
   requestSkewMs: 5 * 60_000,
+} as const;
+
+/** The most that a server takes of each kind of record. */
+export const RECORD_BYTES = {
+  epoch: 512 * 1024,
+  join: 2048,
+  leave: 512,
+  content: 66 * 1024,
+  setting: 66 * 1024,
+  delete: 2048,
+  receipt: 1024,
 } as const;
 
 export const RETENTION_MS = {

@@ -1,61 +1,32 @@
 import { z } from "zod";
 import { sign, verify } from "./curves";
 import { field, labelled, pack, parse, toHex } from "./encoding";
+import { annexSchema, epochSchema, readEpochV1 } from "./epochFormats";
 import { keySchema } from "./keyTypes";
-import { LIMITS } from "./limits";
+import { LIMITS, RECORD_BYTES } from "./limits";
 import { hash, NONCE_BYTES, SEALED_KEY_BYTES } from "./primitives";
+import { Refusal } from "./refusals";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
+import type { Annex, Epoch } from "./epochFormats";
 import type { ExchangeKey, SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
 
-const RECORD_VERSION = 1;
-const digest = field.bytes(32);
-const key = keySchema<SigningKey>();
-const exchangeKey = keySchema<ExchangeKey>();
-const wrap = field.bytes(SEALED_KEY_BYTES);
+/** The format in which each type is written. */
+export const RECORD_VERSIONS = { epoch: 2, join: 1, leave: 1, envelope: 1 };
 
-const member = z.object({
-  id: field.id,
-  signingKey: key,
-  exchangeKey,
-  joinedAt: field.time,
-  /** Names one unbroken membership; a leave ends exactly this one. */
-  stay: field.id,
-});
-const invite = z.object({ id: field.id, key, createdAt: field.time });
-const link = z.object({
-  adminKey: key,
-  from: field.count,
-  signature: field.bytes(64),
-});
-const roomKindSchema = z.enum(["group", "direct"]);
+const key = keySchema<SigningKey>();
 
 const bodies = {
-  epoch: z.object({
-    roomId: field.uuid,
-    number: field.count.min(1),
-    previous: field.hash.nullable(),
-    foundingKey: key,
-    succession: z.array(link).min(1).max(LIMITS.admins),
-    kind: roomKindSchema,
-    roster: z.array(member.extend({ wrap })).max(LIMITS.members),
-    invites: z.array(invite.extend({ wrap })).max(LIMITS.liveInvites),
-    accounts: z.array(digest),
-    ephemeralKey: exchangeKey,
-    commitment: digest,
-    details: field.bytesUpTo(LIMITS.frameBytes),
-    wipe: z.boolean(),
-    madeAt: field.time,
-  }),
+  epoch: epochSchema as z.ZodType<Epoch>,
   join: z.object({
     roomId: field.uuid,
     epochHash: field.hash,
     inviteKey: key,
     signingKey: key,
-    exchangeKey,
+    exchangeKey: keySchema<ExchangeKey>(),
     joinedAt: field.time,
-    sealedSecret: wrap,
+    sealedSecret: field.bytes(SEALED_KEY_BYTES),
     sealedNickname: field.bytesUpTo(512),
   }),
   leave: z.object({
@@ -82,53 +53,86 @@ const bodies = {
 };
 
 const wrapper = z.tuple([
-  z.literal(RECORD_VERSION),
+  field.count,
   z.enum(["epoch", "join", "leave", "envelope"]),
   field.bytesUpTo(LIMITS.frameBytes),
   z.array(field.bytes(64)).min(1).max(2),
+  annexSchema.optional(),
 ]);
 
 export type RecordType = keyof typeof bodies;
 export type Fields<T extends RecordType> = z.infer<(typeof bodies)[T]>;
-export type Epoch = Fields<"epoch">;
 export type Join = Fields<"join">;
 export type Envelope = Fields<"envelope">;
-export type Member = z.infer<typeof member>;
-export type LiveInvite = z.infer<typeof invite>;
-export type SuccessionLink = z.infer<typeof link>;
-export type RoomKind = z.infer<typeof roomKindSchema>;
 
 export interface Signed<T extends RecordType> {
+  version: number;
   type: T;
   fields: Fields<T>;
   /** The bytes that are hashed and signed, exactly as the author wrote them. */
   body: Bytes;
   signatures: Bytes[];
+  /** Only an epoch has one. */
+  annex?: Annex;
   bytes: Bytes;
 }
 export type ControlRecord = Signed<"epoch"> | Signed<"join"> | Signed<"leave">;
 export type LogRecord = ControlRecord | Signed<"envelope">;
+
+/** Keeps a body from being passed off as one of another format. */
+const labelOf = ({ type, version }: Pick<LogRecord, "type" | "version">) =>
+  version === 1 ? type : `${type}-${version}`;
 
 export function writeRecord<T extends RecordType>(
   type: T,
   fields: Fields<T>,
   ...signers: SigningKeys[]
 ): Signed<T> {
+  const version = RECORD_VERSIONS[type];
   const body = pack(fields);
-  const signatures = signers.map((keys) => sign(keys, labelled(type, body)));
-  const bytes = pack([RECORD_VERSION, type, body, signatures]);
-  return { type, fields, body, signatures, bytes };
+  const message = labelled(labelOf({ type, version }), body);
+  const signatures = signers.map((keys) => sign(keys, message));
+  const bytes = pack([version, type, body, signatures]);
+  return { version, type, fields, body, signatures, bytes };
 }
 
 /** Checks the shape only. Throws a `Refusal`. */
 export function readRecord(bytes: Bytes): LogRecord {
-  const [, type, body, signatures] = parse(wrapper, bytes);
+  const [version, type, body, signatures, annex] = parse(wrapper, bytes);
+  if (version === 1 && annex) throw new Refusal("malformed");
+  if (type === "epoch" && version === 1)
+    return { version, type, body, signatures, bytes, ...readEpochV1(body) };
+  if (version !== RECORD_VERSIONS[type]) throw new Refusal("malformed");
   const fields = parse<unknown>(bodies[type], body);
-  return { type, fields, body, signatures, bytes } as LogRecord;
+  return { version, type, fields, body, signatures, annex, bytes } as LogRecord;
+}
+
+/** The epoch with this in place of its annex. Version 1 holds it all in its body. */
+export function withAnnex(
+  record: Signed<"epoch">,
+  annex?: Annex,
+): Signed<"epoch"> {
+  const { version, type, body, signatures } = record;
+  if (version === 1) return record;
+  const parts = [version, type, body, signatures, ...(annex ? [annex] : [])];
+  return { ...record, annex, bytes: pack(parts) };
+}
+
+/** For a server to ask of what is new. Stored records hold at any size. */
+export function isOversized(record: LogRecord): boolean {
+  if (record.type === "epoch")
+    return record.version > 1 && record.body.length > RECORD_BYTES.epoch;
+  const kind =
+    record.type !== "envelope"
+      ? record.type
+      : record.fields.replaces
+        ? "delete"
+        : record.fields.class;
+  return record.bytes.length > RECORD_BYTES[kind];
 }
 
 export const recordHash = (crypto: Primitives, record: LogRecord) =>
-  toHex(hash(crypto, `${record.type}-hash`, record.body));
+  toHex(hash(crypto, `${labelOf(record)}-hash`, record.body));
 
 export async function isSignedBy(
   crypto: Primitives,
@@ -136,7 +140,7 @@ export async function isSignedBy(
   ...publicKeys: SigningKey[]
 ): Promise<boolean> {
   if (record.signatures.length !== publicKeys.length) return false;
-  const message = labelled(record.type, record.body);
+  const message = labelled(labelOf(record), record.body);
   for (const [index, publicKey] of publicKeys.entries())
     if (!(await verify(crypto, publicKey, message, record.signatures[index])))
       return false;

@@ -14,6 +14,8 @@ export const REFUSALS = [
   "voice-full",
   "token-needed",
   "too-many-rooms",
+  "too-many-settings",
+  "behind",
   "room-storage-full",
   "server-full",
   "slow-down",

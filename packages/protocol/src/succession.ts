@@ -1,10 +1,11 @@
 import { sign, verify } from "./curves";
+import { sha256 } from "@noble/hashes/sha2.js";
 import { equalBytes, labelled } from "./encoding";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";
+import type { Epoch, SuccessionLink } from "./epochFormats";
 import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
-import type { Epoch, SuccessionLink } from "./records";
 
 const statement = (
   roomId: string,
@@ -48,3 +49,28 @@ export async function epochSigner(
 /** Each link signs the one before, so holding one means holding all before. */
 export const holdsLink = (succession: SuccessionLink[], signature: Bytes) =>
   succession.some((link) => equalBytes(link.signature, signature));
+
+type Chain = Pick<Epoch, "succession" | "foundingKey">;
+
+export const adminKeyOf = ({ succession, foundingKey }: Chain) =>
+  succession.at(-1)?.adminKey ?? foundingKey;
+
+/** Whether the epoch was signed by the known admin, or by one who came after. */
+export function continues(epoch: Epoch, known: Chain): boolean {
+  const last = known.succession.at(-1);
+  return (
+    last !== undefined &&
+    epoch.number >= last.from &&
+    holdsLink(epoch.succession, last.signature)
+  );
+}
+
+export const PIN_BYTES = 16;
+
+/** What an invite link carries of the latest succession link. */
+export const pinOf = ({ signature }: SuccessionLink) =>
+  sha256(labelled("succession-pin", signature)).slice(0, PIN_BYTES);
+
+/** A link of version 1 has no pin. */
+export const holdsPin = ({ succession }: Chain, pin: Bytes | undefined) =>
+  !pin || succession.some((link) => equalBytes(pinOf(link), pin));

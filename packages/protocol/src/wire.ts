@@ -13,7 +13,15 @@ const ref = field.count;
 const roomId = field.uuid;
 const record = field.bytesUpTo(LIMITS.frameBytes);
 const signal = field.bytesUpTo(LIMITS.signalBytes + 128);
-const entry = z.object({ seq: field.count, record });
+const token = z.string().max(256).optional();
+const entry = z.object({
+  seq: field.count,
+  record,
+  /** For a record that was given back: the `seq` that it first had. */
+  was: field.count.optional(),
+  /** An epoch from before the reader's roster, sent only for its key. */
+  isKeyOnly: z.boolean().optional(),
+});
 const proof = {
   roomId,
   origin: z.string().max(300),
@@ -25,16 +33,21 @@ const event = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
 
 const clientEventSchema = z.discriminatedUnion("type", [
   event("ping", { ref }),
-  event("subscribe", { ref, ...proof }),
+  /** `cursor` is the last `seq` that the device has had. */
+  event("subscribe", { ref, ...proof, cursor: field.count.optional() }),
   event("unsubscribe", { ref, roomId }),
   event("invite", { ref, ...proof }),
   event("watch", { ref, roomId, on: z.boolean() }),
-  /** `repair` marks an epoch from the log that the server has lost. */
-  event("send", {
+  event("send", { ref, record, token }),
+  /** Gives back what the server has lost. Without a record, only moves its head past `was`. */
+  event("restore", {
     ref,
-    record,
-    repair: z.boolean().optional(),
-    token: z.string().max(256).optional(),
+    roomId,
+    was: field.count.min(1),
+    record: record.optional(),
+    /** For an envelope, whose sender may be someone else. */
+    senderKey: keySchema<SigningKey>().optional(),
+    token,
   }),
   /** Takes a seat, or gives it up. `isResuming` never unseats a newer device. */
   event("voice", {
@@ -63,10 +76,13 @@ export const serverEventSchema = z.discriminatedUnion("type", [
     ref,
     head: field.count,
     controlHead: field.count,
-    epoch: field.count,
-    unsettled: field.count,
+    epochHash: field.hash,
+    stay: field.id,
+    /** Sent if the cursor lies in one, or past the head. */
+    gaps: z.array(z.tuple([field.count, field.count])).optional(),
     receipts: z.array(entry),
   }),
+  event("restored", { ref, seq: field.count, lostBlobs: z.array(field.id) }),
   event("records", { ref, entries: z.array(entry), more: z.boolean() }),
   event("ack", { ref, seq: field.count }),
   event("refused", {

@@ -6,6 +6,7 @@ import {
   pack,
   randomKey,
   sealEnvelope,
+  writeEpoch,
   writeJoin,
 } from "@alcove/protocol";
 import { nodePrimitives } from "./nodePrimitives";
@@ -14,6 +15,7 @@ import type {
   Body,
   Bytes,
   EnvelopeInput,
+  EpochPlan,
   MasterKey,
   MessageRef,
   SigningKeys,
@@ -25,12 +27,12 @@ async function envelopeInput(
   body: unknown,
 ): Promise<EnvelopeInput> {
   const { me, ledger, summary, serverNow } = await device.state(roomId);
-  const { number = 0, hash = "", key } = ledger.value.epochs.at(-1) ?? {};
-  if (!key) throw new Error("The device has no key for the current epoch.");
+  const epoch = ledger.currentKey;
+  if (!epoch) throw new Error("The device has no key for the current epoch.");
   return {
     roomId,
     sender: me,
-    epoch: { number, hash, key },
+    epoch,
     salt: nodePrimitives.random(16),
     after: summary.value.cursor,
     sentAt: serverNow(),
@@ -50,6 +52,32 @@ export const sealByHand = async (
     ...(await envelopeInput(device, roomId, body)),
     ...changes,
   });
+
+/** Signs the next epoch with this device's key, admin or not. By default it ends the invites. */
+export async function epochByHand(
+  device: Device,
+  roomId: string,
+  changes: Partial<EpochPlan> = {},
+) {
+  const { me, ledger, summary, serverNow } = await device.state(roomId);
+  const { governance, settings, people } = ledger.value;
+  if (!governance) throw new Error("The device knows no epoch.");
+  const members = Object.values(governance.members);
+  const nicknames = members.map(({ id }) => [id, people[id]?.nickname ?? ""]);
+  const plan: EpochPlan = {
+    ...governance,
+    number: governance.number + 1,
+    previous: governance.hash,
+    merges: governance.forks,
+    after: summary.value.cursor,
+    members,
+    roster: members,
+    invites: [],
+    details: { ...settings, nicknames: Object.fromEntries(nicknames) },
+    madeAt: serverNow(),
+  };
+  return writeEpoch(nodePrimitives, { ...plan, ...changes }, me);
+}
 
 export async function sendByHand(
   device: Device,

@@ -163,9 +163,9 @@ export class Device {
   }
 
   invite(roomId: string): Invite {
-    const secret = this.info(roomId)?.invite?.secret;
+    const { secret, pin } = this.info(roomId)?.invite ?? {};
     if (!secret) throw new Error("The room has no live invite.");
-    return { server: this.room(roomId).server, roomId, secret };
+    return { server: this.room(roomId).server, roomId, secret, pin };
   }
 
   async join(invite: Invite, nickname: string): Promise<void> {

@@ -1,4 +1,11 @@
-import { pack, readClientFrame, readRecord } from "@alcove/protocol";
+import {
+  pack,
+  readClientFrame,
+  readRecord,
+  recordHash,
+  withAnnex,
+} from "@alcove/protocol";
+import { nodePrimitives } from "./nodePrimitives";
 import type { Ports } from "@alcove/client";
 import type { ClientEvent, LogEntry, ServerEvent } from "@alcove/protocol";
 
@@ -7,13 +14,14 @@ export function echoSocket() {
   const control: LogEntry[] = [];
   const acked: string[] = [];
   let head = 0;
+  let epochHash = "";
 
   function answer(event: ClientEvent): ServerEvent {
     const { ref } = event;
     if (event.type === "ping") return { type: "pong", ref, time: Date.now() };
     if (event.type === "subscribe") {
-      const position = { head, controlHead: 1, epoch: 1, unsettled: 0 };
-      return { type: "subscribed", ref, ...position, receipts: [] };
+      const room = { head, controlHead: 1, epochHash, stay: "0".repeat(32) };
+      return { type: "subscribed", ref, ...room, receipts: [] };
     }
     if (event.type !== "send") {
       const isControl = event.type === "page" && event.stream === "control";
@@ -26,7 +34,12 @@ export function echoSocket() {
     }
     const record = readRecord(event.record);
     if (record.type === "envelope") acked.push(record.fields.id);
-    else control.push({ seq: head + 1, record: event.record });
+    if (record.type === "epoch") {
+      // With one member, all the wraps are that member's own.
+      const { bytes } = withAnnex(record, { wrap: record.annex?.wraps });
+      control.push({ seq: head + 1, record: bytes });
+      epochHash = recordHash(nodePrimitives, record);
+    }
     return { type: "ack", ref, seq: ++head };
   }
 

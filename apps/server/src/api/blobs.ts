@@ -4,6 +4,7 @@ import {
   field,
   fromHex,
   LARGEST_BLOB,
+  readRecord,
   Refusal,
   toHex,
 } from "@alcove/protocol";
@@ -22,6 +23,8 @@ const STALL_MS = 60_000;
 const uploadSchema = z.object({
   room: field.uuid,
   sha256: field.hash,
+  /** For a file that the server lost: its message, which was given back. */
+  envelope: field.uuid.optional(),
   size: z.coerce.number().int().positive(),
 });
 
@@ -41,6 +44,22 @@ async function* verified(
     throw new Refusal("malformed");
 }
 
+/** The envelope's blob, if the uploader sent it and it is still there. */
+async function claimOf(
+  { tables }: Context,
+  roomId: string,
+  envelopeId: string,
+  uploaderId: string,
+) {
+  const row = await tables.records.read(roomId, envelopeId);
+  const record = row && readRecord(row.record);
+  const fields = record?.type === "envelope" ? record.fields : null;
+  const [id] = fields?.blobIds ?? [];
+  if (!fields || !id) throw new Refusal("unknown-blob");
+  if (fields.senderMemberId !== uploaderId) throw new Refusal("not-yours");
+  return { id, claim: tables.blobs.claim(id, envelopeId, fields.expiresAt) };
+}
+
 export function blobRoutes(context: Context) {
   const { tables, blobs, guard } = context;
   return Router()
@@ -50,7 +69,7 @@ export function blobRoutes(context: Context) {
         size: request.get("content-length"),
       });
       if (!upload.success) throw new Refusal("malformed");
-      const { room: roomId, size } = upload.data;
+      const { room: roomId, size, envelope } = upload.data;
       const sha256 = fromHex(upload.data.sha256);
       if (size > LARGEST_BLOB) throw new Refusal("too-large");
       const uploaderId = await memberOf(
@@ -64,7 +83,12 @@ export function blobRoutes(context: Context) {
         (await tables.rooms.findAll([roomId])).get(roomId)?.usedBytes ?? 0,
         size,
       );
-      const id = toHex(crypto.random(16));
+      const id = envelope
+        ? (await claimOf(context, roomId, envelope, uploaderId)).id
+        : toHex(crypto.random(16));
+      // The sender's other device may be uploading it.
+      if (envelope && (await tables.blobs.findLive(id, -1)))
+        throw new Refusal("busy");
       // The row comes first, so that no file is ever without one.
       await tables.sql.commit([
         tables.rooms.addBytes(roomId, size),
@@ -80,6 +104,13 @@ export function blobRoutes(context: Context) {
         await blobs.put(id, verified(body, size, sha256));
         if (!(await tables.blobs.findLive(id, context.now())))
           throw new Refusal("unknown-blob");
+        // Between commits, so that no delete comes after the check.
+        if (envelope)
+          await context.log.between(() =>
+            tables.sql.commitAlone([roomId], async () => [
+              (await claimOf(context, roomId, envelope, uploaderId)).claim,
+            ]),
+          );
       } catch (error) {
         await blobs.remove(id);
         await tables.sql.commit([tables.blobs.condemn(id)]);

@@ -1,8 +1,15 @@
-import { checkControl, readRecord, Refusal } from "@alcove/protocol";
+import {
+  checkControl,
+  isOversized,
+  isWipe,
+  readRecord,
+  Refusal,
+} from "@alcove/protocol";
 import { Router } from "express";
 import { crypto } from "../crypto";
 import { bodyOf, memberOf, rawBody, signerOf } from "./signed";
 import type { Context } from "../context";
+import type { Admission } from "../log/batch";
 
 export const roomRoutes = (context: Context) =>
   Router().delete("/rooms/:id", rawBody, async (request, response) => {
@@ -11,15 +18,16 @@ export const roomRoutes = (context: Context) =>
     const { roomId } = record.fields;
     if (
       record.type !== "epoch" ||
-      !record.fields.wipe ||
+      !isWipe(record.fields) ||
       roomId !== request.params.id
     )
       throw new Refusal("malformed");
+    if (isOversized(record)) throw new Refusal("too-large");
     await memberOf(context, roomId, key);
     await checkControl(crypto, record);
-    const outcome = await new Promise<number | Refusal>((settle) =>
-      context.log.submit({ record, settle }),
+    const outcome = await new Promise<Admission | Refusal>((settle) =>
+      context.log.submit({ roomId, record, settle }),
     );
     if (outcome instanceof Refusal) throw outcome;
-    response.json({ seq: outcome });
+    response.json({ seq: outcome.seq });
   });

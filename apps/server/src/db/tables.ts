@@ -1,5 +1,8 @@
+import { annexesTable } from "./repositories/annexes";
 import { backupsTable } from "./repositories/backups";
 import { blobsTable } from "./repositories/blobs";
+import { gapsTable } from "./repositories/gaps";
+import { horizonsTable } from "./repositories/horizons";
 import { receiptsTable } from "./repositories/receipts";
 import { recordsTable } from "./repositories/records";
 import { roomsTable } from "./repositories/rooms";
@@ -9,6 +12,9 @@ export const openTables = (sql: Sql) => ({
   sql,
   rooms: roomsTable(sql),
   records: recordsTable(sql),
+  annexes: annexesTable(sql),
+  horizons: horizonsTable(sql),
+  gaps: gapsTable(sql),
   receipts: receiptsTable(sql),
   blobs: blobsTable(sql),
   backups: backupsTable(sql),

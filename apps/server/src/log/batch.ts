@@ -1,74 +1,84 @@
-import {
-  accountsForAll,
-  advance,
-  LIMITS,
-  memberIdOf,
-  recordHash,
-  Refusal,
-  withUnsettled,
-} from "@alcove/protocol";
+import { randomInt } from "node:crypto";
+import { gapsOf, isInGap, recordHash, Refusal } from "@alcove/protocol";
 import { crypto } from "../crypto";
 import type { KnownRecord, RecordRow } from "../db/repositories/records";
 import type { Statement } from "../db/sql";
 import type { Tables } from "../db/tables";
+import type { Delivery } from "./hub";
 import type { RoomState, RoomStates } from "./roomStates";
 import type { Stores } from "./stores";
-import type {
-  ControlRecord,
-  Governance,
-  LogRecord,
-  Signed,
-} from "@alcove/protocol";
+import type { Gap, LogRecord } from "@alcove/protocol";
+
+const DECADE_MICROSECONDS = 10 * 365 * 86_400 * 1e6;
+const HIGHEST_CLAIM = 2 ** 52;
+const MOST_GAPS_BY_MEMBERS = 1000;
 
 export interface Admission {
   seq: number;
-  /** False for a repeat, and for a record that changes nothing. */
-  isNew: boolean;
+  /** Absent for a repeat, and for a record that changes nothing. */
+  delivery?: Delivery;
+  /** The files of a given-back message that the server lacks. */
+  lostBlobs?: string[];
+}
+
+/** A claim that the server once had a record at `was`, and has lost it. */
+export interface Return {
+  was: number;
+  /** Absent for someone who could not subscribe. */
+  giverId: string | undefined;
 }
 
 export interface Offer {
-  record: LogRecord;
-  isRepair?: boolean;
+  roomId: string;
+  /** Its signatures were checked. Absent if only the head is to move. */
+  record?: LogRecord;
+  returned?: Return;
   /** Throws a `Refusal` unless this sender may found a room. */
   mayFound?(): Promise<void>;
 }
 
 export interface BatchRules {
-  /** Every new `seq` is above this, even in a database restored from a copy. */
-  seqFloor: number;
-  /** A held epoch takes no joins or settings, while the admin signs again. */
-  isHeld(epochHash: string): boolean;
-  hold(epochHash: string): void;
+  /** Counts the starts of servers on this data. */
+  boot: number;
+  /** While the admin signs again, the room takes nothing that the epoch would miss. */
+  isHeld(name: string): boolean;
+  hold(name: string): void;
 }
 
-/** Decides a group of records, and collects what one commit must write. */
+/** The rooms as a group of records leaves them, and what one commit must write. */
 export class Batch {
-  /** Each room as this batch leaves it. */
   readonly states = new Map<string, RoomState | null>();
+  readonly tables: Tables;
+  /** The blobs that this batch claims. */
+  readonly claimed = new Set<string>();
+  /** The rooms that it adds content to. */
+  readonly spoken = new Set<string>();
   erases = false;
-  private readonly tables: Tables;
   /** What each room weighed before this batch. */
   private readonly weights = new Map<string, number>();
   private readonly moved = new Set<string>();
-  private readonly claimed = new Set<string>();
   private readonly writes: Statement[] = [];
   private readonly known = new Map<string, KnownRecord>();
+  private readonly gaps = new Map<string, Gap[]>();
 
   constructor(
-    private readonly stores: Stores,
+    readonly stores: Stores,
     private readonly committed: RoomStates,
-    private readonly rules: BatchRules,
+    readonly rules: BatchRules,
   ) {
     this.tables = stores.tables;
   }
 
   /** Reads, side by side, what deciding these records needs. */
   async prepare(offers: Offer[]): Promise<void> {
-    const records = offers.map(({ record }) => record);
-    const roomIds = [...new Set(records.map(({ fields }) => fields.roomId))];
+    const roomIds = [...new Set(offers.map(({ roomId }) => roomId))];
+    const restored = offers.flatMap((it) => (it.returned ? it.roomId : []));
     const [loaded, earlier] = await Promise.all([
       this.committed.loadAll(roomIds),
-      this.tables.records.findAll(records.flatMap(idsIn)),
+      this.tables.records.findAll(offers.flatMap(idsIn)),
+      ...Array.from(new Set(restored), async (id) =>
+        this.gaps.set(id, await this.tables.gaps.ofRoom(id)),
+      ),
     ]);
     roomIds.forEach((id, index) => {
       this.states.set(id, loaded[index] ?? null);
@@ -77,207 +87,116 @@ export class Batch {
     for (const row of earlier) this.known.set(row.roomId + row.id, row);
   }
 
-  /** Takes a record whose signatures were checked, or throws a `Refusal`. */
-  async admit(offer: Offer): Promise<Admission> {
-    const { record } = offer;
-    const state = this.states.get(record.fields.roomId) ?? null;
-    return record.type === "envelope"
-      ? this.admitEnvelope(state, record)
-      : this.admitControl(state, record, offer);
+  find(roomId: string, id: string): KnownRecord | undefined {
+    return this.known.get(roomId + id);
+  }
+
+  /** False if this log did issue `seq`, whatever has become of its record. */
+  isLost(roomId: string, seq: number): boolean {
+    const head = this.states.get(roomId)?.head ?? 0;
+    return isInGap(gapsOf(this.gaps.get(roomId) ?? [], head), seq);
+  }
+
+  /**
+   * A room's first `seq` after each start comes from the clock, so that a
+   * restored copy issues none that it has lost. Throws a `Refusal`.
+   */
+  nextSeq(roomId: string, returned?: Return): number {
+    const state = this.states.get(roomId);
+    const { head = 0, boot = 0 } = state ?? {};
+    const microseconds = this.stores.now() * 1000;
+    // Past any lost run of numbers, and unlike what another copy would choose.
+    const jumpFrom = (seq: number) => seq + randomInt(2 ** 20, 2 ** 24);
+    let next = head + 1;
+    if (boot < this.rules.boot)
+      next = microseconds > head ? microseconds + 1 : jumpFrom(head);
+    if (!returned || returned.was < next) return next;
+    // The clock was ahead. Members must not use this to run the numbers out.
+    const isAdmin = !!state && returned.giverId === state.governance.adminId;
+    const isModest =
+      returned.was < microseconds + DECADE_MICROSECONDS &&
+      (this.gaps.get(roomId)?.length ?? 0) < MOST_GAPS_BY_MEMBERS;
+    if (returned.was > HIGHEST_CLAIM || !(isAdmin || isModest))
+      throw new Refusal("behind");
+    return jumpFrom(returned.was);
+  }
+
+  write(...statements: Statement[]): void {
+    this.writes.push(...statements);
+  }
+
+  /** Writes what leaves erased bytes behind, which are then scrubbed. */
+  erase(...statements: Statement[]): void {
+    this.write(...statements);
+    this.erases = true;
+  }
+
+  /** Sets the room's state, with its head at `seq`. */
+  moveTo(roomId: string, state: Omit<RoomState, "head" | "boot">, seq: number) {
+    const { head = 0, boot = 0 } = this.states.get(roomId) ?? {};
+    if (seq > head + 1) {
+      this.gaps.get(roomId)?.push([head, seq]);
+      this.write(this.tables.gaps.insert(roomId, [head, seq]));
+    }
+    const { governance, controlHead, epochSeq, usedBytes } = state;
+    this.states.set(roomId, {
+      governance,
+      controlHead,
+      epochSeq,
+      usedBytes,
+      head: seq,
+      boot: Math.max(boot, this.rules.boot),
+    });
+    this.moved.add(roomId);
+  }
+
+  insert(roomId: string, row: RecordRow): void {
+    this.known.set(roomId + row.id, { ...row, size: row.bytes?.length ?? 0 });
+    this.write(this.tables.records.insert(roomId, row));
+  }
+
+  /** Drops an envelope's bytes and blobs. */
+  blank(roomId: string, id: string, row: KnownRecord): void {
+    const { records, blobs } = this.tables;
+    this.known.set(roomId + id, { ...row, size: 0 });
+    this.erase(
+      records.blank(roomId, row.seq),
+      blobs.condemnEnvelope(roomId, id),
+    );
+  }
+
+  clear(roomId: string): void {
+    const { rooms, records, annexes, horizons, receipts, blobs } = this.tables;
+    this.erase(
+      rooms.remove(roomId),
+      records.clear(roomId),
+      ...annexes.clear(roomId),
+      horizons.clear(roomId),
+      receipts.clear(roomId),
+      blobs.condemnRoom(roomId),
+    );
+    this.weights.set(roomId, 0);
   }
 
   statements(): Statement[] {
     const positions = Array.from(this.moved).flatMap((id) => {
       const state = this.states.get(id);
+      const weight = this.weights.get(id) ?? 0;
       return state
-        ? [
-            this.tables.rooms.save(
-              id,
-              state,
-              state.usedBytes - (this.weights.get(id) ?? 0),
-            ),
-          ]
+        ? [this.tables.rooms.save(id, state, state.usedBytes - weight)]
         : [];
     });
     return [...this.writes, ...positions];
   }
-
-  private async admitEnvelope(
-    state: RoomState | null,
-    record: Signed<"envelope">,
-  ): Promise<Admission> {
-    const envelope = record.fields;
-    const { id, roomId, senderMemberId: senderId } = envelope;
-    if (!state) throw new Refusal("unknown-room");
-    if (!state.governance.members[senderId]) throw new Refusal("not-member");
-    const earlier = this.known.get(roomId + id);
-    if (earlier) return { seq: earlier.seq, isNew: false };
-    if (envelope.epoch !== state.governance.number)
-      throw new Refusal("stale-epoch");
-    const { bytes } = record;
-    const kind = envelope.class;
-    if (kind === "receipt") {
-      // Receipts need no order among themselves, so they use up no `seq`.
-      const entry = { seq: state.head, record: bytes };
-      this.writes.push(this.tables.receipts.replace(roomId, senderId, entry));
-      return { seq: state.head, isNew: true };
-    }
-    const seq = this.nextSeq(state);
-    if ((envelope.after ?? 0) >= seq) throw new Refusal("malformed");
-    let next = { ...state, head: seq };
-    if (kind === "setting") {
-      this.requireCalm(state.governance);
-      const hash = recordHash(crypto, record);
-      const governance = withUnsettled(state.governance, hash);
-      next = { ...next, controlHead: seq, governance };
-    }
-    const { expiresAt, replaces, blobIds } = envelope;
-    const target = replaces ? this.known.get(roomId + replaces) : undefined;
-    if (target && (target.senderId !== senderId || target.kind !== "content"))
-      throw new Refusal("not-yours");
-    for (const blobId of blobIds)
-      await this.requireUnclaimed(blobId, roomId, senderId);
-    await this.stores.guard.storage.take(
-      state.usedBytes,
-      bytes.length,
-      target !== undefined,
-    );
-
-    const { records, blobs } = this.tables;
-    if (replaces && target) {
-      this.writes.push(
-        records.blank(roomId, target.seq),
-        blobs.condemnEnvelope(roomId, replaces),
-      );
-      this.known.set(roomId + replaces, { ...target, size: 0 });
-      next.usedBytes -= target.size;
-      this.erases = true;
-    }
-    for (const blobId of blobIds) {
-      this.claimed.add(blobId);
-      this.writes.push(blobs.claim(blobId, id, expiresAt));
-    }
-    this.append(roomId, next, { seq, id, kind, senderId, expiresAt, bytes });
-    return { seq, isNew: true };
-  }
-
-  private async admitControl(
-    state: RoomState | null,
-    record: ControlRecord,
-    { isRepair, mayFound }: Offer,
-  ): Promise<Admission> {
-    const { roomId } = record.fields;
-    const id = recordHash(crypto, record);
-    const earlier = state && this.known.get(roomId + id);
-    if (earlier) return { seq: earlier.seq, isNew: false };
-    const before = state?.governance;
-    const governance = advance(crypto, before ?? null, record);
-    if (state && governance === before) {
-      const isBack =
-        record.type === "leave" &&
-        governance.members[memberIdOf(crypto, record.fields.signingKey)];
-      // An ack would tell the member that they are out.
-      if (isBack) throw new Refusal("stale-epoch");
-      return { seq: state.head, isNew: false };
-    }
-    if (before && record.type === "join") this.requireCalm(before);
-    if (before && record.type === "epoch" && !isRepair)
-      this.requireAccounts(before, record);
-    const isWipe = record.type === "epoch" && record.fields.wipe;
-    if (!state) await mayFound?.();
-    if (!state || (!isWipe && record.type !== "leave"))
-      await this.stores.guard.storage.take(
-        state?.usedBytes ?? 0,
-        record.bytes.length,
-        state !== null,
-      );
-
-    const seq = this.nextSeq(state);
-    const { members } = governance;
-    const isEmpty = Object.keys(members).length === 0;
-    const dropped = Object.keys(before?.members ?? {}).filter(
-      (memberId) => !members[memberId],
-    );
-    for (const memberId of dropped)
-      this.writes.push(this.tables.receipts.remove(roomId, memberId));
-    if (isEmpty || isWipe) this.clear(roomId);
-    if (isEmpty) this.states.set(roomId, null);
-    else {
-      const epochSeq = record.type === "epoch" || !state ? seq : state.epochSeq;
-      const { type: kind, bytes } = record;
-      this.append(
-        roomId,
-        {
-          governance,
-          head: seq,
-          controlHead: seq,
-          epochSeq,
-          usedBytes: isWipe ? 0 : (state?.usedBytes ?? 0),
-        },
-        { seq, id, kind, senderId: null, expiresAt: null, bytes },
-      );
-    }
-    return { seq, isNew: true };
-  }
-
-  private requireAccounts(
-    governance: Governance,
-    epoch: Signed<"epoch">,
-  ): void {
-    if (accountsForAll(governance, epoch.fields)) return;
-    // What the admin lacks is already on its way down their subscription.
-    this.rules.hold(governance.hash);
-    throw new Refusal("unaccounted");
-  }
-
-  private requireCalm(governance: Governance): void {
-    if (
-      this.rules.isHeld(governance.hash) ||
-      governance.unsettled.length >= LIMITS.unsettledRecords
-    )
-      throw new Refusal("busy");
-  }
-
-  /** A blob is claimed once, by its uploader, in its own room. */
-  private async requireUnclaimed(id: string, roomId: string, senderId: string) {
-    const blob = await this.tables.blobs.findLive(id, this.stores.now());
-    if (
-      blob?.roomId !== roomId ||
-      blob.uploaderId !== senderId ||
-      blob.envelopeId ||
-      this.claimed.has(id)
-    )
-      throw new Refusal("unknown-blob");
-  }
-
-  private clear(roomId: string): void {
-    const { rooms, records, receipts, blobs } = this.tables;
-    this.writes.push(
-      rooms.remove(roomId),
-      records.clear(roomId),
-      receipts.clear(roomId),
-      blobs.condemnRoom(roomId),
-    );
-    this.weights.set(roomId, 0);
-    this.erases = true;
-  }
-
-  private append(roomId: string, state: RoomState, row: RecordRow): void {
-    const size = row.bytes.length;
-    this.states.set(roomId, { ...state, usedBytes: state.usedBytes + size });
-    this.moved.add(roomId);
-    this.known.set(roomId + row.id, { ...row, size });
-    this.writes.push(this.tables.records.insert(roomId, row));
-  }
-
-  private nextSeq(state: RoomState | null): number {
-    return Math.max(state?.head ?? 0, this.rules.seqFloor) + 1;
-  }
 }
 
-/** The ids whose rows bear on a record: its own, and that of what it deletes. */
-function idsIn(record: LogRecord): string[] {
-  if (record.type !== "envelope") return [recordHash(crypto, record)];
-  const { id, replaces } = record.fields;
-  return replaces ? [id, replaces] : [id];
+/** The ids whose rows bear on a record: its own, and that of what it deletes or follows. */
+function idsIn({ record }: Offer): string[] {
+  if (!record) return [];
+  if (record.type === "envelope") {
+    const { id, replaces } = record.fields;
+    return replaces ? [id, replaces] : [id];
+  }
+  const previous = record.type === "epoch" && record.fields.previous;
+  return [recordHash(crypto, record), ...(previous ? [previous] : [])];
 }

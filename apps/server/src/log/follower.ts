@@ -22,7 +22,7 @@ export async function followOthers(
   { tables, log, hub, calls }: FollowerParts,
 ) {
   async function hear(notice: Notice): Promise<void> {
-    if (notice.about === "hold") log.hold(notice.epochHash);
+    if (notice.about === "hold") log.hold(notice.name);
     else if (notice.about === "presence")
       hub.tell(await calls.presence(notice.roomId));
     else if (notice.about === "signal")
@@ -39,7 +39,7 @@ export async function followOthers(
       const { roomId } = record.fields;
       await log.deliverUpTo(roomId, notice.seq);
       // A device passes over anything from behind where it has got to.
-      hub.publish(record, hub.positions.get(roomId) ?? notice.seq);
+      hub.publish({ record, seq: hub.positions.get(roomId) ?? notice.seq });
     }
   }
   const report = (error: unknown) =>

@@ -1,8 +1,9 @@
-import { memberIdOf, pack } from "@alcove/protocol";
-import { crypto } from "../crypto";
+import { isWipe, pack, withAnnex } from "@alcove/protocol";
+import type { Horizon } from "../db/repositories/horizons";
 import type { Relay } from "./relay";
 import type {
   Bytes,
+  Logged,
   LogRecord,
   RoomNews,
   ServerEvent,
@@ -19,10 +20,20 @@ export interface Subscription {
   listener: Listener;
   memberId: string;
   key: SigningKey;
+  horizon: Horizon;
   /** The room is on this device's screen, so it wants everyone's receipts. */
   watching: boolean;
   /** Set once this connection has taken the member's voice seat. */
   call: { callId: string; holder: string } | null;
+}
+
+/** A new record, as subscribers are to get it. */
+export interface Delivery extends Logged {
+  record: LogRecord;
+  /** An epoch's wraps, by member. */
+  wraps?: Map<string, Bytes>;
+  /** The members that it puts out. */
+  exits?: string[];
 }
 
 /** Delivers to the connections of this process. */
@@ -74,48 +85,37 @@ export class Hub {
         subscription.listener.push(event);
   }
 
-  publish(record: LogRecord, seq: number, author?: Listener): void {
+  publish(delivery: Delivery, author?: Listener): void {
+    const { record, seq, was, wraps, exits } = delivery;
     const { roomId } = record.fields;
     const subscriptions = this.rooms.get(roomId);
     if (!subscriptions) return;
     this.positions.set(roomId, seq);
-    const isWipe = record.type === "epoch" && record.fields.wipe;
-    const event = pack({
-      type: isWipe ? "wipe" : "message",
-      roomId,
-      seq,
-      record: record.bytes,
-    } satisfies ServerEvent);
-    const putsOut = exitsOf(record);
+    const type =
+      record.type === "epoch" && isWipe(record.fields) ? "wipe" : "message";
+    const eventOf = ({ bytes }: LogRecord) =>
+      pack({ type, roomId, seq, was, record: bytes } satisfies ServerEvent);
+    const common = eventOf(record);
     for (const subscription of subscriptions) {
-      if (wants(subscription, record, author))
-        subscription.listener.push(event);
+      const { memberId, listener } = subscription;
+      const wrap = wraps?.get(memberId);
+      if (wrap && record.type === "epoch")
+        listener.push(eventOf(withAnnex(record, { ...record.annex, wrap })));
+      else if (wants(subscription, delivery, author)) listener.push(common);
       // The record that puts a member out is the last one they get.
-      if (putsOut?.(subscription.memberId))
-        this.unsubscribe(roomId, subscription.listener);
+      if (exits?.includes(memberId)) this.unsubscribe(roomId, listener);
     }
   }
 }
 
-function exitsOf(
-  record: LogRecord,
-): ((memberId: string) => boolean) | undefined {
-  if (record.type === "leave") {
-    const leaver = memberIdOf(crypto, record.fields.signingKey);
-    return (memberId) => memberId === leaver;
-  }
-  if (record.type !== "epoch") return undefined;
-  const roster = new Set(record.fields.roster.map(({ id }) => id));
-  return (memberId) => !roster.has(memberId);
-}
-
 function wants(
   subscription: Subscription,
-  record: LogRecord,
+  { record, was }: Delivery,
   author?: Listener,
 ): boolean {
   if (record.type !== "envelope" || record.fields.class === "setting")
     return true;
+  if (was !== undefined) return was >= subscription.horizon.firstPlace;
   if (subscription.listener === author) return false;
   return (
     record.fields.class === "content" ||

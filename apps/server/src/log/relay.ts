@@ -4,7 +4,7 @@ export type Notice =
   | { about: "receipt"; seq: number; record: string }
   | { about: "presence"; roomId: string }
   | { about: "signal"; event: string; callerId: string }
-  | { about: "hold"; epochHash: string };
+  | { about: "hold"; name: string };
 
 export interface Relay {
   send(notice: Notice): void;

@@ -2,24 +2,40 @@ import {
   createMutex,
   isRefusal,
   LIMITS,
+  memberIdOf,
   readRecord,
   Refusal,
 } from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
+import { crypto } from "../crypto";
+import { WHOLE_LOG } from "../db/repositories/horizons";
 import { reportFailure } from "../report";
+import { admitControl, admitHead } from "./admitControl";
+import { admitEnvelope } from "./admitEnvelope";
 import { Batch } from "./batch";
+import { forReader } from "./entries";
 import { collect } from "./purge";
 import { RoomStates } from "./roomStates";
 import type { Admission, BatchRules, Offer } from "./batch";
-import type { Hub, Listener } from "./hub";
+import type { Delivery, Hub, Listener } from "./hub";
 import type { Stores } from "./stores";
+import type { LogEntry } from "@alcove/protocol";
 
-const HOLD_MS = 5000;
+const HOLD_MS = 10_000;
 
 export interface Submission extends Offer {
   author?: Listener;
   /** A callback, so that the ack shares a frame with the same commit's fan-out. */
-  settle(outcome: number | Refusal): void;
+  settle(outcome: Admission | Refusal): void;
+}
+
+function admit(batch: Batch, offer: Offer): Promise<Admission> | Admission {
+  const { roomId, record, returned } = offer;
+  if (record?.type === "envelope")
+    return admitEnvelope(batch, record, returned);
+  if (record) return admitControl(batch, record, offer);
+  if (returned) return admitHead(batch, roomId, returned);
+  throw new Refusal("malformed");
 }
 
 /** Orders records, commits them in groups, and only then tells anyone. */
@@ -27,7 +43,7 @@ export class RoomLog {
   readonly states: RoomStates;
   /** Runs between this process's commits, when nothing is half delivered. */
   readonly between = createMutex();
-  private readonly rules: BatchRules;
+  private rules: BatchRules | undefined;
   private readonly held = new LRUCache<string, true>({
     max: 1000,
     ttl: HOLD_MS,
@@ -40,14 +56,6 @@ export class RoomLog {
     private readonly hub: Hub,
   ) {
     this.states = new RoomStates(stores.tables);
-    this.rules = {
-      seqFloor: stores.now() * 1000,
-      isHeld: (epochHash) => this.held.has(epochHash),
-      hold: (epochHash) => {
-        this.hold(epochHash);
-        hub.relay?.send({ about: "hold", epochHash });
-      },
-    };
   }
 
   submit(submission: Submission): void {
@@ -55,8 +63,8 @@ export class RoomLog {
     this.draining ??= this.drain();
   }
 
-  hold(epochHash: string): void {
-    this.held.set(epochHash, true);
+  hold(name: string): void {
+    this.held.set(name, true);
   }
 
   /** Reads from the log what another process wrote. Call it `between` commits. */
@@ -76,10 +84,11 @@ export class RoomLog {
       } as const;
       const { entries, more } = await stores.tables.records.page(
         range,
+        WHOLE_LOG,
         stores.now(),
       );
-      for (const { seq, record } of entries)
-        hub.publish(readRecord(record), seq);
+      const read = await forReader(stores.tables, roomId, entries, WHOLE_LOG);
+      for (const entry of read) hub.publish(await this.deliveryOf(entry));
       if (!more && hub.positions.has(roomId))
         hub.positions.set(roomId, through);
     }
@@ -88,6 +97,42 @@ export class RoomLog {
   async idle(): Promise<void> {
     await this.draining;
     await this.between(() => undefined);
+  }
+
+  private async deliveryOf({
+    seq,
+    was,
+    ...entry
+  }: LogEntry): Promise<Delivery> {
+    const record = readRecord(entry.record);
+    if (record.type === "envelope" || record.type === "join")
+      return { seq, was, record };
+    const { roomId } = record.fields;
+    let exits =
+      record.type === "epoch"
+        ? record.fields.removed
+        : [memberIdOf(crypto, record.fields.signingKey)];
+    // Whom a lost record puts out depends on what came before it.
+    if (was !== undefined) {
+      const [state] = await this.states.loadAll([roomId]);
+      exits = Array.from(
+        this.hub.subscriptionsTo(roomId),
+        (it) => it.memberId,
+      ).filter((id) => !state?.governance.members[id]);
+    }
+    const wraps = await this.stores.tables.annexes.wrapsOfEpoch(roomId, seq);
+    return { seq, was, record, exits, wraps };
+  }
+
+  private async loadRules(): Promise<BatchRules> {
+    return (this.rules ??= {
+      boot: (await this.stores.tables.rooms.lastBoot()) + 1,
+      isHeld: (name) => this.held.has(name),
+      hold: (name) => {
+        this.hold(name);
+        this.hub.relay?.send({ about: "hold", name });
+      },
+    });
   }
 
   private async drain(): Promise<void> {
@@ -99,10 +144,11 @@ export class RoomLog {
   }
 
   private async commit(group: Submission[]): Promise<void> {
-    const batch = new Batch(this.stores, this.states, this.rules);
+    let batch: Batch;
     const outcomes: [Submission, Admission | Refusal][] = [];
     try {
-      const roomIds = group.map(({ record }) => record.fields.roomId);
+      batch = new Batch(this.stores, this.states, await this.loadRules());
+      const roomIds = group.map(({ roomId }) => roomId);
       await this.stores.tables.sql.commitAlone(roomIds, async () => {
         await batch.prepare(group);
         await Promise.all(
@@ -112,7 +158,7 @@ export class RoomLog {
         );
         for (const submission of group) {
           try {
-            outcomes.push([submission, await batch.admit(submission)]);
+            outcomes.push([submission, await admit(batch, submission)]);
           } catch (error) {
             if (!isRefusal(error)) throw error;
             outcomes.push([submission, error]);
@@ -132,9 +178,9 @@ export class RoomLog {
     for (const [roomId, state] of batch.states)
       this.states.remember(roomId, state);
     for (const [submission, outcome] of outcomes) {
-      if (!(outcome instanceof Refusal) && outcome.isNew)
-        this.announce(submission, outcome.seq);
-      submission.settle(outcome instanceof Refusal ? outcome : outcome.seq);
+      if (!(outcome instanceof Refusal) && outcome.delivery)
+        this.announce(outcome.delivery, submission.author);
+      submission.settle(outcome);
     }
     this.hub.relay?.send({
       about: "heads",
@@ -142,8 +188,9 @@ export class RoomLog {
     });
   }
 
-  private announce({ record, author }: Submission, seq: number): void {
-    this.hub.publish(record, seq, author);
+  private announce(delivery: Delivery, author?: Listener): void {
+    const { record, seq } = delivery;
+    this.hub.publish(delivery, author);
     if (record.type === "envelope" && record.fields.class === "receipt")
       this.hub.relay?.send({
         about: "receipt",

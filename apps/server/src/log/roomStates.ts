@@ -1,13 +1,7 @@
-import {
-  advance,
-  afterEpoch,
-  readRecord,
-  recordHash,
-  Refusal,
-  withUnsettled,
-} from "@alcove/protocol";
+import { advance, afterSetting, readRecord, Refusal } from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
 import { crypto } from "../crypto";
+import { forReader } from "./entries";
 import type { RoomPosition } from "../db/repositories/rooms";
 import type { Tables } from "../db/tables";
 import type { Governance } from "@alcove/protocol";
@@ -47,7 +41,7 @@ export class RoomStates {
     if (cached?.controlHead === position.controlHead)
       return { ...position, governance: cached.governance };
     const folded = await this.fold(roomId, position);
-    // A wipe in between has taken the records that were to be read.
+    // An epoch in between has taken what was to be read.
     if (!folded) {
       const latest = (await this.tables.rooms.findAll([roomId])).get(roomId);
       return latest?.head === position.head ? null : this.at(roomId, latest);
@@ -66,20 +60,26 @@ export class RoomStates {
     roomId: string,
     position: RoomPosition,
   ): Promise<RoomState | null> {
-    const [epoch, ...since] = (
-      await this.tables.records.controlFrom(
-        roomId,
-        position.epochSeq,
-        position.controlHead,
-      )
-    ).map((entry) => readRecord(entry.record));
-    if (epoch?.type !== "epoch") return null;
-    let governance = afterEpoch(crypto, epoch);
-    for (const record of since)
+    const { tables } = this;
+    const { epochSeq, controlHead } = position;
+    const rows = await tables.records.controlFrom(
+      roomId,
+      epochSeq,
+      controlHead,
+    );
+    const entries = await forReader(tables, roomId, rows, {
+      rosterSeq: epochSeq,
+    });
+    let governance: Governance | null = null;
+    for (const entry of entries) {
+      const record = readRecord(entry.record);
+      if (!governance && !record.annex?.roster && !record.annex?.inline) break;
       governance =
         record.type === "envelope"
-          ? withUnsettled(governance, recordHash(crypto, record))
-          : advance(crypto, governance, record);
+          ? governance && afterSetting(crypto, governance, record)
+          : advance(crypto, governance, record, entry);
+    }
+    if (!governance) return null;
     return { ...position, governance };
   }
 }

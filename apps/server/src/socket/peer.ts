@@ -1,7 +1,9 @@
 import {
   checkControl,
   checkEnvelope,
+  isOversized,
   isRefusal,
+  memberIdOf,
   pack,
   readClientFrame,
   readRecord,
@@ -21,6 +23,7 @@ import type {
   EventOf,
   LogRecord,
   ServerEvent,
+  SigningKey,
 } from "@alcove/protocol";
 import type { WebSocket } from "ws";
 
@@ -91,8 +94,8 @@ export class Peer implements Requester {
       return this.refuse(event.ref, new Refusal("busy"));
     this.pending++;
     const act =
-      event.type === "send"
-        ? this.prepareSend(event, allowed)
+      event.type === "send" || event.type === "restore"
+        ? this.prepareWrite(event, allowed)
         : async () => {
             // A heartbeat must get through, or the wait would look like a dead line.
             await (event.type === "ping"
@@ -107,35 +110,63 @@ export class Peer implements Requester {
   }
 
   /** Verifying starts at once, off this thread; the write waits for its turn. */
-  private prepareSend(
-    { ref, record: bytes, repair, token }: EventOf<"send">,
+  private prepareWrite(
+    event: EventOf<"send" | "restore">,
     allowed: Promise<void>,
   ) {
-    const checking = allowed.then(() => this.check(bytes));
+    const { ref, token } = event;
+    const checking = allowed.then(() => this.check(event));
     checking.catch(() => undefined);
-    return async () =>
+    return async () => {
+      const { roomId, record } = await checking;
+      const giverId = this.subscriptions.get(roomId)?.memberId;
+      const returned =
+        event.type === "restore" ? { was: event.was, giverId } : undefined;
       this.context.log.submit({
-        record: await checking,
-        isRepair: repair,
+        roomId,
+        record,
+        returned,
         mayFound: () => this.context.guard.newRoom(this.address, token),
         author: this,
-        settle: (outcome) =>
-          outcome instanceof Refusal
-            ? this.refuse(ref, outcome)
-            : this.send({ type: "ack", ref, seq: outcome }),
+        settle: (outcome) => {
+          if (outcome instanceof Refusal) return this.refuse(ref, outcome);
+          const { seq, lostBlobs = [] } = outcome;
+          this.send(
+            returned
+              ? { type: "restored", ref, seq, lostBlobs }
+              : { type: "ack", ref, seq },
+          );
+        },
       });
+    };
   }
 
-  private async check(bytes: Bytes): Promise<LogRecord> {
-    const record = readRecord(bytes);
-    if (record.type !== "envelope") await checkControl(crypto, record);
-    else {
-      const subscription = this.subscriptionTo(record.fields.roomId);
-      if (subscription.memberId !== record.fields.senderMemberId)
-        throw new Refusal("not-member");
-      await checkEnvelope(crypto, record, subscription.key);
-    }
-    return record;
+  private async check(
+    event: EventOf<"send" | "restore">,
+  ): Promise<{ roomId: string; record?: LogRecord }> {
+    if (!event.record) return event as { roomId: string };
+    const record = readRecord(event.record);
+    const { roomId } = record.fields;
+    if (event.type === "restore" && event.roomId !== roomId)
+      throw new Refusal("malformed");
+    if (isOversized(record)) throw new Refusal("too-large");
+    if (record.type === "envelope") {
+      const key = this.senderKey(event, roomId, record.fields.senderMemberId);
+      await checkEnvelope(crypto, record, key);
+    } else await checkControl(crypto, record);
+    return { roomId, record };
+  }
+
+  private senderKey(
+    event: EventOf<"send" | "restore">,
+    roomId: string,
+    senderId: string,
+  ): SigningKey {
+    const { memberId, key } = this.subscriptionTo(roomId);
+    if (memberId === senderId) return key;
+    const claimed = event.type === "restore" && event.senderKey;
+    if (claimed && memberIdOf(crypto, claimed) === senderId) return claimed;
+    throw new Refusal("not-member");
   }
 
   private refuse(ref: number | null, error: unknown): void {

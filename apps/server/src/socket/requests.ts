@@ -1,11 +1,12 @@
 import {
-  isLiveInvite,
+  admittingInvite,
   memberIdOf,
   Refusal,
   socketStatement,
   verify,
 } from "@alcove/protocol";
 import { crypto } from "../crypto";
+import { forReader } from "../log/entries";
 import type { Context } from "../context";
 import type { Listener, Subscription } from "../log/hub";
 import type {
@@ -42,7 +43,8 @@ async function subscribe(
   peer: Requester,
   proof: EventOf<"subscribe">,
 ): Promise<ServerEvent> {
-  const { ref, roomId, key } = proof;
+  const { ref, roomId, key, cursor = 0 } = proof;
+  const { horizons, gaps, receipts } = context.tables;
   await checkProof(context, peer, proof);
   const memberId = memberIdOf(crypto, key);
   // Every record after `head` then arrives live.
@@ -55,6 +57,7 @@ async function subscribe(
         memberId,
         // A copy, since a view would keep its whole frame alive.
         key: Uint8Array.from(key) as SigningKey,
+        horizon: await horizons.find(roomId, memberId),
         watching: false,
         call: null,
       };
@@ -65,14 +68,16 @@ async function subscribe(
   );
   const presence = await context.calls.presence(roomId);
   if (presence.callers.length > 0) peer.send(presence);
+  const isCut = cursor > head || (await gaps.cover(roomId, cursor));
   return {
     type: "subscribed",
     ref,
     head,
     controlHead,
-    epoch: governance.number,
-    unsettled: governance.unsettled.length,
-    receipts: await context.tables.receipts.ofMember(roomId, memberId),
+    epochHash: governance.hash,
+    stay: governance.members[memberId]?.stay ?? "",
+    gaps: isCut ? await gaps.ofRoom(roomId) : undefined,
+    receipts: await receipts.ofMember(roomId, memberId),
   };
 }
 
@@ -84,10 +89,11 @@ async function showInvite(
 ): Promise<ServerEvent> {
   const { ref, roomId, key } = proof;
   await checkProof(context, peer, proof);
-  const { governance, epochSeq } = await context.log.states.load(roomId);
-  if (!isLiveInvite(governance, key)) throw new Refusal("invite-ended");
-  const { records } = context.tables;
-  const entries = await records.controlFrom(roomId, epochSeq, epochSeq);
+  const { governance } = await context.log.states.load(roomId);
+  if (!admittingInvite(governance, key)) throw new Refusal("invite-ended");
+  const row = await context.tables.records.read(roomId, governance.hash);
+  if (!row) throw new Refusal("stale-epoch");
+  const entries = [{ seq: row.seq, record: row.record }];
   return { type: "records", ref, entries, more: false };
 }
 
@@ -95,7 +101,7 @@ async function showInvite(
 export async function answer(
   context: Context,
   peer: Requester,
-  event: Exclude<ClientEvent, { type: "send" }>,
+  event: Exclude<ClientEvent, { type: "send" | "restore" }>,
 ): Promise<ServerEvent> {
   const { ref } = event;
   switch (event.type) {
@@ -109,9 +115,13 @@ export async function answer(
       context.hub.unsubscribe(event.roomId, peer);
       return { type: "ack", ref, seq: 0 };
     case "watch": {
-      peer.subscriptionTo(event.roomId).watching = event.on;
+      const subscription = peer.subscriptionTo(event.roomId);
+      const { horizon } = subscription;
+      subscription.watching = event.on;
       const { receipts } = context.tables;
-      const entries = event.on ? await receipts.ofRoom(event.roomId) : [];
+      const entries = event.on
+        ? await receipts.ofRoom(event.roomId, horizon.firstPlace)
+        : [];
       return { type: "records", ref, entries, more: false };
     }
     case "voice": {
@@ -131,9 +141,20 @@ export async function answer(
       );
       return { type: "ack", ref, seq: 0 };
     case "page": {
-      peer.subscriptionTo(event.roomId);
-      const page = await context.tables.records.page(event, context.now());
-      return { type: "records", ref, ...page };
+      const { tables } = context;
+      const { roomId } = event;
+      const { memberId } = peer.subscriptionTo(roomId);
+      // Read afresh, since a wipe moves it.
+      const horizon = await tables.horizons.find(roomId, memberId);
+      const page = await tables.records.page(event, horizon, context.now());
+      const entries = await forReader(
+        tables,
+        roomId,
+        page.entries,
+        horizon,
+        memberId,
+      );
+      return { type: "records", ref, entries, more: page.more };
     }
   }
 }

@@ -31,6 +31,7 @@ const REPLIES = {
   watch: "records",
   page: "records",
   send: "ack",
+  restore: "restored",
   voice: "ack",
   signal: "ack",
 } as const satisfies Record<ClientEvent["type"], ServerEvent["type"]>;

@@ -1,4 +1,5 @@
 // What a room and its entry in the backup tell each other.
+import { fitsAnchor } from "./ingest/control";
 import { moveMarker } from "./ingest/receipts";
 import { shownSettings } from "./ingest/settings";
 import type { RoomStore } from "./store/roomStore";
@@ -12,6 +13,7 @@ export function noteForRestore(state: RoomState): void {
   const epoch = ledger.currentKey;
   const adminLink = governance?.succession.at(-1)?.signature;
   if (!entry?.standing.joined || !epoch || !adminLink) return;
+  if (!governance || !fitsAnchor(state, governance)) return;
   if (epoch.number > (entry.anchor?.number ?? 0))
     state.noteInBackup({ anchor: { ...epoch, adminLink } });
   const { title, controlCursor: seq } = summary.value;

@@ -1,6 +1,6 @@
 import { findPreview } from "./ingest/preview";
 import { titleOf } from "./ingest/settings";
-import { isExpired } from "./store/state";
+import { isExpired, latestBelievable } from "./store/state";
 import { hasUnreadToFetch } from "./store/summary";
 import type { ErrorCode, StorageCode } from "../errors";
 import type { RoomStore } from "./store/roomStore";
@@ -59,7 +59,7 @@ export function listingOf({
     preview: isHidden ? null : preview,
     unread,
     isUnreadPartial: hasUnreadToFetch(summary.saved),
-    activityAt,
+    activityAt: Math.min(activityAt, latestBelievable(context)),
     refusal,
     isOffline,
     isEntering,

@@ -7,6 +7,7 @@ import { Attachments } from "./files/attachments";
 import { Transfers } from "./files/transfers";
 import { listingOf, summarize } from "./listing";
 import { AdminQueue } from "./send/adminQueue";
+import { ContentReturn } from "./send/contentReturn";
 import { SendQueue } from "./send/queue";
 import { Uploads } from "./send/uploads";
 import { RoomStore } from "./store/roomStore";
@@ -46,6 +47,7 @@ export class Room {
   /** Resolves once no earlier session on this socket has a send unanswered. */
   private idle: Promise<unknown> = Promise.resolve();
   private retry: Alarm | undefined;
+  private contentReturn: ContentReturn | undefined;
   /** What the backup said when the session began. */
   private triedStanding: RoomEntry["standing"] | undefined;
 
@@ -129,7 +131,10 @@ export class Room {
       joined: events.joined,
       signal: (from, sealed) => this.onSignal?.(from, sealed),
       unread: () => ports.push.wake(),
-      live: () => (this.storageFailure = null),
+      live: () => {
+        this.storageFailure = null;
+        this.contentReturn?.start();
+      },
       interrupted: (error) => {
         this.storageFailure = storageCode(error);
         retry.within(retryDelay(ports, failures));
@@ -137,6 +142,7 @@ export class Room {
     });
     const uploads = new Uploads(store, this.transfers);
     this.retry = retry;
+    this.contentReturn = new ContentReturn(store, session, uploads);
     this.triedStanding = this.context.backupEntry()?.standing;
     this.queue = new SendQueue(store, session, this.admin, uploads);
     return (this.session = session);
@@ -194,6 +200,7 @@ export class Room {
     this.session?.end();
     this.queue?.stop();
     this.retry?.stop();
+    this.contentReturn?.stop();
   }
 
   /** My other device may have got back in, before or after this one heard that it is out. */

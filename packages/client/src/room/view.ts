@@ -1,11 +1,18 @@
-import { deriveInviteSecret, isSetting } from "@alcove/protocol";
+import {
+  areInvitesEnded,
+  deriveInviteSecret,
+  isSetting,
+  pinOf,
+} from "@alcove/protocol";
 import { partnerOf, shownSettings, titleOf } from "./ingest/settings";
 import { obstacleTo } from "./send/adminRequests";
+import { sealingKey } from "./send/seal";
 import { memberIn } from "./store/adminLog";
 import type { ErrorCode } from "../errors";
 import type { AdminRequest } from "./store/adminLog";
 import type { RoomState } from "./store/state";
 import type {
+  Bytes,
   Details,
   InviteSecret,
   RoomKind,
@@ -28,10 +35,12 @@ export interface RoomInfo extends Omit<Details, "nicknames"> {
   isAdmin: boolean;
   members: MemberInfo[];
   /** Known to the admin only, who derives the secret. */
-  invite: { secret: InviteSecret; createdAt: number } | null;
+  invite: { secret: InviteSecret; pin: Bytes; createdAt: number } | null;
   /** A one-to-one that has had its other person. */
   isPaired: boolean;
   isKeyChangePending: boolean;
+  /** Nothing can be sent until the admin has changed the key. */
+  isAwaitingKey: boolean;
 }
 
 /** What this identity may do in the room now. */
@@ -77,7 +86,9 @@ export function describeRoom(state: RoomState): RoomInfo | null {
   if (!governance) return null;
   const { kind, adminId, members, invites } = governance;
   const { nickname, ...shared } = shownSettings(state);
-  const invite = adminId === me.id && invites.at(-1);
+  const isEnded = areInvitesEnded(governance);
+  const invite = adminId === me.id && !isEnded && invites.at(-1);
+  const link = governance.succession.at(-1);
   return {
     ...shared,
     kind,
@@ -91,14 +102,17 @@ export function describeRoom(state: RoomState): RoomInfo | null {
       isMe: id === me.id,
       isAdmin: id === adminId,
     })),
-    invite: invite
-      ? {
-          createdAt: invite.createdAt,
-          secret: deriveInviteSecret(ports.crypto, master, roomId, invite.id),
-        }
-      : null,
+    invite:
+      invite && link
+        ? {
+            createdAt: invite.createdAt,
+            secret: deriveInviteSecret(ports.crypto, master, roomId, invite.id),
+            pin: pinOf(link),
+          }
+        : null,
     isPaired: Boolean(partnerOf(state)),
-    isKeyChangePending: governance.rotationDue,
+    isKeyChangePending: isEnded,
+    isAwaitingKey: !!members[me.id] && !sealingKey(state),
   };
 }
 

@@ -1,4 +1,10 @@
-import { foundRoom, memberIdOf, Refusal, sanitizeLine } from "@alcove/protocol";
+import {
+  adminKeyOf,
+  foundRoom,
+  memberIdOf,
+  Refusal,
+  sanitizeLine,
+} from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { tokenSetting } from "../backup/preferences";
 import { ClientError, throwIfCancelled } from "../errors";
@@ -87,7 +93,7 @@ export class Membership {
       this.serverOf(invite),
       (socket) => openInvite(ports.crypto, socket, invite),
     );
-    const adminKey = fields.succession.at(-1)?.adminKey ?? fields.foundingKey;
+    const adminKey = adminKeyOf(fields);
     const inviter = details.nicknames[memberIdOf(ports.crypto, adminKey)] ?? "";
     return {
       kind: fields.kind,
@@ -98,11 +104,11 @@ export class Membership {
 
   /** If the link drops halfway, the room stays in the list and joins later. */
   async join(invite: Invite, nickname: string, signal?: AbortSignal) {
-    const { secret } = invite;
+    const { secret, pin } = invite;
     const name = checkedNickname(nickname);
     return this.requestJoin(
       invite,
-      { by: "invite", secret, nickname: name },
+      { by: "invite", secret, pin, nickname: name },
       signal,
     );
   }

@@ -2,65 +2,23 @@
 // server has it. So whichever of the identity's devices reaches that server
 // first signs it and sends it.
 import {
-  advance,
-  afterEpoch,
   deriveMemberKeys,
   isRefusal,
-  LIMITS,
   readRecord,
   writeLeave,
 } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { ClientError, isWorthReporting } from "../errors";
+import { isWorthReporting } from "../errors";
 import { Alarm } from "../scheduling";
 import type { SocketSession } from "../net/socketSession";
 import type { Identity } from "./identity";
 import type { RoomRegistry } from "./registry";
-import type {
-  ControlRecord,
-  MemberKeys,
-  Primitives,
-  RoomEntry,
-} from "@alcove/protocol";
+import type { RoomEntry } from "@alcove/protocol";
 
 /** Where this identity stands, and the place in the log that says so, if any. */
 interface Answer {
   joined: boolean;
   seq?: number;
-}
-
-/** Asks the server which stay a member is on. A false answer only voids the leave. */
-async function findStay(
-  crypto: Primitives,
-  socket: SocketSession,
-  me: MemberKeys,
-  roomId: string,
-): Promise<string | undefined> {
-  const { controlHead } = await socket.ask(
-    socket.prove("subscribe", me, roomId),
-  );
-  const since: ControlRecord[] = [];
-  for (let through = controlHead; through > 0;) {
-    const range = { after: 0, through, limit: LIMITS.pageRecords };
-    const { entries } = await socket.ask({
-      type: "page",
-      roomId,
-      stream: "control",
-      from: "newest",
-      ...range,
-    });
-    for (const entry of entries.sort((a, b) => b.seq - a.seq)) {
-      const record = readRecord(entry.record);
-      if (record.type === "epoch")
-        return since.reduceRight(
-          (governance, later) => advance(crypto, governance, later),
-          afterEpoch(crypto, record),
-        ).members[me.id]?.stay;
-      if (record.type !== "envelope") since.push(record);
-    }
-    through = Math.min(through, entries.at(-1)?.seq ?? 0) - 1;
-  }
-  throw new ClientError("false-answer");
 }
 
 export class PendingLeaves {
@@ -173,8 +131,9 @@ export class PendingLeaves {
     if (!stay) {
       // This would end any stay, so first learn if my other device has joined again.
       await backupSync.sync();
+      // A false answer only voids the leave.
       if (this.stands(roomId, entry))
-        stay = await findStay(ports.crypto, socket, me, roomId);
+        ({ stay } = await socket.ask(socket.prove("subscribe", me, roomId)));
     }
     if (!this.stands(roomId, entry)) return null;
     if (!stay) return { joined: false };

@@ -1,7 +1,7 @@
 import { deepEqual } from "fast-equals";
 import { folderOf } from "../room/files/transfers";
 import { Room } from "../room/room";
-import { setRefusal } from "../room/store/state";
+import { noteActivity, setRefusal } from "../room/store/state";
 import { Alarm, coalesce } from "../scheduling";
 import { roomContext } from "./identity";
 import type { SocketSession } from "../net/socketSession";
@@ -81,7 +81,7 @@ export class RoomRegistry {
         const { summary } = state;
         if (preview) summary.setTitle(preview.kind, preview.name);
         summary.setPendingJoin(join);
-        summary.noteActivity(state.serverNow());
+        noteActivity(state, state.serverNow());
         setRefusal(state, null);
       };
       await room.store.transact(begin, { alongWith: home.values });

@@ -200,7 +200,8 @@ export class Call {
     ];
     if (!peer || !member || this.isOver) return;
     const route = { roomId: this.room.id, from: peer.caller, to: this.me };
-    const keyFor = (number: number) => ledger.keyOf(number);
+    const keyFor = (number: number) =>
+      ledger.keysNumbered(number).at(-1) ?? null;
     const content = await openSignal(
       this.ports.crypto,
       member.signingKey,

@@ -1,3 +1,4 @@
 export { steps as m2027_01_06_07_20_00_rooms_and_backups } from "./2027_01_06_07_20_00_rooms_and_backups";
 export { steps as m2027_01_06_08_30_00_blobs_and_usage } from "./2027_01_06_08_30_00_blobs_and_usage";
 export { steps as m2027_01_06_10_30_00_short_id_index } from "./2027_01_06_10_30_00_short_id_index";
+export { steps as m2027_01_10_16_00_00_protocol_2 } from "./2027_01_10_16_00_00_protocol_2";

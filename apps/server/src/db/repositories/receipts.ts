@@ -2,10 +2,11 @@ import type { Sql, Statement } from "../sql";
 import type { LogEntry } from "@alcove/protocol";
 
 export const receiptsTable = (sql: Sql) => ({
-  ofRoom: (roomId: string) =>
+  ofRoom: (roomId: string, firstSeq: number) =>
     sql.query<LogEntry>(
-      "SELECT seq, bytes AS record FROM receipts WHERE room_id = $1",
+      "SELECT seq, bytes AS record FROM receipts WHERE room_id = $1 AND seq >= $2",
       roomId,
+      firstSeq,
     ),
 
   ofMember: (roomId: string, memberId: string) =>

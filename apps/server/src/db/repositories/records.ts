@@ -1,26 +1,40 @@
 import { LIMITS } from "@alcove/protocol";
 import { queryIn } from "../sql";
 import type { Sql, Statement } from "../sql";
-import type { Bytes, EventOf, LogEntry } from "@alcove/protocol";
+import type { Horizon } from "./horizons";
+import type { Bytes, EventOf } from "@alcove/protocol";
 
 type RecordKind = "epoch" | "join" | "leave" | "setting" | "content";
 
 export interface RecordRow {
   seq: number;
+  /** For a record that was given back: the `seq` that it first had. */
+  was: number | null;
   /** An envelope's own id; for other records, the hash of the body. */
   id: string;
   kind: RecordKind;
   senderId: string | null;
   expiresAt: number | null;
-  bytes: Bytes;
+  bytes: Bytes | null;
 }
 
-export type KnownRecord = Pick<RecordRow, "seq" | "kind" | "senderId"> & {
+export type StoredEntry = Pick<RecordRow, "seq" | "was" | "kind"> & {
+  record: Bytes;
+};
+
+export type KnownRecord = Pick<
+  RecordRow,
+  "seq" | "was" | "kind" | "senderId"
+> & {
   size: number;
 };
 
+const PLACE = "COALESCE(was, seq)";
+const ENTRY = "seq, was, kind, bytes AS record";
+const CONTROL = "kind <> 'content'";
+
 const STREAMS = {
-  control: "kind <> 'content'",
+  control: CONTROL,
   content: "kind = 'content'",
   all: "1 = 1",
 };
@@ -34,31 +48,55 @@ export const recordsTable = (sql: Sql) => ({
   findAll: (ids: string[]) =>
     queryIn<KnownRecord & { roomId: string; id: string }>(
       sql,
-      `SELECT room_id AS "roomId", id, seq, kind, sender_id AS "senderId", COALESCE(length(bytes), 0) AS size
+      `SELECT room_id AS "roomId", id, seq, was, kind, sender_id AS "senderId", COALESCE(length(bytes), 0) AS size
        FROM records WHERE substr(id, 1, 8)`,
       ids.map((id) => id.slice(0, 8)),
     ),
 
   controlFrom: (roomId: string, first: number, last: number) =>
-    sql.query<LogEntry>(
-      `SELECT seq, bytes AS record FROM records
-       WHERE room_id = $1 AND seq >= $2 AND seq <= $3 AND ${STREAMS.control}
+    sql.query<StoredEntry>(
+      `SELECT ${ENTRY} FROM records
+       WHERE room_id = $1 AND seq >= $2 AND seq <= $3 AND ${CONTROL}
        ORDER BY seq`,
       roomId,
       first,
       last,
     ),
 
+  /** Undefined if there is none, or if it was deleted. */
+  async read(roomId: string, id: string): Promise<StoredEntry | undefined> {
+    const [row] = await sql.query<StoredEntry>(
+      `SELECT ${ENTRY} FROM records
+       WHERE substr(id, 1, 8) = $1 AND id = $2 AND room_id || '' = $3 AND bytes IS NOT NULL`,
+      ...[id.slice(0, 8), id, roomId],
+    );
+    return row;
+  },
+
+  /** The place of the first epoch after `place`. */
+  async epochAfter(roomId: string, place: number): Promise<number | null> {
+    const [row] = await sql.query<{ place: number | null }>(
+      `SELECT MIN(${PLACE}) AS place FROM records
+       WHERE room_id = $1 AND seq > $2 AND ${CONTROL} AND kind = 'epoch' AND ${PLACE} > $2`,
+      ...[roomId, place],
+    );
+    return row?.place ?? null;
+  },
+
   /** Oldest first, and cut to about a frame's worth of bytes. */
-  async page(request: PageRange, now: number) {
+  async page(request: PageRange, horizon: Horizon, now: number) {
     const { roomId, stream, after, through, from, limit } = request;
+    const { firstPlace, rosterSeq } = horizon;
     const served = `FROM records
       WHERE room_id = $1 AND seq > $2 AND seq <= $3 AND ${STREAMS[stream]}
-        AND bytes IS NOT NULL AND (expires_at IS NULL OR expires_at > $4)`;
+        AND bytes IS NOT NULL AND (expires_at IS NULL OR expires_at > $4)
+        AND ((${PLACE} >= $5 AND kind IN ('content', 'epoch')) OR (seq >= $6 AND ${CONTROL}))`;
+    const shown = [now, firstPlace, rosterSeq];
+    const start = Math.max(after, Math.min(firstPlace, rosterSeq) - 1);
     const sizes = await sql.query<{ seq: number; size: number }>(
       `SELECT seq, length(bytes) AS size ${served}
-       ORDER BY seq ${from === "newest" ? "DESC" : "ASC"} LIMIT $5`,
-      ...[roomId, after, through, now, limit + 1],
+       ORDER BY seq ${from === "newest" ? "DESC" : "ASC"} LIMIT $7`,
+      ...[roomId, start, through, ...shown, limit + 1],
     );
     let bytesLeft = LIMITS.frameBytes;
     const seqs = sizes
@@ -66,16 +104,16 @@ export const recordsTable = (sql: Sql) => ({
       .filter(({ size }, index) => (bytesLeft -= size) >= 0 || index === 0)
       .map(({ seq }) => seq);
     if (seqs.length === 0) return { entries: [], more: false };
-    const entries = await sql.query<LogEntry>(
-      `SELECT seq, bytes AS record ${served} ORDER BY seq`,
-      ...[roomId, Math.min(...seqs) - 1, Math.max(...seqs), now],
+    const entries = await sql.query<StoredEntry>(
+      `SELECT ${ENTRY} ${served} ORDER BY seq`,
+      ...[roomId, Math.min(...seqs) - 1, Math.max(...seqs), ...shown],
     );
     return { entries, more: sizes.length > seqs.length };
   },
 
   insert: (roomId: string, row: RecordRow): Statement => [
-    `INSERT INTO records (room_id, seq, id, kind, sender_id, expires_at, bytes)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    `INSERT INTO records (room_id, seq, id, kind, sender_id, expires_at, bytes, was)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
     roomId,
     row.seq,
     row.id,
@@ -83,6 +121,7 @@ export const recordsTable = (sql: Sql) => ({
     row.senderId,
     row.expiresAt,
     row.bytes,
+    row.was,
   ],
 
   /** The id stays, so that the envelope cannot be sent again. */
@@ -96,6 +135,16 @@ export const recordsTable = (sql: Sql) => ({
     "DELETE FROM records WHERE room_id = $1",
     roomId,
   ],
+
+  /** Erases the content up to a place, with its blobs, and leaves the rest. */
+  wipeThrough(roomId: string, place: number): Statement[] {
+    const wiped = `FROM records WHERE room_id = $1 AND kind = 'content' AND ${PLACE} <= $2`;
+    return [
+      `UPDATE rooms SET used_bytes = used_bytes - (SELECT COALESCE(SUM(length(bytes)), 0) ${wiped}) WHERE id = $1`,
+      `UPDATE blobs SET expires_at = 0 WHERE room_id = $1 AND envelope_id IN (SELECT id ${wiped})`,
+      `DELETE ${wiped}`,
+    ].map((text) => [text, roomId, place]);
+  },
 
   /** Returns how many rows were due. */
   async removeExpired(now: number, most: number): Promise<number> {

@@ -1,124 +1,181 @@
 import {
   advance,
+  afterSetting,
   checkControl,
   checkEnvelope,
   equalBytes,
   holdsLink,
+  inRosterOrder,
+  isChildOf,
+  isRefusal,
   openJoinSecret,
+  packRoster,
+  placeIn,
   readRecord,
   recordHash,
   Refusal,
+  withAnnex,
 } from "@alcove/protocol";
-import { isInLog } from "../store/model";
-import { openHistory } from "../store/state";
-import { foldControl, foldSetting } from "./fold";
+import { foldRecord } from "./fold";
+import { learnEpoch } from "./foldEpoch";
 import { takeOwn } from "./own";
+import { applyWipe } from "./wipe";
 import type { RoomState } from "../store/state";
 import type {
-  ControlRecord,
   Governance,
+  LogEntry,
   LogRecord,
+  Primitives,
   Signed,
 } from "@alcove/protocol";
 
+export type ControlEntry = Omit<LogEntry, "record"> & { record: LogRecord };
+
 /** The records that this device has verified, in order. */
-export async function keptRecords({ ledger, history }: RoomState) {
+export async function keptRecords({
+  ledger,
+  history,
+}: RoomState): Promise<ControlEntry[]> {
   const entries = await Promise.all(
     Array.from({ length: ledger.value.controlCount }, (_, index) =>
       history.controlRecord(index),
     ),
   );
   return entries.flatMap((entry) =>
-    entry ? [{ seq: entry.seq, record: readRecord(entry.record) }] : [],
+    entry ? [{ ...entry, record: readRecord(entry.record) }] : [],
   );
 }
 
-const keep = (
-  { history, ledger }: RoomState,
-  seq: number,
-  { bytes }: LogRecord,
-) => history.keepControlRecord(ledger.countControl(), { seq, record: bytes });
+/** The room after a record that was verified before, or as it was if that has no place now. */
+export function replay(
+  crypto: Primitives,
+  governance: Governance | null,
+  { record, isKeyOnly, ...at }: ControlEntry,
+): Governance | null {
+  if (isKeyOnly) return governance;
+  if (record.type === "envelope")
+    return governance && afterSetting(crypto, governance, record);
+  try {
+    return advance(crypto, governance, record, at);
+  } catch (error) {
+    if (isRefusal(error)) return governance;
+    throw error;
+  }
+}
 
-/** A restore must not be led down a fork that the backup rules out. */
-function fitsAnchor(state: RoomState, next: Governance): boolean {
+/** Folds the first of the kept records again, and lets go of the others. */
+export async function refold(state: RoomState, entries: ControlEntry[]) {
+  const { ledger, ports } = state;
+  ledger.rewind(entries.length);
+  await state.slices.each(entries, async (entry) => {
+    const { record } = entry;
+    const before = ledger.value.governance;
+    const after = replay(ports.crypto, before, entry);
+    if (entry.isKeyOnly && record.type === "epoch")
+      await learnEpoch(state, record, entry);
+    else if (after && after !== before)
+      await foldRecord(state, record, entry, after);
+  });
+}
+
+function keep({ history, ledger }: RoomState, entry: ControlEntry) {
+  const { seq, was, isKeyOnly, record } = entry;
+  const kept = { seq, was, isKeyOnly, record: record.bytes };
+  return history.keepControlRecord(ledger.countControl(), kept);
+}
+
+/** A former admin must not lead a restore, or a joiner, down a line of their own. */
+export function fitsAnchor(state: RoomState, governance: Governance): boolean {
   const anchor = state.backupEntry()?.anchor;
-  if (!anchor || next.number < anchor.number) return true;
-  return next.number === anchor.number
-    ? next.hash === anchor.hash
-    : holdsLink(next.succession, anchor.adminLink);
+  return (
+    !anchor ||
+    governance.number < anchor.number ||
+    holdsLink(governance.succession, anchor.adminLink)
+  );
 }
 
-function wipeDevice(state: RoomState, seq: number): void {
-  const { summary, ledger, markers, draft, outbox } = state;
-  const { secrets, governance } = ledger.value;
-  const { replyTo } = draft.value;
-  summary.startNewHistory(state.ports.crypto, seq);
-  state.history = openHistory(state, summary);
-  state.history.hasErased = true;
-  ledger.reset({ secrets });
-  markers.clear();
-  if (replyTo && isInLog(replyTo)) draft.setReplyTo(null);
-  // A device that is new to the room has sent nothing before the wipe.
-  if (governance) outbox.adjustToWipe();
-}
+/** An epoch that skips others may be of a line that never heard of a removal. */
+const revivesAnyone = ({ ledger }: RoomState, { members }: Governance) =>
+  Object.values(members).some((member) => ledger.hasEnded(member));
 
 /** My own join holds the invite's secret, which opens epochs already passed. */
-async function refoldWithSecret(state: RoomState, join: Signed<"join">) {
-  const { ledger, me } = state;
+async function learnSecret(state: RoomState, join: Signed<"join">) {
+  const { ledger, me, ports } = state;
+  const secret = openJoinSecret(ports.crypto, join.fields, me);
+  if (!secret || ledger.value.secrets.some((it) => equalBytes(it, secret)))
+    return;
+  ledger.addSecret(secret);
+  await refold(state, await keptRecords(state));
+}
+
+async function takeEpoch(
+  state: RoomState,
+  entry: ControlEntry,
+  record: Signed<"epoch">,
+): Promise<void> {
+  const { ledger } = state;
   const { crypto } = state.ports;
-  const secret = openJoinSecret(crypto, join.fields, me);
-  const { secrets, controlCount } = ledger.value;
-  if (!secret || secrets.some((known) => equalBytes(known, secret))) return;
-  const records = await keptRecords(state);
-  ledger.reset({ secrets: [...secrets, secret], controlCount });
-  for (const { seq, record } of records)
-    if (record.type === "envelope") await foldSetting(state, seq, record);
-    else {
-      const next = advance(crypto, ledger.value.governance, record);
-      await foldControl(state, seq, record, next);
-    }
+  const before = ledger.value.governance;
+  if (ledger.isFolded(recordHash(crypto, record))) return;
+  await checkControl(crypto, record);
+  if (entry.isKeyOnly) {
+    await keep(state, entry);
+    return void (await learnEpoch(state, record, entry));
+  }
+  const after = advance(crypto, before, record, entry);
+  const skips =
+    before && entry.was === undefined && !isChildOf(record.fields, before);
+  if (skips && revivesAnyone(state, after)) throw new Refusal("stale-epoch");
+  const { through = 0 } = after.wipe ?? {};
+  if (through > ledger.value.wipedThrough)
+    await applyWipe(state, record.fields, entry, through);
+  // The first record that is kept must stand without those before it.
+  const roster = () => packRoster(inRosterOrder(Object.values(after.members)));
+  const kept =
+    ledger.value.controlCount > 0
+      ? record
+      : withAnnex(record, { ...record.annex, roster: roster() });
+  await keep(state, { ...entry, record: kept });
+  await foldRecord(state, record, entry, after);
+}
+
+async function checkSetting(
+  { ports }: RoomState,
+  { members, number }: Governance,
+  { seq, was }: ControlEntry,
+  record: Signed<"envelope">,
+): Promise<void> {
+  const { senderMemberId, epoch, after } = record.fields;
+  const sender = members[senderMemberId];
+  if (!sender || (after ?? 0) >= seq || (was === undefined && epoch !== number))
+    throw new Refusal("stale-epoch");
+  await checkEnvelope(ports.crypto, record, sender.signingKey);
 }
 
 /** Throws a `Refusal` for a record that does not hold. */
 export async function takeControl(
   state: RoomState,
-  seq: number,
-  record: ControlRecord,
+  entry: ControlEntry,
 ): Promise<void> {
-  const { ledger } = state;
+  const { record } = entry;
+  if (record.type === "epoch") return takeEpoch(state, entry, record);
   const { crypto } = state.ports;
-  if (record.type === "epoch") {
-    const { number } = record.fields;
-    if (ledger.epoch(number)?.hash === recordHash(crypto, record))
-      return ledger.markRelogged(number, seq);
-  }
-  await checkControl(crypto, record);
-  const next = advance(crypto, ledger.value.governance, record);
-  if (next === ledger.value.governance) return;
-  if (!fitsAnchor(state, next)) throw new Refusal("stale-epoch");
-  if (record.type === "epoch" && record.fields.wipe) wipeDevice(state, seq);
-  await keep(state, seq, record);
-  await foldControl(state, seq, record, next);
-  if (
+  const before = state.ledger.value.governance;
+  if (!before) throw new Refusal("unknown-room");
+  if (record.type === "envelope")
+    await checkSetting(state, before, entry, record);
+  else await checkControl(crypto, record);
+  const after =
+    record.type === "envelope"
+      ? afterSetting(crypto, before, record)
+      : advance(crypto, before, record, entry);
+  if (after === before) return;
+  await keep(state, { ...entry, isKeyOnly: undefined });
+  await foldRecord(state, record, entry, after);
+  if (record.type === "envelope") takeOwn(state, placeIn(entry), record.fields);
+  else if (
     record.type === "join" &&
     equalBytes(record.fields.signingKey, state.me.signingKey)
   )
-    await refoldWithSecret(state, record);
-}
-
-/** Throws a `Refusal` for a setting that does not hold. */
-export async function takeSetting(
-  state: RoomState,
-  seq: number,
-  record: Signed<"envelope">,
-): Promise<void> {
-  const { ledger, history, ports } = state;
-  const senderKey = ledger.senderInForce(record.fields, seq);
-  if (!senderKey || record.fields.epoch !== ledger.value.governance?.number)
-    throw new Refusal("stale-epoch");
-  await checkEnvelope(ports.crypto, record, senderKey);
-  if (!(await history.seen.add(record.fields.id))) return;
-  await keep(state, seq, record);
-  await foldSetting(state, seq, record);
-  takeOwn(state, seq, record.fields);
+    await learnSecret(state, record);
 }

@@ -1,140 +1,91 @@
 import {
   bodySchemas,
-  equalBytes,
-  isKeyOf,
   memberIdOf,
-  openDetails,
   openEnvelope,
   openJoinNickname,
-  recordHash,
+  placeIn,
   tryParse,
-  unwrapAsInvitee,
-  unwrapAsMember,
 } from "@alcove/protocol";
-import { believableTime } from "../store/state";
-import type { RoomEvent } from "../store/model";
+import { foldEpoch, putOut } from "./foldEpoch";
+import { addLine } from "./lines";
 import type { RoomState } from "../store/state";
-import type {
-  ControlRecord,
-  Epoch,
-  Governance,
-  RoomKey,
-  Signed,
-} from "@alcove/protocol";
+import type { Governance, Logged, LogRecord, Signed } from "@alcove/protocol";
 
-interface Moment {
-  seq: number;
-  by: string;
-  at: number;
-}
-
-async function addLine(state: RoomState, moment: Moment, event: RoomEvent) {
-  // Lines from before this identity's invite are not part of its history.
-  if (!state.ledger.currentKey) return;
-  const { seq, by: senderId } = moment;
-  const id = `${seq}/${event.type}/${"memberId" in event ? event.memberId : ""}`;
-  const sentAt = believableTime(state, moment.at);
-  await state.history.put({ kind: "line", seq, id, senderId, sentAt, event });
-  state.summary.noteActivity(sentAt);
-}
-
-async function findKey(
+async function foldJoin(
   state: RoomState,
-  epoch: Epoch,
-): Promise<RoomKey | null> {
-  const { crypto } = state.ports;
-  let key = await unwrapAsMember(crypto, epoch, state.me);
-  for (const secret of state.ledger.value.secrets)
-    key ??= unwrapAsInvitee(crypto, epoch, secret);
-  const saved = state.backupEntry()?.anchor?.key;
-  return key ?? (saved && isKeyOf(crypto, epoch, saved) ? saved : null);
-}
-
-async function foldEpoch(
-  state: RoomState,
-  seq: number,
-  epoch: Epoch,
-  before: Governance | null,
+  { fields: join }: Signed<"join">,
+  at: Logged,
   after: Governance,
 ): Promise<void> {
-  const { ledger, summary } = state;
-  const { madeAt, wipe: isWipe } = epoch;
-  const key = await findKey(state, epoch);
-  const details = key && openDetails(state.ports.crypto, epoch, key);
-  ledger.beginEpoch(after, { key, seq, madeAt, isWipe }, details);
-  if (key) summary.noteActivity(believableTime(state, madeAt));
-  if (!before) return;
+  const { ledger } = state;
+  const { crypto } = state.ports;
+  const by = memberIdOf(crypto, join.signingKey);
+  const member = after.members[by];
+  const inviteId = after.joins[by]?.inviteId;
+  if (!member || !inviteId) return;
+  const from = placeIn(at);
+  const readsFrom = ledger.value.inviteBirths[inviteId] ?? from;
+  const key = ledger.keyOf(join.epochHash)?.key;
+  const nickname = key && openJoinNickname(crypto, join, key);
+  ledger.beginStay(member, { from, readsFrom, inviteId });
+  if (nickname) ledger.setNickname(by, nickname);
+  await addLine(state, { ...at, by, time: join.joinedAt }, { type: "joined" });
+}
 
-  const moment = { seq, by: before.adminId, at: madeAt };
-  const removed = Object.keys(before.members).filter(
-    (id) => !after.members[id],
-  );
-  for (const memberId of removed) {
-    ledger.endStay(memberId, seq);
-    await addLine(state, moment, { type: "removed", memberId });
+async function foldLeave(
+  state: RoomState,
+  { fields: leave }: Signed<"leave">,
+  at: Logged,
+  exits: string[],
+): Promise<void> {
+  const by = memberIdOf(state.ports.crypto, leave.signingKey);
+  const moment = { ...at, by, time: leave.leftAt };
+  for (const id of exits) {
+    state.ledger.endStay(id, at.seq);
+    if (id === by) await addLine(state, moment, { type: "left" });
+    else await putOut(state, moment, id);
   }
-  const isHandover = after.adminId !== before.adminId;
-  if (isHandover)
-    await addLine(state, moment, {
-      type: "handed-over",
-      memberId: after.adminId,
-    });
-  const lostInvites = before.invites.length > 0 && after.invites.length === 0;
-  if (lostInvites && (before.rotationDue || isHandover || removed.length > 0))
-    await addLine(state, moment, { type: "invites-ended" });
+}
+
+/** One that is void changes nothing, and holds up nothing. */
+async function foldSetting(
+  state: RoomState,
+  { fields }: Signed<"envelope">,
+  at: Logged,
+  { adminId, number }: Governance,
+): Promise<void> {
+  const { ledger, summary, ports } = state;
+  const { senderMemberId: by, epoch, after, sentAt: time } = fields;
+  const { people, rankedFrom } = ledger.value;
+  const before = people[by]?.nickname ?? "";
+  // Without the ranks of that time, an old setting could be played again.
+  if (epoch < rankedFrom) return;
+  const plain = ledger
+    .keysNumbered(epoch)
+    .map((key) => openEnvelope(ports.crypto, fields, key))
+    .find(Boolean);
+  const body = tryParse(bodySchemas.setting, plain ?? null);
+  if (plain && !body) summary.notePassedOver();
+  if (!body || (body.type === "name" && by !== adminId)) return;
+  if (!ledger.applySetting(by, body, [epoch, after ?? 0, placeIn(at)])) return;
+  if (epoch !== number) ledger.noteLateSetting();
+  const event = body.type === "nickname" ? { ...body, before } : body;
+  await addLine(state, { ...at, by, time }, event);
 }
 
 /** Applies a verified record, given the governance that it leads to. */
-export async function foldControl(
+export async function foldRecord(
   state: RoomState,
-  seq: number,
-  record: ControlRecord,
+  record: LogRecord,
+  { seq, was }: Logged,
   after: Governance,
 ): Promise<void> {
-  const { ledger } = state;
-  const { crypto } = state.ports;
-  const before = ledger.value.governance;
-  if (record.type === "epoch")
-    return foldEpoch(state, seq, record.fields, before, after);
-
-  ledger.setGovernance(after);
-  const by = memberIdOf(crypto, record.fields.signingKey);
-  if (record.type === "leave") {
-    ledger.endStay(by, seq);
-    const moment = { seq, by, at: record.fields.leftAt };
-    return addLine(state, moment, { type: "left" });
-  }
-  const join = record.fields;
-  const member = after.members[by];
-  const invite = before?.invites.find((it) =>
-    equalBytes(it.key, join.inviteKey),
-  );
-  if (!member || !invite) return;
-  const key = ledger.currentKey?.key;
-  const nickname = (key && openJoinNickname(crypto, join, key)) ?? "";
-  ledger.beginStay(member, seq, nickname, ledger.value.inviteBirths[invite.id]);
-  await addLine(state, { seq, by, at: join.joinedAt }, { type: "joined" });
-}
-
-/** Applies a verified setting. One that is void still awaits the next epoch. */
-export async function foldSetting(
-  state: RoomState,
-  seq: number,
-  record: Signed<"envelope">,
-): Promise<void> {
-  const { ledger } = state;
-  const { crypto } = state.ports;
-  const { senderMemberId: by, epoch, after, sentAt } = record.fields;
-  const { governance, people } = ledger.value;
-  const before = people[by]?.nickname;
-  if (!governance || before === undefined) return;
-  ledger.addUnsettled(recordHash(crypto, record));
-
-  const key = ledger.currentKey;
-  const plain = key && openEnvelope(crypto, record.fields, key);
-  const body = tryParse(bodySchemas.setting, plain);
-  if (!body || (body.type === "name" && by !== governance.adminId)) return;
-  if (!ledger.applySetting(by, body, [epoch, after ?? 0, seq])) return;
-  const event = body.type === "nickname" ? { ...body, before } : body;
-  await addLine(state, { seq, by, at: sentAt }, event);
+  const at = { seq, was };
+  if (record.type === "epoch") return foldEpoch(state, record, at, after);
+  const { members = {} } = state.ledger.value.governance ?? {};
+  state.ledger.setGovernance(after);
+  if (record.type === "join") return foldJoin(state, record, at, after);
+  if (record.type === "envelope") return foldSetting(state, record, at, after);
+  const exits = Object.keys(members).filter((id) => !after.members[id]);
+  return foldLeave(state, record, at, exits);
 }

@@ -1,9 +1,16 @@
+import { isMessage, placeIn } from "@alcove/protocol";
 import { scheduleExpiry } from "../store/expiry";
 import { attachmentIn } from "../store/fileNames";
-import { believableTime, isUnread } from "../store/state";
+import { isUnread, noteActivity } from "../store/state";
+import { addLine } from "./lines";
 import type { StoredMessage } from "../store/model";
 import type { RoomState } from "../store/state";
-import type { Envelope } from "@alcove/protocol";
+import type { Logged, Signed } from "@alcove/protocol";
+
+/** An envelope, and where the log has it. */
+export interface Arrival extends Logged {
+  record: Signed<"envelope">;
+}
 
 /** Writes a message, or a new version of one, into the history and the counts. */
 export async function storeMessage(
@@ -21,22 +28,74 @@ export async function storeMessage(
     Number(isUnread(state, message)) -
       Number(!!earlier && isUnread(state, earlier)),
   );
+  noteActivity(state, message.sentAt);
 }
 
-export const takeMessage = (
+/** Keeps the signed record, to give it back to a server or to read it after an upgrade. */
+export const keepEnvelope = (
   state: RoomState,
-  seq: number,
-  envelope: Envelope,
-  body: StoredMessage["body"],
+  arrival: Arrival,
+  isUnknown = false,
 ) =>
-  storeMessage(state, {
+  state.history.keepEnvelope({
+    id: arrival.record.fields.id,
+    seq: placeIn(arrival),
+    loggedAt: arrival.seq,
+    deadline: scheduleExpiry(state, arrival.record.fields),
+    bytes: arrival.record.bytes,
+    isUnknown,
+  });
+
+/** A message that lands behind the reader's marker would pass unseen. */
+async function announceIfLate(state: RoomState, { seq, was, record }: Arrival) {
+  const { summary, history, me } = state;
+  const { read, latest, cursor } = summary.value;
+  const { senderMemberId: by, sentAt: time } = record.fields;
+  const behind = Math.min(read?.seq ?? 0, latest?.seq ?? 0);
+  if (by === me.id || seq <= cursor || (was ?? seq) >= behind) return;
+  let isSaid = false;
+  await history.walk("older", latest?.seq ?? 0, Infinity, ({ entry }) => {
+    isSaid ||=
+      entry.kind === "line" &&
+      entry.event.type === "returned" &&
+      entry.senderId === by;
+    return !isSaid;
+  });
+  const moment = { seq: Math.max(seq, latest?.seq ?? 0), by, time };
+  if (!isSaid) await addLine(state, moment, { type: "returned", from: time });
+}
+
+export async function takeMessage(
+  state: RoomState,
+  arrival: Arrival,
+  written: StoredMessage["body"],
+  epochHash: string,
+): Promise<void> {
+  const { history, summary, me } = state;
+  const { fields } = arrival.record;
+  const { id, senderMemberId: senderId, salt, sentAt, expiresAt } = fields;
+  const seq = placeIn(arrival);
+  const deadline = scheduleExpiry(state, fields);
+  const message: StoredMessage = {
     kind: "message",
     seq,
-    id: envelope.id,
-    senderId: envelope.senderMemberId,
-    salt: envelope.salt,
-    sentAt: believableTime(state, envelope.sentAt),
-    expiresAt: envelope.expiresAt,
-    deadline: scheduleExpiry(state, envelope),
-    body,
-  });
+    id,
+    senderId,
+    salt,
+    sentAt,
+    expiresAt,
+    deadline,
+    body: written,
+  };
+  if (isMessage(written) && written.previous) {
+    const { previous, ...body } = written;
+    message.body = body;
+    if (!(await history.seen.has(previous[0]))) message.previous = previous;
+  }
+  if (arrival.was !== undefined)
+    message.restored = { epochHash, loggedAt: arrival.seq };
+  if (senderId === me.id) summary.noteOwnMessage([id, seq, expiresAt]);
+  if (seq < (summary.value.read?.seq ?? 0))
+    await announceIfLate(state, arrival);
+  await storeMessage(state, message);
+}

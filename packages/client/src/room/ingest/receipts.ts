@@ -24,15 +24,12 @@ export async function moveMarker(
 export async function takeReceipt(
   state: RoomState,
   { senderMemberId, sentAt }: Envelope,
-  readUpTo: MessageRef,
+  { readUpTo, cursor }: { readUpTo: MessageRef; cursor?: number },
 ): Promise<void> {
   const { summary, markers, me } = state;
   const { seq } = readUpTo;
   if (senderMemberId !== me.id)
-    return markers.advance(senderMemberId, { seq, at: sentAt });
+    return markers.advance(senderMemberId, { seq, at: sentAt, cursor });
   await moveMarker(state, readUpTo);
-  const told = summary.value.receipt?.readUpTo;
-  // The server keeps the last to arrive, which may be my other device's.
-  if (told && told.seq > seq) summary.setReceipt(told, true);
-  else summary.setReceipt(readUpTo, false);
+  summary.noteReceiptSent(readUpTo, cursor ?? seq);
 }

@@ -8,13 +8,14 @@ import {
   isRelation,
   LIMITS,
   outranks,
+  placeIn,
   reactionKey,
 } from "@alcove/protocol";
 import { scheduleExpiry } from "../store/expiry";
 import { isInLog } from "../store/model";
 import { isRelatedTo } from "../store/outbox";
-import { believableTime } from "../store/state";
-import { storeMessage } from "./messages";
+import { noteActivity } from "../store/state";
+import { keepEnvelope, storeMessage } from "./messages";
 import type {
   LocalRef,
   Rank,
@@ -24,7 +25,8 @@ import type {
 } from "../store/model";
 import type { OutboxEntry } from "../store/outbox";
 import type { RoomState } from "../store/state";
-import type { ContentBody, Envelope, OfKind } from "@alcove/protocol";
+import type { Arrival } from "./messages";
+import type { ContentBody, OfKind } from "@alcove/protocol";
 
 /** What relations can change. A target that has yet to arrive has no body. */
 interface Content<Body> {
@@ -58,39 +60,47 @@ function apply<Body extends StoredMessage["body"] | undefined>(
 /** Applies a verified relation from the log, which may come before its target. */
 export async function takeRelation(
   state: RoomState,
-  seq: number,
-  envelope: Envelope,
+  arrival: Arrival,
   relation: OfKind<ContentBody, "relation">,
 ): Promise<void> {
   const { history, ledger, summary, me, ports } = state;
   const { target } = relation;
+  const envelope = arrival.record.fields;
   const { senderMemberId: senderId, epoch, after } = envelope;
-  const start = ledger.firstReadableEpoch?.seq ?? Infinity;
-  if (target.seq >= seq || target.seq <= start) return;
+  const place = placeIn(arrival);
+  if (target.seq >= arrival.seq || target.seq <= ledger.start) return;
   const { entry: message, reactions } = await history.find(target);
   const before = { body: message?.body, reactions };
-  const now = apply(before, relation, senderId, [epoch, after ?? 0, seq]);
+  const now = apply(before, relation, senderId, [epoch, after ?? 0, place]);
   if (now === before) return;
 
   if (relation.type === "reaction") {
     const deadline = message ? null : scheduleExpiry(state, envelope);
     await history.setReactions(target, now.reactions, deadline);
-    const at = believableTime(state, envelope.sentAt);
-    if (relation.on && senderId !== me.id && message?.senderId === me.id)
-      summary.noteReactionToMine(target, seq, at);
-    return;
+    if (senderId === me.id) return keepEnvelope(state, arrival);
+    if (!relation.on || message?.senderId !== me.id) return;
+    summary.noteReactionToMine(target, place);
+    return noteActivity(state, envelope.sentAt);
   }
   // An id is a hash of its sender, so this holds even if we never saw it.
   const { salt, sentAt } = relation;
   const id = envelopeId(ports.crypto, state.id, senderId, salt);
   if (id !== target.id || !now.body) return;
-  await history.seen.add(id);
+  const isNew = await history.seen.add(id);
+  // While this delete was lost, the message may have been sent anew.
+  const moved =
+    !isNew &&
+    !message &&
+    arrival.was !== undefined &&
+    (await history.findNewest((entry) => entry.id === id));
+  // Whoever holds it can keep a restored server from bringing the message back.
+  if (envelope.replaces === id) await keepEnvelope(state, arrival);
   await storeMessage(state, {
     kind: "message",
-    ...target,
+    ...(moved || target),
     senderId,
     salt,
-    sentAt: believableTime(state, sentAt),
+    sentAt,
     expiresAt: envelope.expiresAt,
     deadline: scheduleExpiry(state, envelope),
     body: now.body,

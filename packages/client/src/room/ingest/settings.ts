@@ -15,7 +15,8 @@ export function shownSettings({ ledger, outbox, me }: RoomState) {
 export function partnerOf({ ledger, me }: RoomState): string | undefined {
   const { governance, people } = ledger.value;
   if (governance?.kind !== "direct") return;
-  return Object.keys(people).find((id) => id !== me.id);
+  const others = Object.keys(people).filter((id) => id !== me.id);
+  return others.find((id) => governance.members[id]) ?? others[0];
 }
 
 export const titleOf = (state: RoomState) =>

@@ -3,31 +3,32 @@ import {
   checkEnvelope,
   isRefusal,
   isRelation,
+  KNOWN_BODY_TYPES,
   openEnvelope,
+  placeIn,
+  quietBodySchema,
   readRecord,
   tryParse,
 } from "@alcove/protocol";
-import { takeControl, takeSetting } from "./control";
-import { takeMessage } from "./messages";
+import { keptRecords, refold, takeControl } from "./control";
+import { meetAgain } from "./lost";
+import { keepEnvelope, takeMessage } from "./messages";
 import { takeOwn } from "./own";
 import { takeReceipt } from "./receipts";
 import { takeRelation } from "./relations";
 import type { RoomState } from "../store/state";
-import type {
-  Bytes,
-  Envelope,
-  LogEntry,
-  LogRecord,
-  Signed,
-} from "@alcove/protocol";
-
-interface Arrival {
-  seq: number;
-  record: Signed<"envelope">;
-}
+import type { ControlEntry } from "./control";
+import type { Arrival } from "./messages";
+import type { Bytes, LogEntry, LogRecord } from "@alcove/protocol";
 
 interface UnderCheck extends Arrival {
   verdict: Promise<boolean>;
+}
+
+interface Opened {
+  epochHash: string;
+  /** Null if no key of that number opens it. */
+  plain: Bytes | null;
 }
 
 function passOver(error: unknown): false {
@@ -35,59 +36,107 @@ function passOver(error: unknown): false {
   throw error;
 }
 
-function tryRead(state: RoomState, { record }: LogEntry): LogRecord | false {
+function tryRead(state: RoomState, entry: LogEntry): LogRecord | false {
   try {
-    const read = readRecord(record);
-    return read.fields.roomId === state.id && read;
+    const read = readRecord(entry.record);
+    const isPlaced = placeIn(entry) <= entry.seq;
+    return isPlaced && read.fields.roomId === state.id && read;
   } catch (error) {
     return passOver(error);
   }
 }
 
-async function holds({ ledger, ports }: RoomState, { seq, record }: Arrival) {
-  const senderKey = ledger.senderInForce(record.fields, seq);
-  if (!senderKey || !ledger.epoch(record.fields.epoch)?.key) return false;
-  return checkEnvelope(ports.crypto, record, senderKey).then(
+/** What is given back has its old epoch. Only a delete may outlast its sender. */
+function senderKey({ ledger }: RoomState, { seq, was, record }: Arrival) {
+  const { senderMemberId: id, epoch, after, replaces } = record.fields;
+  if ((after ?? 0) >= seq || ledger.keysNumbered(epoch).length === 0) return;
+  if (was === undefined)
+    return ledger.wasInForce(epoch, seq) && ledger.memberAt(id, seq);
+  if (record.fields.class !== "content") return;
+  return replaces
+    ? ledger.value.people[id]?.signingKey
+    : ledger.memberAt(id, seq);
+}
+
+async function holds(state: RoomState, arrival: Arrival) {
+  const key = senderKey(state, arrival);
+  if (!key) return false;
+  return checkEnvelope(state.ports.crypto, arrival.record, key).then(
     () => true,
     passOver,
   );
 }
 
-/** `plain` is null if the envelope would not open. */
+function open({ ledger, ports }: RoomState, { record }: Arrival): Opened {
+  for (const key of ledger.keysNumbered(record.fields.epoch)) {
+    const plain = openEnvelope(ports.crypto, record.fields, key);
+    if (plain) return { epochHash: key.hash, plain };
+  }
+  return { epochHash: "", plain: null };
+}
+
 function takeContent(
   state: RoomState,
-  seq: number,
-  envelope: Envelope,
-  plain: Bytes | null,
-): Promise<void> {
+  arrival: Arrival,
+  { epochHash, plain }: Opened,
+): Promise<void> | void {
   const body = tryParse(bodySchemas.content, plain);
-  return body && isRelation(body)
-    ? takeRelation(state, seq, envelope, body)
-    : takeMessage(
-        state,
-        seq,
-        envelope,
-        body ?? { type: "unreadable", bytes: plain },
-      );
+  // It may have come from someone who is out, on the strength of being a delete.
+  const isVouched =
+    arrival.was === undefined || !arrival.record.fields.replaces;
+  if (!isVouched && body?.type !== "delete") return;
+  if (body)
+    return isRelation(body)
+      ? takeRelation(state, arrival, body)
+      : takeMessage(state, arrival, body, epochHash);
+  if (!tryParse(quietBodySchema, plain))
+    return takeMessage(
+      state,
+      arrival,
+      { type: "unreadable", bytes: plain },
+      epochHash,
+    );
+  state.summary.notePassedOver();
+  return keepEnvelope(state, arrival, true);
 }
 
 /** Applies an envelope that was verified, or that this device has just sealed. */
 export async function takeEnvelope(
   state: RoomState,
-  { seq, record: { fields } }: Arrival,
+  arrival: Arrival,
 ): Promise<void> {
-  const key = state.ledger.keyOf(fields.epoch);
-  if (!key) return;
-  const plain = openEnvelope(state.ports.crypto, fields, key);
+  const { fields } = arrival.record;
+  const opened = open(state, arrival);
+  const place = placeIn(arrival);
   if (fields.class === "content") {
-    if (await state.history.seen.add(fields.id))
-      await takeContent(state, seq, fields, plain);
-    takeOwn(state, seq, fields);
-    return;
+    // It may be under an epoch of the same number that was never for me.
+    const isMine = opened.plain || arrival.was === undefined;
+    if (isMine && place > state.ledger.value.wipedThrough)
+      await ((await state.history.seen.add(fields.id))
+        ? takeContent(state, arrival, opened)
+        : meetAgain(state, arrival));
+    return takeOwn(state, place, fields);
   }
-  const receipt = tryParse(bodySchemas.receipt, plain);
-  if (receipt && receipt.readUpTo.seq <= seq)
-    await takeReceipt(state, fields, receipt.readUpTo);
+  const receipt = tryParse(bodySchemas.receipt, opened.plain);
+  if (receipt && receipt.readUpTo.seq <= place)
+    await takeReceipt(state, fields, receipt);
+}
+
+/** Reads what an earlier release kept without knowing its type. */
+export async function readPassedOver(state: RoomState): Promise<void> {
+  const { summary, history } = state;
+  const { passedOverBy } = summary.value;
+  if (passedOverBy === null || passedOverBy === KNOWN_BODY_TYPES) return;
+  summary.forgetPassedOver();
+  await refold(state, await keptRecords(state));
+  await state.slices.each(await history.takeUnknown(), (kept) => {
+    const record = readRecord(kept.bytes);
+    if (record.type !== "envelope") return;
+    const seq = kept.loggedAt ?? kept.seq;
+    const was = seq === kept.seq ? undefined : kept.seq;
+    const arrival = { seq, was, record };
+    return takeContent(state, arrival, open(state, arrival));
+  });
 }
 
 async function takeEnvelopes(state: RoomState, arrivals: UnderCheck[]) {
@@ -101,37 +150,44 @@ async function takeEnvelopes(state: RoomState, arrivals: UnderCheck[]) {
   });
 }
 
-async function takeGoverning(state: RoomState, seq: number, record: LogRecord) {
-  await (
-    record.type === "envelope"
-      ? takeSetting(state, seq, record)
-      : takeControl(state, seq, record)
-  ).catch(passOver);
-  state.summary.advanceControlCursor(seq);
+/** False for an epoch that was signed for this room, and does not follow what the device knows. */
+async function takeGoverning(state: RoomState, entry: ControlEntry) {
+  const refusal = await takeControl(state, entry).catch((error: unknown) => {
+    passOver(error);
+    return error;
+  });
+  state.summary.advanceControlCursor(entry.seq);
+  return (
+    entry.record.type !== "epoch" ||
+    !isRefusal(refusal, "stale-epoch", "unaccounted")
+  );
 }
 
 /**
  * The one door for whatever the server sends. What does not verify is passed
- * over, and never holds up what follows it.
+ * over, and never holds up what follows it. False if the device is out of step.
  */
 export async function takeEntries(
   state: RoomState,
   entries: LogEntry[],
-): Promise<void> {
+): Promise<boolean> {
   const arrivals: UnderCheck[] = [];
+  let isInStep = true;
   await state.slices.each(entries, (entry) => {
-    const { seq } = entry;
+    const { seq, was, isKeyOnly } = entry;
     const record = tryRead(state, entry);
     if (!record) return;
     if (record.type === "envelope" && record.fields.class !== "setting") {
       // Signatures are checked off this thread while it reads and stores.
-      const verdict = holds(state, { seq, record });
+      const verdict = holds(state, { seq, was, record });
       verdict.catch(() => undefined);
-      arrivals.push({ seq, record, verdict });
+      arrivals.push({ seq, was, record, verdict });
     } else if (seq > state.summary.value.controlCursor)
-      return takeEnvelopes(state, arrivals.splice(0)).then(() =>
-        takeGoverning(state, seq, record),
-      );
+      return takeEnvelopes(state, arrivals.splice(0)).then(async () => {
+        const control = { seq, was, isKeyOnly, record };
+        if (!(await takeGoverning(state, control))) isInStep = false;
+      });
   });
   await takeEnvelopes(state, arrivals);
+  return isInStep;
 }

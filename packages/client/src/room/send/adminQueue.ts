@@ -3,21 +3,28 @@
 // A ping goes first, so that a stalled link is given nothing. Just before the
 // signed epoch leaves, the request is saved as unconfirmed, and only the log
 // settles it: either the epoch is there, or another has its number, which makes
-// it void for good. If neither is so, a plain key change is sent to take that
-// number. A request that turns out void with nobody waiting is kept as missed,
-// for the admin to be asked again.
+// it void for good. If neither is so, or if the server refused it, a plain key
+// change is sent to take that number. A request that turns out void with nobody
+// waiting is kept as missed, for the admin to be asked again.
 import { readRecord, recordHash, toHex } from "@alcove/protocol";
 import { ClientError, throwIfCancelled } from "../../errors";
 import { requireWritable } from "../store/state";
-import { isMet, obstacleTo, requestFor } from "./adminRequests";
-import { needsRotation, signEpoch } from "./epochs";
-import { sealingKey } from "./seal";
+import { isMet, maySign, obstacleTo, requestFor } from "./adminRequests";
+import {
+  hasSettingsToSettle,
+  mustRotate,
+  shouldRotate,
+  signEpoch,
+} from "./epochs";
+import { isUpToDate } from "./seal";
 import type { SocketSession } from "../../net/socketSession";
 import type { AdminRequest } from "../store/adminLog";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
 import type { AdminAction } from "./adminRequests";
-import type { Signed } from "@alcove/protocol";
+import type { Governance, Signed } from "@alcove/protocol";
+
+const SETTLE_SETTINGS_EVERY_MS = 10 * 60_000;
 
 /** A request whose caller is waiting. */
 class Attempt {
@@ -51,6 +58,9 @@ export interface EpochTurn {
 
 export class AdminQueue {
   private readonly attempts = new Map<string, Attempt>();
+  /** The epoch whose successor the server would not take. */
+  private declinedAt = "";
+  private settingsSettledAt = -Infinity;
 
   constructor(private readonly store: RoomStore) {}
 
@@ -117,7 +127,7 @@ export class AdminQueue {
       this.ready().length + unconfirmed.length > 0 ||
       rotation !== null ||
       missed.some((request) => isMet(state, request)) ||
-      (governance?.adminId === state.me.id && needsRotation(governance))
+      (!!governance && this.wantsRotation(state, governance))
     );
   }
 
@@ -131,15 +141,19 @@ export class AdminQueue {
     const earlier = rotation && readRecord(rotation);
     if (
       earlier?.type === "epoch" &&
+      earlier.version > 1 &&
       earlier.fields.previous === governance.hash
     )
       return { record: earlier };
     adminLog.setRotation(null);
-    if (governance.adminId !== me.id || !sealingKey(state)) return null;
+    if (governance.adminId !== me.id || !maySign(governance)) return null;
 
     const [attempt] = this.ready();
-    if (!attempt && unconfirmed.length === 0 && !needsRotation(governance))
-      return null;
+    const isOwed =
+      unconfirmed.length > 0 || this.wantsRotation(state, governance);
+    if (!attempt && !isOwed) return null;
+    if (hasSettingsToSettle(state, governance))
+      this.settingsSettledAt = ports.clock.elapsed();
     const record = await signEpoch(state, governance, attempt?.request);
     const hash = recordHash(ports.crypto, record);
     if (attempt)
@@ -150,17 +164,39 @@ export class AdminQueue {
 
   /** The epoch is not in the log. With `error`, it is not tried again. In a transaction. */
   withdraw(state: RoomState, { record, attempt }: EpochTurn, error?: Error) {
+    const { adminLog, ledger, ports } = state;
     if (attempt) {
+      const { number } = record.fields;
+      const hash = recordHash(ports.crypto, record);
+      if (attempt.stage === "sent")
+        adminLog.setRefused([...adminLog.value.refused, { number, hash }]);
       if (this.isAwaited(attempt.request.id) || attempt.stage !== "sent")
-        state.adminLog.forget(attempt.request.id);
-      else state.adminLog.markMissed(attempt.request);
+        adminLog.forget(attempt.request.id);
+      else adminLog.markMissed(attempt.request);
       attempt.stage = "ready";
       if (error) attempt.finish(error);
       return;
     }
-    state.adminLog.setRotation(null);
+    adminLog.setRotation(null);
+    if (!error) return;
     // A server that takes no key change must not hold up messages for ever.
-    if (error) this.settle(state, record.fields.number);
+    this.declinedAt = ledger.value.governance?.hash ?? "";
+    this.settle(state, record.fields.number);
+  }
+
+  private wantsRotation(state: RoomState, governance: Governance): boolean {
+    const { adminLog, me, ports } = state;
+    if (governance.adminId !== me.id || !maySign(governance)) return false;
+    if (!isUpToDate(state)) return false;
+    if (mustRotate(state, governance)) return true;
+    if (this.declinedAt === governance.hash) return false;
+    const sinceSettings = ports.clock.elapsed() - this.settingsSettledAt;
+    return (
+      adminLog.value.refused.some(({ number }) => number > governance.number) ||
+      shouldRotate(state, governance) ||
+      (sinceSettings > SETTLE_SETTINGS_EVERY_MS &&
+        hasSettingsToSettle(state, governance))
+    );
   }
 
   private ready(): Attempt[] {
@@ -173,14 +209,16 @@ export class AdminQueue {
     for (const { request, number, hash } of adminLog.value.unconfirmed) {
       if (number > decided) continue;
       const attempt = this.attempts.get(request.id);
-      const isDone =
-        ledger.epoch(number)?.hash === hash || isMet(state, request);
+      const isDone = ledger.isFolded(hash) || isMet(state, request);
       if (isDone || attempt) adminLog.forget(request.id);
       else adminLog.markMissed(request);
       attempt?.finish(
         isDone ? undefined : (obstacleTo(state, request) ?? attempt.failure),
       );
     }
+    const { refused } = adminLog.value;
+    const unnamed = refused.filter(({ hash }) => !ledger.isMerged(hash));
+    if (unnamed.length < refused.length) adminLog.setRefused(unnamed);
     for (const request of adminLog.value.missed)
       if (isMet(state, request)) adminLog.forget(request.id);
     for (const attempt of this.ready()) {

@@ -1,3 +1,4 @@
+import { areInvitesEnded, RECORD_VERSIONS } from "@alcove/protocol";
 import { ClientError } from "../../errors";
 import { partnerOf } from "../ingest/settings";
 import type { AdminRequest } from "../store/adminLog";
@@ -14,6 +15,10 @@ export function requireAdmin({ ledger, me }: RoomState): Governance {
   if (governance?.adminId !== me.id) throw new ClientError("not-admin");
   return governance;
 }
+
+/** An older release would drop from the next epoch what it doesn't understand. */
+export const maySign = ({ nextVersion }: Governance) =>
+  nextVersion <= RECORD_VERSIONS.epoch;
 
 export function requestFor(
   state: RoomState,
@@ -45,12 +50,14 @@ export function isMet(
   { ledger, me }: RoomState,
   request: AdminRequest,
 ): boolean {
-  const { governance, epochs } = ledger.value;
+  const { governance } = ledger.value;
   if (!governance) return false;
   const { invites, members, adminId } = governance;
   switch (request.type) {
     case "invite":
-      return adminId === me.id && invites.length > 0;
+      return (
+        adminId === me.id && invites.length > 0 && !areInvitesEnded(governance)
+      );
     case "revoke":
       return !invites.some(({ id }) => request.inviteIds.includes(id));
     case "remove":
@@ -58,7 +65,7 @@ export function isMet(
     case "hand-over":
       return adminId === request.memberId;
     case "wipe":
-      return (epochs[0]?.number ?? 0) > request.afterEpoch;
+      return (governance.wipe?.number ?? 0) > request.afterEpoch;
   }
 }
 
@@ -69,9 +76,11 @@ export function obstacleTo(
 ): Error | null {
   const { governance } = state.ledger.value;
   if (governance?.adminId !== state.me.id) return new ClientError("not-admin");
+  if (!maySign(governance)) return new ClientError("room-too-new");
   if (request.type === "invite" && partnerOf(state))
     return new ClientError("already-paired");
-  if (request.type === "hand-over" && !governance.members[request.memberId])
-    return new ClientError("member-gone");
-  return null;
+  if (request.type !== "hand-over") return null;
+  const heir = governance.members[request.memberId];
+  const isIn = heir && !state.ledger.value.debts.barred.includes(heir.stay);
+  return isIn ? null : new ClientError("member-gone");
 }

@@ -1,67 +1,113 @@
-import { LIMITS, nameAdmin, planInvite, writeEpoch } from "@alcove/protocol";
+import {
+  areInvitesEnded,
+  laterWipe,
+  LIMITS,
+  nameAdmin,
+  planInvite,
+  writeEpoch,
+} from "@alcove/protocol";
+import { lastSeen } from "../store/summary";
 import type { AdminRequest } from "../store/adminLog";
 import type { RoomState } from "../store/state";
-import type { Governance } from "@alcove/protocol";
+import type { Governance, Member } from "@alcove/protocol";
 
-/** The epoch after `now`. Without a request, it changes only the key. */
+/** A newcomer reads every join since the last epoch, at eight times a roster's cost. */
+const JOINS_PER_EPOCH = 32;
+
+/** Keeps the removals of every line of epochs, and the members that only another has. */
+function rosterAfter(
+  { ledger }: RoomState,
+  { members, kind, adminId }: Governance,
+  removedId: string | null,
+): Member[] {
+  const { barred, strays } = ledger.value.debts;
+  const isKept = ({ id, stay }: Member) =>
+    id === adminId || (id !== removedId && !barred.includes(stay));
+  const kept = Object.values(members).filter(isKept);
+  const places = (kind === "direct" ? 2 : LIMITS.members) - kept.length;
+  const added = Object.values(strays)
+    .map(({ listedBy: _listedBy, ...member }) => member)
+    .filter((member) => !members[member.id] && isKept(member));
+  return [...kept, ...added.slice(0, Math.max(0, places))];
+}
+
+/** The epoch after `now`. Without a request, it changes the key and settles what a restore left. */
 export async function signEpoch(
   state: RoomState,
   now: Governance,
   request?: AdminRequest,
 ) {
   const { crypto } = state.ports;
-  const { people, settings } = state.ledger.value;
+  const { people, settings, epochs, debts, inviteBirths } = state.ledger.value;
+  const { unconfirmed, refused } = state.adminLog.value;
   const { roomId, kind, foundingKey } = now;
-  const number = now.number + 1;
+  const anchor = state.backupEntry()?.anchor?.number ?? 0;
+  const number = epochs.reduce((a, it) => Math.max(a, it.number), anchor) + 1;
   const madeAt = state.serverNow();
+  const after = lastSeen(state.summary.value);
+  const members = Object.values(now.members);
   const removedId = request?.type === "remove" ? request.memberId : null;
-  const roster = Object.values(now.members).filter(
-    ({ id }) => id !== removedId,
-  );
+  const roster = rosterAfter(state, now, removedId);
   const heir =
     request?.type === "hand-over" ? now.members[request.memberId] : undefined;
 
   // Whoever is out may know a link, and only its maker can wrap for it.
-  const endsAll = now.rotationDue || removedId || heir;
+  const endsAll =
+    areInvitesEnded(now) ||
+    heir ||
+    members.some((member) => !roster.includes(member)) ||
+    (kind === "direct" && roster.length > 1);
   const revoked = request?.type === "revoke" ? request.inviteIds : [];
+  const invite = (made: { createdAt: number; after: number }, id?: string) =>
+    planInvite(crypto, state.master, roomId, made, id);
   const invites = (endsAll ? [] : now.invites)
     .filter(({ id }) => !revoked.includes(id))
-    .map(({ id, createdAt }) =>
-      planInvite(crypto, state.master, roomId, createdAt, id),
+    .map(({ id, createdAt, after }) =>
+      invite({ createdAt, after: after ?? (inviteBirths[id] ?? 1) - 1 }, id),
     );
   if (request?.type === "invite")
-    invites.push(planInvite(crypto, state.master, roomId, madeAt));
+    invites.push(invite({ createdAt: madeAt, after }));
 
+  const givenUp = [...unconfirmed, ...refused].flatMap(
+    ({ hash }) => hash || [],
+  );
   const nicknames = Object.fromEntries(
     roster.map(({ id }) => [id, people[id]?.nickname ?? ""]),
   );
+  const succession = heir
+    ? nameAdmin(roomId, now.succession, state.me, heir.signingKey, number + 1)
+    : now.succession;
   return writeEpoch(
     crypto,
     {
-      roomId,
-      number,
+      ...{ roomId, number, foundingKey, succession, kind, after, madeAt },
+      ...{ members, roster, invites },
       previous: now.hash,
-      foundingKey,
-      succession: heir
-        ? nameAdmin(
-            roomId,
-            now.succession,
-            state.me,
-            heir.signingKey,
-            number + 1,
-          )
-        : now.succession,
-      kind,
-      roster,
-      invites,
-      accounts: now.unsettled,
+      merges: [...now.forks, ...givenUp.slice(-LIMITS.forks)],
       details: { ...settings, nicknames },
-      wipe: request?.type === "wipe",
-      madeAt,
+      wipe:
+        request?.type === "wipe"
+          ? { number, through: after }
+          : laterWipe(now.wipe, debts.wipe),
     },
     state.me,
   );
 }
 
-export const needsRotation = ({ rotationDue, unsettled }: Governance) =>
-  rotationDue || unsettled.length > LIMITS.unsettledRecords / 2;
+/** Someone who is out may know the key. */
+export const mustRotate = ({ ledger }: RoomState, governance: Governance) =>
+  areInvitesEnded(governance) || ledger.value.debts.barred.length > 0;
+
+/** The room is safe without a new epoch, and better with one. */
+export const shouldRotate = ({ ledger }: RoomState, governance: Governance) =>
+  governance.isRestored ||
+  Object.keys(ledger.value.debts.strays).length > 0 ||
+  Object.keys(governance.joins).length >= JOINS_PER_EPOCH;
+
+/** Any member can bring this about, so it is heeded only now and then. */
+export const hasSettingsToSettle = (
+  { ledger }: RoomState,
+  { settings }: Governance,
+) =>
+  ledger.value.debts.hasLateSetting ||
+  Object.values(settings).some((count) => count >= LIMITS.settingsPerEpoch);

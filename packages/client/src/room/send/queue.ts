@@ -2,7 +2,7 @@
 // so that no message reaches someone who has left, then the outbox in order,
 // then the read receipt. A body is sealed only when its turn comes, so it goes
 // under the newest key, and keeps its id however often it is sent.
-import { hasFile, isRefusal } from "@alcove/protocol";
+import { hasFile, isRefusal, isWipe } from "@alcove/protocol";
 import { failureOf } from "../../net/rest";
 import { Alarm, coalesce, retryDelay, waitAsked } from "../../scheduling";
 import { sealNext, sealNow } from "./seal";
@@ -29,6 +29,7 @@ interface Session {
   sendOwn(record: Signed<"envelope">): Promise<{ seq: number }>;
   /** Applies what has arrived, and `then`, in one transaction. */
   drain(then: (state: RoomState) => Promise<void> | void): Promise<void>;
+  reachHead(): Promise<void>;
   fail(error: unknown): unknown;
 }
 
@@ -97,10 +98,14 @@ export class SendQueue {
     }
     if (attempt) attempt.stage = "sent";
     const outcome = await this.transmit(() => this.deliverEpoch(state, turn));
+    if (isRefusal(outcome, "unaccounted")) await session.reachHead();
     if (outcome === "acked") this.ackedEpoch = record.fields.number;
     else if (outcome !== "unanswered")
       await session.drain(() => {
-        const hasNews = state.ledger.value.governance !== governance;
+        const hasNews =
+          state.ledger.value.governance !== governance ||
+          (outcome.code === "unaccounted" &&
+            state.summary.value.cursor > (record.fields.after ?? 0));
         const isFinal = !hasNews && !this.mayRetry(outcome, "stale-epoch");
         admin.withdraw(state, turn, isFinal ? outcome : undefined);
         if (isFinal) this.pause();
@@ -112,7 +117,7 @@ export class SendQueue {
     { id, me, rest }: RoomState,
     { record: { bytes, fields }, attempt }: EpochTurn,
   ): Promise<"acked" | "unanswered"> {
-    if (!attempt || !fields.wipe) {
+    if (!attempt || !isWipe(fields)) {
       await this.session.socket.askOnce({ type: "send", record: bytes });
       return "acked";
     }
@@ -173,17 +178,14 @@ export class SendQueue {
     }
     const { readUpTo } = receipt;
     const salt = ports.crypto.random(16);
-    const record = sealNow(state, { type: "receipt", readUpTo }, salt);
+    const { cursor } = summary.saved;
+    const record = sealNow(state, { type: "receipt", readUpTo, cursor }, salt);
     if (!record) return false;
     this.receiptDueAt = ports.clock.elapsed() + ports.pace.receiptBatchMs;
     if (isRefusal(await this.send(record.bytes))) return true;
-    await this.store.transact(
-      () => {
-        if (summary.value.receipt?.readUpTo.seq === readUpTo.seq)
-          summary.setReceipt(readUpTo, false);
-      },
-      { notify: false },
-    );
+    await this.store.transact(() => summary.noteReceiptSent(readUpTo, cursor), {
+      notify: false,
+    });
     return true;
   }
 

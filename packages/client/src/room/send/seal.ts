@@ -1,14 +1,36 @@
-import { isRelation, RETENTION_MS, sealEnvelope } from "@alcove/protocol";
+import {
+  isMessage,
+  isRelation,
+  RETENTION_MS,
+  sealEnvelope,
+} from "@alcove/protocol";
+import { fitsAnchor } from "../ingest/control";
 import { isInLog } from "../store/model";
 import type { RoomState } from "../store/state";
 import type { Body, Bytes, Signed } from "@alcove/protocol";
 
-/** Null while this device lacks the newest epoch that it knows of, or its key. */
-export function sealingKey({ ledger, backupEntry }: RoomState) {
-  const key = ledger.currentKey;
-  const anchor = backupEntry()?.anchor?.number ?? 0;
-  return key && key.number >= anchor ? key : null;
+/** Whether this device has the newest epoch that its identity knows of. */
+export function isUpToDate(state: RoomState): boolean {
+  const { governance } = state.ledger.value;
+  const anchor = state.backupEntry()?.anchor;
+  if (!governance || !anchor) return !!governance;
+  return (
+    fitsAnchor(state, governance) &&
+    (governance.number > anchor.number || state.ledger.isFolded(anchor.hash))
+  );
 }
+
+/** Null while the room's key is missing, outdated, or known to someone who was put out. */
+export function sealingKey(state: RoomState) {
+  const { currentKey, value } = state.ledger;
+  return isUpToDate(state) && !hasBarredMember(value) ? currentKey : null;
+}
+
+const hasBarredMember = ({ governance, debts }: RoomState["ledger"]["value"]) =>
+  debts.barred.length > 0 &&
+  Object.values(governance?.members ?? {}).some(({ stay }) =>
+    debts.barred.includes(stay),
+  );
 
 export function sealNow(
   state: RoomState,
@@ -53,8 +75,10 @@ export async function sealNext(
     }
     expiresAt = target.expiresAt;
   }
+  const previous = state.summary.value.lastSent ?? undefined;
   // By now its blob is uploaded, and what it refers to is in the log.
-  const record = sealNow(state, body as Body, salt, expiresAt);
+  const written = (isMessage(body) ? { ...body, previous } : body) as Body;
+  const record = sealNow(state, written, salt, expiresAt);
   const isRepeat = entry.stage === "transmitted";
   if (record) outbox.markTransmitted(id);
   return record && { record, isRepeat };

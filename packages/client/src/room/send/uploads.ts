@@ -1,12 +1,13 @@
-import { field, toHex } from "@alcove/protocol";
+import { field, isRefusal, toHex } from "@alcove/protocol";
 import { z } from "zod";
 import { ClientError, errorCode } from "../../errors";
 import { failureOf, readJson } from "../../net/rest";
 import { pause, retryDelay, waitAsked } from "../../scheduling";
 import { attachmentIn, fileNameOf } from "../store/fileNames";
+import type { SocketSession } from "../../net/socketSession";
 import type { Watcher } from "../files/cipher";
 import type { Transfers } from "../files/transfers";
-import type { LocalAttachment } from "../store/model";
+import type { LocalAttachment, StoredMessage } from "../store/model";
 import type { OutboxEntry } from "../store/outbox";
 import type { RoomStore } from "../store/roomStore";
 
@@ -39,6 +40,24 @@ export class Uploads {
       .finally(() => store.notify());
   }
 
+  /** Uploads again, if this device holds it, the file of a message that was given back. */
+  async restore({ id, body }: StoredMessage, { ended }: SocketSession) {
+    const { store, transfers } = this;
+    const attachment = attachmentIn(body);
+    const name = attachment && fileNameOf(attachment);
+    const held =
+      name && (await store.context.ports.files.open(transfers.place(name)));
+    if (!attachment || !held) return;
+    held.close();
+    const controller = new AbortController();
+    void ended.then(() => controller.abort());
+    const watcher = { signal: controller.signal, onProgress() {} };
+    await this.post(attachment, watcher, id).catch((error: unknown) => {
+      // Its message is gone, or the copy here is damaged.
+      if (!isRefusal(error, "unknown-blob", "malformed")) throw error;
+    });
+  }
+
   private async upload(
     id: string,
     attachment: LocalAttachment,
@@ -64,10 +83,15 @@ export class Uploads {
     }
   }
 
-  private async post(attachment: LocalAttachment, watcher: Watcher) {
+  private async post(
+    attachment: LocalAttachment,
+    watcher: Watcher,
+    envelopeId?: string,
+  ) {
     const { id, ports } = this.store.context;
     const { cipherHash: bodyHash, size } = attachment;
-    const path = `/blobs?room=${id}&sha256=${toHex(bodyHash)}`;
+    const claim = envelopeId ? `&envelope=${envelopeId}` : "";
+    const path = `/blobs?room=${id}&sha256=${toHex(bodyHash)}${claim}`;
     const transfer = await this.transfers.prepare(
       { method: "POST", path, bodyHash, size },
       watcher,

@@ -31,6 +31,10 @@ const schema = z
       .default([]),
     /** These turned out not to have, when nobody was waiting to be told. */
     missed: z.array(request).default([]),
+    /** Epochs that the server refused, and could still hand to someone. */
+    refused: z
+      .array(z.object({ number: z.number(), hash: z.string() }))
+      .default([]),
     /** A plain key change, which is sent again as it is until it is answered. */
     rotation: z.custom<Bytes>().nullable().default(null),
   })
@@ -81,12 +85,16 @@ export class AdminLog {
   }
 
   forget(id: string): void {
-    const { unconfirmed, missed, rotation } = this.value;
+    const { unconfirmed, missed } = this.value;
     this.stored.set({
+      ...this.value,
       unconfirmed: unconfirmed.filter(({ request }) => request.id !== id),
       missed: missed.filter((request) => request.id !== id),
-      rotation,
     });
+  }
+
+  setRefused(refused: Fields["refused"]): void {
+    this.stored.set({ ...this.value, refused });
   }
 
   setRotation(rotation: Bytes | null): void {

@@ -4,6 +4,7 @@ import { SeenIds } from "./seen";
 import type { SealedStore } from "../../store/sealedStore";
 import type {
   EntryWithReactions,
+  KeptEnvelope,
   Page,
   Reaction,
   StoredEntry,
@@ -21,8 +22,10 @@ const follows = (a: MessageRef, b: MessageRef) =>
 const directoryFormat = {
   schema: z
     .object({
-      /** The pages that hold entries, ascending. */
+      /** The pages that hold entries or envelopes, ascending. */
       pages: z.custom<number[]>().default(() => []),
+      /** Those that hold envelopes of an unknown type. */
+      unknown: z.custom<number[]>().default(() => []),
       /** The earliest deadline of each page that has one. */
       deadlines: z.custom<Record<number, number>>().default(() => ({})),
     })
@@ -38,6 +41,15 @@ function firstIndexFrom(sorted: number[], value: number): number {
     else high = middle;
   }
   return low;
+}
+
+const isEmpty = (page: Page) =>
+  page.entries.length + page.envelopes.length === 0;
+
+/** Each returns what to change in an item, if anything. */
+interface Revision {
+  message?(message: StoredMessage): Partial<StoredMessage> | undefined;
+  envelope?(kept: KeptEnvelope): Partial<KeptEnvelope> | undefined;
 }
 
 const earliest = (deadlines: (number | null)[]) =>
@@ -70,6 +82,11 @@ export class History {
     };
   }
 
+  async has({ seq, id }: MessageRef): Promise<boolean> {
+    const { entries } = (await this.page(pageOf(seq))).value;
+    return entries.some((entry) => entry.seq === seq && entry.id === id);
+  }
+
   async findNewest(
     isWanted: (entry: StoredEntry) => boolean,
   ): Promise<MessageRef | null> {
@@ -94,21 +111,66 @@ export class History {
     const next = entries[at];
     const earlier = next && !follows(next, entry) ? next : undefined;
     if (earlier && isDeleted(earlier)) return earlier;
-    const { reactions } = stored.edit();
+    const page = stored.edit();
+    if (isEmpty(page)) await this.list(number);
     entries.splice(at, earlier ? 1 : 0, entry);
-    if (entries.length === 1 && !earlier) {
-      const { pages } = (await this.directory()).edit();
-      pages.splice(firstIndexFrom(pages, number), 0, number);
-    }
     if (entry.kind !== "message") return earlier;
     if (earlier?.kind === "message") entry.deadline = earlier.deadline;
     if (entry.body.type === "deleted") {
-      delete reactions[keyOf(entry)];
-      this.hasErased ||= !!earlier;
+      const { length } = page.envelopes;
+      delete page.reactions[keyOf(entry)];
+      page.envelopes = page.envelopes.filter(({ id }) => id !== entry.id);
+      this.hasErased ||= !!earlier || page.envelopes.length < length;
     }
     if (entry.deadline !== null)
       await this.noteDeadline(number, entry.deadline);
     return earlier;
+  }
+
+  async remove(ref: MessageRef): Promise<void> {
+    const page = (await this.page(pageOf(ref.seq))).edit();
+    page.entries = page.entries.filter((entry) => keyOf(entry) !== keyOf(ref));
+    await this.unlistIfEmpty(pageOf(ref.seq));
+  }
+
+  async keepEnvelope(kept: KeptEnvelope): Promise<void> {
+    const number = pageOf(kept.seq);
+    const page = (await this.page(number)).edit();
+    if (isEmpty(page)) await this.list(number);
+    page.envelopes.push(kept);
+    if (kept.deadline !== null) await this.noteDeadline(number, kept.deadline);
+    const directory = await this.directory();
+    if (kept.isUnknown && !directory.value.unknown.includes(number))
+      directory.edit().unknown.push(number);
+  }
+
+  /** Takes out the envelopes of an unknown type, oldest first. */
+  async takeUnknown(): Promise<KeptEnvelope[]> {
+    const taken: KeptEnvelope[] = [];
+    for (const number of (await this.directory()).edit().unknown.splice(0)) {
+      const page = (await this.page(number)).edit();
+      taken.push(...page.envelopes.filter(({ isUnknown }) => isUnknown));
+      page.envelopes = page.envelopes.filter(({ isUnknown }) => !isUnknown);
+      await this.unlistIfEmpty(number);
+    }
+    return taken.sort((a, b) => a.seq - b.seq);
+  }
+
+  /** Visits the messages and kept envelopes with `low <= seq <= high`. */
+  async revise(low: number, high: number, revision: Revision): Promise<void> {
+    for (const number of await this.pagesBetween(low, high)) {
+      const stored = await this.page(number);
+      const { entries, envelopes } = stored.value;
+      for (const item of [...entries, ...envelopes]) {
+        if (item.seq < low || item.seq > high) continue;
+        const change = !("kind" in item)
+          ? revision.envelope?.(item)
+          : item.kind === "message" && revision.message?.(item);
+        if (!change) continue;
+        stored.edit();
+        Object.assign(item, change);
+      }
+    }
   }
 
   /** `deadline` is for the first reaction to a message that is not here. */
@@ -150,23 +212,18 @@ export class History {
 
   /** Erases what is past its deadline, and returns the messages among it. */
   async expire(now: number): Promise<StoredMessage[]> {
-    const directory = (await this.directory()).edit();
-    const expired: StoredMessage[] = [];
-    for (const [name, due] of Object.entries(directory.deadlines)) {
-      if (due > now) continue;
-      const number = Number(name);
-      const stored = await this.page(number);
-      const page = stored.edit();
-      const next = dropExpired(page, now, expired);
-      if (next === null) delete directory.deadlines[number];
-      else directory.deadlines[number] = next;
-      if (page.entries.length > 0) continue;
-      const at = firstIndexFrom(directory.pages, number);
-      if (directory.pages[at] === number) directory.pages.splice(at, 1);
-      if (Object.keys(page.reactions).length === 0) stored.remove();
-    }
-    this.hasErased = true;
-    return expired;
+    const { deadlines } = (await this.directory()).value;
+    const due = Object.keys(deadlines).map(Number);
+    return this.erase(
+      due.filter((number) => (deadlines[number] ?? Infinity) <= now),
+      ({ deadline }) => (deadline ?? Infinity) <= now,
+    );
+  }
+
+  /** Erases all up to a place, and returns the messages among it. */
+  async eraseThrough(place: number): Promise<StoredMessage[]> {
+    const pages = await this.pagesBetween(0, place);
+    return this.erase(pages, ({ seq }) => seq <= place);
   }
 
   /** The signed records that govern the room, in the order they were taken. */
@@ -176,6 +233,41 @@ export class History {
 
   async keepControlRecord(index: number, entry: LogEntry): Promise<void> {
     (await this.control(index)).set(entry);
+  }
+
+  private async erase(numbers: number[], isErased: (item: Dated) => boolean) {
+    const erased: StoredMessage[] = [];
+    for (const number of numbers) {
+      const next = dropFrom((await this.page(number)).edit(), isErased, erased);
+      const { deadlines } = (await this.directory()).edit();
+      if (next === null) delete deadlines[number];
+      else deadlines[number] = next;
+      await this.unlistIfEmpty(number);
+      this.hasErased = true;
+    }
+    return erased;
+  }
+
+  private async pagesBetween(low: number, high: number): Promise<number[]> {
+    const { pages } = (await this.directory()).value;
+    return pages.slice(
+      firstIndexFrom(pages, pageOf(low)),
+      firstIndexFrom(pages, pageOf(high) + 1),
+    );
+  }
+
+  private async list(number: number): Promise<void> {
+    const { pages } = (await this.directory()).edit();
+    pages.splice(firstIndexFrom(pages, number), 0, number);
+  }
+
+  private async unlistIfEmpty(number: number): Promise<void> {
+    const stored = await this.page(number);
+    if (!isEmpty(stored.value)) return;
+    const { pages } = (await this.directory()).edit();
+    const at = firstIndexFrom(pages, number);
+    if (pages[at] === number) pages.splice(at, 1);
+    if (Object.keys(stored.value.reactions).length === 0) stored.remove();
   }
 
   private async noteDeadline(page: number, deadline: number) {
@@ -210,21 +302,30 @@ const withoutPiles = (entries: StoredEntry[]) =>
     return !(before?.seq === entry.seq && [before, entry].every(isDeleted));
   });
 
+interface Dated {
+  seq: number;
+  deadline?: number | null;
+}
+
 /** Returns the earliest deadline that is left on the page. */
-function dropExpired(page: Page, now: number, expired: StoredMessage[]) {
+function dropFrom(
+  page: Page,
+  isErased: (item: Dated) => boolean,
+  erased: StoredMessage[],
+) {
   const left: (number | null)[] = [];
+  const stays = (item: Dated) =>
+    !isErased(item) && left.push(item.deadline ?? null) > 0;
+  page.envelopes = page.envelopes.filter(stays);
   page.entries = page.entries.filter((entry) => {
-    if (entry.kind !== "message") return true;
-    if ((entry.deadline ?? Infinity) > now) return left.push(entry.deadline);
+    if (stays(entry)) return true;
     delete page.reactions[keyOf(entry)];
-    expired.push(entry);
+    if (entry.kind === "message") erased.push(entry);
     return false;
   });
   const present = new Set(page.entries.map(keyOf));
-  for (const [target, { deadline }] of Object.entries(page.reactions)) {
-    if (present.has(target)) continue;
-    if ((deadline ?? Infinity) > now) left.push(deadline);
-    else delete page.reactions[target];
-  }
+  for (const [target, { deadline }] of Object.entries(page.reactions))
+    if (!present.has(target) && !stays({ seq: parseInt(target), deadline }))
+      delete page.reactions[target];
   return earliest(left);
 }

@@ -1,79 +1,53 @@
-import { outranks, withUnsettled } from "@alcove/protocol";
-import { z } from "zod";
+import { laterWipe, outranks, placeIn } from "@alcove/protocol";
+import { ledgerFormat } from "./ledgerFormat";
 import { displayNames } from "./names";
 import type { SealedStore } from "../../store/sealedStore";
 import type { StoredValue } from "../../store/storedValue";
+import type { KnownEpoch, LedgerFields, Stay, Stray } from "./ledgerFormat";
 import type { Rank } from "./model";
 import type { Names } from "./names";
 import type {
-  Details,
-  Envelope,
   EpochKey,
   Governance,
   InviteSecret,
+  Logged,
   Member,
-  RoomKey,
   SettingBody,
   SigningKey,
+  Wipe,
 } from "@alcove/protocol";
 
-interface Stay {
-  id: string;
-  from: number;
-  /** Null while it lasts. */
-  until: number | null;
-  /** Where the history that this member can read begins. */
-  readsFrom: number;
+const blank = () => ledgerFormat.schema.parse(undefined);
+
+const keyOf = (epoch: KnownEpoch | undefined): EpochKey | null =>
+  epoch?.key
+    ? { number: epoch.number, hash: epoch.hash, key: epoch.key }
+    : null;
+
+const spans = (from: number | null, until: number | null, seq: number) =>
+  from !== null && from <= seq && seq < (until ?? Infinity);
+
+/** Each envelope looks its epoch up, however many there are. */
+function indexEpochs(epochs: KnownEpoch[]) {
+  const byNumber = new Map<number, KnownEpoch[]>();
+  let first: KnownEpoch | undefined;
+  for (const epoch of epochs) {
+    byNumber.set(epoch.number, [...(byNumber.get(epoch.number) ?? []), epoch]);
+    if (epoch.key && epoch.place < (first?.place ?? Infinity)) first = epoch;
+  }
+  return { epochs, byNumber, first };
 }
-
-interface Person {
-  signingKey: SigningKey;
-  nickname: string;
-  stays: Stay[];
-}
-
-interface KnownEpoch extends Omit<EpochKey, "key"> {
-  key: RoomKey | null;
-  seq: number;
-  madeAt: number;
-  isWipe: boolean;
-  /** Where a server that had lost this epoch logged it again. */
-  reloggedAt: number;
-}
-
-const byId = <T>() => z.custom<Record<string, T>>().default(() => ({}));
-
-// What grows with the roster is not checked member by member: it was verified, then sealed.
-const schema = z
-  .object({
-    governance: z.custom<Governance>().nullable().default(null),
-    /** Consecutive, from the founding or the last wipe. */
-    epochs: z.array(z.custom<KnownEpoch>()).default([]),
-    people: byId<Person>(),
-    settings: z
-      .custom<Omit<Details, "nicknames">>()
-      .default(() => ({ name: "", retention: "off" as const, ice: [] })),
-    /** Of the settings changed in this epoch. */
-    ranks: byId<Rank>(),
-    /** The `seq` at which each live invite was made. */
-    inviteBirths: byId<number>(),
-    /** Of the invites that this identity came in by. */
-    secrets: z.array(z.custom<InviteSecret>()).default([]),
-    controlCount: z.number().default(0),
-  })
-  .prefault({});
-
-type Fields = z.infer<typeof schema>;
 
 /** What the room's signed records add up to, as this device has verified them. */
 export class Ledger {
   private named: { revision: number; names: Names } | undefined;
+  private indexed = indexEpochs([]);
 
   static async open(roomId: string, store: SealedStore) {
-    return new Ledger(await store.load(`${roomId}/ledger`, { schema }));
+    return new Ledger(await store.load(`${roomId}/ledger`, ledgerFormat));
   }
 
-  private constructor(private readonly stored: StoredValue<Fields>) {}
+  private constructor(private readonly stored: StoredValue<LedgerFields>) {}
 
   get value() {
     return this.stored.value;
@@ -90,46 +64,95 @@ export class Ledger {
     return this.named.names;
   }
 
-  /** Where this identity's history begins. */
+  /** The first epoch whose key this identity has. */
   get firstReadableEpoch(): Readonly<KnownEpoch> | undefined {
-    return this.value.epochs.find((epoch) => epoch.key);
+    return this.index.first;
+  }
+
+  /** This identity's history lies after this place. */
+  get start(): number {
+    const place = this.firstReadableEpoch?.place ?? Infinity;
+    return Math.max(place, this.value.wipedThrough);
   }
 
   get currentKey(): EpochKey | null {
-    return this.keyOf(this.value.epochs.at(-1)?.number ?? 0);
+    const { number = 0, hash } = this.value.governance ?? {};
+    return keyOf(this.numbered(number).find((it) => it.hash === hash));
   }
 
-  epoch(number: number): Readonly<KnownEpoch> | undefined {
-    const { epochs } = this.value;
-    return epochs[number - (epochs[0]?.number ?? 0)];
+  /** More than one after a fork. */
+  keysNumbered(number: number): EpochKey[] {
+    return this.numbered(number).flatMap((epoch) => keyOf(epoch) ?? []);
   }
 
-  keyOf(number: number): EpochKey | null {
-    const epoch = this.epoch(number);
-    return epoch?.key ? { number, hash: epoch.hash, key: epoch.key } : null;
+  epoch(hash: string): Readonly<KnownEpoch> | undefined {
+    return this.value.epochs.findLast((it) => it.hash === hash);
   }
 
-  /** The sender's key, if both sender and epoch were in force at `seq`. */
-  senderInForce(envelope: Envelope, seq: number): SigningKey | null {
-    const epoch = this.epoch(envelope.epoch);
-    const next = this.epoch(envelope.epoch + 1);
-    const sender = this.value.people[envelope.senderMemberId];
-    if (!epoch || !sender || seq < epoch.seq || (envelope.after ?? 0) >= seq)
-      return null;
-    const stay = sender.stays.find(
-      ({ from, until }) => from <= seq && seq < (until ?? Infinity),
+  keyOf(hash: string): EpochKey | null {
+    return keyOf(this.epoch(hash));
+  }
+
+  /** Whether the room's governance has taken the epoch in, as its own or as a fork. */
+  isFolded(hash: string): boolean {
+    const epoch = this.epoch(hash);
+    return !!epoch && epoch.seq !== null && !epoch.isKeyOnly;
+  }
+
+  isMerged(hash: string): boolean {
+    return this.value.epochs.some(({ merges }) => merges.includes(hash));
+  }
+
+  epochAt(seq: number): Readonly<KnownEpoch> | undefined {
+    return this.value.epochs.findLast((it) => spans(it.seq, it.until, seq));
+  }
+
+  wasInForce(number: number, seq: number): boolean {
+    return this.numbered(number).some((it) => spans(it.seq, it.until, seq));
+  }
+
+  /** Their key, if they were in the room at `seq`. */
+  memberAt(memberId: string, seq: number): SigningKey | null {
+    const person = this.value.people[memberId];
+    return person?.stays.some(({ from, until }) => spans(from, until, seq))
+      ? person.signingKey
+      : null;
+  }
+
+  stayOf({ id, stay }: Member): Readonly<Stay> | undefined {
+    return this.value.people[id]?.stays.findLast((it) => it.id === stay);
+  }
+
+  /** Whether this device has seen the stay end, by a leave or an epoch. */
+  hasEnded({ id, stay }: Member): boolean {
+    return !!this.value.people[id]?.stays.some(
+      (it) => it.id === stay && it.until !== null && !it.isSuspended,
     );
-    // A restored server ran on an old epoch until a member repaired it. That
-    // grace is for present members only, so nobody who is out can use it.
-    const ends = !next
-      ? Infinity
-      : Math.max(next.seq, stay?.until === null ? next.reloggedAt : 0);
-    return stay && seq < ends ? sender.signingKey : null;
   }
 
-  /** Forgets all but `kept`, to fold the records again or after a wipe. */
-  reset(kept: Partial<Pick<Fields, "secrets" | "controlCount">>): void {
-    this.stored.set(schema.parse(kept));
+  /** Forgets what the records said, to fold `controlCount` of them again. Keys and names stay. */
+  rewind(controlCount: number): void {
+    const { epochs, people, settings, secrets, wipedThrough } =
+      this.stored.edit();
+    for (const person of Object.values(people)) person.stays = [];
+    this.stored.set({
+      ...blank(),
+      ...{ people, settings, secrets, wipedThrough, controlCount },
+      epochs: epochs.map((epoch) => ({ ...epoch, seq: null, until: null })),
+    });
+  }
+
+  /** For a wipe that leaves nothing: only the present members are remembered. */
+  forgetPast(): void {
+    const fields = this.stored.edit();
+    const { members = {} } = fields.governance ?? {};
+    const present = Object.entries(fields.people).filter(([id]) => members[id]);
+    for (const [, person] of present) person.stays = person.stays.slice(-1);
+    Object.assign(fields, {
+      people: Object.fromEntries(present),
+      epochs: [],
+      controlCount: 0,
+    });
   }
 
   remove(): void {
@@ -141,69 +164,124 @@ export class Ledger {
     return this.stored.edit().controlCount++;
   }
 
+  addSecret(secret: InviteSecret): void {
+    this.stored.edit().secrets.push(secret);
+  }
+
+  markWiped(through: number): void {
+    this.stored.edit().wipedThrough = through;
+  }
+
   setGovernance(governance: Governance): void {
     this.stored.edit().governance = governance;
   }
 
-  /** `details` is null for an epoch that this identity cannot open. */
-  beginEpoch(
-    governance: Governance,
-    epoch: Pick<KnownEpoch, "key" | "seq" | "madeAt" | "isWipe">,
-    details: Details | null,
-  ): void {
+  /** Notes an epoch that the log has, and its key. */
+  addEpoch(epoch: KnownEpoch): void {
     const fields = this.stored.edit();
-    const { number, hash, invites, members } = governance;
-    const { nicknames = {}, ...settings } = details ?? {};
-    fields.governance = governance;
-    fields.epochs.push({ number, hash, ...epoch, reloggedAt: 0 });
-    fields.ranks = {};
-    fields.inviteBirths = Object.fromEntries(
-      invites.map(({ id }) => [id, fields.inviteBirths[id] ?? epoch.seq]),
-    );
-    Object.assign(fields.settings, settings);
-    for (const member of Object.values(members))
-      this.beginStay(member, epoch.seq, nicknames[member.id]);
+    const others = fields.epochs.filter(({ hash }) => hash !== epoch.hash);
+    fields.epochs = [...others, epoch];
   }
 
-  markRelogged(number: number, seq: number): void {
-    const epoch = this.stored.edit().epochs.find((it) => it.number === number);
-    if (epoch) epoch.reloggedAt = seq;
+  /** The epoch that was added last is in force from `at` on. */
+  beginEpoch(governance: Governance, at: Logged): void {
+    const fields = this.stored.edit();
+    const { epochs, inviteBirths } = fields;
+    for (const epoch of epochs)
+      if (epoch.seq !== null && epoch.hash !== governance.hash)
+        epoch.until ??= at.seq;
+    const birthAfter = (after: number) =>
+      epochs.reduce(
+        (first, { place }) => (place > after ? Math.min(first, place) : first),
+        placeIn(at),
+      );
+    fields.inviteBirths = Object.fromEntries(
+      governance.invites.map(({ id, after }) => [
+        id,
+        after === null ? (inviteBirths[id] ?? placeIn(at)) : birthAfter(after),
+      ]),
+    );
+    if (!fields.governance) fields.rankedFrom = governance.number;
+    if (at.was === undefined && governance.forks.length === 0) {
+      const stays = Object.values(governance.members).map(({ stay }) => stay);
+      // An admin who merged nothing has not heard why these are out.
+      const barred = epochs.at(-1)?.merges.length
+        ? []
+        : fields.debts.barred.filter((stay) => stays.includes(stay));
+      fields.debts = { ...blank().debts, barred };
+    }
+    fields.governance = governance;
   }
 
   beginStay(
     { id, signingKey, stay }: Member,
-    seq: number,
-    nickname: string | undefined,
-    readsFrom = seq,
+    start: Pick<Stay, "from" | "readsFrom" | "inviteId">,
   ): void {
-    const { people } = this.stored.edit();
+    const { people, debts } = this.stored.edit();
     const person = (people[id] ??= { signingKey, nickname: "", stays: [] });
-    person.nickname = nickname ?? person.nickname;
-    const last = person.stays.at(-1);
-    if (last?.id === stay && last.until === null) return;
-    this.endStay(id, seq);
-    person.stays.push({ id: stay, from: seq, until: null, readsFrom });
+    person.stays.push({ id: stay, until: null, ...start });
+    delete debts.strays[id];
   }
 
-  endStay(memberId: string, seq: number): void {
+  endStay(memberId: string, seq: number, isSuspended = false): void {
     const stay = this.stored.edit().people[memberId]?.stays.at(-1);
-    if (stay) stay.until ??= seq;
+    if (stay?.until === null)
+      Object.assign(stay, { until: seq }, isSuspended && { isSuspended });
   }
 
-  /** The admin's next epoch must account for the record with this hash. */
-  addUnsettled(hash: string): void {
-    const { governance } = this.value;
-    if (governance) this.setGovernance(withUnsettled(governance, hash));
+  setNickname(memberId: string, nickname: string): void {
+    const person = this.stored.edit().people[memberId];
+    if (person) person.nickname = nickname;
   }
 
-  /** False if a later word on the same subject holds. */
-  applySetting(memberId: string, body: SettingBody, rank: Rank): boolean {
-    const { ranks, people, settings } = this.stored.edit();
+  /** False if a later word on the same subject holds. Without a rank, it is only where things stand. */
+  applySetting(memberId: string, body: SettingBody, rank?: Rank): boolean {
+    const { ranks, settings } = this.stored.edit();
     const topic = body.type === "nickname" ? memberId : body.type;
-    if (!outranks(rank, ranks[topic] ?? [0, 0, 0])) return false;
-    ranks[topic] = rank;
-    const subject = body.type === "nickname" ? people[memberId] : settings;
-    Object.assign(subject ?? {}, { [body.type]: body.value });
+    if (rank && !outranks(rank, ranks[topic] ?? [0, 0, 0])) return false;
+    if (rank) ranks[topic] = rank;
+    if (body.type === "nickname") this.setNickname(memberId, body.value);
+    else Object.assign(settings, { [body.type]: body.value });
     return true;
+  }
+
+  bar({ stay }: Member): void {
+    const { barred } = this.stored.edit().debts;
+    if (!barred.includes(stay)) barred.push(stay);
+  }
+
+  addStray(stray: Stray): void {
+    const { people, debts } = this.stored.edit();
+    people[stray.id] ??= {
+      signingKey: stray.signingKey,
+      nickname: "",
+      stays: [],
+    };
+    debts.strays[stray.id] = stray;
+  }
+
+  dropStrays(isDropped: (stray: Stray) => boolean): void {
+    const { strays } = this.stored.edit().debts;
+    for (const stray of Object.values(strays))
+      if (isDropped(stray)) delete strays[stray.id];
+  }
+
+  oweWipe(wipe: Wipe): void {
+    const { debts } = this.stored.edit();
+    debts.wipe = laterWipe(debts.wipe, wipe);
+  }
+
+  noteLateSetting(): void {
+    this.stored.edit().debts.hasLateSetting = true;
+  }
+
+  private numbered(number: number): KnownEpoch[] {
+    return this.index.byNumber.get(number) ?? [];
+  }
+
+  private get index() {
+    const { epochs } = this.value;
+    if (this.indexed.epochs !== epochs) this.indexed = indexEpochs(epochs);
+    return this.indexed;
   }
 }

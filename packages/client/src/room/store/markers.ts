@@ -5,6 +5,8 @@ import type { StoredValue } from "../../store/storedValue";
 interface ReadMarker {
   seq: number;
   at: number;
+  /** How much of the log they had, if more than up to `seq`. */
+  cursor?: number;
 }
 
 const schema = z.custom<Record<string, ReadMarker>>().default(() => ({}));
@@ -24,10 +26,19 @@ export class Markers {
   }
 
   /** Of two receipts for one place, the earlier tells when it was read. */
-  advance(memberId: string, { seq, at }: ReadMarker): void {
+  advance(memberId: string, marker: ReadMarker): void {
+    const { seq, at, cursor = 0 } = marker;
     const known = this.value[memberId];
-    if (!known || seq > known.seq || (seq === known.seq && at < known.at))
-      this.stored.edit()[memberId] = { seq, at };
+    if (!known || seq > known.seq) this.stored.edit()[memberId] = marker;
+    else if (
+      seq === known.seq &&
+      (at < known.at || cursor > (known.cursor ?? 0))
+    )
+      this.stored.edit()[memberId] = {
+        seq,
+        at: Math.min(at, known.at),
+        cursor: Math.max(cursor, known.cursor ?? 0),
+      };
   }
 
   clear(): void {

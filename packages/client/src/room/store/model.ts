@@ -4,6 +4,7 @@ import type {
   ContentBody,
   MessageRef,
   OfKind,
+  Previous,
   SettingBody,
 } from "@alcove/protocol";
 
@@ -36,6 +37,7 @@ export interface StoredMessage extends MessageRef {
   kind: "message";
   senderId: string;
   salt: Bytes;
+  /** As it was signed. */
   sentAt: number;
   /** By the server's clock. */
   expiresAt: number | null;
@@ -46,13 +48,33 @@ export interface StoredMessage extends MessageRef {
     | { type: "deleted" }
     // The bytes stay, for a later release that knows their type.
     | { type: "unreadable"; bytes: Bytes | null };
+  /** The sender's message before it, if the device lacked that when this one came. */
+  previous?: Previous;
+  /** Set once a server has lost it. `loggedAt` is null until it is back. */
+  restored?: { epochHash: string; loggedAt: number | null };
 }
 
-export type RoomEvent =
+/** A signed envelope that has no row: a delete, my reaction, or a body of an unknown type. */
+export interface KeptEnvelope extends MessageRef {
+  /** Null while the server has lost it. */
+  loggedAt: number | null;
+  deadline: number | null;
+  bytes: Bytes;
+  isUnknown: boolean;
+}
+
+export type RoomEvent = (
   | { type: "joined" | "left" | "invites-ended" }
-  | { type: "removed" | "handed-over"; memberId: string }
-  | { type: "nickname"; value: string; before: string }
-  | Exclude<SettingBody, { type: "nickname" }>;
+  // Someone has `arrived` or is `gone` in records that this device never got.
+  | { type: "added" | "arrived" | "gone" | "handed-over"; memberId: string }
+  | { type: "removed"; memberId: string; isByEndedLink?: true }
+  | { type: "returned"; from: number }
+  | { type: "nickname"; value: string; before: string; memberId?: string }
+  | Exclude<SettingBody, { type: "nickname" }>
+) & {
+  /** The device knows how things stand, and not who made them so. */
+  isSummary?: true;
+};
 
 export interface StoredLine extends MessageRef {
   kind: "line";
@@ -86,4 +108,5 @@ export interface Page {
     string,
     { deadline: number | null; votes: readonly Reaction[] }
   >;
+  envelopes: KeptEnvelope[];
 }

@@ -158,11 +158,15 @@ export class Outbox {
     const logged = this.find(id);
     if (!logged) return;
     this.drop((entry) => entry === logged);
+    this.follow({ id, seq });
+    return logged;
+  }
+
+  follow({ id, seq }: MessageRef): void {
     for (const { body } of this.stored.edit()) {
       const reference = referenceIn(body);
       if (reference?.id === id) reference.seq = seq;
     }
-    return logged;
   }
 
   fail(failure: ErrorCode, isFailed: (entry: OutboxEntry) => boolean): void {
@@ -191,12 +195,13 @@ export class Outbox {
   }
 
   /** Relations and quotes go with what they spoke of. */
-  adjustToWipe(): void {
+  adjustToWipe(through: number): void {
+    const isWiped = (ref: LocalRef) => isInLog(ref) && ref.seq <= through;
     this.drop(
       ({ body, stage }) =>
-        stage === "withdrawn" || (isRelation(body) && isInLog(body.target)),
+        stage === "withdrawn" || (isRelation(body) && isWiped(body.target)),
     );
-    this.unquote(isInLog);
+    this.unquote(isWiped);
     for (const entry of this.stored.edit())
       if (entry.stage === "transmitted") entry.stage = "overtaken";
   }

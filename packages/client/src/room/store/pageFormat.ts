@@ -1,3 +1,4 @@
+import { bodySchemas, isMessage, tryParse } from "@alcove/protocol";
 import { z } from "zod";
 import type { Format } from "../../store/storedValue";
 import type { Page, StoredLine, StoredMessage } from "./model";
@@ -12,12 +13,14 @@ type Row = [
   expiresAt: number | null,
   deadline: number | null,
   bodyOrText: StoredMessage["body"] | string,
+  rare?: Pick<StoredMessage, "previous" | "restored">,
 ];
 
 type FlatPage = [
   senders: string[],
   entries: (Row | StoredLine)[],
   reactions: Page["reactions"],
+  envelopes?: Page["envelopes"],
 ];
 
 function toRow(message: StoredMessage, senders: string[]): Row {
@@ -25,39 +28,60 @@ function toRow(message: StoredMessage, senders: string[]): Row {
     message;
   const known = senders.indexOf(senderId);
   const sender = known < 0 ? senders.push(senderId) - 1 : known;
-  const bodyOrText = body.type === "text" && !body.replyTo ? body.text : body;
-  return [seq, id, sender, salt, sentAt, expiresAt, deadline, bodyOrText];
+  const isBare = body.type === "text" && Object.keys(body).length === 2;
+  const form = isBare ? body.text : body;
+  const row: Row = [seq, id, sender, salt, sentAt, expiresAt, deadline, form];
+  const { previous, restored } = message;
+  if (previous ?? restored) row.push({ previous, restored });
+  return row;
 }
 
-const fromRow = (
-  [seq, id, sender, salt, sentAt, expiresAt, deadline, body]: Row,
+function fromForm(form: Row[7]): StoredMessage["body"] {
+  if (typeof form === "string") return { type: "text", text: form };
+  // This release may be able to read what the one that stored it could not.
+  const body =
+    form.type === "unreadable" && tryParse(bodySchemas.content, form.bytes);
+  return body && isMessage(body) ? body : form;
+}
+
+function fromRow(
+  [seq, id, sender, salt, sentAt, expiresAt, deadline, form, rare]: Row,
   senders: string[],
-): StoredMessage => ({
-  kind: "message",
-  seq,
-  id,
-  senderId: senders[sender] ?? "",
-  salt,
-  sentAt,
-  expiresAt,
-  deadline,
-  body: typeof body === "string" ? { type: "text", text: body } : body,
-});
+): StoredMessage {
+  const message: StoredMessage = {
+    kind: "message",
+    seq,
+    id,
+    senderId: senders[sender] ?? "",
+    salt,
+    sentAt,
+    expiresAt,
+    deadline,
+    body: fromForm(form),
+  };
+  return rare ? Object.assign(message, rare) : message;
+}
 
 /** Field names and repeated senders would double the time to encode a page. */
-function flatten({ entries, reactions }: Page): FlatPage {
+function flatten({ entries, reactions, envelopes = [] }: Page): FlatPage {
   const senders: string[] = [];
   const rows = entries.map((entry) =>
     entry.kind === "message" ? toRow(entry, senders) : entry,
   );
-  return [senders, rows, reactions];
+  return [senders, rows, reactions, envelopes];
 }
 
-const expand = ([senders, rows, reactions]: FlatPage): Page => ({
+const expand = ([
+  senders,
+  rows,
+  reactions,
+  envelopes = [],
+]: FlatPage): Page => ({
   entries: rows.map((row) =>
     Array.isArray(row) ? fromRow(row, senders) : row,
   ),
   reactions,
+  envelopes,
 });
 
 export const pageFormat: Format<Page> = {

@@ -16,6 +16,14 @@ class Bucket {
   constructor(private readonly stored: StoredValue<Bytes>) {}
 
   add(id: string): boolean {
+    if (this.has(id)) return false;
+    const length = this.stored.value.length + FINGERPRINT_BYTES;
+    this.stored.set(new Uint8Array(this.view.buffer, 0, length));
+    return true;
+  }
+
+  /** Leaves the id's fingerprint just past the end. */
+  has(id: string): boolean {
     const { length } = this.stored.value;
     if (this.view.byteLength <= length) this.grow();
     const { view, words } = this;
@@ -25,9 +33,8 @@ class Bucket {
     const end = length / 4;
     // `indexOf` is native, so without a JIT it beats a loop many times over.
     for (let at = -1; (at = words.indexOf(words[end] ?? 0, at + 1)) < end;)
-      if (at % 2 === 0 && words[at + 1] === words[end + 1]) return false;
-    this.stored.set(new Uint8Array(view.buffer, 0, length + FINGERPRINT_BYTES));
-    return true;
+      if (at % 2 === 0 && words[at + 1] === words[end + 1]) return true;
+    return false;
   }
 
   /** Copying the bucket for every id would make a catch-up grow with history. */
@@ -60,6 +67,11 @@ export class SeenIds {
   async add(id: string): Promise<boolean> {
     const prefix = id.slice(0, 2);
     return (this.buckets.get(prefix) ?? (await this.load(prefix))).add(id);
+  }
+
+  async has(id: string): Promise<boolean> {
+    const prefix = id.slice(0, 2);
+    return (this.buckets.get(prefix) ?? (await this.load(prefix))).has(id);
   }
 
   private async load(prefix: string): Promise<Bucket> {

@@ -51,7 +51,7 @@ export function enqueue(state: RoomState, body: LocalBody): string {
   const id = envelopeId(state.ports.crypto, state.id, state.me.id, salt);
   const queuedAt = state.serverNow();
   state.outbox.add({ id, salt, body, queuedAt });
-  if (!isRelation(body)) state.summary.noteActivity(queuedAt);
+  if (!isRelation(body)) noteActivity(state, queuedAt);
   return id;
 }
 
@@ -75,9 +75,13 @@ export const isUnread = (state: RoomState, entry: StoredEntry) =>
   entry.senderId !== state.me.id &&
   entry.seq > (state.summary.value.read?.seq ?? 0);
 
-/** A sender's claim to a time in the future would pin the room to the top. */
-export const believableTime = (state: RoomState, claimed: number) =>
-  Math.min(claimed, state.serverNow() + 60_000);
+/** Later than this, a time is a sender's false claim or comes from a wrong clock. */
+export const latestBelievable = (context: RoomContext) =>
+  context.serverNow() + 60_000;
+
+/** A time in the future would pin the room to the top of the list. */
+export const noteActivity = (state: RoomState, at: number) =>
+  state.summary.noteActivity(at, latestBelievable(state));
 
 /** Either clock hides a message, though only the device's deadline erases it. */
 export const isExpired = (

@@ -1,15 +1,21 @@
-import { keySchema, randomKey, toHex } from "@alcove/protocol";
+import {
+  keySchema,
+  KNOWN_BODY_TYPES,
+  randomKey,
+  toHex,
+} from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
 import { z } from "zod";
 import { fileNameOf } from "./fileNames";
 import type { HistoryKey, SealedStore } from "../../store/sealedStore";
 import type { StoredValue } from "../../store/storedValue";
 import type { RoomContext } from "../context";
-import type { LocalAttachment, StoredEntry, StoredMessage } from "./model";
+import type { LocalAttachment, StoredMessage } from "./model";
 import type {
   Bytes,
   InviteSecret,
   MessageRef,
+  Previous,
   Primitives,
   RefusalCode,
   RoomKind,
@@ -28,8 +34,10 @@ export interface Preview {
 /** How this identity means to get into a room whose server has yet to agree. */
 export type PendingJoin =
   | { by: "founding"; record: Bytes }
-  | { by: "invite"; secret: InviteSecret; nickname: string }
+  | { by: "invite"; secret: InviteSecret; pin?: Bytes; nickname: string }
   | { by: "memory" };
+
+export type Span = [low: number, high: number];
 
 const orNull = <T>(schema: z.ZodType<T>) => schema.nullable().default(null);
 const ref = z.custom<MessageRef>();
@@ -49,6 +57,16 @@ const sinceWipe = z.object({
   read: orNull(ref),
   /** The marker that the room should know, and whether the server has it. */
   receipt: orNull(z.object({ readUpTo: ref, isOwed: z.boolean() })),
+  /** A receipt does not count unless it was sent with a cursor this far on. */
+  receiptFloor: count,
+  lastSent: orNull(z.custom<Previous>()),
+  /** Where the device holds what a server has lost, and whether it has yet to offer that. */
+  lost: z.array(z.custom<Span>()).default([]),
+  owesLost: z.boolean().default(false),
+  /** The history reaches this far, though the cursor has gone back. */
+  heldThrough: count,
+  /** The types that were known when a body of another was passed over. */
+  passedOverBy: orNull(z.string()),
 });
 
 const schema = sinceWipe.extend({
@@ -84,6 +102,14 @@ const newHistory = (crypto: Primitives) => ({
 /** Whether history that has yet to be fetched may hold unread messages. */
 export const hasUnreadToFetch = ({ backfill, read }: Readonly<Fields>) =>
   backfill > (read?.seq ?? 0);
+
+/** The last place that the history can hold. */
+export const reachOf = ({ cursor, heldThrough }: Readonly<Fields>) =>
+  Math.max(cursor, heldThrough);
+
+/** The last `seq` that the device has had, of either stream. */
+export const lastSeen = ({ cursor, controlCursor }: Readonly<Fields>) =>
+  Math.max(cursor, controlCursor);
 
 /** All that the room list and a reconnect need, in one small value. */
 export class Summary {
@@ -136,6 +162,34 @@ export class Summary {
     if (seq > this.value.cursor) this.stored.edit().cursor = seq;
   }
 
+  /** For a log that the device shares only up to these. */
+  rewind(cursor: number, controlCursor: number): void {
+    const { backfill, heldThrough, cursor: reached } = this.value;
+    this.update({
+      cursor: Math.min(cursor, reached),
+      controlCursor,
+      backfill: Math.min(backfill, cursor),
+      receiptFloor: 0,
+      heldThrough: Math.max(heldThrough, reached),
+    });
+  }
+
+  setLost(lost: Span[]): void {
+    this.update({ lost, owesLost: lost.length > 0 });
+  }
+
+  markLostOffered(): void {
+    this.update({ owesLost: false });
+  }
+
+  notePassedOver(): void {
+    this.update({ passedOverBy: this.value.passedOverBy ?? KNOWN_BODY_TYPES });
+  }
+
+  forgetPassedOver(): void {
+    this.update({ passedOverBy: null });
+  }
+
   advanceControlCursor(seq: number): void {
     this.stored.edit().controlCursor = seq;
   }
@@ -144,8 +198,11 @@ export class Summary {
     this.update({ backfill });
   }
 
-  noteActivity(at: number): void {
-    if (at > this.value.activityAt) this.stored.edit().activityAt = at;
+  /** Nothing counts as later than `limit`, not even what was noted before. */
+  noteActivity(at: number, limit: number): void {
+    const { activityAt } = this.value;
+    if (at > activityAt || activityAt > limit)
+      this.stored.edit().activityAt = Math.min(at, limit);
   }
 
   noteDeadline(deadline: number): void {
@@ -154,20 +211,23 @@ export class Summary {
   }
 
   /** `unreadChange` is what storing the message did to the number of unread. */
-  noteMessage({ id, seq, sentAt }: StoredEntry, unreadChange: number): void {
+  noteMessage({ id, seq }: MessageRef, unreadChange: number): void {
     const fields = this.stored.edit();
     fields.unread += unreadChange;
     if (seq > (fields.latest?.seq ?? 0)) fields.latest = { id, seq };
-    this.noteActivity(sentAt);
   }
 
-  noteReactionToMine(target: MessageRef, seq: number, at: number): void {
-    if (seq <= (this.value.latestReaction?.seq ?? 0)) return;
-    this.update({ latestReaction: { target, seq } });
-    this.noteActivity(at);
+  noteOwnMessage(lastSent: Previous): void {
+    if (lastSent[1] > (this.value.lastSent?.[1] ?? 0))
+      this.stored.edit().lastSent = lastSent;
   }
 
-  noteExpiry(left: Pick<Fields, "unread" | "latest" | "nextDeadline">): void {
+  noteReactionToMine(target: MessageRef, seq: number): void {
+    if (seq > (this.value.latestReaction?.seq ?? 0))
+      this.update({ latestReaction: { target, seq } });
+  }
+
+  noteErasure(left: Pick<Fields, "unread" | "latest" | "nextDeadline">): void {
     this.update(left);
   }
 
@@ -177,6 +237,20 @@ export class Summary {
 
   setReceipt(readUpTo: MessageRef, isOwed: boolean): void {
     this.update({ receipt: { readUpTo, isOwed } });
+  }
+
+  /** The server has this receipt of mine. It keeps the last to arrive, which may be my other device's. */
+  noteReceiptSent(readUpTo: MessageRef, cursor: number): void {
+    const { receipt, receiptFloor } = this.value;
+    if (receipt && receipt.readUpTo.seq > readUpTo.seq)
+      this.setReceipt(receipt.readUpTo, true);
+    else this.setReceipt(readUpTo, cursor < receiptFloor);
+  }
+
+  oweReceiptFrom(seq: number): void {
+    const { receipt, receiptFloor } = this.value;
+    this.update({ receiptFloor: Math.max(receiptFloor, seq) });
+    if (receipt) this.setReceipt(receipt.readUpTo, true);
   }
 
   /** The file goes once the erasure of its message is saved. */

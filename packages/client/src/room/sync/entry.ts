@@ -1,5 +1,7 @@
-import { isRefusal, writeJoin } from "@alcove/protocol";
+import { isRefusal, Refusal, writeJoin } from "@alcove/protocol";
 import { keptRecords } from "../ingest/control";
+import { lastSeen } from "../store/summary";
+import { ControlReturn } from "./controlReturn";
 import { openInvite } from "./invitation";
 import type { SocketSession } from "../../net/socketSession";
 import type { RoomStore } from "../store/roomStore";
@@ -8,18 +10,24 @@ import type { PendingJoin } from "../store/summary";
 
 const MOST_JOIN_TRIES = 8;
 
-type Channel = Pick<SocketSession, "ask" | "prove">;
+export type Channel = Pick<SocketSession, "ask" | "prove">;
+
+export const subscribe = (state: RoomState, channel: Channel) =>
+  state.slices.run(() =>
+    channel.ask({
+      ...channel.prove("subscribe", state.me, state.id),
+      cursor: lastSeen(state.summary.value),
+    }),
+  );
 
 async function requestJoin(
   { id: roomId, me, ports, serverNow }: RoomState,
   channel: Channel,
-  { secret, nickname }: Extract<PendingJoin, { by: "invite" }>,
+  { secret, pin, nickname }: Extract<PendingJoin, { by: "invite" }>,
 ): Promise<void> {
   for (let tries = 1; ; tries++) {
-    const { epoch } = await openInvite(ports.crypto, channel, {
-      roomId,
-      secret,
-    });
+    const invite = { roomId, secret, pin };
+    const { epoch } = await openInvite(ports.crypto, channel, invite);
     const arrival = { roomId, epoch, secret, nickname, now: serverNow() };
     const { bytes } = writeJoin(ports.crypto, me, arrival);
     try {
@@ -32,50 +40,41 @@ async function requestJoin(
   }
 }
 
-/** Gives a server that was restored from an old copy the records it lacks. */
-async function repair(store: RoomStore, channel: Channel, fromEpoch: number) {
-  let epoch = 0;
-  for (const { record } of await store.read(keptRecords)) {
-    if (record.type === "epoch") epoch = record.fields.number;
-    if (epoch < fromEpoch || record.type === "envelope") continue;
-    await channel
-      .ask({ type: "send", record: record.bytes, repair: true })
-      .catch((error: unknown) => {
-        if (!isRefusal(error)) throw error;
-      });
-  }
+/** The server may have lost the room, or this identity's join. */
+async function restoreMembership(store: RoomStore, channel: Channel) {
+  const state = await store.state();
+  const kept = await store.read(keptRecords);
+  const control = new ControlReturn(state, channel.ask, kept);
+  const isWhole = await control.giveFrom(await control.countShared());
+  return subscribe(state, channel).catch((error: unknown) => {
+    throw !isWhole && isRefusal(error, "not-member")
+      ? new Refusal("behind")
+      : error;
+  });
 }
 
-/** Subscribes to the room, after founding, joining or repairing it if need be. */
+/** Subscribes to the room, after founding, joining or restoring it if need be. */
 export async function enterRoom(
   store: RoomStore,
   channel: Channel,
   join: PendingJoin | null,
 ) {
   const state = await store.state();
-  const subscribe = () =>
-    state.slices.run(() =>
-      channel.ask(channel.prove("subscribe", state.me, state.id)),
-    );
-  const known = state.ledger.value.governance;
+  const { governance, debts } = state.ledger.value;
   if (join?.by === "founding") {
     const token = state.creationToken();
     await channel.ask({ type: "send", record: join.record, token });
   }
   try {
-    const answer = await subscribe();
-    const isBehind =
-      known &&
-      (answer.epoch < known.number ||
-        (answer.epoch === known.number &&
-          answer.unsettled < known.unsettled.length));
-    if (!isBehind) return answer;
-    await repair(store, channel, answer.epoch);
+    return await subscribe(state, channel);
   } catch (error) {
-    if (!isRefusal(error, "not-member")) throw error;
-    if (join?.by === "invite") await requestJoin(state, channel, join);
-    else if (known?.members[state.me.id]) await repair(store, channel, 0);
-    else throw error;
+    if (join?.by === "invite" && isRefusal(error, "not-member")) {
+      await requestJoin(state, channel, join);
+      return subscribe(state, channel);
+    }
+    if (!isRefusal(error, "not-member", "unknown-room")) throw error;
+    if (governance?.members[state.me.id])
+      return restoreMembership(store, channel);
+    throw debts.strays[state.me.id] ? new Refusal("behind") : error;
   }
-  return subscribe();
 }

@@ -1,6 +1,7 @@
 import {
   checkControl,
   deriveInviteKeys,
+  holdsPin,
   openDetails,
   readRecord,
   recordHash,
@@ -14,7 +15,7 @@ import type { Invite, Primitives } from "@alcove/protocol";
 export async function openInvite(
   crypto: Primitives,
   socket: Pick<SocketSession, "ask" | "prove">,
-  { roomId, secret }: Omit<Invite, "server">,
+  { roomId, secret, pin }: Omit<Invite, "server">,
 ) {
   const keys = deriveInviteKeys(crypto, secret, roomId);
   const [entry] = (await socket.ask(socket.prove("invite", keys, roomId)))
@@ -27,7 +28,7 @@ export async function openInvite(
       const key = unwrapAsInvitee(crypto, fields, secret);
       const details = key && openDetails(crypto, fields, key);
       const hash = recordHash(crypto, record);
-      if (key && details)
+      if (key && details && holdsPin(fields, pin))
         return { fields, details, epoch: { number: fields.number, hash, key } };
     }
   } catch {

@@ -48,6 +48,26 @@ export class Pager {
       });
   }
 
+  /** Leaves it to the caller to take them, in one transaction. */
+  async fetchControl(after: number, through: number): Promise<LogEntry[]> {
+    const all: LogEntry[] = [];
+    const stream = "control";
+    let rest: Range = { stream, after, through, from: "oldest", limit: PAGE };
+    while (!isSpent(rest)) {
+      const page = await this.fetch(rest);
+      all.push(...page.entries);
+      rest = page.rest;
+    }
+    return all;
+  }
+
+  /** The log's last message, if it lies past `after`. */
+  async fetchLast(after: number): Promise<LogEntry[]> {
+    const range = { after, through: Number.MAX_SAFE_INTEGER, limit: 1 };
+    return (await this.fetch({ stream: "content", from: "newest", ...range }))
+      .entries;
+  }
+
   /** Enough of a room that is new here to draw it. */
   fetchNewest(): Promise<void> {
     return this.backfill(FIRST_PAGE, 1);
@@ -64,14 +84,14 @@ export class Pager {
     await this.takeRun(
       { stream: "content", from: "oldest", ...range },
       1,
-      (state, { entries }) => takeEntries(state, entries),
+      async (state, { entries }) => void (await takeEntries(state, entries)),
     );
   }
 
   private async backfill(limit: number, mostPages: number): Promise<void> {
     const { summary, ledger } = await this.store.state();
     let through = summary.value.backfill;
-    const after = ledger.firstReadableEpoch?.seq ?? through;
+    const after = Math.min(ledger.start, through);
     await this.takeRun(
       { stream: "content", after, through, from: "newest", limit },
       mostPages,

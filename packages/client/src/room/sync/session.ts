@@ -1,13 +1,16 @@
-import { isRefusal } from "@alcove/protocol";
+import { holdsPin, isRefusal, Refusal } from "@alcove/protocol";
 import { ClientError, isWorthReporting } from "../../errors";
+import { fitsAnchor } from "../ingest/control";
 import { takeOwn } from "../ingest/own";
-import { takeEntries, takeEnvelope } from "../ingest/verify";
+import { readPassedOver, takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
 import { enterRoom } from "./entry";
 import { Pager } from "./pager";
+import { resync } from "./resync";
 import type { SocketSession } from "../../net/socketSession";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
+import type { PendingJoin } from "../store/summary";
 import type {
   Bytes,
   Caller,
@@ -40,6 +43,7 @@ export class RoomSession {
   /** Resolves once it is live, or has ended and saved why. */
   readonly established: Promise<void>;
   private isWatching = false;
+  private isResyncing = false;
   private readonly inbox: LogEntry[] = [];
   private readonly acked: { seq: number; record: Signed<"envelope"> }[] = [];
 
@@ -88,6 +92,7 @@ export class RoomSession {
   async drain(
     then?: (state: RoomState) => Promise<void> | void,
   ): Promise<void> {
+    let isInStep = true;
     const hasUnread = await this.store.transact(async (state) => {
       // What an ended session missed must not be stepped over.
       if (this.phase === "ended") return false;
@@ -97,7 +102,7 @@ export class RoomSession {
       const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
       const acked = this.acked.splice(0);
       try {
-        await takeEntries(state, entries);
+        isInStep = await takeEntries(state, entries);
         for (const { seq, record } of acked) {
           if (record.fields.class === "content")
             await takeEnvelope(state, { seq, record });
@@ -111,11 +116,21 @@ export class RoomSession {
       summary.advanceCursor(entries.at(-1)?.seq ?? 0);
       const hasUnread = summary.value.unread > unread;
       await then?.(state);
-      const members = ledger.value.governance?.members;
-      if (members && !members[me.id]) setRefusal(state, "not-member");
+      const { governance, debts } = ledger.value;
+      if (debts.strays[me.id]) isInStep = false;
+      else if (governance && !governance.members[me.id])
+        setRefusal(state, "not-member");
       return hasUnread;
     });
     if (hasUnread) this.events.unread();
+    // The next session finds out where this device and the log part.
+    if (!isInStep) this.interrupt(new Refusal("stale-epoch"));
+  }
+
+  /** Once this resolves, the next drain has all that the log held when it was called. */
+  async reachHead(): Promise<void> {
+    const [last] = await this.pager.fetchLast(this.store.summary.value.cursor);
+    if (last && last.seq > (this.inbox.at(-1)?.seq ?? 0)) this.inbox.push(last);
   }
 
   /** The server sends others' receipts only to a device that asks for them. */
@@ -125,7 +140,10 @@ export class RoomSession {
     this.socket
       .ask({ type: "watch", roomId: this.store.context.id, on })
       .then(async ({ entries }) => {
-        if (on) await this.drain((state) => takeEntries(state, entries));
+        if (on)
+          await this.drain(
+            async (state) => void (await takeEntries(state, entries)),
+          );
       })
       .catch((error: unknown) => this.fail(error));
   }
@@ -146,8 +164,11 @@ export class RoomSession {
   async fail(cause: unknown): Promise<void> {
     if (!isRefusal(cause) || PASSING_REFUSALS.includes(cause.code))
       return this.interrupt(cause);
-    if (this.phase === "ended") return;
+    // Undoing a resync that was refused has ended the session already.
+    if (this.phase === "ended" && !this.isResyncing) return;
     this.end();
+    // Another device may yet give the server what it lacks.
+    if (cause.code === "behind") this.askToRestart(cause);
     await this.store
       .transact((state) => {
         setRefusal(state, cause.code);
@@ -176,25 +197,46 @@ export class RoomSession {
     this.events.interrupted(cause);
   }
 
+  /** Gets in, and folds what governs the room. */
+  private async govern(state: RoomState, join: PendingJoin | null) {
+    const { store, pager, ask, socket } = this;
+    const { summary, ledger } = state;
+    const channel = { ask, prove: socket.prove.bind(socket) };
+    let answer = await enterRoom(store, channel, join);
+    const startOver = async () => {
+      this.isResyncing = true;
+      answer = await resync(store, channel, pager, answer);
+      this.isResyncing = false;
+    };
+    if (answer.gaps) await startOver();
+    const { controlCursor } = summary.value;
+    await pager.catchUp("control", controlCursor, answer.controlHead);
+    const known = ledger.value.governance;
+    if (known && known.hash !== answer.epochHash) await startOver();
+    const { governance } = ledger.value;
+    const pin = join?.by === "invite" ? join.pin : undefined;
+    if (governance && !holdsPin(governance, pin))
+      throw new ClientError("false-answer");
+    if (governance && !fitsAnchor(state, governance))
+      throw new Refusal("behind");
+    return answer;
+  }
+
   private async establish(after: Promise<unknown>): Promise<void> {
     await after;
-    const { store, pager, ask, socket } = this;
-    const { summary } = await store.context.slices.run(() => store.state());
+    const { store, pager } = this;
+    const state = await store.context.slices.run(() => store.state());
+    const { summary } = state;
     const join = summary.saved.entrance;
-    const channel = { ask, prove: socket.prove.bind(socket) };
-    const { head, controlHead, receipts } = await enterRoom(
-      store,
-      channel,
-      join,
-    );
-    await pager.catchUp("control", summary.value.controlCursor, controlHead);
-    await store.transact(async (state) => {
+    const { head, receipts } = await this.govern(state, join);
+    await store.transact(async () => {
       // A rollback may have taken the control records just fetched, and a wipe with them.
       this.requireOpen();
       summary.startAt(head);
       const { receipt } = summary.value;
       if (receipt && receipts.length === 0)
         summary.setReceipt(receipt.readUpTo, true);
+      await readPassedOver(state);
       await takeEntries(state, receipts);
     });
     await pager.catchUp("content", summary.value.cursor, head);
@@ -202,7 +244,7 @@ export class RoomSession {
     if (join) await this.events.joined(head);
     this.requireOpen();
     this.phase = "live";
-    await this.drain((state) => {
+    await this.drain(() => {
       summary.setPendingJoin(null);
       setRefusal(state, null);
     });

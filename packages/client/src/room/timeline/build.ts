@@ -1,16 +1,22 @@
 import { isMessage } from "@alcove/protocol";
 import { startOfDay } from "date-fns/startOfDay";
+import { loggedAt } from "../ingest/lost";
 import { nameOf, textOf } from "../ingest/preview";
 import { queuedMessage, withUnsent } from "../ingest/relations";
 import { attachmentIn } from "../store/fileNames";
-import { isExpired } from "../store/state";
+import { isExpired, latestBelievable } from "../store/state";
 import { chipsFor } from "./chips";
 import { foldRuns } from "./folds";
+import { isWithheld } from "./gaps";
 import { resolveQuote } from "./quotes";
 import { audienceOf } from "./readers";
 import { describeUnsent } from "./unsent";
 import type { LocalMessage } from "../ingest/relations";
-import type { EntryWithReactions, StoredLine } from "../store/model";
+import type {
+  EntryWithReactions,
+  StoredLine,
+  StoredMessage,
+} from "../store/model";
 import type { RoomState } from "../store/state";
 import type { Reader } from "./readers";
 import type { Row, Tick } from "./rows";
@@ -32,11 +38,21 @@ function tickFor(readers: Reader[]): Tick {
 function startRow(state: RoomState): Row[] {
   const key = "start";
   const first = state.ledger.firstReadableEpoch;
-  if (!first || first.isWipe) return [];
+  if (!first || first.isWipe || state.ledger.start > first.place) return [];
   const joinedAt = state.ledger.value.people[state.me.id]?.stays[0]?.from;
   const cause =
-    first.number === 1 && joinedAt === first.seq ? "founded" : "invited";
+    first.number === 1 && joinedAt === first.place ? "founded" : "invited";
   return [{ kind: "start", key, cause, at: first.madeAt }];
+}
+
+/** A time in the future is drawn as that of the next entry, or as now. */
+function drawnTimes(state: RoomState, entries: EntryWithReactions[]): number[] {
+  const limit = latestBelievable(state);
+  const times = entries.map(({ entry }) => entry.sentAt);
+  for (let at = times.length - 1; at >= 0; at--)
+    if ((times[at] ?? 0) > limit)
+      times[at] = times[at + 1] ?? state.serverNow();
+  return times;
 }
 
 /** Turns a window of history into the rows that a screen draws. */
@@ -59,9 +75,12 @@ export async function buildRows(
       rows.push({ kind: "day", key: `day/${at}`, at });
   }
 
-  function addLine({ id, seq, senderId, sentAt, event }: StoredLine): void {
+  function addLine({ id, seq, senderId, event }: StoredLine, sentAt: number) {
     openDay(sentAt);
-    const subject = "memberId" in event ? nameOf(state, event.memberId) : null;
+    const subject =
+      "memberId" in event && event.memberId
+        ? nameOf(state, event.memberId)
+        : null;
     rows.push({
       kind: "line",
       key: id,
@@ -73,16 +92,27 @@ export async function buildRows(
     });
   }
 
-  async function addMessage(message: LocalMessage): Promise<void> {
-    const { id, seq, senderId, sentAt, expiresAt, body } = message;
+  async function addMessage(
+    message: LocalMessage,
+    sentAt: number,
+    stored?: StoredMessage,
+  ): Promise<void> {
+    const { id, seq, senderId, expiresAt, body } = message;
     openDay(sentAt);
     const before = rows.at(-1);
     const isMine = senderId === state.me.id;
     const isDeleted = body.type === "deleted";
     const unsent = describeUnsent(state, message);
     let tick = unsent?.tick ?? null;
-    if (isMine && !isDeleted && seq !== "queued")
-      tick ??= tickFor(readersOf(seq, senderId));
+    if (isMine && !isDeleted && stored) {
+      const logged = loggedAt(stored);
+      tick ??=
+        logged === null
+          ? "queued"
+          : tickFor(readersOf(stored.seq, senderId, logged));
+    }
+    const followsGap =
+      !!stored?.previous && (await isWithheld(state, stored.previous));
     rows.push({
       kind: "message",
       key: id,
@@ -107,20 +137,25 @@ export async function buildRows(
         isMine &&
         !isDeleted &&
         (seq === "queued" || !state.summary.value.refusal),
+      followsGap,
       startsRun:
+        followsGap ||
         before?.kind !== "message" ||
         before.authorId !== senderId ||
         sentAt - before.sentAt > RUN_GAP_MS,
     });
   }
 
-  for (const { entry, reactions } of entries)
-    if (entry.kind === "line") addLine(entry);
+  const times = drawnTimes(state, entries);
+  for (const [index, { entry, reactions }] of entries.entries()) {
+    const sentAt = times[index] ?? entry.sentAt;
+    if (entry.kind === "line") addLine(entry, sentAt);
     else if (!isExpired(state, entry))
-      await addMessage(withUnsent(state, entry, reactions));
+      await addMessage(withUnsent(state, entry, reactions), sentAt, entry);
+  }
   for (const entry of reachesEnd ? state.outbox.value : []) {
     const message = queuedMessage(state, entry);
-    if (message) await addMessage(message);
+    if (message) await addMessage(message, message.sentAt);
   }
   return foldRuns(rows);
 }

@@ -1,5 +1,7 @@
 import { shallowEqual } from "fast-equals";
 import { createStore } from "zustand/vanilla";
+import { loggedAt } from "../ingest/lost";
+import { isInLog } from "../store/model";
 import { hasUnreadToFetch } from "../store/summary";
 import { buildRows } from "./build";
 import { ReadingPosition } from "./position";
@@ -153,7 +155,9 @@ export class Conversation {
     if (!state.sharesReceipts()) return null;
     const row = this.position.rows.find((it) => it.key === ref.id);
     const senderId = row?.kind === "message" ? row.authorId : state.me.id;
-    return audienceOf(state)(placeOf(ref), senderId).map((reader) => ({
+    const stored = isInLog(ref) && (await state.history.find(ref)).entry;
+    const logged = stored ? loggedAt(stored) : undefined;
+    return audienceOf(state)(placeOf(ref), senderId, logged).map((reader) => ({
       ...reader,
       name: state.ledger.names[reader.id] ?? "",
     }));

@@ -14,10 +14,10 @@ export async function resolveQuote(
   const ref = { id, seq };
   const original = await findMessage(state, ref);
   if (!original) {
-    const first = state.ledger.firstReadableEpoch;
-    if (seq === "queued") return { ref, state: "gone" };
-    if (first && seq < first.seq)
-      return { ref, state: first.isWipe ? "gone" : "before-invite" };
+    const { firstReadableEpoch: first, value } = state.ledger;
+    if (seq === "queued" || seq <= value.wipedThrough)
+      return { ref, state: "gone" };
+    if (first && seq < first.place) return { ref, state: "before-invite" };
     const isComing = seq <= state.summary.value.backfill;
     return { ref, state: isComing ? "loading" : "gone" };
   }

@@ -19,10 +19,19 @@ export function audienceOf({ ledger, markers, me }: RoomState) {
         : [];
     },
   );
-  return (seq: number, senderId: string): Reader[] => {
+  // One that a server lost counts as read only by those who have had it back.
+  return (
+    seq: number,
+    senderId: string,
+    loggedAt: number | null = seq,
+  ): Reader[] => {
     const readers: Reader[] = [];
     for (const { id, stay, marker } of present) {
-      const hasRead = marker && marker.seq >= seq && stay.readsFrom < seq;
+      const hasRead =
+        marker &&
+        marker.seq >= seq &&
+        stay.readsFrom < seq &&
+        (loggedAt === seq || (marker.cursor ?? 0) >= (loggedAt ?? Infinity));
       if (id !== senderId && (hasRead || stay.from < seq))
         readers.push({ id, readBy: hasRead ? marker.at : null });
     }

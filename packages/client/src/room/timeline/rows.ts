@@ -49,6 +49,8 @@ export interface MessageRow {
   unsentNote: "may-have-landed" | "behind-failure" | null;
   canDelete: boolean;
   startsRun: boolean;
+  /** The server has not delivered the message that its sender wrote before it. */
+  followsGap: boolean;
 }
 
 export interface LineRow {

@@ -1,3 +1,4 @@
+import { reachOf } from "../store/summary";
 import { isFoldable } from "./folds";
 import type { EntryWithReactions } from "../store/model";
 import type { RoomState } from "../store/state";
@@ -14,7 +15,7 @@ export class TimelineWindow {
   private reachesEnd = false;
 
   async centre(state: RoomState, seq: number): Promise<void> {
-    this.high = Math.min(seq, state.summary.value.cursor);
+    this.high = Math.min(seq, reachOf(state.summary.value));
     this.low = this.high + 1;
     this.reachesEnd = false;
     await this.extend(state, "older");
@@ -65,13 +66,13 @@ export class TimelineWindow {
     direction: Direction,
     visit: (item: EntryWithReactions) => boolean,
   ): Promise<void> {
-    const { backfill, cursor } = summary.value;
+    const { backfill } = summary.value;
     return direction === "older"
       ? history.walk(direction, backfill + 1, this.low - 1, visit)
       : history.walk(
           direction,
           Math.max(this.high, backfill) + 1,
-          cursor,
+          reachOf(summary.value),
           visit,
         );
   }

@@ -1,0 +1,245 @@
+import {
+  areInvitesEnded,
+  attachedRoster,
+  isChildOf,
+  isKeyOf,
+  isWipe,
+  openDetails,
+  openNicknames,
+  placeIn,
+  recordHash,
+  seenBy,
+  unwrapAsInvitee,
+  unwrapAsMember,
+} from "@alcove/protocol";
+import { deepEqual } from "fast-equals";
+import { noteActivity } from "../store/state";
+import { addLine } from "./lines";
+import type { RoomEvent } from "../store/model";
+import type { RoomState } from "../store/state";
+import type { Moment } from "./lines";
+import type {
+  Details,
+  Governance,
+  Logged,
+  Member,
+  RoomKey,
+  SettingBody,
+  Signed,
+} from "@alcove/protocol";
+
+export const SHARED_SETTINGS = ["name", "retention", "ice"] as const;
+
+/** An epoch that is being folded, and the room around it. */
+interface Turn {
+  record: Signed<"epoch">;
+  moment: Moment;
+  before: Governance | null;
+  after: Governance;
+  /** This device has seen all that led to it, so what differs is its own doing. */
+  isDirect: boolean;
+}
+
+async function findKey(state: RoomState, record: Signed<"epoch">) {
+  const { crypto } = state.ports;
+  const { fields } = record;
+  let key = await unwrapAsMember(crypto, record, state.me);
+  for (const secret of state.ledger.value.secrets)
+    key ??= unwrapAsInvitee(crypto, fields, secret);
+  const saved = state.backupEntry()?.anchor?.key;
+  return key ?? (saved && isKeyOf(crypto, fields, saved) ? saved : null);
+}
+
+/** Notes the epoch, and returns its key if this identity can open it. */
+export async function learnEpoch(
+  state: RoomState,
+  record: Signed<"epoch">,
+  at: Logged & { isKeyOnly?: boolean },
+  until: number | null = null,
+): Promise<RoomKey | null> {
+  const { number, madeAt, merges } = record.fields;
+  const hash = recordHash(state.ports.crypto, record);
+  const key = state.ledger.keyOf(hash)?.key ?? (await findKey(state, record));
+  state.ledger.addEpoch({
+    ...{ number, hash, key, madeAt, merges, until, isKeyOnly: at.isKeyOnly },
+    ...{ seq: at.seq, place: placeIn(at), isWipe: isWipe(record.fields) },
+  });
+  return key;
+}
+
+/** Why an epoch's roster lacks a member of the room, going by what its author knew. */
+function whyAbsent(
+  { ledger }: RoomState,
+  { record: { fields }, moment }: Turn,
+  member: Member,
+): "removed" | "gone" | "link-ended" | "unknown" {
+  const seen = seenBy(fields, moment);
+  const { from = 0, readsFrom = 0, inviteId } = ledger.stayOf(member) ?? {};
+  if (fields.removed.includes(member.id))
+    if (moment.was === undefined || member.joinedAt <= fields.madeAt)
+      return "removed";
+  if (moment.was === undefined || from <= seen) return "gone";
+  const isLive = fields.invites.some(({ id }) => id === inviteId);
+  return inviteId && readsFrom <= seen && !isLive ? "link-ended" : "unknown";
+}
+
+const lacking = (members: Governance["members"], others: Member[]) =>
+  others.filter(({ id, stay }) => members[id]?.stay !== stay);
+
+/** An epoch that is not in force. The admin's next one keeps what it decided. */
+function foldFork(state: RoomState, turn: Turn, hash: string): void {
+  const { ledger, ports } = state;
+  const { record, after } = turn;
+  const { number, previous, wipe } = record.fields;
+  if (ledger.isMerged(hash)) return;
+  const roster = attachedRoster(ports.crypto, record) ?? [];
+  const listed = Object.fromEntries(roster.map((it) => [it.id, it]));
+  for (const member of lacking(listed, Object.values(after.members)))
+    if (member.id !== after.adminId)
+      if (whyAbsent(state, turn, member) !== "unknown") ledger.bar(member);
+  ledger.dropStrays(({ listedBy }) => listedBy === previous);
+  // Of an earlier time, this device cannot tell who has been put out since.
+  if (number > ledger.value.rankedFrom && number > (after.wipe?.number ?? 0))
+    for (const member of roster)
+      if (!after.members[member.id] && !ledger.hasEnded(member))
+        ledger.addStray({ ...member, listedBy: hash });
+  if (wipe?.through) ledger.oweWipe({ ...wipe, through: wipe.through });
+}
+
+/** Returns whether anyone was put out. */
+async function foldExits(state: RoomState, turn: Turn): Promise<boolean> {
+  const { before, after, moment, record, isDirect } = turn;
+  const exits = lacking(after.members, Object.values(before?.members ?? {}));
+  for (const member of exits) {
+    const memberId = member.id;
+    const why = whyAbsent(state, turn, member);
+    state.ledger.endStay(memberId, moment.seq, why === "unknown");
+    if (why === "unknown") state.ledger.addStray(member);
+    else if (why === "link-ended") await putOut(state, moment, memberId);
+    else {
+      const isRemoval = why === "removed" || (isDirect && record.version === 1);
+      await addLine(state, moment, {
+        type: isRemoval ? "removed" : "gone",
+        memberId,
+      });
+    }
+  }
+  return exits.length > 0;
+}
+
+/** For someone who came by a link that had ended, while the server had lost that. */
+export const putOut = (state: RoomState, moment: Moment, memberId: string) =>
+  addLine(
+    state,
+    { ...moment, was: undefined },
+    { type: "removed", memberId, isByEndedLink: true },
+  );
+
+async function foldArrivals(state: RoomState, turn: Turn): Promise<void> {
+  const { ledger } = state;
+  const { before, after, moment, record } = turn;
+  const isChild = !!before && isChildOf(record.fields, before);
+  // Epochs that came only for their keys had no members whom this one lacks.
+  const from = ledger.value.epochs.reduce(
+    (first, { isKeyOnly, place, until }) =>
+      isKeyOnly && until === moment.seq ? Math.min(first, place) : first,
+    placeIn(moment),
+  );
+  const arrivals = lacking(before?.members ?? {}, Object.values(after.members));
+  for (const member of arrivals) {
+    const { id: memberId } = member;
+    const isBarred =
+      after.forks.length > 0 &&
+      memberId !== after.adminId &&
+      ledger.hasEnded(member);
+    ledger.beginStay(member, { from, readsFrom: from });
+    if (isBarred) ledger.bar(member);
+    else if (before)
+      await addLine(state, moment, {
+        type: isChild ? "added" : "arrived",
+        memberId,
+      });
+  }
+}
+
+/** An epoch can change a setting, in the open. It cannot rename anyone. */
+async function foldDetails(
+  state: RoomState,
+  { record, moment, before, after, isDirect }: Turn,
+  details: Details,
+  isFirstKey: boolean,
+): Promise<void> {
+  const { ledger } = state;
+  const { number } = record.fields;
+  const isQuiet = isFirstKey || !before;
+  const tell = (event: RoomEvent) =>
+    addLine(state, moment, isDirect ? event : { ...event, isSummary: true });
+  for (const type of SHARED_SETTINGS) {
+    const { settings, ranks } = ledger.value;
+    const body = { type, value: details[type] } as SettingBody;
+    const isKnown = (ranks[type]?.[2] ?? 0) <= seenBy(record.fields, moment);
+    if (!isKnown || deepEqual(settings[type], body.value)) continue;
+    if (isQuiet) ledger.applySetting(moment.by, body);
+    else if (ledger.applySetting(moment.by, body, [number, 0, placeIn(moment)]))
+      await tell(body as RoomEvent);
+  }
+  // Only a reader who has missed records has to take the admin's word.
+  const hasMissed = !!before && !isDirect && moment.was === undefined;
+  for (const [memberId, value] of Object.entries(details.nicknames)) {
+    const known = ledger.value.people[memberId]?.nickname;
+    if (!after.members[memberId] || known === value || (known && !hasMissed))
+      continue;
+    ledger.setNickname(memberId, value);
+    if (known) await tell({ type: "nickname", value, before: known, memberId });
+  }
+}
+
+/** Applies a verified epoch, given the governance that it leads to. */
+export async function foldEpoch(
+  state: RoomState,
+  record: Signed<"epoch">,
+  at: Logged,
+  after: Governance,
+): Promise<void> {
+  const { ledger } = state;
+  const { crypto } = state.ports;
+  const { fields } = record;
+  const before = ledger.value.governance;
+  const hash = recordHash(crypto, record);
+  const by = (before ?? after).adminId;
+  const moment = { seq: at.seq, was: at.was, by, time: fields.madeAt };
+  const isDirect =
+    !!before && at.was === undefined && isChildOf(fields, before);
+  const turn = { record, moment, before, after, isDirect };
+  const earlier = ledger.value.epochs.filter(({ seq }) => seq !== null);
+  const isFirstKey = earlier.length > 0 && earlier.every(({ key }) => !key);
+  const isFork = after.hash !== hash;
+  const key = await learnEpoch(state, record, at, isFork ? at.seq : null);
+  const details = key && openDetails(crypto, fields, key);
+  const nicknames = {
+    ...details?.nicknames,
+    ...(key && openNicknames(crypto, record, key)),
+  };
+  if (isFork) {
+    ledger.setGovernance(after);
+    return foldFork(state, turn, hash);
+  }
+
+  const hadInvites = !!before?.invites.length;
+  ledger.beginEpoch(after, at);
+  if (key) noteActivity(state, fields.madeAt);
+  const hasExits = await foldExits(state, turn);
+  await foldArrivals(state, turn);
+  if (details)
+    await foldDetails(state, turn, { ...details, nicknames }, isFirstKey);
+  if (!before) return;
+  const isHandover = after.adminId !== before.adminId;
+  if (isHandover)
+    await addLine(state, moment, {
+      type: "handed-over",
+      memberId: after.adminId,
+    });
+  const isForced = areInvitesEnded(before) || isHandover || hasExits;
+  if (hadInvites && after.invites.length === 0 && isForced)
+    await addLine(state, moment, { type: "invites-ended" });
+}

@@ -1,0 +1,136 @@
+import {
+  attachedNicknames,
+  attachedRoster,
+  inRosterOrder,
+  isRefusal,
+  packRoster,
+  placeIn,
+  recordHash,
+  withAnnex,
+  wrapForMembers,
+} from "@alcove/protocol";
+import { replay } from "../ingest/control";
+import type { SocketSession } from "../../net/socketSession";
+import type { ControlEntry } from "../ingest/control";
+import type { RoomState } from "../store/state";
+import type {
+  Governance,
+  LogRecord,
+  RefusalCode,
+  RoomKey,
+  Signed,
+} from "@alcove/protocol";
+
+/** The record no longer has a place. Any other refusal may pass. */
+const LASTING: RefusalCode[] = [
+  "malformed",
+  "too-large",
+  "not-member",
+  "stale-epoch",
+  "unaccounted",
+  "invite-ended",
+  "room-full",
+  "hand-over-first",
+  "too-many-settings",
+];
+
+/** Gives a server the records that govern a room, which it has lost. */
+export class ControlReturn {
+  private replayed = { count: 0, governance: null as Governance | null };
+
+  constructor(
+    private readonly state: RoomState,
+    private readonly ask: SocketSession["ask"],
+    private readonly kept: ControlEntry[],
+  ) {}
+
+  /** Asks how many of the kept records the log has, as far as it will say. */
+  async countShared(): Promise<number> {
+    const last = this.kept.findLastIndex((it) => it.record.type !== "envelope");
+    for (let index = last; index >= 0; index--) {
+      const entry = this.kept[index];
+      if (!entry || (index < last && entry.record.type !== "epoch")) continue;
+      const { record } = entry;
+      const bare = record.type === "epoch" ? withAnnex(record) : record;
+      const answer = await this.offer(entry, bare).catch((error: unknown) => {
+        if (!isRefusal(error, "behind", ...LASTING)) throw error;
+      });
+      if (answer?.seq === entry.seq) return index + 1;
+    }
+    return 0;
+  }
+
+  /** Offers each record from `first` on. False if the log would not take one. */
+  async giveFrom(first: number): Promise<boolean> {
+    let isWhole = true;
+    for (const [index, entry] of this.kept.entries()) {
+      if (index < first || entry.isKeyOnly) continue;
+      const { record } = entry;
+      await (
+        record.type === "epoch"
+          ? this.giveEpoch(entry, record, index)
+          : this.offer(entry, record)
+      ).catch((error: unknown) => {
+        if (!isRefusal(error, ...LASTING)) throw error;
+        // A setting waits until this device has subscribed.
+        if (record.type !== "envelope") isWhole = false;
+      });
+    }
+    return isWhole;
+  }
+
+  /** Only the first to bring an epoch, and the admin, wrap its key for everyone. */
+  private async giveEpoch(
+    entry: ControlEntry,
+    record: Signed<"epoch">,
+    index: number,
+  ) {
+    const { ledger, me, ports } = this.state;
+    if (record.version === 1) return this.offer(entry, record);
+    const key = ledger.keyOf(recordHash(ports.crypto, record))?.key;
+    // Without the key, everyone would be left with no way to read under it.
+    if (!key) return;
+    if (ledger.value.governance?.adminId !== me.id)
+      try {
+        const wrap = await wrapForMembers(ports.crypto, record.fields, key, [
+          me,
+        ]);
+        return await this.offer(entry, withAnnex(record, { wrap }));
+      } catch (error) {
+        if (!isRefusal(error, "unaccounted")) throw error;
+      }
+    return this.offer(entry, await this.inFull(record, index, key));
+  }
+
+  private async inFull(record: Signed<"epoch">, index: number, key: RoomKey) {
+    const { crypto } = this.state.ports;
+    const { replayed } = this;
+    for (const entry of this.kept.slice(replayed.count, index + 1))
+      replayed.governance = replay(crypto, replayed.governance, entry);
+    replayed.count = index + 1;
+    const roster =
+      attachedRoster(crypto, record) ??
+      inRosterOrder(Object.values(replayed.governance?.members ?? {}));
+    return withAnnex(record, {
+      roster: packRoster(roster),
+      wraps: await wrapForMembers(crypto, record.fields, key, roster),
+      nicknames: attachedNicknames(crypto, record) ?? undefined,
+    });
+  }
+
+  private offer(entry: ControlEntry, record: LogRecord) {
+    const { id: roomId, ledger, creationToken } = this.state;
+    const sender =
+      record.type === "envelope"
+        ? ledger.value.people[record.fields.senderMemberId]
+        : undefined;
+    return this.ask({
+      type: "restore",
+      roomId,
+      was: placeIn(entry),
+      record: record.bytes,
+      senderKey: sender?.signingKey,
+      token: creationToken(),
+    });
+  }
+}
