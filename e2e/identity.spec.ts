@@ -190,7 +190,7 @@ test("restore tells an unreachable server, a refusal and a missing backup apart"
   await ann.sees(/^The server refused the request/);
   await ann.press("Restore");
   await ann.sees("Backup not found: you can still join rooms again by invite");
-  expect(world.server.rows("SELECT id FROM backups")).toEqual([]);
+  expect(world.server.backups()).toEqual([]);
   await ann.press("Continue without a backup");
   await ann.choosePin();
   await ann.sees("No rooms yet");
@@ -208,7 +208,7 @@ test("with no backup, a dead link gives the creator their room back", async ({
   await ann.press("Revoke");
   await ann.sees(/^This room has no live link/);
   await ann.page.close();
-  world.server.rows("DELETE FROM backups");
+  world.server.loseBackups();
   const again = await visitor();
   await again.page.goto(link);
   await again.press("Been here before? Restore");

@@ -46,7 +46,7 @@ test("check 4: one user's rows in two rooms share no id or key", async ({
   expect(Math.min(x.length, y.length)).toBeGreaterThan(15);
   expect(x.filter((value) => y.includes(value))).toEqual([]);
   expect(
-    identifiers(world.server.rows("SELECT * FROM backups")).filter((value) =>
+    identifiers(world.server.backups()).filter((value) =>
       [...x, ...y].includes(value),
     ),
   ).toEqual([]);

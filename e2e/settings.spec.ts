@@ -226,7 +226,7 @@ test("the server setting is tested first, and an invite to another server asks b
     await second.start();
     await ann.press("Retry");
     await ann.sees("Server saved");
-    expect(second.rows("SELECT id FROM backups")).toHaveLength(1);
+    expect(second.backups()).toHaveLength(1);
 
     const link = await ann.createRoom("Abroad", "Ann");
     const sockets = [];

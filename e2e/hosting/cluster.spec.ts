@@ -212,3 +212,21 @@ test("a data folder moves into the cluster whole", async ({ world }) => {
     "on PostgreSQL",
   ]);
 });
+
+test("the host sees and confirms a held purge through PostgreSQL", async ({
+  world,
+}) => {
+  const command = (name) =>
+    spawnSync(EXECUTABLE, [name, "--database-url", cluster.urls.databaseUrl], {
+      cwd: folder,
+      encoding: "utf8",
+    }).stdout;
+  await world.server.kill();
+  world.server.options = cluster.urls;
+  await world.server.start();
+  await world.server.jumpClock(86_400_000);
+  expect(command("status")).toContain("The purge is held");
+  expect(command("confirm-clock")).toMatch(/^Confirmed/);
+  await world.server.advanceClock(0);
+  expect(command("status")).not.toContain("The purge is held");
+});

@@ -1,5 +1,7 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
+import { folderFiles } from "./backups/files";
+import { BackupStore } from "./backups/store";
 import { folderStore } from "./blobs/store";
 import { openPostgres } from "./cluster/postgres";
 import { openRedis } from "./cluster/redis";
@@ -15,6 +17,10 @@ import type { VoiceSeats } from "./voice/seats";
 
 export const DATABASE_FILE = "alcove.db";
 export const BLOBS_FOLDER = "blobs";
+const BACKUPS_FOLDER = "backups";
+
+export const backupFilesIn = (dataDir: string) =>
+  folderFiles(join(dataDir, BACKUPS_FOLDER));
 
 export interface BackendOptions {
   dataDir: string;
@@ -28,6 +34,7 @@ export interface BackendOptions {
 export interface Backend {
   sql: Sql;
   blobs: BlobStore;
+  backups: BackupStore;
   counters: Counters;
   seats: VoiceSeats;
   relay?: Relay;
@@ -35,7 +42,7 @@ export interface Backend {
 }
 
 /** Names the part and the cause, and never the address, which holds a password. */
-const reaching = <T>(part: string, attempt: Promise<T>) =>
+export const reaching = <T>(part: string, attempt: Promise<T>) =>
   attempt.catch((cause: { code?: string }) =>
     Promise.reject(
       new Error(`Cannot reach ${part} (${cause.code ?? "no answer"}).`),
@@ -51,12 +58,16 @@ export async function openBackend({
   if (databaseUrl && redisUrl && s3Url) {
     const shared = openPostgres(databaseUrl);
     await reaching("PostgreSQL", shared.query("SELECT 1"));
-    const blobs = await reaching("the S3 bucket", openBucket(s3Url));
+    const { blobs, groups } = await reaching(
+      "the S3 bucket",
+      openBucket(s3Url),
+    );
     const redis = await reaching("Valkey or Redis", openRedis(redisUrl));
     return {
       ...redis,
       sql: shared,
       blobs,
+      backups: new BackupStore(groups, shared),
       close: () => shared.close().finally(redis.close),
     };
   }
@@ -67,6 +78,7 @@ export async function openBackend({
   return {
     sql,
     blobs: folderStore(join(dataDir, BLOBS_FOLDER)),
+    backups: new BackupStore(backupFilesIn(dataDir), sql),
     counters: memoryCounters(),
     seats: memorySeats(),
     close: sql.close,

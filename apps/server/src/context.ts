@@ -1,3 +1,4 @@
+import type { BackupStore } from "./backups/store";
 import type { Hub } from "./log/hub";
 import type { RoomLog } from "./log/roomLog";
 import type { Stores } from "./log/stores";
@@ -5,6 +6,7 @@ import type { Calls } from "./voice/calls";
 
 /** What every route and socket shares. */
 export interface Context extends Stores {
+  backups: BackupStore;
   hub: Hub;
   log: RoomLog;
   calls: Calls;

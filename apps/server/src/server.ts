@@ -4,7 +4,7 @@ import { createServer as createTlsServer } from "node:https";
 import proxyAddress from "proxy-addr";
 import { createHttpApp } from "./api/app";
 import { openBackend } from "./backend";
-import { migrate } from "./db/migrate";
+import { CHECK_CLOCK_EVERY_MS, TrustedClock } from "./clock/trustedClock";
 import { openTables } from "./db/tables";
 import { Guard } from "./limits/guard";
 import { DEFAULT_LIMITS } from "./limits/settings";
@@ -14,6 +14,7 @@ import { PURGE_EVERY_MS, purgeExpired } from "./log/purge";
 import { RoomLog } from "./log/roomLog";
 import { reportFailure } from "./report";
 import { openGateway } from "./socket/gateway";
+import { upgrade } from "./upgrade";
 import { Calls } from "./voice/calls";
 import { startStun } from "./voice/stun";
 import type { WebFiles } from "./api/webApp";
@@ -37,6 +38,7 @@ export interface ServerOptions extends BackendOptions {
   limits?: Partial<Limits>;
   webFiles?: WebFiles;
   now?: () => number;
+  monotonicNow?: () => number;
 }
 
 export interface RunningServer {
@@ -49,21 +51,27 @@ export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
   const { port, host, tls, publicUrls = [], now = Date.now } = options;
+  const { monotonicNow = () => performance.now() } = options;
   const backend = await openBackend(options);
-  await migrate(backend.sql);
+  const { blobs, backups } = backend;
+  await upgrade(backend);
   const tables = openTables(backend.sql);
+  const clock = await TrustedClock.open(tables.clock, { now, monotonicNow });
   const guard = new Guard(
-    tables,
+    async () =>
+      (await tables.rooms.totalBytes()) + (await backups.totalBytes()),
     backend.counters,
     { ...DEFAULT_LIMITS, ...options.limits },
     options.creationToken,
   );
-  const stores = { tables, guard, blobs: backend.blobs, now };
+  const expiryNow = () => clock.expiryNow();
+  const stores = { tables, guard, blobs, now, expiryNow };
   const hub = new Hub(backend.relay);
   const log = new RoomLog(stores, hub);
 
   const context: Context = {
     ...stores,
+    backups,
     hub,
     log,
     calls: new Calls(backend.seats, hub),
@@ -95,10 +103,17 @@ export async function startServer(
   let purging = Promise.resolve();
   const purge = () =>
     (purging = purging
+      .then(() => clock.check())
       .then(() => purgeExpired(stores, stopping.signal))
       .catch((error: unknown) => reportFailure("Purging", error)));
   void purge();
   const hourly = setInterval(purge, PURGE_EVERY_MS);
+  let checking = Promise.resolve();
+  const watch = setInterval(() => {
+    checking = clock.check().then((isReleased) => {
+      if (isReleased) void purge();
+    });
+  }, CHECK_CLOCK_EVERY_MS);
 
   return {
     url: context.origins[0] ?? "",
@@ -107,6 +122,7 @@ export async function startServer(
     async stop() {
       stopping.abort();
       clearInterval(hourly);
+      clearInterval(watch);
       stun?.stop();
       http.close();
       await closeGateway();
@@ -115,6 +131,7 @@ export async function startServer(
         await Bun.sleep(20);
       http.closeAllConnections();
       stopFollowing?.();
+      await checking;
       await Promise.all([log.idle(), purging]);
       await backend.close();
     },

@@ -59,8 +59,7 @@ test("on the server's disk no id or key ties a backup to its owner's room", asyn
     );
   const others = world.server
     .rows("SELECT name FROM sqlite_master WHERE type = 'table'")
-    .map(({ name }) => name)
-    .filter((name) => name !== "backups");
+    .map(({ name }) => name);
   const holds = (bytes, hex) =>
     holdsText(bytes, hex) ||
     bytes.includes(Buffer.from(hex.replaceAll("-", ""), "hex"));
@@ -73,7 +72,7 @@ test("on the server's disk no id or key ties a backup to its owner's room", asyn
   ];
   const foundIn = (bytes) => marks.filter((mark) => holds(bytes, mark));
 
-  expect(foundIn(bytesOf("backups"))).toEqual([keys.id]);
+  expect(foundIn(Buffer.from(pack(world.server.backups())))).toEqual([keys.id]);
   expect(foundIn(bytesOf(...others))).toEqual(marks.slice(2));
 });
 

@@ -1,9 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { rmSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
+import { unpack } from "@alcove/protocol";
 import { bytesUnder, DatabaseSync, REPOSITORY, scratchFolder } from "./files";
+import type { Bytes } from "@alcove/protocol";
 import type { ChildProcessWithoutNullStreams } from "node:child_process";
 import type { Interface } from "node:readline";
 
@@ -19,6 +21,11 @@ export const NO_RATE_LIMITS = {
     ].map((name) => [name, "unlimited"]),
   ),
 };
+
+interface StoredBackup {
+  id: string;
+  cipher: Bytes;
+}
 
 /** The real server in a process of its own, on loopback. */
 export class TestServer {
@@ -67,10 +74,21 @@ export class TestServer {
     if (running?.child.kill("SIGKILL")) await once(running.child, "exit");
   }
 
-  /** Also runs the hourly purge. */
-  async advanceClock(ms: number): Promise<void> {
+  /** Time really passes, and the hourly purge runs. */
+  advanceClock(ms: number): Promise<void> {
+    return this.moveClocks(ms, ms);
+  }
+
+  /** Sets the wall clock wrong, and the hourly purge runs. A stopped server starts with it so. */
+  async jumpClock(ms: number): Promise<void> {
+    if (this.running) await this.moveClocks(ms, 0);
+    else this.offsetMs += ms;
+  }
+
+  private async moveClocks(wallMs: number, elapsedMs: number): Promise<void> {
     if (!this.running) throw new Error("The server is not running.");
-    this.running.child.stdin.write(`clock ${(this.offsetMs += ms)}\n`);
+    this.offsetMs += wallMs;
+    this.running.child.stdin.write(`clock ${this.offsetMs} ${elapsedMs}\n`);
     await once(this.running.lines, "line");
   }
 
@@ -83,6 +101,21 @@ export class TestServer {
     } finally {
       database.close();
     }
+  }
+
+  /** All that it stores of each identity's backup. */
+  backups(): StoredBackup[] {
+    const folder = join(this.dataDir, "backups");
+    return Array.from(existsSync(folder) ? readdirSync(folder) : [])
+      .filter((name) => !name.endsWith(".new"))
+      .map((name) =>
+        unpack<StoredBackup[] | "split">(readFileSync(join(folder, name))),
+      )
+      .flatMap((group) => (group === "split" ? [] : group));
+  }
+
+  loseBackups(): void {
+    rmSync(join(this.dataDir, "backups"), { recursive: true });
   }
 
   files(): Buffer {

@@ -3,7 +3,6 @@ import {
   backupUploadSchema,
   parse,
   Refusal,
-  toHex,
 } from "@alcove/protocol";
 import { Router } from "express";
 import { crypto } from "../crypto";
@@ -11,10 +10,8 @@ import { bodyOf, rawBody, signerOf } from "./signed";
 import type { Context } from "../context";
 import type { Request } from "express";
 
-const DAY_MS = 86_400_000;
-
 export function backupRoutes(context: Context) {
-  const { backups } = context.tables;
+  const { backups } = context;
 
   async function ownId(request: Request): Promise<string> {
     const id = await backupIdOf(crypto, await signerOf(context, request));
@@ -39,13 +36,8 @@ export function backupRoutes(context: Context) {
           cipher.length - (before ?? 0),
           before !== undefined,
         );
-      const cipherHash = toHex(crypto.sha256(cipher));
-      // To the day only, so that it matches no join.
-      const updatedAt = Math.floor(context.now() / DAY_MS) * DAY_MS;
-      const written = await backups.swap(
-        { id, cipher, cipherHash, updatedAt },
-        replaces && toHex(replaces),
-      );
+      // `updatedAt` is not kept: on a quiet server even the day would match a join.
+      const written = await backups.swap({ id, cipher }, replaces);
       response.status(written ? 204 : 412).end();
     });
 }

@@ -41,6 +41,8 @@ export function openPostgres(url: string): Sql {
       }),
     // Dead rows go when PostgreSQL next vacuums.
     async scrub() {},
+    // Each table has files of its own, which go with it.
+    async rebuild() {},
     close: () => pool.close({ timeout: 1 }),
   };
 }

@@ -1,16 +1,21 @@
 import { copyFileSync, existsSync, mkdirSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { Database } from "bun:sqlite";
-import { BLOBS_FOLDER, DATABASE_FILE } from "../backend";
-import { openExisting } from "./status";
+import { backupFilesIn, BLOBS_FOLDER, DATABASE_FILE } from "../backend";
+import { copyGroups } from "../backups/groups";
+import { openExisting } from "./database";
 
 /** Writes a data folder of its own, from one moment of a server that may be running. */
-export function backup(target: string, { dataDir }: { dataDir: string }): void {
+export async function backup(
+  target: string,
+  { dataDir }: { dataDir: string },
+): Promise<void> {
   if (existsSync(target) && readdirSync(target).length > 0)
     throw new Error(`${target} is not empty.`);
   using source = openExisting(dataDir);
   mkdirSync(join(target, BLOBS_FOLDER), { recursive: true, mode: 0o700 });
   source.run("VACUUM INTO ?", [join(target, DATABASE_FILE)]);
+  await copyGroups(backupFilesIn(dataDir), backupFilesIn(target));
 
   // A claimed blob is complete and never changes. An unclaimed one is uploaded again.
   using copy = new Database(join(target, DATABASE_FILE));

@@ -1,8 +1,10 @@
 import { createReadStream } from "node:fs";
 import { join } from "node:path";
-import { BLOBS_FOLDER, openBackend } from "../backend";
-import { migrate } from "../db/migrate";
-import { openExisting, runningAt } from "./status";
+import { backupFilesIn, BLOBS_FOLDER, openBackend } from "../backend";
+import { allGroups } from "../backups/groups";
+import { upgrade } from "../upgrade";
+import { openExisting, tablesIn } from "./database";
+import { runningAt } from "./status";
 import type { BackendOptions } from "../backend";
 import type { SqlValue, Statement } from "../db/sql";
 
@@ -15,9 +17,16 @@ export async function importFolder(options: BackendOptions): Promise<void> {
     throw new Error("import needs --database-url, --redis-url and --s3-url.");
   if (runningAt(dataDir))
     throw new Error(`Stop the server that is running on ${dataDir} first.`);
+  openExisting(dataDir).close();
+  const cluster = await openBackend(options);
+  const { sql, blobs, backups, close } = cluster;
+  await upgrade(cluster);
+  // Rows are copied as they are, so both sides must have the same tables.
+  const folder = await openBackend({ dataDir });
+  await upgrade(folder).finally(folder.close);
   using source = openExisting(dataDir);
-  const { sql, blobs, close } = await openBackend(options);
-  await migrate(sql);
+  for await (const group of allGroups(backupFilesIn(dataDir)))
+    await backups.addMissing(group);
   for (const [id] of source
     .query(
       "SELECT id FROM blobs WHERE envelope_id IS NOT NULL AND size > 0 AND (expires_at IS NULL OR expires_at > 0)",
@@ -27,7 +36,7 @@ export async function importFolder(options: BackendOptions): Promise<void> {
       String(id),
       createReadStream(join(dataDir, BLOBS_FOLDER, String(id))),
     );
-  for (const table of ["records", "receipts", "blobs", "backups", "rooms"]) {
+  for (const table of tablesIn(source)) {
     const rows = source.query<Record<string, SqlValue>, []>(
       `SELECT * FROM ${table}`,
     );

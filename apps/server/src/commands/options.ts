@@ -64,8 +64,11 @@ function setting(flags: string, description: string): Option {
 export const dataDirOption = () =>
   setting("--data-dir <folder>", "where the data is kept").default("data");
 
+export const databaseOption = () =>
+  setting("--database-url <url>", "postgres://user:password@host/database");
+
 export const clusterOptions = () => [
-  setting("--database-url <url>", "postgres://user:password@host/database"),
+  databaseOption(),
   setting("--redis-url <url>", "redis://host:port, for Valkey or Redis"),
   setting("--s3-url <url>", "https://key:secret@host/bucket?region=name"),
 ];

@@ -1,8 +1,14 @@
 import { Command } from "commander";
 import { version } from "../../package.json";
 import { backup } from "./backup";
+import { confirmClock } from "./confirmClock";
 import { importFolder } from "./importFolder";
-import { clusterOptions, dataDirOption, startOptions } from "./options";
+import {
+  clusterOptions,
+  databaseOption,
+  dataDirOption,
+  startOptions,
+} from "./options";
 import { start } from "./start";
 import { status } from "./status";
 import type { WebFiles } from "../api/webApp";
@@ -19,7 +25,14 @@ export async function runCommandLine(webFiles: WebFiles): Promise<void> {
     .command("status")
     .description("say whether it is running, and what it holds")
     .addOption(dataDirOption())
+    .addOption(databaseOption())
     .action(status);
+  program
+    .command("confirm-clock")
+    .description("say that the clock is right, so that a held purge goes on")
+    .addOption(dataDirOption())
+    .addOption(databaseOption())
+    .action(confirmClock);
   program
     .command("backup")
     .description("take a consistent copy, also while the server runs")

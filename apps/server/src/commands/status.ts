@@ -6,9 +6,12 @@ import {
   writeFileSync,
 } from "node:fs";
 import { basename, join } from "node:path";
-import { Database } from "bun:sqlite";
-import { DATABASE_FILE } from "../backend";
+import { backupFilesIn, DATABASE_FILE } from "../backend";
+import { allGroups } from "../backups/groups";
+import { describeHold } from "../clock/words";
 import { MB } from "../limits/settings";
+import { openExisting, tablesIn, withClockTable } from "./database";
+import type { BackendOptions } from "../backend";
 
 const MARK_FILE = "running.json";
 
@@ -52,28 +55,38 @@ export function runningAt(dataDir: string): string | null {
   return isOurs(mark.pid) ? `${mark.url} (process ${mark.pid})` : null;
 }
 
-export function openExisting(dataDir: string): Database {
-  const path = join(dataDir, DATABASE_FILE);
-  if (!existsSync(path))
-    throw new Error(`There is no Alcove database in ${dataDir}.`);
-  const database = new Database(path, { readonly: true });
-  database.run("PRAGMA busy_timeout = 10000");
-  return database;
-}
-
-export function status({ dataDir }: { dataDir: string }): void {
-  const where = runningAt(dataDir);
-  console.log(where ? `Running at ${where}` : "Not running");
-  process.exitCode = where ? 0 : 3;
-  if (where && !existsSync(join(dataDir, DATABASE_FILE))) return;
+async function printCounts(dataDir: string): Promise<void> {
   using database = openExisting(dataDir);
   const figure = (expression: string, table: string) =>
     Number(
       database.query(`SELECT ${expression} FROM ${table}`).values()[0]?.[0],
     );
-  for (const table of ["rooms", "records", "blobs", "backups"])
+  for (const table of ["rooms", "records", "blobs"])
     console.log(`${table}: ${figure("COUNT(*)", table)}`);
+  let backups = 0;
+  // The table is there until the data is migrated.
+  if (tablesIn(database).includes("backups"))
+    backups = figure("COUNT(*)", "backups");
+  else
+    for await (const group of allGroups(backupFilesIn(dataDir)))
+      backups += group.length;
+  console.log(`backups: ${backups}`);
   console.log(
     `stored in rooms: ${(figure("SUM(used_bytes)", "rooms") / MB).toFixed(1)} MB`,
   );
+}
+
+export async function status(options: BackendOptions): Promise<void> {
+  const { dataDir, databaseUrl } = options;
+  const where = runningAt(dataDir);
+  console.log(where ? `Running at ${where}` : "Not running");
+  process.exitCode = where ? 0 : 3;
+  if (!databaseUrl) {
+    if (where && !existsSync(join(dataDir, DATABASE_FILE))) return;
+    await printCounts(dataDir);
+  }
+  const clock = await withClockTable(options, "read", (it) => it.find());
+  if (!clock?.holdEndsAt) return;
+  const { trusted, ahead, holdEndsAt } = clock;
+  console.log(describeHold(trusted + ahead, trusted, holdEndsAt));
 }

@@ -14,6 +14,8 @@ export interface Sql {
   ): Promise<void>;
   /** Removes what deleted rows left behind in the database's files. */
   scrub(): Promise<void>;
+  /** Also removes what shows where a dropped table's rows lay. It can take long. */
+  rebuild(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -65,6 +65,11 @@ export function openSqlite(path: string): Sql {
     // One process owns the file, and the log makes one such commit at a time.
     commitAlone: async (_, decide) => commit(await decide()),
     scrub: () => inTurn(() => checkpointer.checkpoint("TRUNCATE")),
+    rebuild: () =>
+      inTurn(() => {
+        connection.prepare("VACUUM").run();
+        connection.prepare("PRAGMA wal_checkpoint(TRUNCATE)").run();
+      }),
     async close() {
       await inTurn(() => undefined);
       await copying;

@@ -1,5 +1,5 @@
-import { backupsTable } from "./repositories/backups";
 import { blobsTable } from "./repositories/blobs";
+import { clockTable } from "./repositories/clock";
 import { receiptsTable } from "./repositories/receipts";
 import { recordsTable } from "./repositories/records";
 import { roomsTable } from "./repositories/rooms";
@@ -11,7 +11,7 @@ export const openTables = (sql: Sql) => ({
   records: recordsTable(sql),
   receipts: receiptsTable(sql),
   blobs: blobsTable(sql),
-  backups: backupsTable(sql),
+  clock: clockTable(sql),
 });
 
 export type Tables = ReturnType<typeof openTables>;

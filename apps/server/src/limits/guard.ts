@@ -2,7 +2,6 @@ import { createHash, timingSafeEqual } from "node:crypto";
 import { Refusal } from "@alcove/protocol";
 import { ipKeyGenerator } from "express-rate-limit";
 import { MB } from "./settings";
-import type { Tables } from "../db/tables";
 import type { Counters } from "./counters";
 import type { Limits } from "./settings";
 import type { RefusalCode } from "@alcove/protocol";
@@ -48,7 +47,7 @@ class Storage {
   private hasShrunk = false;
 
   constructor(
-    private readonly tables: Tables,
+    private readonly countBytes: () => Promise<number>,
     private readonly limits: Limits,
   ) {}
 
@@ -67,7 +66,7 @@ class Storage {
       (this.hasShrunk && isFull())
     ) {
       this.hasShrunk = false;
-      this.totalBytes = await this.tables.rooms.totalBytes();
+      this.totalBytes = await this.countBytes();
       this.countedAt = performance.now();
     }
     if (usedBytes + bytes > this.limits.maxRoomMb * scale)
@@ -91,14 +90,14 @@ export class Guard {
   readonly storage: Storage;
 
   constructor(
-    tables: Tables,
+    countBytes: () => Promise<number>,
     readonly counters: Counters,
     readonly limits: Limits,
     private readonly creationToken?: string,
   ) {
     this.sockets = new Slots(limits.maxSockets, limits.maxSocketsPerAddress);
     this.uploads = new Slots(limits.maxUploads, limits.maxUploadsPerAddress);
-    this.storage = new Storage(tables, limits);
+    this.storage = new Storage(countBytes, limits);
   }
 
   events(address: string, amount: number): Promise<void> {

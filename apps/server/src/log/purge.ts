@@ -8,11 +8,11 @@ export async function collect({
   tables,
   blobs,
   guard,
-  now,
+  expiryNow,
 }: Stores): Promise<void> {
   for (
     let due;
-    (due = await tables.blobs.expired(now(), ROWS_AT_ONCE)).length > 0;
+    (due = await tables.blobs.expired(expiryNow(), ROWS_AT_ONCE)).length > 0;
   ) {
     await Promise.all(due.map(({ id }) => blobs.remove(id)));
     await tables.sql.commit(due.flatMap(tables.blobs.remove));
@@ -29,7 +29,8 @@ export async function purgeExpired(
   const { records } = stores.tables;
   while (!signal.aborted) {
     const start = performance.now();
-    if ((await records.removeExpired(stores.now(), ROWS_AT_ONCE)) === 0) break;
+    if ((await records.removeExpired(stores.expiryNow(), ROWS_AT_ONCE)) === 0)
+      break;
     await Bun.sleep(performance.now() - start);
   }
   await collect(stores);

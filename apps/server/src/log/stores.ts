@@ -7,5 +7,8 @@ export interface Stores {
   tables: Tables;
   blobs: BlobStore;
   guard: Guard;
+  /** The wall clock. */
   now(): number;
+  /** The time by which things have expired, which a wrong clock does not move ahead. */
+  expiryNow(): number;
 }

@@ -6,7 +6,7 @@ beforeEach(async () => (world = await new World().start()));
 afterEach(() => world.dispose());
 
 const roomIds = (device) => device.view.rooms.map((room) => room.id).sort();
-const storedBackups = () => world.server.rows("SELECT * FROM backups");
+const storedBackups = () => world.server.backups();
 const sees = (device, roomId, texts) =>
   poll(() => device.texts(roomId)).toEqual(texts);
 
@@ -105,7 +105,7 @@ test("with no backup, a dead link gives a member their place back, and nobody el
   await ann.say(roomId, "hello");
   await ann.in(roomId).revokeInvite();
   await ann.account.close();
-  world.server.rows("DELETE FROM backups");
+  world.server.loseBackups();
 
   const restored = await world.person(ann.words);
   const { membership } = restored.messenger;

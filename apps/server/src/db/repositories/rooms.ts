@@ -19,11 +19,9 @@ export const roomsTable = (sql: Sql) => ({
     return new Map(rows.map((row) => [row.id, row]));
   },
 
-  /** Backups count too: they are the only other thing that grows. */
   async totalBytes(): Promise<number> {
     const [row] = await sql.query<{ bytes: number }>(
-      `SELECT CAST((SELECT COALESCE(SUM(used_bytes), 0) FROM rooms)
-         + (SELECT COALESCE(SUM(length(cipher)), 0) FROM backups) AS BIGINT) AS bytes`,
+      "SELECT CAST(COALESCE(SUM(used_bytes), 0) AS BIGINT) AS bytes FROM rooms",
     );
     return row?.bytes ?? 0;
   },
