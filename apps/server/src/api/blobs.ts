@@ -78,7 +78,7 @@ export function blobRoutes(context: Context) {
         // The request must outlive a failed write, or the refusal has no way out.
         const body = request.iterator({ destroyOnReturn: false });
         await blobs.put(id, verified(body, size, sha256));
-        if (!(await tables.blobs.findLive(id, context.now())))
+        if (!(await tables.blobs.findLive(id, context.expiryNow())))
           throw new Refusal("unknown-blob");
       } catch (error) {
         await blobs.remove(id);
@@ -94,7 +94,7 @@ export function blobRoutes(context: Context) {
       const key = await signerOf(context, request);
       const blob = await tables.blobs.findLive(
         request.params.id,
-        context.now(),
+        context.expiryNow(),
       );
       if (!blob) throw new Refusal("unknown-blob");
       await memberOf(context, blob.roomId, key);

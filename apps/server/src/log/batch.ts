@@ -240,7 +240,7 @@ export class Batch {
 
   /** A blob is claimed once, by its uploader, in its own room. */
   private async requireUnclaimed(id: string, roomId: string, senderId: string) {
-    const blob = await this.tables.blobs.findLive(id, this.stores.now());
+    const blob = await this.tables.blobs.findLive(id, this.stores.expiryNow());
     if (
       blob?.roomId !== roomId ||
       blob.uploaderId !== senderId ||

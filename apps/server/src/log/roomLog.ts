@@ -76,7 +76,7 @@ export class RoomLog {
       } as const;
       const { entries, more } = await stores.tables.records.page(
         range,
-        stores.now(),
+        stores.expiryNow(),
       );
       for (const { seq, record } of entries)
         hub.publish(readRecord(record), seq);

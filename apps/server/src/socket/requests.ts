@@ -132,7 +132,10 @@ export async function answer(
       return { type: "ack", ref, seq: 0 };
     case "page": {
       peer.subscriptionTo(event.roomId);
-      const page = await context.tables.records.page(event, context.now());
+      const page = await context.tables.records.page(
+        event,
+        context.expiryNow(),
+      );
       return { type: "records", ref, ...page };
     }
   }
