@@ -1,8 +1,8 @@
 import { annexesTable } from "./repositories/annexes";
-import { backupsTable } from "./repositories/backups";
 import { blobsTable } from "./repositories/blobs";
 import { gapsTable } from "./repositories/gaps";
 import { horizonsTable } from "./repositories/horizons";
+import { clockTable } from "./repositories/clock";
 import { receiptsTable } from "./repositories/receipts";
 import { recordsTable } from "./repositories/records";
 import { roomsTable } from "./repositories/rooms";
@@ -17,7 +17,7 @@ export const openTables = (sql: Sql) => ({
   gaps: gapsTable(sql),
   receipts: receiptsTable(sql),
   blobs: blobsTable(sql),
-  backups: backupsTable(sql),
+  clock: clockTable(sql),
 });
 
 export type Tables = ReturnType<typeof openTables>;

@@ -15,7 +15,7 @@ const tombstoneOf = (id: string, senderId: string) => `${id} ${senderId}`;
 
 /** A blob is claimed once, by its uploader, in its own room. */
 async function isClaimable(batch: Batch, id: string, envelope: Envelope) {
-  const blob = await batch.tables.blobs.findLive(id, batch.stores.now());
+  const blob = await batch.tables.blobs.findLive(id, batch.stores.expiryNow());
   return (
     blob?.roomId === envelope.roomId &&
     blob.uploaderId === envelope.senderMemberId &&
@@ -28,7 +28,7 @@ async function isClaimable(batch: Batch, id: string, envelope: Envelope) {
 async function findLostBlobs(batch: Batch, envelope: Envelope) {
   const lost: string[] = [];
   for (const id of envelope.blobIds) {
-    const blob = await batch.tables.blobs.findLive(id, batch.stores.now());
+    const blob = await batch.tables.blobs.findLive(id, batch.stores.expiryNow());
     if (!blob?.envelopeId) lost.push(id);
   }
   return lost;

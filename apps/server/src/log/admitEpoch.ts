@@ -31,7 +31,7 @@ async function hasContentAfter(
       limit: 1,
     },
     WHOLE_LOG,
-    stores.now(),
+    stores.expiryNow(),
   );
   return entries.length > 0 || spoken.has(roomId);
 }

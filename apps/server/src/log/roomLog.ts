@@ -85,7 +85,7 @@ export class RoomLog {
       const { entries, more } = await stores.tables.records.page(
         range,
         WHOLE_LOG,
-        stores.now(),
+        stores.expiryNow(),
       );
       const read = await forReader(stores.tables, roomId, entries, WHOLE_LOG);
       for (const entry of read) hub.publish(await this.deliveryOf(entry));
