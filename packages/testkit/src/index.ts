@@ -1,4 +1,5 @@
 export * from "./byHand";
+export * from "./copies";
 export * from "./device";
 export * from "./echoSocket";
 export * from "./files";

@@ -1,0 +1,367 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import {
+  bytesSource,
+  copyServer,
+  fileSink,
+  joinByHand,
+  poll,
+  restoreServer,
+  World,
+} from "@alcove/testkit";
+
+const DAY = 86_400_000;
+/** The events by which a device gives the server nothing. */
+const READS = ["ping", "subscribe", "unsubscribe", "invite", "page", "watch"];
+
+let world, roomId, ann, bo, cy, devices, invite, kept, copy;
+beforeEach(async () => {
+  world = await new World().start();
+  ({ roomId, people: devices } = await world.group("Ann", "Bo", "Cy"));
+  [ann, bo, cy] = devices;
+  invite = ann.invite(roomId);
+  kept = await ann.say(roomId, "kept");
+  await allSee(["kept"]);
+});
+afterEach(() => world.dispose());
+
+const sees = (device, texts) => poll(() => device.texts(roomId)).toEqual(texts);
+const names = (device) => device.info(roomId).members.map((it) => it.name);
+const idOf = (name) =>
+  ann.info(roomId).members.find((it) => it.name === name).id;
+const lines = async (device) =>
+  (await device.rows(roomId))
+    .flatMap((row) => (row.kind === "fold" ? row.lines : row))
+    .filter((row) => row.kind === "line");
+
+async function allSee(texts) {
+  for (const device of devices) await sees(device, texts);
+}
+
+async function connect(...some) {
+  for (const device of some) {
+    device.setOffline(false);
+    await device.settled(roomId);
+  }
+}
+
+/** The `stale` devices go offline, and so know no more than the copy does. */
+async function takeCopy({ stale = [cy], clockMs } = {}) {
+  for (const device of stale) device.setOffline(true);
+  copy = await copyServer(world.server, { clockMs });
+  await connect(...devices.filter((device) => !stale.includes(device)));
+}
+
+/** Leaves every device offline. */
+async function restore(options) {
+  for (const device of devices) device.setOffline(true);
+  await restoreServer(world.server, copy, options);
+}
+
+/** Has only what the server can give. */
+async function newcomer(nickname = "Dee", by = invite) {
+  const device = await world.person();
+  await device.join(by, nickname);
+  devices.push(device);
+  return device;
+}
+
+describe("lost messages", () => {
+  test("return to their place, with their quotes and reactions", async () => {
+    await takeCopy();
+    const question = await ann.say(roomId, "question");
+    await sees(bo, ["kept", "question"]);
+    await bo.in(roomId).sendText("answer", question);
+    await bo.in(roomId).react(question, "👍");
+    await bo.in(roomId).react(kept, "🌱");
+    await bo.settled(roomId);
+    await sees(ann, ["kept", "question", "answer"]);
+    await ann.say(roomId, "thanks");
+
+    await restore();
+    await connect(cy);
+    await cy.say(roomId, "meanwhile");
+    await connect(bo, ann);
+    await newcomer();
+    await allSee(["kept", "question", "answer", "thanks", "meanwhile"]);
+    for (const device of devices)
+      await poll(() => device.messages(roomId)).toMatchObject([
+        { chips: [{ emoji: "🌱" }] },
+        { chips: [{ emoji: "👍" }] },
+        { quote: { state: "shown", excerpt: "question" } },
+        { chips: [] },
+        { chips: [] },
+      ]);
+  });
+
+  test("do not show as read by someone who lacks them", async () => {
+    await takeCopy({ stale: [bo, cy] });
+    await ann.say(roomId, "lost");
+    await restore();
+    await connect(bo, cy);
+    await bo.say(roomId, "one");
+    const last = await cy.say(roomId, "two");
+    for (const device of [bo, cy]) {
+      await sees(device, ["kept", "one", "two"]);
+      await device.read(roomId, last);
+    }
+
+    ann.wire.outgoing = ({ type }) => (READS.includes(type) ? "pass" : "drop");
+    ann.setOffline(false);
+    await ann.open(roomId);
+    const tickOf = async (text) =>
+      (await ann.messages(roomId)).find((row) => row.text === text).tick;
+    await poll(() => tickOf("kept")).toBe("read-by-all");
+    expect(await bo.texts(roomId)).not.toContain("lost");
+    expect(await tickOf("lost")).not.toMatch(/^read/);
+  });
+
+  test("are read by a member who never got their epoch", async () => {
+    await takeCopy();
+    await ann.in(roomId).revokeInvite();
+    await ann.say(roomId, "under a lost key");
+    await ann.in(roomId).makeInvite();
+    await ann.say(roomId, "under another");
+    await restore();
+    await connect(cy, ann, bo);
+    await allSee(["kept", "under a lost key", "under another"]);
+  });
+
+  test("bring their files back, for a member who never had them", async () => {
+    const bytes = Buffer.alloc(3000, "beans, peas, leeks; ");
+    await takeCopy();
+    const file = { source: bytesSource(bytes), name: "a.txt", mime: "" };
+    await ann.sendFile(roomId, file, "the list");
+    await ann.settled(roomId);
+    await restore();
+    await connect(ann, cy);
+    await sees(cy, ["kept", "the list"]);
+    const path = join(cy.folder, "saved");
+    await poll(async () => {
+      const { attachment } = (await cy.messages(roomId)).at(-1);
+      await cy.in(roomId).attachments.read(attachment, () => fileSink(path));
+      return readFileSync(path, "utf8");
+    }).toBe(bytes.toString());
+  });
+
+  test("outlast two restores in a row", async () => {
+    await takeCopy();
+    await ann.say(roomId, "lost twice");
+    await restore();
+    await connect(cy);
+    await cy.say(roomId, "between");
+    await connect(ann, bo);
+    await allSee(["kept", "lost twice", "between"]);
+    await bo.say(roomId, "lost once");
+
+    await restore();
+    await connect(bo, cy, ann);
+    await newcomer();
+    await allSee(["kept", "lost twice", "between", "lost once"]);
+  });
+
+  test.each([
+    ["cut off", () => ann.wire.cut()],
+    ["restarted", () => ann.restart()],
+  ])("arrive once from a device that is %s midway", async (_, interrupt) => {
+    const lost = ["one", "two", "three"];
+    await takeCopy();
+    for (const text of lost) await ann.say(roomId, text);
+    await restore();
+
+    // Only the first thing that Ann gives gets through, and she is not told so.
+    let first;
+    let hasGivenSome = false;
+    ann.wire.outgoing = ({ type, ref }) =>
+      READS.includes(type) || (first ??= ref) === ref ? "pass" : "drop";
+    ann.wire.incoming = (event) => {
+      if (first === undefined || event.ref !== first) return [event];
+      hasGivenSome = true;
+      return [];
+    };
+    ann.setOffline(false);
+    await poll(() => ({ hasGivenSome })).toEqual({ hasGivenSome: true });
+    ann.wire.isOffline = true;
+    await interrupt();
+    ann.wire.outgoing = () => "pass";
+    ann.wire.incoming = (event) => [event];
+    await connect(ann, bo, cy);
+    await allSee(["kept", ...lost]);
+  });
+});
+
+test("a deleted message is deleted again, by any device that knew", async () => {
+  const regret = await bo.say(roomId, "regret");
+  const [{ bytes }] = world.server.rows(
+    "SELECT bytes FROM records WHERE id = ?",
+    regret.id,
+  );
+  await allSee(["kept", "regret"]);
+  await takeCopy();
+  await bo.in(roomId).deleteMessage(regret);
+  await sees(ann, ["kept", "<deleted>"]);
+  await restore();
+  await connect(ann, cy);
+  await sees(await newcomer(), ["kept", "<deleted>"]);
+  await sees(cy, ["kept", "<deleted>"]);
+  await poll(() => world.server.files().includes(Buffer.from(bytes))).toBe(
+    false,
+  );
+});
+
+test("a lost setting holds for everyone, while its author stays away", async () => {
+  await takeCopy();
+  await bo.in(roomId).changeSetting({ type: "retention", value: "7d" });
+  await poll(() => ann.info(roomId).retention).toBe("7d");
+  await restore();
+  await connect(cy, ann);
+  for (const device of [ann, cy, await newcomer()])
+    await poll(() => device.info(roomId).retention).toBe("7d");
+});
+
+test("someone who got in by a revoked link is shown and put out, with the admin offline", async () => {
+  await takeCopy();
+  await ann.in(roomId).revokeInvite();
+  await ann.say(roomId, "revoked");
+  await sees(bo, ["kept", "revoked"]);
+  await restore();
+  const eve = await newcomer("Eve");
+  await connect(bo, cy);
+
+  for (const device of [bo, cy]) {
+    await poll(async () => (await lines(device)).slice(2)).toMatchObject([
+      { event: { type: "joined" }, actor: "Eve" },
+      { event: { type: "removed" }, subject: "Eve" },
+    ]);
+    expect(names(device)).toEqual(["Ann", "Bo", "Cy"]);
+  }
+  await poll(() => eve.listing(roomId).refusal).toBe("not-member");
+  await expect(newcomer("Fay")).rejects.toThrow("invite-ended");
+  await bo.say(roomId, "just us");
+  await poll(() => cy.texts(roomId)).toContain("just us");
+  expect(await eve.texts(roomId)).toEqual(["kept"]);
+});
+
+test("a member who joined after the copy is back, with what they said", async () => {
+  await takeCopy();
+  const dee = await newcomer();
+  await dee.say(roomId, "hello");
+  await restore();
+  await connect(dee, cy);
+  await poll(() => names(cy)).toEqual(["Ann", "Bo", "Cy", "Dee"]);
+  await sees(cy, ["kept", "hello"]);
+  await connect(ann, bo);
+  await allSee(["kept", "hello"]);
+  expect((await lines(ann)).map((line) => line.actor)).toEqual([
+    "Bo",
+    "Cy",
+    "Dee",
+  ]);
+});
+
+test("a member who left after the copy stays out", async () => {
+  await takeCopy({ stale: [ann] });
+  await cy.messenger.membership.leave(roomId);
+  await poll(() => names(bo)).toEqual(["Ann", "Bo"]);
+  await restore();
+  await connect(bo, ann);
+  await poll(() => names(ann)).toEqual(["Ann", "Bo"]);
+  await poll(() => ann.info(roomId).invite).toBe(null);
+});
+
+test("a lost hand-over holds, and the new admin runs the room", async () => {
+  await takeCopy();
+  await ann.in(roomId).handOver(idOf("Bo"));
+  await poll(() => bo.info(roomId).isAdmin).toBe(true);
+  await bo.say(roomId, "mine now");
+  await restore();
+  await connect(cy);
+  await cy.say(roomId, "meanwhile");
+  await connect(bo, ann);
+  for (const device of devices)
+    await poll(
+      () => device.info(roomId).members.find((it) => it.isAdmin).name,
+    ).toBe("Bo");
+  await allSee(["kept", "mine now", "meanwhile"]);
+  await bo.in(roomId).removeMember(idOf("Ann"));
+  await poll(() => names(cy)).toEqual(["Bo", "Cy"]);
+});
+
+test("a lost wipe holds, and spares what was sent after the restore", async () => {
+  await takeCopy();
+  await ann.in(roomId).wipe();
+  await ann.say(roomId, "after the wipe");
+  await sees(bo, ["after the wipe"]);
+  await restore();
+  await connect(cy);
+  await cy.say(roomId, "after the restore");
+  await connect(bo, ann);
+  await allSee(["after the wipe", "after the restore"]);
+});
+
+test("a room made after the copy comes back, though a member connects before its creator", async () => {
+  await takeCopy();
+  const shedId = await ann.create("Shed", "Ann");
+  const link = ann.invite(shedId);
+  await bo.join(link, "Bo");
+  await ann.say(shedId, "one");
+  await bo.say(shedId, "two");
+  await restore();
+  await connect(bo);
+  await poll(() => bo.listing(shedId).refusal).toBe(null);
+  await bo.say(shedId, "three");
+  await connect(ann, cy);
+  await cy.join(link, "Cy");
+  for (const device of devices) {
+    await poll(() => device.texts(shedId)).toEqual(["one", "two", "three"]);
+    expect(device.listing(shedId)).toMatchObject({
+      title: "Shed",
+      refusal: null,
+    });
+  }
+});
+
+test("a fork by the admin's stale device is joined, with the removals and messages of both halves", async () => {
+  for (const name of ["Xan", "Yul"]) await joinByHand(ann, roomId, name);
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  await twin.settled(roomId);
+  devices.push(twin);
+  for (const device of devices) await poll(() => names(device)).toHaveLength(5);
+  const [xan, yul] = [idOf("Xan"), idOf("Yul")];
+
+  await takeCopy({ stale: [twin, cy] });
+  await ann.in(roomId).removeMember(xan);
+  await bo.say(roomId, "first half");
+  await restore();
+  await connect(twin, cy);
+  await twin.in(roomId).removeMember(yul);
+  await cy.say(roomId, "second half");
+  for (const device of [bo, ann]) device.setOffline(false);
+
+  for (const device of devices)
+    await poll(() => names(device)).toEqual(["Ann", "Bo", "Cy"]);
+  await allSee(["kept", "first half", "second half"]);
+  await bo.say(roomId, "from Bo");
+  await cy.say(roomId, "from Cy");
+  await allSee(["kept", "first half", "second half", "from Bo", "from Cy"]);
+});
+
+test("after a clock that was a day ahead, new messages are heard, unread and last", async () => {
+  await takeCopy({ clockMs: DAY });
+  const ahead = await ann.say(roomId, "a day ahead");
+  await sees(bo, ["kept", "a day ahead"]);
+  (await bo.read(roomId, ahead)).close();
+  await poll(() => bo.listing(roomId).unread).toBe(0);
+  await restore({ clockMs: -DAY });
+  await connect(ann, bo, cy);
+
+  await cy.say(roomId, "today");
+  await sees(bo, ["kept", "a day ahead", "today"]);
+  await ann.say(roomId, "today too");
+  await allSee(["kept", "a day ahead", "today", "today too"]);
+  await poll(() => bo.listing(roomId)).toMatchObject({
+    unread: 2,
+    preview: { text: "today too" },
+  });
+});
