@@ -10,19 +10,23 @@ const RELEASED_ADDRESS = "https://alcove.invalid";
 export const RELEASED_FILE = Buffer.alloc(3000, "beans, peas, leeks; ");
 
 /** On any free port, and accepting what is signed for the released address. */
-export async function releasedServer(dataDir?: string): Promise<TestServer> {
+export async function releasedServer(
+  dataDir?: string,
+  address = RELEASED_ADDRESS,
+): Promise<TestServer> {
   // A server reports its first public address as its own.
   const url = `http://127.0.0.1:${await freePort()}`;
-  const server = new TestServer(
-    { publicUrls: [url, RELEASED_ADDRESS] },
-    dataDir,
-  );
+  const server = new TestServer({ publicUrls: [url, address] }, dataDir);
   server.url = url;
   return server;
 }
 
 /** A device that knows the released address, and reaches `server` by it. */
-export function releasedDevice(server: TestServer, folder?: string): Device {
+export function releasedDevice(
+  server: TestServer,
+  folder?: string,
+  address = RELEASED_ADDRESS,
+): Device {
   const route = (url: string) => {
     const { pathname, search } = new URL(url);
     return server.url + pathname + search;
@@ -32,7 +36,7 @@ export function releasedDevice(server: TestServer, folder?: string): Device {
     (url, handlers) => openSocket(route(url).replace("http", "ws"), handlers),
     (request) => http({ ...request, url: route(request.url) }),
   );
-  const device = new Device(RELEASED_ADDRESS, wire, folder);
+  const device = new Device(address, wire, folder);
   const { files } = device.ports;
   const { upload, download } = files;
   files.upload = (place, transfer) =>
