@@ -126,7 +126,11 @@ export class LocalBackup {
   }
 
   private setStanding(roomId: string, server: string, standing: Standing) {
-    this.mergeRoom(roomId, { server, standing, title: { seq: 0, text: "" } });
+    const known = this.stored.value.backup.rooms[roomId];
+    // The merge takes a left room's entry whole, so a later release's fields come along.
+    const kept = known?.standing.joined === standing.joined && known;
+    const title = { seq: 0, text: "" };
+    this.mergeRoom(roomId, { title, ...kept, server, standing });
   }
 
   private mergeRoom(roomId: string, entry: RoomEntry): void {
