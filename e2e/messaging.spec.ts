@@ -125,7 +125,7 @@ test("check 12: a lost ack doubles nothing, and a refusal shows with a retry", a
 }) => {
   const [ann, bo] = (await gather(["Bo"])).people;
   let fault = null;
-  await bo.page.routeWebSocket(/socket$/, (socket) => {
+  await bo.page.routeWebSocket(/socket\?/, (socket) => {
     const server = socket.connectToServer();
     socket.onMessage((frame) => {
       const { type, ref } = unpack(splitFrame(frame)[0]);

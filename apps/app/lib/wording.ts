@@ -5,6 +5,7 @@ import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 import { recordCrash } from "./state/crashLog";
+import { MISMATCH_TEXT } from "./versionWording";
 import type {
   LineRow,
   MessageRow,
@@ -21,6 +22,7 @@ import type {
 
 export const ERROR_TEXT: Record<ErrorCode, string> = {
   unreachable: "Server unreachable",
+  ...MISMATCH_TEXT,
   "not-alcove": "That address answers, but it isn't an Alcove server.",
   refused:
     "The server refused the request. Ask its host to check its public address.",

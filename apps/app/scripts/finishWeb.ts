@@ -26,4 +26,8 @@ const BUILD = {
   id: hasher.digest("hex"),
   files: names.map((name) => `/${name}`),
 };
+// By this a running page knows whether its server has another build.
+const page = Bun.file(join(outdir, "index.html"));
+const stamp = `<meta name="build" content="${BUILD.id}" />`;
+await page.write((await page.text()).replace("</head>", `${stamp}</head>`));
 await build("serviceWorker.ts", { BUILD: JSON.stringify(BUILD) });

@@ -93,7 +93,7 @@ let otherServer: string | undefined;
 /** A bare socket that sends whatever a test tells it to. */
 export async function dial(url: string, address?: string) {
   const socket = new WebSocket(
-    url.replace("http", "ws") + protocol.SOCKET_PATH,
+    protocol.socketUrl(url),
     (address
       ? { headers: { "X-Forwarded-For": address } }
       : undefined) as never,

@@ -9,8 +9,12 @@ const STORAGE_CODES = [
 
 export type StorageCode = (typeof STORAGE_CODES)[number];
 
+/** Which side has to update, when an app and a server speak different versions. */
+export type Mismatch = "app-outdated" | "server-outdated";
+
 type ClientCode =
   | "unreachable"
+  | Mismatch
   | "not-alcove"
   | "refused"
   | "server-failed"

@@ -236,7 +236,12 @@ describe("a server's spoiled frames", () => {
     const [ref, entry] = [1, { seq: first.seq, record: bytes }];
     const { id } = (await bo.state(roomId)).me;
     return [
-      { type: "hello", challenge: new Uint8Array(32), time: Date.now() },
+      {
+        type: "hello",
+        protocol: 2,
+        challenge: new Uint8Array(32),
+        time: Date.now(),
+      },
       { type: "pong", ref, time: Date.now() },
       { type: "ack", ref, seq: 1 },
       { type: "refused", ref, code: "busy", retryAfterMs: 1 },

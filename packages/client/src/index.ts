@@ -6,7 +6,7 @@ export { fileNameOf } from "./room/store/fileNames";
 export { randomNickname } from "./room/store/names";
 export { HOME_SHELF } from "./store/sealedStore";
 export type { AccountView, Candidate, PinProof } from "./account/account";
-export type { ErrorCode } from "./errors";
+export type { ErrorCode, Mismatch } from "./errors";
 export type { Messenger, MessengerView } from "./messenger";
 export type * from "./ports";
 export type { Outgoing, StagedFile } from "./room/files/attachments";

@@ -17,6 +17,7 @@ import { Alarm, coalesce } from "./scheduling";
 import { Voice } from "./voice/voice";
 import type { Preferences } from "./backup/preferences";
 import type { BackupStatus } from "./backup/sync";
+import type { Mismatch } from "./errors";
 import type { Reach } from "./net/connection";
 import type { Ports } from "./ports";
 import type { RoomHandle } from "./room/handle";
@@ -27,6 +28,8 @@ export interface MessengerView {
   /** By last activity. */
   rooms: RoomListing[];
   reach: Record<string, Reach>;
+  /** The servers that are offline because they speak another version. */
+  mismatches: Record<string, Mismatch>;
   backup: BackupStatus;
   preferences: Preferences;
   roomsWithoutReceipts: string[];
@@ -242,6 +245,7 @@ export class Messenger {
     return {
       rooms: this.list.rows(this.rooms.all),
       reach: servers.reach(),
+      mismatches: servers.mismatches(),
       backup: backupSync.status,
       preferences: backup.preferences,
       roomsWithoutReceipts: roomsWithoutReceipts(backup.document),

@@ -1,4 +1,9 @@
-import { pack, readClientFrame, readRecord } from "@alcove/protocol";
+import {
+  pack,
+  PROTOCOL_VERSION,
+  readClientFrame,
+  readRecord,
+} from "@alcove/protocol";
 import type { Ports } from "@alcove/client";
 import type { ClientEvent, LogEntry, ServerEvent } from "@alcove/protocol";
 
@@ -33,7 +38,12 @@ export function echoSocket() {
   const openSocket: Ports["openSocket"] = (_, handlers) => {
     const emit = (event: ServerEvent) =>
       setTimeout(() => handlers.frame(pack(event)));
-    emit({ type: "hello", challenge: new Uint8Array(32), time: Date.now() });
+    emit({
+      type: "hello",
+      protocol: PROTOCOL_VERSION,
+      challenge: new Uint8Array(32),
+      time: Date.now(),
+    });
     return {
       send: (frame) => readClientFrame(frame).map(answer).forEach(emit),
       close() {},

@@ -10,6 +10,7 @@ import { FONT_FILES } from "../theme/fontFiles";
 import { account } from "./account";
 import { recordCrash } from "./crashLog";
 import { useDevice } from "./device";
+import { lookForNewBuildIfDue, watchForNewBuild } from "./newBuild";
 import { recallInvite } from "./pendingInvite";
 import { ports } from "./ports";
 import type { Messenger } from "@alcove/client";
@@ -34,6 +35,7 @@ function followMessenger(messenger: Messenger): void {
   mirrorTheme();
   messenger.store.subscribe(mirrorTheme);
   host.keepStorage();
+  watchForNewBuild(messenger);
 }
 
 ports.push.onWake(() => {
@@ -45,6 +47,7 @@ function followAppState(state: AppStateStatus | null | undefined): void {
   const isActive = state !== "background" && state !== "inactive";
   account.setForeground(isActive);
   useLifecycle.setState({ isActive });
+  if (isActive) lookForNewBuildIfDue();
 }
 
 account.store.subscribe((now, before) => {

@@ -1,5 +1,6 @@
 import { errorCode } from "@alcove/client";
 import { useEffect, useRef, useState } from "react";
+import { isMismatch } from "../versionWording";
 import { explain } from "../wording";
 import type { ErrorCode } from "@alcove/client";
 
@@ -35,7 +36,7 @@ export function useTask() {
     isBusy,
     error: failure?.text ?? null,
     /** The same action may work at a second try. */
-    mayRetry: failure?.code === "unreachable",
+    mayRetry: failure?.code === "unreachable" || isMismatch(failure?.code),
     run,
   };
 }

@@ -48,7 +48,7 @@ const upload = (cipher: Bytes, replaces: Bytes | null) =>
 
 test("health names the service and its time", async () => {
   const health = await (await fetch(`${server.url}/health`)).json();
-  expect(health).toMatchObject({ service: "alcove", protocol: 1 });
+  expect(health).toMatchObject({ service: "alcove", protocol: 2 });
   expect(Math.abs(health.time - Date.now())).toBeLessThan(60_000);
 });
 

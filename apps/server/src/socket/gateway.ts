@@ -1,14 +1,24 @@
-import { LIMITS, pack, SOCKET_PATH } from "@alcove/protocol";
+import {
+  LIMITS,
+  pack,
+  PROTOCOL_VERSION,
+  SOCKET_PATH,
+  VERSION_PARAMETER,
+} from "@alcove/protocol";
 import proxyAddress from "proxy-addr";
 import { WebSocketServer } from "ws";
 import { flushOutlets } from "./outlet";
 import { Peer } from "./peer";
 import type { Context } from "../context";
 import type { Refusal, ServerEvent } from "@alcove/protocol";
-import type { Server } from "node:http";
+import type { IncomingMessage, Server } from "node:http";
 import type { WebSocket } from "ws";
 
 const HEARTBEAT_MS = 20_000;
+
+const namesOurVersion = ({ url = "" }: IncomingMessage) =>
+  new URLSearchParams(url.split("?")[1]).get(VERSION_PARAMETER) ===
+  String(PROTOCOL_VERSION);
 
 /** Accepts sockets, and ends those that stop answering. Returns its stop. */
 export function openGateway(
@@ -28,6 +38,16 @@ export function openGateway(
   sockets.on("error", () => undefined);
   sockets.on("connection", (socket, request) => {
     socket.on("error", () => socket.terminate());
+    if (!namesOurVersion(request)) {
+      // A version 1 app passes over this event, and so only looks offline.
+      socket.send(
+        pack({
+          type: "wrong-version",
+          protocol: PROTOCOL_VERSION,
+        } satisfies ServerEvent),
+      );
+      return socket.close(1008);
+    }
     const address = proxyAddress(request, context.trustsProxy);
     let slot: Disposable;
     try {

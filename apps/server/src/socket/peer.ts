@@ -3,6 +3,7 @@ import {
   checkEnvelope,
   isRefusal,
   pack,
+  PROTOCOL_VERSION,
   readClientFrame,
   readRecord,
   Refusal,
@@ -45,6 +46,7 @@ export class Peer implements Requester {
     this.outlet = new Outlet(socket, context.guard.limits.maxUnreadMb * MB);
     this.send({
       type: "hello",
+      protocol: PROTOCOL_VERSION,
       challenge: this.challenge,
       time: context.now(),
     });

@@ -1,6 +1,7 @@
 import { ClientError } from "../errors";
 import { Alarm, retryDelay } from "../scheduling";
 import { SocketSession } from "./socketSession";
+import type { Mismatch } from "../errors";
 import type { Ports } from "../ports";
 import type { RoomNews } from "@alcove/protocol";
 
@@ -9,6 +10,7 @@ export type Reach = "connecting" | "online" | "offline" | "waiting";
 export interface ConnectionEvents {
   opened(socket: SocketSession): void;
   news(news: RoomNews): void;
+  closed(): void;
   /** The reach or the server's time is new. */
   changed(): void;
 }
@@ -20,6 +22,8 @@ export class Connection {
   private readonly waitEnds: Alarm;
   /** Set only while the server has greeted us. */
   socket: SocketSession | null = null;
+  /** Why it is offline, if the last try met another version. */
+  mismatch: Mismatch | null = null;
   private dialling: SocketSession | null = null;
   private offsetMs: number | null = null;
   private failures = 0;
@@ -59,7 +63,7 @@ export class Connection {
         this.waiting.push(resolve);
         this.dial();
       }));
-    if (!socket) throw new ClientError("unreachable");
+    if (!socket) throw new ClientError(this.mismatch ?? "unreachable");
     return socket;
   }
 
@@ -100,6 +104,7 @@ export class Connection {
         this.events.changed();
       },
       opened: () => {
+        this.mismatch = null;
         this.become(socket);
         this.events.opened(socket);
       },
@@ -112,6 +117,8 @@ export class Connection {
         this.redial.within(
           this.waitMs() + retryDelay(this.ports, this.failures++),
         );
+        this.mismatch = socket.mismatch;
+        this.events.closed();
         this.become(null);
       },
     });

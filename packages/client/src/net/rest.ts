@@ -1,5 +1,12 @@
-import { authorize, healthSchema, Refusal, REFUSALS } from "@alcove/protocol";
+import {
+  authorize,
+  healthSchema,
+  Refusal,
+  REFUSALS,
+  serviceSchema,
+} from "@alcove/protocol";
 import { ClientError, throwIfCancelled } from "../errors";
+import { mismatchWith } from "./versions";
 import type { HttpAnswer, HttpRequest, Ports } from "../ports";
 import type { Bytes, SigningKeys } from "@alcove/protocol";
 
@@ -26,7 +33,9 @@ export function failureOf({ status, body }: HttpAnswer): Error {
 
 /** The HTTP side of one server. */
 export class Rest {
-  private offsetMs: number | null = null;
+  private offsetMs = 0;
+  /** The server has told its time, and that it speaks our version. */
+  private isKnown = false;
 
   constructor(
     private readonly ports: Ports,
@@ -36,14 +45,24 @@ export class Rest {
   async health(signal?: AbortSignal) {
     const answer = await this.exchange("/health", { method: "GET", signal });
     if (answer.status !== 200 && answer.status !== 404) throw failureOf(answer);
-    const health = healthSchema.safeParse(readJson(answer.body));
+    const json = readJson(answer.body);
+    const service = serviceSchema.safeParse(json);
+    const mismatch = service.success && mismatchWith(service.data.protocol);
+    const health = healthSchema.safeParse(json);
+    this.isKnown = health.success && !mismatch;
+    if (mismatch) throw new ClientError(mismatch);
     if (!health.success) throw new ClientError("not-alcove");
     this.offsetMs = health.data.time - this.ports.clock.now();
     return health.data;
   }
 
+  /** The next signed call asks for it first. */
+  forgetHealth(): void {
+    this.isKnown = false;
+  }
+
   now(): number {
-    return Math.round(this.ports.clock.now() + (this.offsetMs ?? 0));
+    return Math.round(this.ports.clock.now() + this.offsetMs);
   }
 
   /** For a transfer that the files port carries out. */
@@ -67,7 +86,7 @@ export class Rest {
     body: Bytes = new Uint8Array(),
     signal?: AbortSignal,
   ): Promise<HttpAnswer> {
-    const knewTime = this.offsetMs !== null;
+    const knewTime = this.isKnown;
     if (!knewTime) await this.health(signal);
     const bodyHash = this.ports.crypto.sha256(body);
 
@@ -79,7 +98,7 @@ export class Rest {
     });
     if (answer.status !== 401 || !knewTime) return answer;
     // The device's clock may have been changed since we learnt the server's.
-    this.offsetMs = null;
+    this.forgetHealth();
     return this.signed(keys, method, path, body, signal);
   }
 

@@ -1,6 +1,7 @@
 import { ClientError } from "../errors";
 import { Connection } from "./connection";
 import { Rest } from "./rest";
+import type { Mismatch } from "../errors";
 import type { Ports } from "../ports";
 import type { Reach } from "./connection";
 import type { SocketSession } from "./socketSession";
@@ -39,6 +40,14 @@ export class Servers {
   reach(): Record<string, Reach> {
     return Object.fromEntries(
       Array.from(this.connections, ([server, { reach }]) => [server, reach]),
+    );
+  }
+
+  mismatches(): Record<string, Mismatch> {
+    return Object.fromEntries(
+      [...this.connections].flatMap(([server, { mismatch }]) =>
+        mismatch ? [[server, mismatch]] : [],
+      ),
     );
   }
 
@@ -83,6 +92,8 @@ export class Servers {
       new Connection(this.ports, server, {
         opened: (socket) => this.events?.opened(server, socket),
         news: (news) => this.events?.news(server, news),
+        // It may come back as another version.
+        closed: () => this.rests.get(server)?.forgetHealth(),
         changed: () => this.events?.changed(),
       });
     this.connections.set(server, connection);

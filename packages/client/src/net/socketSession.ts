@@ -6,13 +6,15 @@ import {
   Refusal,
   serverEventSchema,
   sign,
-  SOCKET_PATH,
   socketStatement,
+  socketUrl,
   splitFrame,
   tryParse,
 } from "@alcove/protocol";
 import { ClientError } from "../errors";
 import { pause, waitAsked } from "../scheduling";
+import { mismatchWith } from "./versions";
+import type { Mismatch } from "../errors";
 import type { Ports, Socket } from "../ports";
 import type {
   Bytes,
@@ -65,6 +67,8 @@ const refusalIn = ({ code, retryAfterMs }: EventOf<"refused">) =>
 /** One socket, from its opening to its end. It is never reused. */
 export class SocketSession {
   isClosed = false;
+  /** Set if it was closed because the server speaks another version. */
+  mismatch: Mismatch | null = null;
   private markEnded = () => {};
   readonly ended = new Promise<void>((resolve) => (this.markEnded = resolve));
   private challenge: Bytes | undefined;
@@ -81,13 +85,10 @@ export class SocketSession {
     private readonly server: string,
     private readonly events: SocketEvents,
   ) {
-    this.socket = ports.openSocket(
-      server.replace(/^http/, "ws") + SOCKET_PATH,
-      {
-        frame: (frame) => this.receive(frame),
-        closed: () => this.close(),
-      },
-    );
+    this.socket = ports.openSocket(socketUrl(server), {
+      frame: (frame) => this.receive(frame),
+      closed: () => this.close(),
+    });
     this.heartbeat = setInterval(() => this.pulse(), ports.pace.heartbeatMs);
   }
 
@@ -200,6 +201,10 @@ export class SocketSession {
   }
 
   private handle(event: ServerEvent): void {
+    if (event.type === "hello" || event.type === "wrong-version") {
+      this.mismatch = mismatchWith(event.protocol);
+      if (this.mismatch || event.type === "wrong-version") return this.close();
+    }
     if ("time" in event && !this.wasHeldUp(event)) this.events.time(event.time);
     if (event.type === "hello") {
       if (this.challenge) return;

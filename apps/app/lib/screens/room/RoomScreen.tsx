@@ -20,6 +20,7 @@ import {
 import { InviteSheet } from "../rooms/InviteSheet";
 import { RefusalNotice } from "../rooms/RefusalNotice";
 import { StorageNotice, useStorageFailure } from "../rooms/StorageNotice";
+import { MismatchNotice, NewBuildNotice } from "../rooms/VersionNotices";
 import { CallBar } from "../voice/CallBar";
 import { Chat, ChatContext, useChat } from "./chat";
 import { Composer } from "./Composer";
@@ -87,6 +88,7 @@ function Notices() {
   const styles = useStyles();
   const { room } = useChat();
   const reach = useMessengerView((view) => view.reach[room.server]);
+  const mismatch = useMessengerView((view) => view.mismatches[room.server]);
   const isWide = useIsWide();
   // On a wide screen the list, which has that notice too, is in sight.
   const showsStorage = useStorageFailure() !== null && !isWide;
@@ -98,7 +100,9 @@ function Notices() {
   return (
     <Column gap="sm" style={styles.notice}>
       {showsStorage && <StorageNotice />}
-      {isHeldUp && (
+      <MismatchNotice server={room.server} />
+      {mismatch === "app-outdated" && !isWide && <NewBuildNotice />}
+      {isHeldUp && !mismatch && (
         <Banner
           isWarning
           icon="cloud-offline-outline"

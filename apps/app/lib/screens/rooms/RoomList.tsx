@@ -9,6 +9,7 @@ import { host } from "../../platform/host";
 import { useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
 import { radius, size, space, themedStyles } from "../../theme";
+import { isMismatch } from "../../versionWording";
 import { ERROR_TEXT } from "../../wording";
 import { CallBar } from "../voice/CallBar";
 import { JoinDialog } from "./JoinDialog";
@@ -16,6 +17,7 @@ import { openFromList } from "./navigation";
 import { NewRoomDialog, NewSheet } from "./NewRoom";
 import { RoomRow } from "./RoomRow";
 import { StorageNotice } from "./StorageNotice";
+import { MismatchNotice, NewBuildNotice } from "./VersionNotices";
 
 export function NoRooms() {
   return (
@@ -40,15 +42,20 @@ export function NoRooms() {
 }
 
 function Notices() {
-  const { rooms, reach, backup } = useMessengerView((view) => view);
+  const { rooms, reach, mismatches, backup } = useMessengerView((view) => view);
   const knowsOfScreenshots = useDevice((state) => state.knowsOfScreenshots);
   const isOffline = Object.values(reach).every((state) => state === "offline");
+  const mismatched = Object.keys(mismatches);
   const reachable = rooms.filter((room) => !room.isOffline);
   const restored = reachable.filter((room) => !room.isRestoring).length;
   return (
     <Column gap="sm" style={useStyles().notices}>
       <StorageNotice />
-      {isOffline && (
+      {mismatched.map((server) => (
+        <MismatchNotice key={server} server={server} />
+      ))}
+      <NewBuildNotice />
+      {isOffline && mismatched.length === 0 && (
         <Banner
           isWarning
           icon="cloud-offline-outline"
@@ -62,13 +69,15 @@ function Notices() {
           text={ERROR_TEXT["slow-down"]}
         />
       )}
-      {!isOffline && backup.state === "failed" && (
-        <Banner
-          isWarning
-          icon="cloud-upload-outline"
-          text="Your backup isn't up to date. Settings says why."
-        />
-      )}
+      {!isOffline &&
+        backup.state === "failed" &&
+        !isMismatch(backup.problem) && (
+          <Banner
+            isWarning
+            icon="cloud-upload-outline"
+            text="Your backup isn't up to date. Settings says why."
+          />
+        )}
       {restored < reachable.length && (
         <Banner
           icon="cloud-download-outline"

@@ -4,8 +4,10 @@ import { Icon } from "../../components/Icon";
 import { Avatar, Badge, Column, Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
+import { useMessengerView } from "../../state/account";
 import { useCalendar } from "../../state/calendar";
 import { radius, size, space, themedStyles } from "../../theme";
+import { needsUpdate } from "../../versionWording";
 import {
   cannotReach,
   roomTitle,
@@ -78,6 +80,7 @@ export const RoomRow = memo(function RoomRow({
 }) {
   const styles = useStyles();
   useCalendar();
+  const mismatch = useMessengerView((view) => view.mismatches[room.server]);
   const quiet = isOpen ? "ink" : "secondary";
   return (
     <Tap
@@ -131,7 +134,9 @@ export const RoomRow = memo(function RoomRow({
               numberOfLines={2}
               style={styles.text}
             >
-              {cannotReach(room.server)}
+              {mismatch
+                ? needsUpdate(room.server, mismatch)
+                : cannotReach(room.server)}
             </Text>
           </Line>
         )}

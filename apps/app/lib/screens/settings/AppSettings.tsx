@@ -15,6 +15,7 @@ import { useTask } from "../../state/useTask";
 import { THEME_NAMES, useIsWide, width } from "../../theme";
 import { UserFacingError, moment, count, ERROR_TEXT } from "../../wording";
 import { SERVER_FIELD, serverIn } from "../onboarding/server";
+import { MismatchNotice } from "../rooms/VersionNotices";
 import { CallBar } from "../voice/CallBar";
 import { IceServersCard } from "./IceCards";
 import { SecurityCard } from "./SecurityCard";
@@ -28,6 +29,7 @@ function ServerCard() {
   const messenger = useMessenger();
   const server = useMessengerView((view) => view.preferences.server);
   const backup = useMessengerView((view) => view.backup);
+  const mismatch = useMessengerView((view) => view.mismatches[server]);
   const task = useTask();
   const change = () =>
     askForText({
@@ -58,7 +60,9 @@ function ServerCard() {
         caption={hostOf(server)}
         onPress={change}
       />
-      {backup.state === "failed" ? (
+      {mismatch ? (
+        <MismatchNotice server={server} waiting="Your backup waits" />
+      ) : backup.state === "failed" ? (
         <>
           <ErrorText>{`Backup failed: ${ERROR_TEXT[backup.problem]}`}</ErrorText>
           <Button
