@@ -1,5 +1,6 @@
 import {
   pack,
+  PROTOCOL_VERSION,
   readClientFrame,
   readRecord,
   recordHash,
@@ -46,7 +47,12 @@ export function echoSocket() {
   const openSocket: Ports["openSocket"] = (_, handlers) => {
     const emit = (event: ServerEvent) =>
       setTimeout(() => handlers.frame(pack(event)));
-    emit({ type: "hello", challenge: new Uint8Array(32), time: Date.now() });
+    emit({
+      type: "hello",
+      protocol: PROTOCOL_VERSION,
+      challenge: new Uint8Array(32),
+      time: Date.now(),
+    });
     return {
       send: (frame) => readClientFrame(frame).map(answer).forEach(emit),
       close() {},

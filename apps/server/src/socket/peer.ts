@@ -5,6 +5,7 @@ import {
   isRefusal,
   memberIdOf,
   pack,
+  PROTOCOL_VERSION,
   readClientFrame,
   readRecord,
   Refusal,
@@ -48,6 +49,7 @@ export class Peer implements Requester {
     this.outlet = new Outlet(socket, context.guard.limits.maxUnreadMb * MB);
     this.send({
       type: "hello",
+      protocol: PROTOCOL_VERSION,
       challenge: this.challenge,
       time: context.now(),
     });

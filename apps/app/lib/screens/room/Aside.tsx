@@ -3,12 +3,21 @@ import { Line } from "../../components/layout";
 import { Text } from "../../components/Text";
 import { useCalendar } from "../../state/calendar";
 import { space, themedStyles } from "../../theme";
-import { dayLabel, describeLine, moment } from "../../wording";
+import { dayLabel, describeLine, moment, who } from "../../wording";
 import type { Row } from "@alcove/client";
 
-type AsideRow = Extract<Row, { kind: "day" | "unread" | "start" | "line" }>;
+type AsideRow = Exclude<Row, { kind: "fold" }>;
 
-/** A row that is not a message. */
+function describe(row: Exclude<AsideRow, { kind: "day" | "unread" }>): string {
+  if (row.kind === "line") return describeLine(row);
+  if (row.kind === "message")
+    return `The server hasn't delivered an earlier message from ${row.author === null ? "you" : who(row.author)}`;
+  return row.cause === "founded"
+    ? "You created this room. Everything in it is end-to-end encrypted."
+    : `Your history begins here, when your invite was made: ${moment(row.at)}.`;
+}
+
+/** A row that is not a message, or the gap above one. */
 export function Aside({ row }: { row: AsideRow }) {
   const styles = useStyles();
   useCalendar();
@@ -37,11 +46,7 @@ export function Aside({ row }: { row: AsideRow }) {
     );
   return (
     <Text variant="caption" tone="secondary" centred style={styles.line}>
-      {row.kind === "line"
-        ? describeLine(row)
-        : row.cause === "founded"
-          ? "You created this room. Everything in it is end-to-end encrypted."
-          : `Your history begins here, when your invite was made: ${moment(row.at)}.`}
+      {describe(row)}
     </Text>
   );
 }

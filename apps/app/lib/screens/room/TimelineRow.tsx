@@ -9,6 +9,7 @@ import type { Row } from "@alcove/client";
 export const TimelineRow = memo(function TimelineRow({ row }: { row: Row }) {
   return (
     <View style={useStyles().column}>
+      {row.kind === "message" && row.followsGap && <Aside row={row} />}
       {row.kind === "message" ? (
         <Message row={row} />
       ) : row.kind === "fold" ? (

@@ -104,7 +104,8 @@ export function InviteSheet({ room }: { room: RoomHandle }) {
       </Dialog>
     );
 
-  const invite = { server: room.server, roomId: room.id, secret: live.secret };
+  const { secret, pin } = live;
+  const invite = { server: room.server, roomId: room.id, secret, pin };
   const forms = host.isBrowser
     ? (["web", "app"] as const)
     : (["app", "web"] as const);
