@@ -2,10 +2,10 @@ import {
   deriveMemberKeys,
   pack,
   readRecord,
-  writeEpoch,
   writeLeave,
 } from "@alcove/protocol";
 import {
+  epochByHand,
   nodePrimitives as crypto,
   poll,
   sendByHand,
@@ -27,28 +27,17 @@ const strangerKeys = () => deriveMemberKeys(crypto, crypto.random(32), roomId);
 
 /** Ann's next epoch, as an app that follows no rules would write it. */
 async function forgeEpoch({ added, nicknames, retention }) {
-  const { me, ledger } = await ann.state(roomId);
-  const { governance, settings } = ledger.value;
+  const { governance, settings } = (await ann.state(roomId)).ledger.value;
   const { id, signingKey, exchangeKey } = added;
-  const madeAt = Date.now();
-  const plan = {
-    roomId,
-    number: governance.number + 1,
-    previous: governance.hash,
-    foundingKey: governance.foundingKey,
-    succession: governance.succession,
-    kind: governance.kind,
+  const stay = "0".repeat(32);
+  const { bytes } = await epochByHand(ann, roomId, {
     roster: [
       ...Object.values(governance.members),
-      { id, signingKey, exchangeKey, joinedAt: madeAt, stay: "0".repeat(32) },
+      { id, signingKey, exchangeKey, joinedAt: Date.now(), stay },
     ],
-    invites: [],
-    accounts: governance.unsettled,
     details: { ...settings, retention, nicknames },
-    wipe: false,
-    madeAt,
-  };
-  await sendByHand(ann, roomId, (await writeEpoch(crypto, plan, me)).bytes);
+  });
+  await sendByHand(ann, roomId, bytes);
 }
 
 describe("an epoch that adds a key under a member's name, renames them and changes retention", () => {

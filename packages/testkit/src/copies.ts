@@ -19,7 +19,7 @@ async function whileStopped<T>(
 ): Promise<T> {
   await server.kill();
   const result = work();
-  server["offsetMs"] += clockMs;
+  await server.jumpClock(clockMs);
   await server.start();
   return result;
 }

@@ -96,7 +96,12 @@ function Notices() {
   const changes = useStore(room.store, (view) => view.pending).filter(
     ({ state }) => state !== "queued",
   );
-  if (!showsStorage && !isHeldUp && changes.length === 0) return null;
+  const isAwaitingKey = useStore(
+    room.store,
+    ({ info, can }) => can.send && !!info?.isAwaitingKey,
+  );
+  if (!showsStorage && !isHeldUp && !isAwaitingKey && changes.length === 0)
+    return null;
   return (
     <Column gap="sm" style={styles.notice}>
       {showsStorage && <StorageNotice />}
@@ -114,6 +119,13 @@ function Notices() {
           detail={
             reach === "offline" ? `${cannotReach(room.server)}.` : undefined
           }
+        />
+      )}
+      {isAwaitingKey && !isHeldUp && (
+        <Banner
+          icon="key-outline"
+          text="Messages will send once the room has a new key."
+          detail="Its creator's device makes one when it connects."
         />
       )}
       <PendingChanges room={room} changes={changes} />

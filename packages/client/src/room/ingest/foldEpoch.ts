@@ -106,10 +106,11 @@ function foldFork(state: RoomState, turn: Turn, hash: string): void {
   if (wipe?.through) ledger.oweWipe({ ...wipe, through: wipe.through });
 }
 
-/** Returns whether anyone was put out. */
+/** Returns whether the epoch's author put anyone out. */
 async function foldExits(state: RoomState, turn: Turn): Promise<boolean> {
   const { before, after, moment, record, isDirect } = turn;
   const exits = lacking(after.members, Object.values(before?.members ?? {}));
+  let isAuthors = false;
   for (const member of exits) {
     const memberId = member.id;
     const why = whyAbsent(state, turn, member);
@@ -117,6 +118,7 @@ async function foldExits(state: RoomState, turn: Turn): Promise<boolean> {
     if (why === "unknown") state.ledger.addStray(member);
     else if (why === "link-ended") await putOut(state, moment, memberId);
     else {
+      isAuthors = true;
       const isRemoval = why === "removed" || (isDirect && record.version === 1);
       await addLine(state, moment, {
         type: isRemoval ? "removed" : "gone",
@@ -124,7 +126,7 @@ async function foldExits(state: RoomState, turn: Turn): Promise<boolean> {
       });
     }
   }
-  return exits.length > 0;
+  return isAuthors;
 }
 
 /** For someone who came by a link that had ended, while the server had lost that. */
