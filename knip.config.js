@@ -31,7 +31,11 @@ module.exports = {
       // The app's own, run in the app's folder.
       ignoreBinaries: ["expo"],
     },
-    // It comes with the system's Redis.
-    e2e: { ignoreBinaries: ["redis-cli"] },
+    e2e: {
+      // Run by hand, when a stored format changes.
+      entry: ["recordProfile.ts"],
+      // It comes with the system's Redis.
+      ignoreBinaries: ["redis-cli"],
+    },
   },
 };

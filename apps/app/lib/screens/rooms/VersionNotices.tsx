@@ -37,7 +37,7 @@ export function NewBuildNotice() {
   return (
     <Banner
       icon="refresh-outline"
-      text="A new version of Alcove is ready. Reloading keeps your drafts."
+      text="A new version of Alcove is ready. Reloading keeps what you've typed."
     >
       <Button
         kind="quiet"
