@@ -274,6 +274,7 @@ export async function foundedRoom(url: string, address?: string) {
     );
   return {
     founding,
+    governance,
     request,
     uploadPath,
     upload,

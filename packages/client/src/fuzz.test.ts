@@ -114,6 +114,13 @@ describe("a member's signed and sealed, but spoiled", () => {
     };
   }
 
+  async function renewQuota() {
+    await ann.in(roomId).revokeInvite();
+    await ann.in(roomId).makeInvite();
+    const { hash } = (await ann.state(roomId)).ledger.currentKey;
+    await bo.when(roomId, ({ ledger }) => ledger.currentKey.hash === hash);
+  }
+
   /** Whether the server took it. */
   const offer = ({ bytes }) =>
     sendByHand(bo, roomId, bytes).then(Boolean, (error) => {
@@ -126,11 +133,12 @@ describe("a member's signed and sealed, but spoiled", () => {
     ["message", content, 300],
     ["setting", settings, 100],
     ["receipt", receipts, 100],
-  ])("%s breaks the room for nobody", async (_, bodiesAbout, numRuns) => {
+  ])("%s breaks the room for nobody", async (kind, bodiesAbout, numRuns) => {
     const bodies = bodiesAbout(first);
     const plains = await fc.sample(spoiled(...bodies), { seed: 12, numRuns });
     const members = await expectNobodyHarmedBy(async () => {
-      for (const plain of plains) {
+      for (const [index, plain] of plains.entries()) {
+        if (kind === "setting" && index % 25 === 24) await renewQuota();
         const input = await inputWith(bodies[0]);
         const fields = envelopeFields(sealing(plain), input);
         const { bytes } = writeRecord("envelope", fields, input.sender);

@@ -2,11 +2,11 @@ import {
   deriveMemberKeys,
   pack,
   unpack,
-  writeEpoch,
   writeJoin,
   writeRecord,
 } from "@alcove/protocol";
 import {
+  epochByHand,
   nodePrimitives as crypto,
   sealByHand,
   until,
@@ -119,22 +119,10 @@ test("an uninvited member is refused, and so is what they say", async () => {
 
 test("a wipe signed by anyone but the admin erases nothing", async () => {
   await ann.say(roomId, "keep me");
-  const { me, ledger } = await stateOf(bo);
-  const { hash, members, ...room } = ledger.value.governance;
-  const plan = {
-    ...room,
-    number: 2,
-    previous: hash,
-    roster: Object.values(members),
-    invites: [],
-    accounts: [],
-    details: { name: "", retention: "off", ice: [], nicknames: {} },
-    wipe: true,
-    madeAt: 1,
-  };
-  expect(await lie((await writeEpoch(crypto, plan, me)).bytes)).toEqual([
-    "keep me",
-  ]);
+  const through = ann.room(roomId).summary.value.cursor;
+  const wipe = { number: 2, through };
+  const { bytes } = await epochByHand(bo, roomId, { after: through, wipe });
+  expect(await lie(bytes)).toEqual(["keep me"]);
   expect((await stateOf(ann)).ledger.value.governance.number).toBe(1);
 });
 

@@ -7,11 +7,10 @@ import {
   readRecord,
   toHex,
   unpack,
-  unwrapAsInvitee,
-  unwrapAsMember,
 } from "@alcove/protocol";
 import {
   holdsText,
+  keysWithHostsHelp,
   nodePrimitives as crypto,
   sealByHand,
   sendByHand,
@@ -137,9 +136,7 @@ describe("with every record from the server's disk", () => {
     await ann.say(roomId, "during");
     await ann.in(roomId).revokeInvite();
     await ann.say(roomId, "after");
-    const keys = stored("epoch").map((epoch) =>
-      unwrapAsInvitee(crypto, epoch, secret),
-    );
+    const keys = await keysWithHostsHelp(world.server, null, [secret]);
     expect(await readableWith(keys, ann, roomId)).toEqual(["during"]);
   });
 
@@ -155,12 +152,7 @@ describe("with every record from the server's disk", () => {
     await part(ann, bo, roomId, me.id);
     await ann.when(roomId, ({ ledger }) => ledger.value.epochs.length > 1);
     await ann.say(roomId, "after");
-    const keys = await Promise.all(
-      stored("epoch").flatMap((epoch) => [
-        unwrapAsInvitee(crypto, epoch, secret),
-        unwrapAsMember(crypto, epoch, me),
-      ]),
-    );
+    const keys = await keysWithHostsHelp(world.server, me, [secret]);
     expect(await readableWith(keys, ann, roomId)).toEqual(["during"]);
   });
 });

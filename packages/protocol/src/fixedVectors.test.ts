@@ -1,4 +1,5 @@
 import vectors from "../vectors.json";
+import version1 from "../vectorsV1.json";
 import { webPrimitives } from "./webPrimitives";
 import * as protocol from ".";
 
@@ -40,7 +41,7 @@ async function compute() {
   const epoch = {
     number: 1,
     hash,
-    key: await protocol.unwrapAsMember(crypto, first.fields, ann),
+    key: protocol.unwrapAsInvitee(crypto, first.fields, secret),
   };
   const join = protocol.writeJoin(crypto, bo, {
     roomId,
@@ -59,7 +60,8 @@ async function compute() {
     expiresAt: null,
   };
   const origin = "https://chat.example.org";
-  const invite = { server: origin, roomId, secret };
+  const pin = protocol.pinOf(first.fields.succession[0]);
+  const invite = { server: origin, roomId, secret, pin };
   const call = {
     method: "GET",
     origin,
@@ -119,7 +121,10 @@ test("each derivation and record has the pinned bytes", async () => {
   expect(await compute()).toEqual(vectors);
 });
 
-test("the pinned records verify and open", async () => {
+test.each([
+  [2, vectors],
+  [1, version1],
+])("the pinned records of version %s verify and open", async (_, vectors) => {
   const crypto = webPrimitives;
   const [epoch, join, leave, envelope] = [
     "epoch",
@@ -139,6 +144,11 @@ test("the pinned records verify and open", async () => {
     epoch.fields,
     protocol.readInvite(vectors.webLink).secret,
   );
+  const master = fromHex(vectors.master);
+  const ann = await protocol.deriveMemberKeys(crypto, master, vectors.roomId);
+  const hers = protocol.withAnnex(epoch, { wrap: epoch.annex.wraps });
+  expect(await protocol.unwrapAsMember(crypto, hers, ann)).toEqual(key);
+  expect(protocol.recordHash(crypto, epoch)).toBe(vectors.epochHash);
   const plain = protocol.openEnvelope(crypto, envelope.fields, {
     number: 1,
     hash: vectors.epochHash,

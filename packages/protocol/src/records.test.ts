@@ -4,15 +4,10 @@ import * as fc from "fast-check";
 import { webPrimitives as crypto } from "./webPrimitives";
 import * as protocol from ".";
 
-const {
-  advance,
-  checkControl,
-  concatBytes,
-  fromHex,
-  pack,
-  readRecord,
-  writeEpoch,
-} = protocol;
+const { checkControl, concatBytes, fromHex, pack, readRecord, writeEpoch } =
+  protocol;
+const advance = (crypto, governance, record, at = { seq: 1 }) =>
+  protocol.advance(crypto, governance, record, at);
 const details = { name: "Garden", retention: "off", ice: [], nicknames: {} };
 
 async function founded(kind = "group") {
@@ -49,7 +44,7 @@ async function founded(kind = "group") {
   return { first, governance, roomId, ann, bo, epoch, joinAs };
 }
 
-const next = ({ hash, members, unsettled, ...governance }, signer, changes) =>
+const next = ({ hash, members, ...governance }, signer, changes) =>
   writeEpoch(
     crypto,
     {
@@ -57,10 +52,11 @@ const next = ({ hash, members, unsettled, ...governance }, signer, changes) =>
       number: governance.number + 1,
       previous: hash,
       roster: Object.values(members),
+      members: Object.values(members),
+      merges: [],
+      after: 5,
       invites: [],
-      accounts: unsettled,
       details,
-      wipe: false,
       madeAt: 3,
       ...changes,
     },
@@ -119,7 +115,7 @@ test("weak keys make a join invalid", async () => {
   ).toBe(false);
 });
 
-test("a replayed join or leave changes nothing, and a rejoin is a new stay", async () => {
+test("a replayed join or leave changes nothing, a leave ends the link, and a rejoin is a new stay", async () => {
   const { governance, roomId, bo, joinAs } = await founded();
   const join = joinAs(bo);
   const joined = advance(crypto, governance, join);
@@ -131,7 +127,9 @@ test("a replayed join or leave changes nothing, and a rejoin is a new stay", asy
     members: governance.members,
   });
   expect(advance(crypto, left, join)).toBe(left);
-  const back = advance(crypto, left, joinAs(bo));
+  expect(() => advance(crypto, left, joinAs(bo))).toThrow("invite-ended");
+  // As in a log of version 1.
+  const back = advance(crypto, { ...left, nextVersion: 1 }, joinAs(bo));
   expect(back.members[bo.id].stay).not.toBe(leave.fields.stay);
   expect(advance(crypto, back, leave)).toBe(back);
 });
@@ -148,24 +146,50 @@ test("a join is bound to its epoch, and to a room with space", async () => {
   );
 });
 
-test("an epoch must follow the last one, unless it is a wipe", async () => {
-  const { governance, ann } = await founded();
-  for (const changes of [
-    { number: 3 },
-    { previous: "0".repeat(64) },
-    { kind: "direct" },
-    { number: 1, wipe: true },
-  ]) {
+test("an epoch has a higher number, the same kind, and the roster that its changes give", async () => {
+  const { governance, ann, bo, joinAs } = await founded();
+  const joined = advance(crypto, governance, joinAs(bo));
+  for (const changes of [{ number: 1 }, { kind: "direct" }]) {
     const epoch = await next(governance, ann, changes);
     expect(() => advance(crypto, governance, epoch)).toThrow("stale-epoch");
   }
-  expect(
-    advance(
-      crypto,
-      governance,
-      await next(governance, ann, { number: 9, wipe: true }),
-    ).number,
-  ).toBe(9);
+  const unaware = await next(governance, ann);
+  expect(() => advance(crypto, joined, unaware)).toThrow("unaccounted");
+  const skipping = await next(joined, ann, { previous: "0".repeat(64) });
+  expect(() => advance(crypto, governance, skipping)).toThrow("stale-epoch");
+  const roster = protocol.packRoster(Object.values(joined.members));
+  const whole = protocol.withAnnex(skipping, { roster });
+  expect(advance(crypto, governance, whole).members).toEqual(joined.members);
+});
+
+test("no epoch of an older version follows one that asks for a newer", async () => {
+  const { governance, ann } = await founded();
+  const epoch = await next(governance, ann);
+  expect(() =>
+    advance(crypto, { ...governance, nextVersion: 3 }, epoch),
+  ).toThrow("stale-epoch");
+});
+
+test("a second epoch of one number is a fork, which ends the links until an epoch names it", async () => {
+  const { governance, ann, bo, joinAs } = await founded();
+  const [one, other] = [
+    await next(governance, ann),
+    await next(governance, ann),
+  ];
+  const ahead = {
+    ...advance(crypto, governance, one),
+    invites: governance.invites,
+  };
+  const forked = advance(crypto, ahead, other, { seq: 9, was: 6 });
+  const forks = [protocol.recordHash(crypto, other)];
+  expect(forked).toMatchObject({ hash: ahead.hash, forks });
+  const lostJoin = (at) => () =>
+    advance(crypto, at, joinAs(bo), { seq: 10, was: 7 });
+  expect(lostJoin(ahead)).not.toThrow();
+  expect(lostJoin(forked)).toThrow("invite-ended");
+  expect(advance(crypto, forked, await next(forked, ann)).forks).toEqual(forks);
+  const merge = await next(forked, ann, { merges: forks });
+  expect(advance(crypto, forked, merge).forks).toEqual([]);
 });
 
 test("after a handover the former admin can neither sign nor fork", async () => {
@@ -187,9 +211,13 @@ test("after a handover the former admin can neither sign nor fork", async () => 
   );
   const fork = await next(after, ann, {
     succession: governance.succession,
-    wipe: true,
+    wipe: { number: 3, through: 5 },
   });
-  expect(() => advance(crypto, after, fork)).toThrow("stale-epoch");
+  // It holds the hand-over's link, and is still hers to sign.
+  const twin = await next(governance, ann, { succession });
+  for (const at of [{ seq: 9 }, { seq: 9, was: 6 }])
+    for (const epoch of [fork, twin])
+      expect(() => advance(crypto, after, epoch, at)).toThrow("stale-epoch");
   const usurped = protocol.nameAdmin(
     roomId,
     governance.succession,
@@ -204,17 +232,14 @@ test("after a handover the former admin can neither sign nor fork", async () => 
 
 test("a key that is not the committed one does not unwrap", async () => {
   const { first, ann, epoch } = await founded();
-  expect(await protocol.unwrapAsMember(crypto, first.fields, ann)).toEqual(
-    epoch.key,
-  );
-  for (const changes of [{ commitment: crypto.random(32) }, { number: 2 }])
+  const mine = protocol.withAnnex(first, { wrap: first.annex.wraps });
+  expect(await protocol.unwrapAsMember(crypto, mine, ann)).toEqual(epoch.key);
+  for (const changes of [{ commitment: crypto.random(32) }, { number: 2 }]) {
+    const fields = { ...first.fields, ...changes };
     expect(
-      await protocol.unwrapAsMember(
-        crypto,
-        { ...first.fields, ...changes },
-        ann,
-      ),
+      await protocol.unwrapAsMember(crypto, { ...mine, fields }, ann),
     ).toBeNull();
+  }
 });
 
 test("short texts, reactions and receipts are one size, and nobody can take another's id", async () => {
@@ -255,7 +280,7 @@ test("damaged bytes are refused, and never pass as a record", async () => {
   const { first, bo, joinAs } = await founded();
   await fc.assert(
     fc.asyncProperty(
-      fc.constantFrom(first.bytes, joinAs(bo).bytes),
+      fc.constantFrom(protocol.withAnnex(first).bytes, joinAs(bo).bytes),
       fc.nat(),
       fc.integer({ min: 1, max: 255 }),
       async (bytes, place, flip) => {
@@ -323,7 +348,8 @@ test("a full room's epoch fits in a frame with every name at its longest", async
   }));
   const { bytes } = await next(governance, ann, {
     roster,
-    accounts: Array(LIMITS.unsettledRecords).fill(governance.hash),
+    members: roster,
+    merges: Array(2 * LIMITS.forks).fill(governance.hash),
     succession: Array(LIMITS.admins).fill(governance.succession[0]),
     details: {
       ...details,

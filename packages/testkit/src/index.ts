@@ -4,6 +4,7 @@ export * from "./device";
 export * from "./echoSocket";
 export * from "./files";
 export * from "./fileStorage";
+export * from "./hostsHelp";
 export * from "./nodePrimitives";
 export * from "./released";
 export * from "./slowLink";

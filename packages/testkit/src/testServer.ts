@@ -115,7 +115,7 @@ export class TestServer {
   }
 
   loseBackups(): void {
-    rmSync(join(this.dataDir, "backups"), { recursive: true });
+    rmSync(join(this.dataDir, "backups"), { recursive: true, force: true });
   }
 
   files(): Buffer {

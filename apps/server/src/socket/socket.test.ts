@@ -158,7 +158,12 @@ test("an epoch must account for every join, and new joins wait while it is signe
     refused("unaccounted"),
   );
   expect(await late.line.send(late.join)).toMatchObject(refused("busy"));
-  const dropsBo = await room.rotation([protocol.recordHash(crypto, bo.join)]);
+  const { seq: after } = narrow("ack", await bo.line.send(bo.join));
+  const joined = protocol.advance(crypto, room.governance, bo.join, {
+    seq: after,
+  });
+  const members = Object.values(joined.members);
+  const dropsBo = await room.rotation({ after, members });
   const seq = seqOf(await line.send(dropsBo));
   const epoch = {
     number: 2,

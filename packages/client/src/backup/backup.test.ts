@@ -178,9 +178,13 @@ test("a restore does not send under an epoch older than its backup knows", async
   );
   await ann.backedUp();
   const restored = world.adopt();
+  const [first] = world.server.rows("SELECT MIN(seq) AS seq FROM records");
   restored.wire.incoming = (event) => [
     event.type === "records"
-      ? { ...event, entries: event.entries.slice(0, 1) }
+      ? {
+          ...event,
+          entries: event.entries.filter(({ seq }) => seq === first.seq),
+        }
       : event,
   ];
   await restored.setUp(ann.words);

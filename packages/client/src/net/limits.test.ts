@@ -78,11 +78,14 @@ test("a full room refuses messages in words, and a delete or a wipe makes space"
   );
   await ann.in(roomId).retry(id);
   await ann.settled(roomId);
-  const isCountRight =
-    "SELECT used_bytes = (SELECT SUM(length(bytes)) FROM records) AS right FROM rooms";
+  const isCountRight = `SELECT used_bytes = (SELECT SUM(length(bytes)) FROM records)
+      + (SELECT SUM(length(roster) + length(nicknames)) FROM rosters)
+      + (SELECT SUM(length(wrap)) FROM wraps) AS right FROM rooms`;
   expect(world.server.rows(isCountRight)).toEqual([{ right: 1 }]);
   await ann.in(roomId).wipe();
   await ann.say(roomId, long);
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
   expect(world.server.rows(isCountRight)).toEqual([{ right: 1 }]);
 });
 

@@ -136,6 +136,7 @@ export const DEFAULT_PACE = {
   longestRetryMs: 15_000,
   requestTimeoutMs: 10_000,
   adminTimeoutMs: 15_000,
+  joinsQuietMs: 5000,
   draftSaveMs: 250,
   receiptBatchMs: 700,
   backupBatchMs: 3000,

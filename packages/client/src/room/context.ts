@@ -1,5 +1,6 @@
 import type { Reach } from "../net/connection";
 import type { Rest } from "../net/rest";
+import type { Mismatch } from "../net/versions";
 import type { Ports } from "../ports";
 import type { Slices } from "../slices";
 import type { MasterKey, RoomEntry } from "@alcove/protocol";
@@ -13,6 +14,7 @@ export interface RoomContext {
   slices: Slices;
   rest(): Rest;
   reach(): Reach;
+  mismatch(): Mismatch | null;
   serverNow(): number;
   /** Null until the server has told its time. */
   knownServerTime(): number | null;

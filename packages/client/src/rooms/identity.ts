@@ -66,6 +66,7 @@ export function roomContext(
     slices,
     rest: () => servers.rest(server),
     reach: () => servers.find(server)?.reach ?? "connecting",
+    mismatch: () => servers.find(server)?.mismatch ?? null,
     serverNow: () => servers.now(server),
     knownServerTime: () => servers.find(server)?.knownTime() ?? null,
     backupEntry: () => backup.document.rooms[id],

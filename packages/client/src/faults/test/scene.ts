@@ -106,8 +106,7 @@ export class Scene {
   }
 
   async start() {
-    for (const server of [this.server, this.otherServer])
-      server.rows("DELETE FROM backups");
+    for (const server of [this.server, this.otherServer]) server.loseBackups();
     const { ann, twin, bo, devices } = this;
     for (const { ports } of devices) {
       ports.crypto = crypto;

@@ -52,7 +52,9 @@ async function announceIfLate(state: RoomState, { seq, was, record }: Arrival) {
   const { read, latest, cursor } = summary.value;
   const { senderMemberId: by, sentAt: time } = record.fields;
   const behind = Math.min(read?.seq ?? 0, latest?.seq ?? 0);
-  if (by === me.id || seq <= cursor || (was ?? seq) >= behind) return;
+  const isOutOfTurn = was !== undefined || seq <= summary.value.heldThrough;
+  if (by === me.id || !isOutOfTurn || seq <= cursor || (was ?? seq) >= behind)
+    return;
   let isSaid = false;
   await history.walk("older", latest?.seq ?? 0, Infinity, ({ entry }) => {
     isSaid ||=

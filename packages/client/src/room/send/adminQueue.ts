@@ -11,6 +11,7 @@ import { ClientError, throwIfCancelled } from "../../errors";
 import { requireWritable } from "../store/state";
 import { isMet, maySign, obstacleTo, requestFor } from "./adminRequests";
 import {
+  hasJoinsToSettle,
   hasSettingsToSettle,
   mustRotate,
   shouldRotate,
@@ -61,6 +62,7 @@ export class AdminQueue {
   /** The epoch whose successor the server would not take. */
   private declinedAt = "";
   private settingsSettledAt = -Infinity;
+  private lastJoins: { joins: Governance["joins"]; at: number } | undefined;
 
   constructor(private readonly store: RoomStore) {}
 
@@ -78,7 +80,8 @@ export class AdminQueue {
       return requestFor(state, id, action);
     });
     throwIfCancelled(signal);
-    if (!socket) throw new ClientError("unreachable");
+    if (!socket || socket.isClosed)
+      throw new ClientError(store.context.mismatch() ?? "unreachable");
     await new Promise<void>((resolve, reject) => {
       const cancel = () => attempt.giveUp("cancelled");
       const timer = setTimeout(
@@ -129,6 +132,17 @@ export class AdminQueue {
       missed.some((request) => isMet(state, request)) ||
       (!!governance && this.wantsRotation(state, governance))
     );
+  }
+
+  /** How long until an epoch is due for the joins since the last. Infinity if it is not to be. */
+  joinsDueIn({ ledger, me, ports }: RoomState): number {
+    const { governance } = ledger.value;
+    if (governance?.adminId !== me.id || !hasJoinsToSettle(governance))
+      return Infinity;
+    const now = ports.clock.elapsed();
+    if (this.lastJoins?.joins !== governance.joins)
+      this.lastJoins = { joins: governance.joins, at: now };
+    return this.lastJoins.at + ports.pace.joinsQuietMs - now;
   }
 
   /** Settles what the log has decided, and signs what is to go next. In a transaction. */
@@ -194,6 +208,7 @@ export class AdminQueue {
     return (
       adminLog.value.refused.some(({ number }) => number > governance.number) ||
       shouldRotate(state, governance) ||
+      this.joinsDueIn(state) <= 0 ||
       (sinceSettings > SETTLE_SETTINGS_EVERY_MS &&
         hasSettingsToSettle(state, governance))
     );

@@ -11,8 +11,11 @@ import type { AdminRequest } from "../store/adminLog";
 import type { RoomState } from "../store/state";
 import type { Governance, Member } from "@alcove/protocol";
 
-/** A newcomer reads every join since the last epoch, at eight times a roster's cost. */
-const JOINS_PER_EPOCH = 32;
+/**
+ * A newcomer reads every join since the last epoch, at eight times the cost of a
+ * place on its roster. So a few are settled once they pause, and many at once.
+ */
+const [FEW_JOINS, MANY_JOINS] = [32, 384];
 
 /** Keeps the removals of every line of epochs, and the members that only another has. */
 function rosterAfter(
@@ -102,7 +105,10 @@ export const mustRotate = ({ ledger }: RoomState, governance: Governance) =>
 export const shouldRotate = ({ ledger }: RoomState, governance: Governance) =>
   governance.isRestored ||
   Object.keys(ledger.value.debts.strays).length > 0 ||
-  Object.keys(governance.joins).length >= JOINS_PER_EPOCH;
+  Object.keys(governance.joins).length >= MANY_JOINS;
+
+export const hasJoinsToSettle = ({ joins }: Governance) =>
+  Object.keys(joins).length >= FEW_JOINS;
 
 /** Any member can bring this about, so it is heeded only now and then. */
 export const hasSettingsToSettle = (

@@ -41,7 +41,7 @@ export class SendQueue {
   /** A wipe's answer comes over HTTP, and can overtake the socket. */
   private ackedEpoch = 0;
   private readonly resume: Alarm;
-  private readonly receiptAlarm: Alarm;
+  private readonly later: Alarm;
 
   constructor(
     private readonly store: RoomStore,
@@ -50,7 +50,7 @@ export class SendQueue {
     private readonly uploads: Uploads,
   ) {
     const { ports } = store.context;
-    this.receiptAlarm = new Alarm(ports, () => void this.flush());
+    this.later = new Alarm(ports, () => void this.flush());
     this.resume = new Alarm(ports, () => {
       this.isPaused = false;
       void this.flush();
@@ -73,7 +73,7 @@ export class SendQueue {
 
   stop(): void {
     this.resume.stop();
-    this.receiptAlarm.stop();
+    this.later.stop();
   }
 
   private maySend({ summary, ledger }: RoomState): boolean {
@@ -87,7 +87,11 @@ export class SendQueue {
 
   private async sendEpoch(state: RoomState): Promise<boolean> {
     const { store, session, admin } = this;
-    if (!admin.isDue(state)) return false;
+    if (!admin.isDue(state)) {
+      const wait = admin.joinsDueIn(state);
+      if (wait > 0 && wait < Infinity) this.later.within(wait);
+      return false;
+    }
     const turn = await store.transact(() => admin.next(state));
     if (!turn) return false;
     const { record, attempt } = turn;
@@ -173,7 +177,7 @@ export class SendQueue {
     if (!receipt?.isOwed || !state.sharesReceipts()) return false;
     const wait = this.receiptDueAt - ports.clock.elapsed();
     if (wait > 0) {
-      this.receiptAlarm.within(wait);
+      this.later.within(wait);
       return false;
     }
     const { readUpTo } = receipt;

@@ -100,6 +100,8 @@ test("in a room of 50 where everyone reads 1,000 messages, the server keeps 50 r
   const seqs = await Promise.all(
     texts.map(({ bytes }) => sendByHand(ann, roomId, bytes)),
   );
+  // These all join under one key, however long that takes.
+  ann.ports.pace.joinsQuietMs = 60_000;
   const { servers } = (await world.person()).parts;
   await servers.visit(world.server.url, async (link) => {
     for (let n = 0; n < 48; n++) {
