@@ -1,6 +1,7 @@
+import type { Mismatch } from "../errors";
 import type { Reach } from "../net/connection";
 import type { Rest } from "../net/rest";
-import type { Mismatch } from "../net/versions";
+
 import type { Ports } from "../ports";
 import type { Slices } from "../slices";
 import type { MasterKey, RoomEntry } from "@alcove/protocol";
