@@ -14,6 +14,7 @@ import {
   writeRecord,
 } from "@alcove/protocol";
 import {
+  epochByHand,
   nodePrimitives as crypto,
   NO_RATE_LIMITS,
   rowsOf,
@@ -115,10 +116,21 @@ describe("a member's signed and sealed, but spoiled", () => {
   }
 
   async function renewQuota() {
-    await ann.in(roomId).revokeInvite();
-    await ann.in(roomId).makeInvite();
-    const { hash } = (await ann.state(roomId)).ledger.currentKey;
-    await bo.when(roomId, ({ ledger }) => ledger.currentKey.hash === hash);
+    const { ledger, summary } = await ann.state(roomId);
+    const [{ head }] = world.server.rows("SELECT head FROM rooms");
+    await until(() => summary.value.cursor === head);
+    const { number, invites } = ledger.value.governance;
+    const { secret } = ann.invite(roomId);
+    const epoch = await epochByHand(ann, roomId, {
+      invites: invites.map(({ id, createdAt, after }) => ({
+        id,
+        createdAt,
+        after,
+        secret,
+      })),
+    });
+    await sendByHand(ann, roomId, epoch.bytes);
+    await bo.when(roomId, ({ ledger }) => ledger.currentKey.number > number);
   }
 
   /** Whether the server took it. */

@@ -10,6 +10,7 @@ import {
   writeJoin,
 } from "@alcove/protocol";
 import { nodePrimitives } from "./nodePrimitives";
+import { until } from "./until";
 import type { Device } from "./device";
 import type {
   Body,
@@ -95,13 +96,17 @@ export async function joinByHand(
   roomId: string,
   nickname: string,
 ) {
-  const { epoch, sentAt: now } = await envelopeInput(admin, roomId, null);
   const { secret } = admin.invite(roomId);
   const master = randomKey<MasterKey>(nodePrimitives);
   const keys = await deriveMemberKeys(nodePrimitives, master, roomId);
-  const arrival = { roomId, epoch, secret, nickname, now };
-  const { bytes } = writeJoin(nodePrimitives, keys, arrival);
-  await sendByHand(admin, roomId, bytes);
+  // The admin's device may be changing the key.
+  await until(async () => {
+    const { epoch, sentAt: now } = await envelopeInput(admin, roomId, null);
+    const arrival = { roomId, epoch, secret, nickname, now };
+    const { bytes } = writeJoin(nodePrimitives, keys, arrival);
+    await sendByHand(admin, roomId, bytes);
+    return true;
+  });
   return keys;
 }
 
