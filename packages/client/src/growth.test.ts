@@ -1,4 +1,11 @@
-import { poll, sealByHand, sendByHand, World } from "@alcove/testkit";
+import { pack, withAnnex, writeRecord } from "@alcove/protocol";
+import {
+  epochByHand,
+  poll,
+  sealByHand,
+  sendByHand,
+  World,
+} from "@alcove/testkit";
 
 const DAY = 86_400_000;
 
@@ -40,6 +47,30 @@ describe("a body from a newer app", () => {
     await arrives({ type: "poll", question: "Beans or peas?" });
     expect(await ann.messages(roomId)).toMatchObject([
       { author: "Bo", type: "unreadable", text: "" },
+    ]);
+  });
+
+  test("is read after an upgrade, quiet or not", async () => {
+    const target = await ann.say(roomId, "hello");
+    await sees(bo, ["hello"]);
+    const reaction = { type: "reaction", target, emoji: "👍", on: true };
+    const { fields, bytes } = await sealByHand(bo, roomId, reaction);
+    const text = pack({ type: "text", text: "now readable" });
+    // What a release that knew neither type would have stored.
+    await ann.room(roomId).store.transact(async ({ history, summary }) => {
+      const seq = target.seq + 1;
+      const kept = { id: fields.id, seq, loggedAt: seq, deadline: null, bytes };
+      await history.keepEnvelope({ ...kept, isUnknown: true });
+      summary["update"]({ passedOverBy: "text" });
+      const { entry } = await history.find(target);
+      await history.put({
+        ...entry,
+        body: { type: "unreadable", bytes: text },
+      });
+    });
+    await ann.restart();
+    await poll(() => ann.messages(roomId)).toMatchObject([
+      { text: "now readable", chips: [{ emoji: "👍", names: ["Bo"] }] },
     ]);
   });
 
@@ -121,4 +152,32 @@ describe("a message whose sender's previous one is not here", () => {
     await sees(cy, ["in time"]);
     await followsGap(cy, "in time").toBe(false);
   });
+});
+
+test("an app signs no epoch after one that asks for a newer, and goes on sending", async () => {
+  const { me } = await ann.state(roomId);
+  const { fields, annex } = await epochByHand(ann, roomId);
+  const newer = { ...fields, nextVersion: 3, moderators: [me.id] };
+  const { bytes } = withAnnex(writeRecord("epoch", newer, me), annex);
+  await sendByHand(ann, roomId, bytes);
+  await poll(() => ann.info(roomId).invite).toBe(null);
+  await expect(ann.in(roomId).makeInvite()).rejects.toThrow("room-too-new");
+  await ann.say(roomId, "still here");
+  await sees(bo, ["still here"]);
+});
+
+test("a time in the future is stored as it was signed, and drawn as the next entry's", async () => {
+  const sentAt = Date.now() + 400 * DAY;
+  const early = { type: "text", text: "early" };
+  const { fields, bytes } = await sealByHand(bo, roomId, early, { sentAt });
+  const seq = await sendByHand(bo, roomId, bytes);
+  await bo.say(roomId, "next");
+  await sees(ann, ["early", "next"]);
+  const [first, second] = await ann.messages(roomId);
+  expect(first.sentAt).toBe(second.sentAt);
+  expect(ann.listing(roomId).activityAt).toBeLessThan(Date.now() + DAY);
+  const { history } = await ann.state(roomId);
+  expect((await history.find({ id: fields.id, seq })).entry.sentAt).toBe(
+    sentAt,
+  );
 });

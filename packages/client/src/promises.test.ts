@@ -1,7 +1,9 @@
 import {
   deriveMemberKeys,
   pack,
+  readInvite,
   readRecord,
+  writeInvite,
   writeLeave,
 } from "@alcove/protocol";
 import {
@@ -173,4 +175,31 @@ test("a newcomer is sent no record from before their invite", async () => {
     all.includes(Buffer.from(bytes.subarray(-64))),
   );
   expect(leaked.map(({ kind }) => kind)).toEqual([]);
+});
+
+test("a former admin who has the link cannot show a joiner a room of her own", async () => {
+  const { governance } = (await ann.state(roomId)).ledger.value;
+  await ann.in(roomId).handOver((await bo.state(roomId)).me.id);
+  await poll(() => bo.info(roomId).isAdmin).toBe(true);
+  await bo.in(roomId).makeInvite();
+  const invite = readInvite(writeInvite(bo.invite(roomId), "app"));
+  const { secret } = invite;
+  const { bytes: record } = await epochByHand(ann, roomId, {
+    succession: governance.succession,
+    invites: [{ id: "0".repeat(32), createdAt: 1, after: 0, secret }],
+  });
+  const cy = await world.person();
+  cy.wire.incoming = (event) => [
+    event.type === "records"
+      ? { ...event, entries: [{ seq: 1, record }] }
+      : event,
+  ];
+  const { membership } = cy.messenger;
+  await expect(membership.preview(invite)).rejects.toThrow("false-answer");
+  // Only the pin tells her epoch from a true one.
+  expect(await membership.preview({ ...invite, pin: undefined })).toMatchObject(
+    {
+      inviter: "Ann",
+    },
+  );
 });

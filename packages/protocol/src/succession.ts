@@ -1,5 +1,5 @@
-import { sign, verify } from "./curves";
 import { sha256 } from "@noble/hashes/sha2.js";
+import { sign, verify } from "./curves";
 import { equalBytes, labelled } from "./encoding";
 import type { SigningKeys } from "./curves";
 import type { Bytes } from "./encoding";

@@ -1,8 +1,8 @@
 import { annexesTable } from "./repositories/annexes";
 import { blobsTable } from "./repositories/blobs";
+import { clockTable } from "./repositories/clock";
 import { gapsTable } from "./repositories/gaps";
 import { horizonsTable } from "./repositories/horizons";
-import { clockTable } from "./repositories/clock";
 import { receiptsTable } from "./repositories/receipts";
 import { recordsTable } from "./repositories/records";
 import { roomsTable } from "./repositories/rooms";

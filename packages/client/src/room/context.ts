@@ -1,7 +1,6 @@
 import type { Mismatch } from "../errors";
 import type { Reach } from "../net/connection";
 import type { Rest } from "../net/rest";
-
 import type { Ports } from "../ports";
 import type { Slices } from "../slices";
 import type { MasterKey, RoomEntry } from "@alcove/protocol";

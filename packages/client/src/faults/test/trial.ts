@@ -147,7 +147,8 @@ async function expectNoReplay({ room, saboteur }, records) {
     await room.discard(id);
   }
   if (pending.length > 0) return;
+  // A stored epoch has lost its annex, and still ends with its signature.
   const isResent = ({ bytes }) =>
-    saboteur.transmitted.some((frame) => frame.includes(bytes));
+    saboteur.transmitted.some((frame) => frame.includes(bytes.subarray(-64)));
   expect(records.filter(isResent).map(({ kind }) => kind)).toEqual([]);
 }
