@@ -1,6 +1,7 @@
 // What the players do. Each action is noted with what its user was told.
 import { isRelation } from "@alcove/protocol";
 import { FOUNDER } from "./chronicle";
+import { lostEpochs } from "./truth";
 import type {
   Chronicle,
   Leave,
@@ -9,11 +10,10 @@ import type {
   Request,
   Wish,
 } from "./chronicle";
+import type { Dice } from "./dice";
 import type { ExposedDevice } from "./weather";
-import type { LocalRef, RoomHandle, RoomInfo } from "@alcove/client";
-
-/** Gives a number below its argument. */
-export type Dice = (below: number) => number;
+import type { LocalRef, RoomHandle } from "@alcove/client";
+import type { Invite } from "@alcove/protocol";
 
 export async function act(story: Chronicle, player: Player, roll: Dice) {
   const { roomId } = story;
@@ -21,7 +21,7 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   if (!device.messenger.membership.isMember(roomId))
     return getIn(story, player, roll);
   const info = device.info(roomId);
-  if (info?.isAdmin && roll(10) < 3) return govern(story, player, info, roll);
+  if (info?.isAdmin && roll(10) < 3) return govern(story, player, roll);
   const choice = roll(100);
   if (choice < 40) return say(story, player);
   if (choice < 93 || info?.isAdmin || owner === FOUNDER)
@@ -29,16 +29,21 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   return leave(story, player);
 }
 
-function govern(story: Chronicle, player: Player, info: RoomInfo, roll: Dice) {
+export function govern(story: Chronicle, player: Player, roll: Dice) {
   const choice = roll(20);
-  if (choice < 2) return request(story, player, { type: "invite" }, roll);
-  if (choice < 5) return request(story, player, { type: "revoke" }, roll);
+  if (choice < 3) return request(story, player, { type: "invite" }, roll);
+  if (choice < 8) return request(story, player, { type: "revoke" }, roll);
   if (choice < 11) return request(story, player, { type: "wipe" }, roll);
-  const type = choice < 17 ? "remove" : "hand-over";
-  const others = info.members.filter(
-    ({ isMe, name }) => !isMe && (type !== "remove" || name !== FOUNDER),
+  // A hand-over that misses lost epochs outranks them, or leaves the room two heirs.
+  const mayHandOver = choice >= 16 && lostEpochs(story).length === 0;
+  const type = mayHandOver ? "hand-over" : "remove";
+  const honest = [...story.ids.values()];
+  const others = (player.device.info(story.roomId)?.members ?? []).filter(
+    ({ isMe, id }) =>
+      !isMe &&
+      (mayHandOver ? honest.includes(id) : id !== story.ids.get(FOUNDER)),
   );
-  const memberId = others[roll(2) % others.length]?.id;
+  const memberId = others[roll(60) % others.length]?.id;
   return memberId && request(story, player, { type, memberId }, roll);
 }
 
@@ -49,7 +54,6 @@ export function say(story: Chronicle, player: Player, replyTo?: LocalRef) {
     ...story.begin(player),
     text: `Message ${story.messages.length}`,
     quotedId: replyTo?.id,
-    erasures: device.erasures,
   };
   story.messages.push(message);
   const queued = room.sendText(message.text, replyTo).then((id) => {
@@ -76,7 +80,9 @@ async function answer(story: Chronicle, player: Player, roll: Dice) {
   const { roomId } = story;
   const { device } = player;
   const room = device.in(roomId);
-  const rows = await device.messages(roomId);
+  const rows = (await device.messages(roomId)).filter(({ key }) =>
+    story.messages.some(({ id }) => id === key),
+  );
   const failed = rows.find(({ failure }) => failure);
   if (failed && roll(3) === 0) return retry(story, player, failed.key);
   const row = rows[roll(1000) % rows.length];
@@ -86,26 +92,51 @@ async function answer(story: Chronicle, player: Player, roll: Dice) {
   if (choice < 27) return room.react(row.ref, roll(3) ? "👍" : "🎉");
   if (choice < 40 || row.author !== null)
     return (await device.read(roomId, row.ref)).close();
-  await room.deleteMessage(row.ref);
-  story.deleted.add(row.key);
+  await erase(story, player, row.ref);
 }
 
-async function getIn(story: Chronicle, player: Player, roll: Dice) {
-  const { roomId, players, joins } = story;
-  const isTurnedAway = player.device.parts.rooms.get(roomId) !== undefined;
-  if (isTurnedAway && roll(6) === 0) return leave(story, player);
-  const admin = players.find(
+async function erase(story: Chronicle, { device }: Player, ref: LocalRef) {
+  await device.in(story.roomId).deleteMessage(ref);
+  story.deleted.add(ref.id);
+}
+
+/** Deletes one of the player's own messages. */
+export async function regret(story: Chronicle, player: Player, roll: Dice) {
+  const rows = await player.device.messages(story.roomId);
+  const own = rows.filter(({ author, text }) => author === null && text);
+  const row = own[roll(1000) % own.length];
+  if (row) await erase(story, player, row.ref);
+}
+
+/** The players whose device is running, and takes itself for the admin's. */
+export const adminsIn = ({ players, roomId }: Chronicle) =>
+  players.filter(
     ({ device }) =>
       !device.isDead &&
       device.messenger.membership.isMember(roomId) &&
       device.info(roomId)?.isAdmin,
   );
-  if (!admin) return;
-  if (!admin.device.info(roomId)?.invite)
-    return request(story, { ...admin }, { type: "invite" }, roll);
-  const invite = admin.device.invite(roomId);
+
+export function liveLink(story: Chronicle): Invite | undefined {
+  const { roomId } = story;
+  return adminsIn(story)
+    .find(({ device }) => !device.isAway && device.info(roomId)?.invite)
+    ?.device.invite(roomId);
+}
+
+async function getIn(story: Chronicle, player: Player, roll: Dice) {
+  const { roomId } = story;
+  const isTurnedAway = player.device.parts.rooms.get(roomId) !== undefined;
+  if (isTurnedAway && roll(6) === 0) return leave(story, player);
+  const invite = liveLink(story);
+  if (invite) return joinBy(story, player, invite);
+  const admin = adminsIn(story).find(({ device }) => !device.isAway);
+  return admin && request(story, { ...admin }, { type: "invite" }, roll);
+}
+
+export function joinBy(story: Chronicle, player: Player, invite: Invite) {
   const join = story.begin(player);
-  joins.push(join);
+  story.joins.push(join);
   const { membership } = player.device.messenger;
   return story.follow("join", join, membership.join(invite, player.owner));
 }
@@ -114,6 +145,8 @@ async function leave(story: Chronicle, player: Player) {
   const { roomId, players } = story;
   const { device, owner } = player;
   const state = await device.state(roomId);
+  // A lost hand-over would come back to a room whose admin has gone.
+  if (lostEpochs(story).some(({ adminId }) => adminId === state.me.id)) return;
   const { membership } = device.messenger;
   const isContested = players.some(
     (twin) =>
@@ -161,11 +194,12 @@ function waylay(device: ExposedDevice, cancel: () => void, roll: Dice) {
   });
 }
 
-async function request(
+/** Without dice, nothing befalls it. */
+export async function request(
   story: Chronicle,
   player: Player,
   wish: Wish,
-  roll: Dice,
+  roll?: Dice,
 ) {
   const { device } = player;
   const { store, summary } = device.room(story.roomId);
@@ -177,20 +211,21 @@ async function request(
     answeredAtSeq: 0,
   };
   story.requests.push(deed);
+  story.note(device, `asks to ${Object.values(wish).join(" ").slice(0, 16)}`);
   const controller = new AbortController();
   const cancel = () => {
     const link = device.silence === "none" ? "sound" : "silent";
     if (deed.outcome === "pending") story.count(`cancel on a ${link} link`);
     controller.abort();
   };
-  const callOff = waylay(device, cancel, roll);
+  const callOff = roll && waylay(device, cancel, roll);
   // Just ahead of the request in the room's lock, so both see the same.
   store
     .read(({ ledger }) => (deed.known = ledger.value.governance))
     .catch(device.ports.report);
   const answered = submit(room, wish, controller.signal).finally(() => {
     deed.answeredAtSeq = summary.value.controlCursor;
-    callOff();
+    callOff?.();
   });
   return story.follow(wish.type, deed, answered);
 }

@@ -1,11 +1,17 @@
 import { errorCode } from "@alcove/client";
-import { recordHash } from "@alcove/protocol";
+import { isWipe, recordHash } from "@alcove/protocol";
 import { nodePrimitives } from "../nodePrimitives";
-import { ExposedServer } from "./weather";
+import { ExposedServer } from "./exposedServer";
 import type { ExposedDevice, Witness } from "./weather";
 import type { ErrorCode } from "@alcove/client";
 import type { RoomState } from "@alcove/client/testing";
-import type { Governance, LogRecord } from "@alcove/protocol";
+import type {
+  EpochKey,
+  Governance,
+  Invite,
+  LogRecord,
+  MessageRef,
+} from "@alcove/protocol";
 
 /** Never leaves and is never removed, so that the room lasts. */
 export const FOUNDER = "Founder";
@@ -16,10 +22,20 @@ export interface Player {
   device: ExposedDevice;
 }
 
+/** What a device has had on its disk since its room was last erased. */
+export interface Memory {
+  device: ExposedDevice;
+  erasures: number;
+  endedStays: Set<string>;
+  deleted: Set<string>;
+}
+
 /** Something that a user asked for, and what they were told. Times are the chronicle's. */
 export interface Deed extends Player {
   startedAt: number;
   endedAt: number;
+  /** Its device's count at the time. */
+  erasures: number;
   outcome: "pending" | "done" | "threw" | ErrorCode;
 }
 
@@ -28,8 +44,6 @@ export interface Message extends Deed {
   /** Once it is queued. */
   id?: string;
   quotedId?: string;
-  /** Its device's count at the time. */
-  erasures: number;
 }
 
 export type Wish =
@@ -72,7 +86,14 @@ export class Chronicle implements Witness {
   /** Entries that were seen to have failed, and that nobody has retried since. */
   readonly failed = new Set<string>();
   readonly retries: string[] = [];
-  readonly acks: { id: string; seq: number }[] = [];
+  readonly acks: (Omit<Memory, "endedStays" | "deleted"> & MessageRef)[] = [];
+  /** Each owner's member id. */
+  readonly ids = new Map<string, string>();
+  /** The link that was live when the host took the copy that it last restored. */
+  oldLink: Invite | undefined;
+  /** Every key that a device was seen to have, by its epoch's hash. */
+  readonly keys = new Map<string, EpochKey>();
+  readonly memories: Memory[] = [];
   /** Each time that an epoch left a device. */
   readonly epochs: { hash: string; device: ExposedDevice; at: number }[] = [];
   /** Promises that were seen to break on the way. */
@@ -91,14 +112,22 @@ export class Chronicle implements Witness {
     this.tally.set(what, (this.tally.get(what) ?? 0) + times);
   }
 
-  note(device: ExposedDevice, what: string): void {
-    const place = this.players.findIndex((it) => it.device === device);
-    this.diary.push(`${this.time} device ${place}: ${what}`);
+  note(who: ExposedDevice | string, what: string): void {
+    const place = this.players.findIndex((it) => it.device === who);
+    const name = typeof who === "string" ? who : `device ${place}`;
+    this.diary.push(`${this.time} ${name}: ${what}`);
+  }
+
+  /** Whether the device is still in use, and has not erased the room since. */
+  hasKept({ device, erasures }: Pick<Deed, "device" | "erasures">): boolean {
+    const isInUse = this.players.some((it) => it.device === device);
+    return isInUse && device.erasures === erasures;
   }
 
   begin({ owner, device }: Player): Deed {
     const times = { startedAt: ++this.time, endedAt: Infinity };
-    return { owner, device, ...times, outcome: "pending" };
+    const { erasures } = device;
+    return { owner, device, erasures, ...times, outcome: "pending" };
   }
 
   /** Notes how `work` ends, and passes its failure on. */
@@ -122,25 +151,60 @@ export class Chronicle implements Witness {
     if (record.type === "epoch") {
       const hash = recordHash(nodePrimitives, record);
       this.epochs.push({ hash, device, at: ++this.time });
-      const { wipe, number } = record.fields;
-      this.note(device, `sends ${wipe ? "wipe" : "epoch"} ${number}`);
+      const kind = isWipe(record.fields) ? "wipe" : "epoch";
+      const name = `${record.fields.number} ${hash.slice(0, 6)}`;
+      this.note(device, `sends ${kind} ${name}`);
     } else if (record.type === "envelope" && this.failed.has(record.fields.id))
       this.breaches.push("A failed entry posted itself.");
   }
 
-  acked(record: LogRecord, seq: number): void {
+  acked(device: ExposedDevice, record: LogRecord, seq: number): void {
+    const { erasures } = device;
     if (record.type === "envelope" && record.fields.class === "content")
-      this.acks.push({ id: record.fields.id, seq });
+      this.acks.push({ id: record.fields.id, seq, device, erasures });
   }
 
-  /** Looks into every outbox, for what a later wipe or leave would hide. */
+  /** Looks into every device, for what a later wipe, leave or restore would hide. */
   async inspect(): Promise<void> {
-    for (const { device } of this.players) {
+    for (const { device, owner } of this.players) {
       const store = device.parts.rooms.get(this.roomId)?.store;
       await store
-        ?.read((state) => this.inspectOutbox(state))
+        ?.read((state) => {
+          this.ids.set(owner, state.me.id);
+          this.inspectOutbox(state);
+          return this.remember(device, state);
+        })
         .catch(device.ports.report);
     }
+  }
+
+  private async remember(device: ExposedDevice, state: RoomState) {
+    const { epochs, people } = state.ledger.value;
+    for (const { number, hash, key } of epochs)
+      if (key) this.keys.set(hash, { number, hash, key });
+    const { endedStays, deleted } = this.memoryOf(device);
+    for (const { stays } of Object.values(people))
+      for (const { id, until, isSuspended } of stays)
+        if (until !== null && !isSuspended) endedStays.add(id);
+    await state.history.walk("newer", 0, Infinity, ({ entry }) => {
+      if (entry.kind !== "message" || !this.deleted.has(entry.id)) return true;
+      if (entry.body.type === "deleted") deleted.add(entry.id);
+      else if (deleted.has(entry.id))
+        this.breaches.push(`The deleted ${entry.id} is back on a device.`);
+      return true;
+    });
+  }
+
+  private memoryOf(device: ExposedDevice): Memory {
+    const { erasures } = device;
+    const known = this.memories.find(
+      (it) => it.device === device && it.erasures === erasures,
+    );
+    if (known) return known;
+    const [endedStays, deleted] = [new Set<string>(), new Set<string>()];
+    const memory = { device, erasures, endedStays, deleted };
+    this.memories.push(memory);
+    return memory;
   }
 
   private inspectOutbox({ outbox }: RoomState): void {

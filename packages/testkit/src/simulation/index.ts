@@ -1,62 +1,79 @@
 import assert from "node:assert/strict";
-import { createHash } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { isDeepStrictEqual } from "node:util";
 import { errorCode } from "@alcove/client";
-import { poll } from "../until";
-import { act, say } from "./actions";
+import { poll, until } from "../until";
+import { act, request, say } from "./actions";
 import { Chronicle, FOUNDER } from "./chronicle";
+import { diceFor } from "./dice";
+import { clockJump, Host } from "./host";
+import { HostileMember } from "./hostile/member";
+import { postMortem } from "./postMortem";
 import { readTruth } from "./truth";
+import { unrest } from "./unrest";
 import { judge } from "./verdict";
 import { ExposedDevice } from "./weather";
-import type { Dice } from "./actions";
 import type { Player, Tally } from "./chronicle";
+import type { Dice } from "./dice";
 
-const STEPS = 45;
+const STEPS = 57;
 /** The nickname on each device: the founder's phrase and one guest's are on two. */
 const OWNERS = [FOUNDER, FOUNDER, "Twin", "Twin", "Single"];
-
-function diceFor(name: string): Dice {
-  let rolls = 0;
-  return (below) =>
-    createHash("sha256").update(`${name} ${rolls++}`).digest().readUInt32BE() %
-    below;
-}
+/** Starts outside, so that there is someone to use a link that has ended. */
+const LATECOMER = "Late";
 
 /** Real clients and a real server in one room. The seed picks every action and fault. */
 class Simulation {
   /** With those that were lost on the way. */
   private readonly devices: ExposedDevice[] = [];
+  private readonly host: Host;
+  private readonly hostile: HostileMember;
 
   constructor(
     private readonly seed: number,
     private readonly story: Chronicle,
-  ) {}
+  ) {
+    this.host = new Host(story, STEPS, diceFor(`${seed} host`));
+    this.hostile = new HostileMember(story);
+  }
 
   async run(): Promise<void> {
-    const { story } = this;
+    const { story, host, hostile } = this;
     const { server, players } = story;
     await server.start();
     server.keepArchive();
     await this.gather();
+    // Out of ten steps. Without it, a fault of the honest devices stands out.
+    const malice = diceFor(`${this.seed} malice`)(3) * 3;
     for (let step = 0; step < STEPS; step++) {
       // Dice of its own, so that an action that lingers changes no later step.
       const roll = diceFor(`${this.seed} ${step}`);
       const player = players[roll(players.length)] as Player;
       const pauseMs = roll(4);
-      if (roll(5) < 2) await this.strike(player, roll);
+      if (roll(3) === 0) await this.strike(player, roll);
+      await host.chores.get(step)?.(roll);
       if (server.isDead) await server.revive();
       const { device } = player;
       if (device.isDead) await device.revive();
+      const spite = diceFor(`${this.seed} ${step} spite`);
+      const scene = host.scenes.get(step);
+      const action = async () =>
+        scene ? scene(roll) : act(story, { ...player }, roll);
       // An action may be refused, or may have to wait for better weather.
       await Promise.race([
-        act(story, { ...player }, roll).catch(device.ports.report),
-        sleep(40),
+        Promise.all([
+          action().catch(device.ports.report),
+          spite(10) < malice && hostile.act(spite).catch(device.ports.report),
+        ]),
+        sleep(scene ? 100 : 40),
       ]);
+      // Those who are in reach have time to connect.
+      if (host.chores.has(step)) await sleep(40);
       await story.inspect();
       await sleep(pauseMs);
     }
-    await judge(story, await this.calm());
+    const admin = await this.calm();
+    await judge(story, admin.device, hostile.keyrings);
+    await this.removeAll(admin, (id) => id !== story.ids.get(admin.owner));
     for (const { reported, failedWrites } of this.devices) {
       story.count("failed writes", failedWrites);
       for (const error of reported) if (!isExpected(error)) throw error;
@@ -64,6 +81,7 @@ class Simulation {
   }
 
   async dispose(): Promise<void> {
+    this.hostile.hangUp();
     await Promise.all(this.devices.map((device) => device.dispose()));
     await this.story.server.dispose();
   }
@@ -86,34 +104,47 @@ class Simulation {
       else if (!twin) await device.join(founder.invite(story.roomId), owner);
       await device.settled(story.roomId);
     }
+    story.players.push({ owner: LATECOMER, device: await this.newDevice() });
+    await story.inspect();
+    await this.hostile.setUp();
   }
 
   private async strike(player: Player, roll: Dice): Promise<void> {
     const { device } = player;
-    const fault = roll(60);
+    const fault = roll(63);
     this.story.note(device, `fault ${fault}`);
     if (fault < 8) device.wire.cut();
     else if (fault < 14) device.silence = fault % 2 ? "incoming" : "outgoing";
     else if (fault < 21) device.delayMs = roll(25);
     else if (fault < 25) device.dateOffsetMs = (roll(2000) - 1000) * 3_600_000;
     else if (fault < 35) device.crashAfter(roll(5));
-    else if (fault < 38) await this.restore(player);
+    else if (fault < 38) await this.replace(player);
     else if (fault < 43) this.story.server.crashAfter(roll(8));
-    else device.failWrites(roll(5), 1 + roll(4));
+    else if (fault < 60) device.failWrites(roll(5), 1 + roll(4));
+    else await this.jumpClock(clockJump(roll));
   }
 
-  private async restore(player: Player): Promise<void> {
+  private async jumpClock(ms: number): Promise<void> {
+    const { story } = this;
+    story.count("clock jump on a running server");
+    story.note("host", `clock ${ms}`);
+    await story.server.revive();
+    await story.server.jumpClock(ms);
+  }
+
+  private async replace(player: Player): Promise<void> {
     const lost = player.device;
     await this.story.server.revive();
     await lost.revive();
+    lost.setAway(false);
     await lost.backedUp();
     await lost.account.close();
     player.device = await this.newDevice(lost.words);
   }
 
-  /** Ends the faults, and returns a device of the admin's. */
-  private async calm(): Promise<ExposedDevice> {
-    const { story } = this;
+  /** Ends the faults, has the hostile member put out, and returns the admin. */
+  private async calm(): Promise<Player> {
+    const { story, hostile } = this;
     await story.server.revive();
     for (const { device } of story.players) {
       await device.revive();
@@ -123,73 +154,47 @@ class Simulation {
       if (device.silence !== "none") device.wire.cut();
       device.silence = "none";
     }
-    await poll(() => this.unrest()).toEqual([]);
-    const admin = await this.findAdmin();
+    this.host.callBack();
+    await poll(() => unrest(story)).toEqual([]);
+    const { adminId } = readTruth(story).governance;
+    const admin = story.players.find(
+      ({ owner }) => story.ids.get(owner) === adminId,
+    );
     assert(admin, "No device knows that it is the admin's.");
+    if (!hostile.isIn()) {
+      await request(story, admin, { type: "invite" });
+      await hostile.getIn();
+    }
+    await hostile.pester(diceFor(`${this.seed} end`), () =>
+      this.removeAll(admin, (id) => id === hostile.keys.id),
+    );
+    const honest = [...story.ids.values()];
+    await this.removeAll(admin, (id) => !honest.includes(id));
     // One more word, which nobody who is out may read.
     await say(story, admin);
-    await poll(() => this.unrest()).toEqual([]);
-    return admin.device;
+    await poll(() => unrest(story)).toEqual([]);
+    return admin;
   }
 
-  private async findAdmin(): Promise<Player | undefined> {
-    const { players, roomId } = this.story;
-    const { adminId } = readTruth(this.story).governance;
-    for (const player of players) {
-      const state = await player.device.parts.rooms.get(roomId)?.store.state();
-      if (state?.me.id === adminId) return player;
+  /** Each must go at the first time of asking. */
+  private async removeAll(admin: Player, isMeant: (id: string) => boolean) {
+    const { story } = this;
+    const meant = () =>
+      Object.keys(readTruth(story).governance.members).filter(isMeant);
+    for (const memberId of meant()) {
+      const knows = () =>
+        admin.device.info(story.roomId)?.members.map(({ id }) => id);
+      await until(
+        () => knows()?.includes(memberId) || !meant().includes(memberId),
+      );
+      await request(story, admin, { type: "remove", memberId }).catch(
+        (error: unknown) => {
+          if (errorCode(error) !== "member-gone") throw error;
+        },
+      );
     }
+    assert.deepEqual(meant(), [], "The admin could not remove someone.");
   }
-
-  /** What has yet to come to rest. */
-  private async unrest(): Promise<string[]> {
-    const { roomId, players, deeds } = this.story;
-    const standingOf = ({ device }: Player) =>
-      device.parts.backup.document.rooms[roomId]?.standing;
-    const found = deeds.flatMap(({ owner, outcome }) =>
-      outcome === "pending" ? `${owner} waits for an answer` : [],
-    );
-    for (const { device } of players) await device.backedUp();
-    for (const player of players) {
-      const work = await workLeft(player.device, roomId);
-      if (work) found.push(`${player.owner} has ${work}`);
-      // A twin's backup may bring a device, and its outbox, back into the room.
-      const twin = players.find(({ owner }) => owner === player.owner);
-      if (twin && !isDeepStrictEqual(standingOf(twin), standingOf(player)))
-        found.push(`${player.owner}'s backups differ`);
-    }
-    if (readTruth(this.story).governance.rotationDue)
-      found.push("a key change is due");
-    return found;
-  }
-}
-
-async function workLeft(device: ExposedDevice, roomId: string) {
-  const { rooms, backup } = device.parts;
-  const room = rooms.get(roomId);
-  if (device.view.pendingLeaves.length > 0) return "a leave to send";
-  if (!!room !== !!backup.document.rooms[roomId]?.standing.joined)
-    return "a backup to follow";
-  if (!room || room.store.isClosed) return room && "a room to let go of";
-  return room.store.read(({ outbox, adminLog, summary }) => {
-    if (room.link === "syncing") return "a log to catch up on";
-    if (summary.value.refusal) return;
-    if (room.link !== "live") return "no link";
-    if (summary.value.entrance) return "a join to finish";
-    if (adminLog.value.unconfirmed.length > 0) return "a request to confirm";
-    const isOwing =
-      outbox.next || outbox.value.some(({ stage }) => stage === "withdrawn");
-    if (isOwing) return "an outbox to send";
-  });
-}
-
-function describe(device: ExposedDevice, roomId: string): string {
-  const { rooms, backup } = device.parts;
-  const room = rooms.get(roomId);
-  const { refusal, entrance, cursor } = room?.summary.saved ?? {};
-  const { standing } = backup.document.rooms[roomId] ?? {};
-  const link = room?.link;
-  return JSON.stringify({ link, refusal, by: entrance?.by, cursor, standing });
 }
 
 /** Besides what the app has words for: acting on, or opening, a room that has just gone. */
@@ -207,9 +212,8 @@ export async function simulate(
   try {
     await simulation.run();
   } catch (cause) {
-    for (const { device } of story.players)
-      story.note(device, `ends as ${describe(device, story.roomId)}`);
-    throw new Error([cause, ...story.diary].join("\n"), { cause });
+    const lines = [cause, ...story.diary, ...(await postMortem(story))];
+    throw new Error(lines.join("\n"), { cause });
   } finally {
     await simulation.dispose();
   }

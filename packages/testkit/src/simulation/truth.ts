@@ -1,46 +1,89 @@
 // What the server took, read from its database and from no device.
-import { advance, readRecord } from "@alcove/protocol";
+import {
+  adminKeyOf,
+  advance,
+  afterSetting,
+  memberIdOf,
+  readRecord,
+  withAnnex,
+} from "@alcove/protocol";
 import { nodePrimitives } from "../nodePrimitives";
 import type { Chronicle } from "./chronicle";
-import type { Epoch, Governance } from "@alcove/protocol";
+import type { Row } from "./exposedServer";
+import type { Governance, LogRecord, Signed } from "@alcove/protocol";
 
-interface Row {
-  id: string;
-  seq: number;
-  kind: string;
-  bytes: Uint8Array;
-}
-
-/** A control record, and the room around it. */
-export interface Turn {
-  seq: number;
-  epoch: Epoch | null;
+/** A record that governs the room, and the room around it. */
+export interface Turn extends Row {
+  record: LogRecord;
   before: Governance | null;
   after: Governance;
 }
 
 export type Truth = ReturnType<typeof readTruth>;
 
-export function readTruth({ server }: Chronicle) {
-  const rowsOf = (table: string) =>
-    server.rows<Row>(`SELECT id, seq, kind, bytes FROM ${table} ORDER BY seq`);
-  const archive = rowsOf("archive");
+/** An epoch comes with its roster. */
+export function recordIn({ bytes, roster }: Row): LogRecord | null {
+  const record = bytes && readRecord(bytes);
+  return record?.type === "epoch" && roster
+    ? withAnnex(record, { roster })
+    : record;
+}
+
+function fold(archive: Row[]): Turn[] {
   const turns: Turn[] = [];
-  for (const { seq, bytes } of archive) {
-    const record = readRecord(bytes);
-    if (record.type === "envelope") continue;
+  for (const row of archive) {
+    const record = row.kind !== "content" && recordIn(row);
+    if (!record) continue;
     const before = turns.at(-1)?.after ?? null;
-    const epoch = record.type === "epoch" ? record.fields : null;
-    const after = advance(nodePrimitives, before, record);
-    turns.push({ seq, epoch, before, after });
+    const at = { seq: row.seq, was: row.was ?? undefined };
+    const after =
+      record.type === "envelope"
+        ? afterSetting(nodePrimitives, before as Governance, record)
+        : advance(nodePrimitives, before, record, at);
+    turns.push({ ...row, record, before, after });
   }
+  return turns;
+}
+
+/** A copy shares its rows with the line that it was taken from. */
+const onceEach = <T extends Row>(lines: T[][]) => [
+  ...new Map(lines.flat().map((row) => [row.seq, row])).values(),
+];
+
+export function readTruth({ server }: Chronicle) {
+  const archive = server.read("archive");
+  const archives = [...server.abandoned, archive];
+  const lines = archives.map(fold);
+  const turns = lines.at(-1) as Turn[];
   return {
-    /** Since the last wipe. */
-    log: rowsOf("records"),
+    /** What it holds now. */
+    log: server.read("records"),
     /** With all that was wiped. */
     archive,
+    /** With all that restores undid, in the order in which it came. */
+    taken: onceEach(archives),
     turns,
+    /** The turns up to each restore, and then the present ones. */
+    lines,
+    allTurns: onceEach(lines),
     governance: (turns.at(-1) as Turn).after,
-    lastEpoch: turns.findLast(({ epoch }) => epoch)?.epoch as Epoch,
   };
 }
+
+/** The epochs that a restore took, and that are not back. */
+export function lostEpochs({ server }: Chronicle) {
+  const held = new Set(server.read("archive").map(({ id }) => id));
+  return server.abandoned
+    .flat()
+    .filter(({ kind, id }) => kind === "epoch" && !held.has(id))
+    .map((row) => (recordIn(row) as Signed<"epoch">).fields)
+    .map((epoch) => ({
+      ...epoch,
+      adminId: memberIdOf(nodePrimitives, adminKeyOf(epoch)),
+    }));
+}
+
+/** Whether the turn ended this stay. */
+export const ends = ({ before, after }: Turn, memberId: string, stay: string) =>
+  before?.members[memberId]?.stay === stay &&
+  after.members[memberId]?.stay !== stay;

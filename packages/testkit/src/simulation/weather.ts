@@ -2,7 +2,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { standardPorts } from "@alcove/client";
 import { readRecord } from "@alcove/protocol";
 import { Device } from "../device";
-import { NO_RATE_LIMITS, TestServer } from "../testServer";
 import { Wire } from "../wire";
 import type { HttpRequest, Ports } from "@alcove/client";
 import type { LogRecord } from "@alcove/protocol";
@@ -13,7 +12,7 @@ const SILENT_HTTP_MS = 400;
 export interface Witness {
   /** A record has left it, whether or not it arrives. */
   sent(device: ExposedDevice, record: LogRecord): void;
-  acked(record: LogRecord, seq: number): void;
+  acked(device: ExposedDevice, record: LogRecord, seq: number): void;
 }
 
 /** A device whose frames can be delayed or lost, and whose writes can fail or kill it. */
@@ -23,6 +22,8 @@ export class ExposedDevice extends Device {
   /** Swallows the frames of the present link, as a dead network does. */
   silence: "none" | "incoming" | "outgoing" = "none";
   isDead = false;
+  /** Has no network, and so goes stale. */
+  isAway = false;
   /** How many writes have failed while it ran on. */
   failedWrites = 0;
   /** How often its room was erased. */
@@ -66,9 +67,7 @@ export class ExposedDevice extends Device {
     });
 
     wire.outgoing = (event) => {
-      // A repair only offers the server records that it took before.
-      if (event.type === "send" && !event.repair)
-        witness.sent(this, readRecord(event.record));
+      if (event.type === "send") witness.sent(this, readRecord(event.record));
       this.step();
       return "pass";
     };
@@ -76,7 +75,7 @@ export class ExposedDevice extends Device {
       if (event.type === "ack") {
         const sent = wire.sent.findLast(({ ref }) => ref === event.ref);
         if (sent?.type === "send")
-          witness.acked(readRecord(sent.record), event.seq);
+          witness.acked(this, readRecord(sent.record), event.seq);
       }
       this.step();
       return [event];
@@ -98,6 +97,12 @@ export class ExposedDevice extends Device {
   override async restart(): Promise<void> {
     await super.restart();
     this.countErasures();
+  }
+
+  setAway(isAway: boolean): void {
+    if (isAway === this.isAway) return;
+    this.isAway = isAway;
+    if (!this.isDead) this.setOffline(isAway);
   }
 
   crashAfter(writes: number): void {
@@ -125,7 +130,8 @@ export class ExposedDevice extends Device {
     this.writesLeft = Infinity;
     this.failWrites(0, 0);
     if (!this.isDead) return;
-    this.isDead = this.wire.isOffline = false;
+    this.isDead = false;
+    this.wire.isOffline = this.isAway;
     await this.restart();
   }
 
@@ -171,39 +177,5 @@ export class ExposedDevice extends Device {
     };
     look();
     this.messenger.store.subscribe(look);
-  }
-}
-
-/** A server that can die inside any commit, or between it and its acks. */
-export class ExposedServer extends TestServer {
-  private isDoomed = false;
-
-  constructor() {
-    // The UDP twin of a free TCP port may be taken, and nobody calls here.
-    super({ ...NO_RATE_LIMITS, stunPort: null });
-  }
-
-  get isDead(): boolean {
-    return this.isDoomed && this.running?.child.signalCode !== null;
-  }
-
-  /** Copies each record into `archive` in its own commit, where no wipe reaches it. */
-  keepArchive(): void {
-    this.rows("CREATE TABLE archive (seq, id, kind, bytes)");
-    this.rows(`CREATE TRIGGER archiving AFTER INSERT ON records BEGIN
-      INSERT INTO archive VALUES (new.seq, new.id, new.kind, new.bytes); END`);
-  }
-
-  crashAfter(steps: number): void {
-    if (!this.isDoomed) this.running?.child.stdin.write(`crash ${steps}\n`);
-    this.isDoomed = true;
-  }
-
-  /** Starts again after a crash. One that has not come yet comes now. */
-  async revive(): Promise<void> {
-    if (!this.isDoomed) return;
-    this.isDoomed = false;
-    await this.kill();
-    await this.start();
   }
 }

@@ -1,0 +1,88 @@
+// The room once the faults are over, and what no device could have mended.
+import {
+  attachedRoster,
+  bodySchemas,
+  equalBytes,
+  memberIdOf,
+  openEnvelope,
+  tryParse,
+} from "@alcove/protocol";
+import { nodePrimitives as crypto } from "../nodePrimitives";
+import { readTruth, recordIn } from "./truth";
+import type { Chronicle, Deed } from "./chronicle";
+import type { Row } from "./exposedServer";
+import type { Truth } from "./truth";
+import type { ExposedDevice } from "./weather";
+
+export type Ending = ReturnType<typeof readEnding>;
+
+/** A content row with what it says, and the epoch that it was sealed under. */
+function open({ keys }: Chronicle, row: Row) {
+  const record = row.kind === "content" && recordIn(row);
+  if (!record || record.type !== "envelope") return [];
+  const { senderMemberId: senderId } = record.fields;
+  for (const key of keys.values()) {
+    const plain =
+      key.number === record.fields.epoch &&
+      openEnvelope(crypto, record.fields, key);
+    const body = plain && tryParse(bodySchemas.content, plain);
+    if (body) return [{ ...row, senderId, body, epochHash: key.hash }];
+  }
+  return [];
+}
+
+/** Whether an epoch's key was wrapped for the member, or for the link that they came by. */
+function isKeyFor({ turns, allTurns }: Truth, memberId: string, hash: string) {
+  const epoch = allTurns.find(({ id }) => id === hash)?.record;
+  if (epoch?.type !== "epoch") return false;
+  if (attachedRoster(crypto, epoch)?.some(({ id }) => id === memberId))
+    return true;
+  const join = turns.findLast(
+    ({ record }) =>
+      record.type === "join" &&
+      memberIdOf(crypto, record.fields.signingKey) === memberId,
+  )?.record;
+  return (
+    join?.type === "join" &&
+    epoch.fields.invites.some(({ key }) =>
+      equalBytes(key, join.fields.inviteKey),
+    )
+  );
+}
+
+export function readEnding(story: Chronicle, admin: ExposedDevice) {
+  const truth = readTruth(story);
+  const { roomId, server, ids, players } = story;
+  const { members, wipe } = truth.governance;
+  const wipedThrough = wipe?.through ?? 0;
+  const horizons = server.rows<{ id: string; place: number }>(
+    "SELECT member_id AS id, first_place AS place FROM horizons",
+  );
+  const roster = new Map(
+    [...ids].flatMap(([owner, id]) => {
+      const horizon = horizons.find((it) => it.id === id)?.place ?? 0;
+      const start = Math.max(horizon, wipedThrough);
+      return members[id] ? [[owner, { ...members[id], start }]] : [];
+    }),
+  );
+  const opened = truth.taken.flatMap((row) => open(story, row));
+  return {
+    ...truth,
+    ...{ story, roomId, admin, roster, opened, wipedThrough },
+    /** Every member is shown what follows this place. */
+    common: Math.max(...Array.from(roster.values(), ({ start }) => start)),
+    /**
+     * A stale device writes under a key that a later link never had, and an old
+     * key is never wrapped for someone new.
+     */
+    canRead: (memberId: string, envelopeId: string) =>
+      opened
+        .filter(({ id }) => id === envelopeId)
+        .every(({ epochHash }) => isKeyFor(truth, memberId, epochHash)),
+    /** Only a device that still has the room, and is in it, can give anything back. */
+    survives: (deed: Pick<Deed, "device" | "erasures">) =>
+      story.hasKept(deed) &&
+      players.some((it) => it.device === deed.device && roster.has(it.owner)) &&
+      deed.device.messenger.membership.isMember(roomId),
+  };
+}

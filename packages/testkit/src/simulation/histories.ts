@@ -1,0 +1,115 @@
+// Every member's device shows the log's history, and all show it alike.
+import assert from "node:assert/strict";
+import type { Player } from "./chronicle";
+import type { Ending } from "./ending";
+import type { ExposedDevice } from "./weather";
+
+/** The messages that a device shows from the log, without those it has yet to send. */
+async function logged({ roomId }: Ending, device: ExposedDevice) {
+  return (await device.messages(roomId)).flatMap((row) =>
+    row.ref.seq === "queued" ? [] : { ...row, seq: row.ref.seq },
+  );
+}
+
+/** One whose ack was lost too is sent anew, and what names its old place misses it. */
+const hasMoved = ({ taken }: Ending, id: string) =>
+  new Set(taken.flatMap((row) => (row.id === id ? row.place : []))).size > 1;
+
+/** Whether every member can have the envelope, from the log and in one place. */
+function isForAll(ending: Ending, id: string): boolean {
+  const { log, common, roster, canRead } = ending;
+  return (
+    log.some((row) => row.id === id && row.place > common) &&
+    [...roster.values()].every((member) => canRead(member.id, id))
+  );
+}
+
+async function sight(ending: Ending, device: ExposedDevice) {
+  const { story, opened, log } = ending;
+  // A delete that stays lost is known to those who are out, and to no member.
+  const isSettled = (id: string) =>
+    isForAll(ending, id) && !hasMoved(ending, id);
+  const hasSettledChips = (id: string) =>
+    !hasMoved(ending, id) &&
+    opened.every(
+      ({ body, ...row }) =>
+        body.type !== "reaction" ||
+        body.target.id !== id ||
+        (isForAll(ending, row.id) &&
+          log.some((it) => it.id === row.id && it.bytes)),
+    );
+  return (await logged(ending, device))
+    .filter(({ key }) => story.messages.some(({ id }) => id === key))
+    .filter(({ key }) => isForAll(ending, key))
+    .map(({ ref, text, chips, quote }) => ({
+      ref,
+      text,
+      chips:
+        hasSettledChips(ref.id) &&
+        chips.map(({ emoji, names }) => [emoji, names.length]),
+      quote: quote && [
+        quote.ref.id,
+        isSettled(quote.ref.id) && [quote.ref.seq, quote.state],
+      ],
+    }));
+}
+
+/** Every row by a player, sent or not, is a message that its user was told had been taken. */
+export async function checkTexts(ending: Ending, { device }: Player) {
+  const { story, roomId, taken } = ending;
+  if (!device.parts.rooms.get(roomId)) return;
+  const { history } = await device.state(roomId);
+  const honest = [...story.ids.values()];
+  for (const { key, text, ref } of await device.messages(roomId)) {
+    const { seq } = ref;
+    const stored = seq !== "queued" && (await history.find({ id: key, seq }));
+    if (stored && !honest.includes(stored.entry?.senderId ?? "")) continue;
+    const message = story.messages.find(({ id }) => id === key);
+    assert(message, `"${text}" is shown, though its send failed.`);
+    assert(
+      text === ""
+        ? story.deleted.has(key) || isUnreadable(ending, device, key)
+        : text === message.text,
+      `${message.text} was changed.`,
+    );
+    assert(!stored || taken.some(({ id }) => id === key), "A row is made up.");
+  }
+}
+
+function isUnreadable(ending: Ending, device: ExposedDevice, id: string) {
+  const { story, canRead } = ending;
+  const owner = story.players.find((it) => it.device === device)?.owner ?? "";
+  return !canRead(story.ids.get(owner) ?? "", id);
+}
+
+export async function checkTimeline(ending: Ending, { device, owner }: Player) {
+  const { roomId, log, story, roster, admin, governance, canRead } = ending;
+  const { ledger, summary, me } = await device.state(roomId);
+  assert.deepEqual(ledger.value.governance, governance);
+  assert(ledger.currentKey, `${owner} lacks the key of the epoch in force.`);
+  const rows = await logged(ending, device);
+  assert(
+    rows.every(({ seq }) => seq > ending.wipedThrough),
+    `${owner} holds what was wiped.`,
+  );
+  const start = roster.get(owner)?.start ?? 0;
+  // What the log lacks for good is judged with its author's acks.
+  const due = log
+    .filter(({ id }) => story.messages.some((it) => it.id === id))
+    .filter(({ id, place }) => place > start && canRead(me.id, id))
+    .sort((a, b) => a.place - b.place);
+  const shown = rows.filter(({ key }) => due.some(({ id }) => id === key));
+  const nameOf = (key: string, place: number) =>
+    `${story.messages.find(({ id }) => id === key)?.text} at ${place}`;
+  assert.deepEqual(
+    shown.map(({ key, seq }) => nameOf(key, seq)),
+    due.map(({ id, place }) => nameOf(id, place)),
+  );
+  assert.deepEqual(await sight(ending, device), await sight(ending, admin));
+  const { read, unread } = summary.saved;
+  const unseen = rows.filter(
+    ({ author, type, seq }) =>
+      author !== null && type !== "deleted" && seq > (read?.seq ?? 0),
+  );
+  assert.equal(unread, unseen.length, "The unread count has drifted.");
+}

@@ -1,0 +1,174 @@
+// What a restore must not undo, as long as any device is left that can give it back.
+import assert from "node:assert/strict";
+import { ends } from "./truth";
+import type { Request } from "./chronicle";
+import type { Ending } from "./ending";
+
+/** Whether a later hand-over came back, and undid what a former admin did without knowing of it. */
+const wasOutranked = ({ allTurns }: Ending, links: number) =>
+  allTurns.some(
+    ({ was, before, after }) =>
+      was !== null &&
+      before?.succession.length === links &&
+      after.succession.length > links,
+  );
+
+/** Whether the roster has someone whose exit was lost, and seen by no device that remains. */
+export function isOutUnseen(ending: Ending, owner: string): boolean {
+  const { roster, allTurns, story, survives } = ending;
+  const member = roster.get(owner);
+  const exits = allTurns.filter(
+    (turn) => member && ends(turn, member.id, member.stay),
+  );
+  if (!member || exits.length === 0) return false;
+  return (
+    exits.every(
+      ({ kind, after }) =>
+        kind === "epoch" && wasOutranked(ending, after.succession.length),
+    ) ||
+    !story.memories.some(
+      (memory) => survives(memory) && memory.endedStays.has(member.stay),
+    )
+  );
+}
+
+async function checkAcks(ending: Ending): Promise<void> {
+  const { story, roomId, log, archive, taken, wipedThrough } = ending;
+  const ids = new Set(log.map(({ id }) => id));
+  assert.equal(ids.size, log.length, "A record was stored twice.");
+  for (const ack of story.acks) {
+    const { id, seq, device } = ack;
+    const isIt = (row: (typeof log)[number]) =>
+      row.id === id && row.place === seq;
+    const isBarred = (row: (typeof log)[number]) => row.id.startsWith(`${id} `);
+    assert(taken.some(isIt) || taken.some(isBarred), "An ack was false.");
+    const wasLost = !archive.some((row) => row.seq === seq);
+    const fate = async () => {
+      if (log.some(isIt)) return "given back";
+      // With the clock behind, that takes in what was sent after the restore.
+      if (seq <= wipedThrough) return "wiped";
+      assert(wasLost, `The acked ${id} was lost or moved.`);
+      // Its device died or failed before it had saved the ack.
+      if (archive.some((row) => row.id === id)) return "sent anew";
+      if (story.deleted.has(id)) return "deleted";
+      if (!ending.survives(ack)) return "lost with its author";
+      const { outbox } = await device.state(roomId);
+      if (outbox.find(id)?.failure) return "shown as failed";
+      const body = ending.opened.find((row) => row.id === id)?.body;
+      const target = body && "target" in body ? body.target : undefined;
+      if (target && target.seq <= wipedThrough) return "wiped";
+      if (body?.type === "reaction" && story.deleted.has(body.target.id))
+        return "deleted";
+      assert.fail(`The acked ${body?.type} ${id} at ${seq} is lost.`);
+    };
+    const end = await fate();
+    if (wasLost) story.count(`lost ack ends ${end}`);
+  }
+}
+
+async function checkErasures(ending: Ending): Promise<void> {
+  const { story, roomId, log, archive, opened, survives } = ending;
+  assert(
+    log.every((it) => it.kind !== "content" || it.place > ending.wipedThrough),
+    "The server holds what was wiped.",
+  );
+  for (const id of story.deleted) {
+    const deletes = opened.filter(
+      ({ body }) => body.type === "delete" && body.target.id === id,
+    );
+    const isKnown =
+      deletes.some((it) => archive.some((row) => row.id === it.id)) ||
+      story.memories.some((it) => survives(it) && it.deleted.has(id));
+    if (deletes.some(({ seq }) => !archive.some((row) => row.seq === seq)))
+      story.count(`lost delete ends ${isKnown ? "in force" : "unseen"}`);
+    if (!isKnown) continue;
+    assert(
+      !log.some((row) => row.id === id && row.bytes),
+      `The deleted ${id} is back on the server.`,
+    );
+    for (const { device, owner } of story.players) {
+      const memberId = story.ids.get(owner) ?? "";
+      const start = ending.roster.get(owner)?.start ?? Infinity;
+      const isTold = deletes.some(
+        (it) => it.place > start && ending.canRead(memberId, it.id),
+      );
+      if (!isTold || !device.messenger.membership.isMember(roomId)) continue;
+      const rows = await device.messages(roomId);
+      assert(
+        !rows.some(({ key, text }) => key === id && text),
+        `${owner} shows the deleted ${id}.`,
+      );
+    }
+  }
+}
+
+function stillHolds({ governance }: Ending, { wish, known }: Request) {
+  if (!known) return true;
+  switch (wish.type) {
+    case "invite":
+      return true;
+    case "revoke":
+      return known.invites.every(({ id }) =>
+        governance.invites.every((it) => it.id !== id),
+      );
+    case "wipe":
+      return (governance.wipe?.through ?? 0) > (known.wipe?.through ?? 0);
+    case "hand-over":
+      return governance.succession.length > known.succession.length;
+    case "remove":
+      return (
+        governance.members[wish.memberId]?.stay !==
+        known.members[wish.memberId]?.stay
+      );
+  }
+}
+
+export async function checkSurvival(ending: Ending): Promise<void> {
+  await checkAcks(ending);
+  await checkErasures(ending);
+  for (const request of ending.story.requests) {
+    if (request.outcome !== "done" || stillHolds(ending, request)) continue;
+    const links = request.known?.succession.length ?? 0;
+    const isVoid = !ending.survives(request) || wasOutranked(ending, links);
+    assert(
+      isVoid,
+      `The ${request.wish.type} of ${request.startedAt} is undone.`,
+    );
+    ending.story.count("lost request ends void");
+  }
+}
+
+/** Shows that the restores bring about what they are there for. */
+export function countRestores(ending: Ending): void {
+  const { story, allTurns, taken, opened, log, roster } = ending;
+  for (const { kind, was } of taken)
+    if (was !== null) story.count(`given back: ${kind}`);
+  for (const { kind, was, before, after } of allTurns) {
+    if (!before) continue;
+    if (after.forks.some((hash) => !before.forks.includes(hash)))
+      story.count("fork");
+    if (before.forks.length > 0 && after.forks.length === 0)
+      story.count("fork merged");
+    if (was === null || kind === "join") continue;
+    for (const [id, { place }] of Object.entries(before.joins))
+      if (place > was && before.members[id] && !after.members[id])
+        story.count("join after a restore, put out by what came back");
+  }
+  const epochs = allTurns.filter(({ kind }) => kind === "epoch");
+  for (const row of opened) {
+    if (row.was !== null || row.body.type !== "text") continue;
+    const at = taken.findIndex(({ seq }) => seq === row.seq);
+    const isOld = epochs.some(
+      ({ record, seq }) =>
+        record.type === "epoch" &&
+        record.fields.previous === row.epochHash &&
+        taken.findIndex((it) => it.seq === seq) < at,
+    );
+    if (isOld) story.count("message under an old key");
+    const isMissed = [...roster.values()].some(
+      ({ id, start }) => row.place > start && !ending.canRead(id, row.id),
+    );
+    if (isMissed && log.some(({ id }) => id === row.id))
+      story.count("message under a key that was never for a member");
+  }
+}

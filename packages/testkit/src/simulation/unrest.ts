@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from "node:util";
+import { areInvitesEnded } from "@alcove/protocol";
+import { readTruth } from "./truth";
+import type { Chronicle, Player } from "./chronicle";
+import type { ExposedDevice } from "./weather";
+
+async function workLeft(device: ExposedDevice, roomId: string) {
+  const { rooms, backup } = device.parts;
+  const room = rooms.get(roomId);
+  if (device.view.pendingLeaves.length > 0) return "a leave to send";
+  if (!!room !== !!backup.document.rooms[roomId]?.standing.joined)
+    return "a backup to follow";
+  if (!room || room.store.isClosed) return room && "a room to let go of";
+  return room.store.read(({ outbox, adminLog, summary }) => {
+    // One that waits for what the server lacks asks again and again.
+    if (summary.value.refusal === "behind") return;
+    if (room.link === "syncing") return "a log to catch up on";
+    if (summary.value.refusal) return;
+    if (room.link !== "live") return "no link";
+    if (summary.value.entrance) return "a join to finish";
+    if (adminLog.value.unconfirmed.length > 0) return "a request to confirm";
+    if (summary.value.owesLost) return "records to give back";
+    const isOwing =
+      outbox.next || outbox.value.some(({ stage }) => stage === "withdrawn");
+    if (isOwing) return "an outbox to send";
+  });
+}
+
+/** What has yet to come to rest. */
+export async function unrest(story: Chronicle): Promise<string[]> {
+  const { roomId, players, deeds } = story;
+  const standingOf = ({ device }: Player) =>
+    device.parts.backup.document.rooms[roomId]?.standing;
+  const found = deeds.flatMap(({ owner, outcome }) =>
+    outcome === "pending" ? `${owner} waits for an answer` : [],
+  );
+  for (const { device } of players) await device.backedUp();
+  for (const player of players) {
+    const work = await workLeft(player.device, roomId);
+    if (work) found.push(`${player.owner} has ${work}`);
+    // A twin's backup may bring a device, and its outbox, back into the room.
+    const twin = players.find(({ owner }) => owner === player.owner);
+    if (twin && !isDeepStrictEqual(standingOf(twin), standingOf(player)))
+      found.push(`${player.owner}'s backups differ`);
+  }
+  const { governance } = readTruth(story);
+  if (areInvitesEnded(governance) || governance.isRestored)
+    found.push("a key change is due");
+  return found;
+}
