@@ -97,6 +97,18 @@ describe("after a member deletes an id, then sends a setting under it", () => {
   });
 });
 
+test("an id that was never sent is barred once, however often it is deleted", async () => {
+  const { id, salt, sentAt } = (await seal({ type: "text", text: "" })).fields;
+  const body = { type: "delete", target: { id, seq: 1 }, salt, sentAt };
+  for (let times = 0; times < 2; times++)
+    expect(await offer(await seal(body))).toBe("taken");
+  const rows = world.server.rows(
+    "SELECT seq FROM records WHERE id LIKE ?",
+    `${id}%`,
+  );
+  expect(rows).toHaveLength(1);
+});
+
 test("a padded delete, receipt or leave is refused as too large", async () => {
   const body = await deletable();
   const { me } = await bo.state(roomId);

@@ -28,7 +28,10 @@ async function isClaimable(batch: Batch, id: string, envelope: Envelope) {
 async function findLostBlobs(batch: Batch, envelope: Envelope) {
   const lost: string[] = [];
   for (const id of envelope.blobIds) {
-    const blob = await batch.tables.blobs.findLive(id, batch.stores.expiryNow());
+    const blob = await batch.tables.blobs.findLive(
+      id,
+      batch.stores.expiryNow(),
+    );
     if (!blob?.envelopeId) lost.push(id);
   }
   return lost;
@@ -129,8 +132,9 @@ export async function admitEnvelope(
   batch.moveTo(roomId, next, seq);
   batch.insert(roomId, row);
   if (kind === "content") batch.spoken.add(roomId);
-  if (replaces && !target) {
-    const tombstone = { id: tombstoneOf(replaces, senderId), bytes: null };
+  const barred = replaces && !target && tombstoneOf(replaces, senderId);
+  if (barred && !batch.find(roomId, barred)) {
+    const tombstone = { id: barred, bytes: null };
     batch.moveTo(roomId, next, seq + 1);
     batch.insert(roomId, { ...row, ...tombstone, seq: seq + 1 });
   }
