@@ -1,7 +1,7 @@
 // What the players do. Each action is noted with what its user was told.
 import { isRelation } from "@alcove/protocol";
-import { FOUNDER } from "./chronicle";
-import { lostEpochs } from "./truth";
+import { FOUNDER, LATECOMER } from "./chronicle";
+import { lostEpochs, readTruth } from "./truth";
 import type {
   Chronicle,
   Leave,
@@ -19,7 +19,9 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   const { roomId } = story;
   const { device, owner } = player;
   if (!device.messenger.membership.isMember(roomId))
-    return getIn(story, player, roll);
+    return owner === LATECOMER && !story.oldLink
+      ? undefined
+      : getIn(story, player, roll);
   const info = device.info(roomId);
   if (info?.isAdmin && roll(10) < 3) return govern(story, player, roll);
   const choice = roll(100);
@@ -29,11 +31,18 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   return leave(story, player);
 }
 
-export function govern(story: Chronicle, player: Player, roll: Dice) {
+export function govern(
+  story: Chronicle,
+  player: Player,
+  roll: Dice,
+  isSpared = false,
+) {
   const choice = roll(20);
-  if (choice < 3) return request(story, player, { type: "invite" }, roll);
-  if (choice < 8) return request(story, player, { type: "revoke" }, roll);
-  if (choice < 11) return request(story, player, { type: "wipe" }, roll);
+  const ask = (wish: Wish) =>
+    request(story, player, wish, isSpared ? undefined : roll);
+  if (choice < 3) return ask({ type: "invite" });
+  if (choice < 8) return ask({ type: "revoke" });
+  if (choice < 11) return ask({ type: "wipe" });
   // A hand-over that misses lost epochs outranks them, or leaves the room two heirs.
   const mayHandOver = choice >= 16 && lostEpochs(story).length === 0;
   const type = mayHandOver ? "hand-over" : "remove";
@@ -44,7 +53,7 @@ export function govern(story: Chronicle, player: Player, roll: Dice) {
       (mayHandOver ? honest.includes(id) : id !== story.ids.get(FOUNDER)),
   );
   const memberId = others[roll(60) % others.length]?.id;
-  return memberId && request(story, player, { type, memberId }, roll);
+  return memberId && ask({ type, memberId });
 }
 
 export function say(story: Chronicle, player: Player, replyTo?: LocalRef) {
@@ -160,6 +169,7 @@ async function leave(story: Chronicle, player: Player) {
     state,
     stay,
     isContested,
+    turnsBefore: readTruth(story).allTurns.length,
     wasOut: !membership.isMember(roomId),
     backupSeq: state.backupEntry()?.standing.seq ?? 0,
   };

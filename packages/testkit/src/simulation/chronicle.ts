@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from "node:util";
 import { errorCode } from "@alcove/client";
 import { isWipe, recordHash } from "@alcove/protocol";
 import { nodePrimitives } from "../nodePrimitives";
 import { ExposedServer } from "./exposedServer";
+import type { Turn } from "./truth";
 import type { ExposedDevice, Witness } from "./weather";
 import type { ErrorCode } from "@alcove/client";
 import type { RoomState } from "@alcove/client/testing";
@@ -15,6 +17,9 @@ import type {
 
 /** Never leaves and is never removed, so that the room lasts. */
 export const FOUNDER = "Founder";
+
+/** Stays outside until a restore, so that there is someone to use a link that has ended. */
+export const LATECOMER = "Late";
 
 export interface Player {
   /** The identity's nickname. */
@@ -68,6 +73,8 @@ export interface Leave extends Deed {
   backupSeq: number;
   /** Another of the owner's devices was still getting in. */
   isContested: boolean;
+  /** How many records had governed the room by then, on any line of the log. */
+  turnsBefore: number;
 }
 
 /** How often each fault and outcome occurred. */
@@ -93,6 +100,8 @@ export class Chronicle implements Witness {
   oldLink: Invite | undefined;
   /** Every key that a device was seen to have, by its epoch's hash. */
   readonly keys = new Map<string, EpochKey>();
+  /** Those that were folded, by `seq`, which no two lines of the log share. */
+  readonly turns = new Map<number, Turn>();
   readonly memories: Memory[] = [];
   /** Each time that an epoch left a device. */
   readonly epochs: { hash: string; device: ExposedDevice; at: number }[] = [];
@@ -182,6 +191,8 @@ export class Chronicle implements Witness {
     const { epochs, people } = state.ledger.value;
     for (const { number, hash, key } of epochs)
       if (key) this.keys.set(hash, { number, hash, key });
+    // Halfway through a catch-up, a failed write can still take it all back.
+    if (!isDeepStrictEqual(state.summary.value, state.summary.saved)) return;
     const { endedStays, deleted } = this.memoryOf(device);
     for (const { stays } of Object.values(people))
       for (const { id, until, isSuspended } of stays)

@@ -31,10 +31,16 @@ function open({ keys }: Chronicle, row: Row) {
   return [];
 }
 
-/** Whether an epoch's key was wrapped for the member, or for the link that they came by. */
-function isKeyFor({ turns, allTurns }: Truth, memberId: string, hash: string) {
-  const epoch = allTurns.find(({ id }) => id === hash)?.record;
-  if (epoch?.type !== "epoch") return false;
+/** Whether the member is shown the epoch, and its key was wrapped for them or for their link. */
+function isKeyFor(
+  { turns }: Truth,
+  memberId: string,
+  horizon: number,
+  hash: string,
+) {
+  const { record: epoch, place = 0 } =
+    turns.find(({ id }) => id === hash) ?? {};
+  if (epoch?.type !== "epoch" || place < horizon) return false;
   if (attachedRoster(crypto, epoch)?.some(({ id }) => id === memberId))
     return true;
   const join = turns.findLast(
@@ -58,10 +64,11 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
   const horizons = server.rows<{ id: string; place: number }>(
     "SELECT member_id AS id, first_place AS place FROM horizons",
   );
+  const horizonOf = (memberId: string) =>
+    horizons.find(({ id }) => id === memberId)?.place ?? 0;
   const roster = new Map(
     [...ids].flatMap(([owner, id]) => {
-      const horizon = horizons.find((it) => it.id === id)?.place ?? 0;
-      const start = Math.max(horizon, wipedThrough);
+      const start = Math.max(horizonOf(id), wipedThrough);
       return members[id] ? [[owner, { ...members[id], start }]] : [];
     }),
   );
@@ -78,7 +85,9 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
     canRead: (memberId: string, envelopeId: string) =>
       opened
         .filter(({ id }) => id === envelopeId)
-        .every(({ epochHash }) => isKeyFor(truth, memberId, epochHash)),
+        .every(({ epochHash }) =>
+          isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
+        ),
     /** Only a device that still has the room, and is in it, can give anything back. */
     survives: (deed: Pick<Deed, "device" | "erasures">) =>
       story.hasKept(deed) &&

@@ -15,6 +15,16 @@ async function logged({ roomId }: Ending, device: ExposedDevice) {
 const hasMoved = ({ taken }: Ending, id: string) =>
   new Set(taken.flatMap((row) => (row.id === id ? row.place : []))).size > 1;
 
+/** Of the deleted messages at one place, one is drawn, and a member can claim any place for theirs. */
+const isPiled = ({ story, opened }: Ending, id: string, place: number) =>
+  story.deleted.has(id) &&
+  opened.some(
+    ({ body }) =>
+      body.type === "delete" &&
+      body.target.seq === place &&
+      body.target.id !== id,
+  );
+
 /** Whether every member can have the envelope, from the log and in one place. */
 function isForAll(ending: Ending, id: string): boolean {
   const { log, common, roster, canRead } = ending;
@@ -26,7 +36,6 @@ function isForAll(ending: Ending, id: string): boolean {
 
 async function sight(ending: Ending, device: ExposedDevice) {
   const { story, opened, log } = ending;
-  // A delete that stays lost is known to those who are out, and to no member.
   const isSettled = (id: string) =>
     isForAll(ending, id) && !hasMoved(ending, id);
   const hasSettledChips = (id: string) =>
@@ -40,7 +49,9 @@ async function sight(ending: Ending, device: ExposedDevice) {
     );
   return (await logged(ending, device))
     .filter(({ key }) => story.messages.some(({ id }) => id === key))
-    .filter(({ key }) => isForAll(ending, key))
+    .filter(
+      ({ key, seq }) => isForAll(ending, key) && !isPiled(ending, key, seq),
+    )
     .map(({ ref, text, chips, quote }) => ({
       ref,
       text,
@@ -97,6 +108,7 @@ export async function checkTimeline(ending: Ending, { device, owner }: Player) {
   const due = log
     .filter(({ id }) => story.messages.some((it) => it.id === id))
     .filter(({ id, place }) => place > start && canRead(me.id, id))
+    .filter(({ id, place }) => !isPiled(ending, id, place))
     .sort((a, b) => a.place - b.place);
   const shown = rows.filter(({ key }) => due.some(({ id }) => id === key));
   const nameOf = (key: string, place: number) =>

@@ -1,6 +1,14 @@
 // The host takes copies and goes back to them. The steps around each are staged,
 // since chance alone would seldom have a stale device act before the others are back.
-import { adminsIn, govern, joinBy, liveLink, regret, say } from "./actions";
+import {
+  adminsIn,
+  govern,
+  joinBy,
+  liveLink,
+  regret,
+  request,
+  say,
+} from "./actions";
 import { oneOf, pick } from "./dice";
 import type { ServerCopy } from "../copies";
 import type { Chronicle, Player } from "./chronicle";
@@ -33,6 +41,7 @@ export class Host {
     for (let round = 0; round < restores; round++) {
       const copyAt = round * share + 1 + roll(share - 17);
       const restoreAt = copyAt + 4 + roll(6);
+      this.stage(copyAt - 1, roll, [this.invite]);
       this.chores.set(copyAt, (roll) => this.takeCopy(roll));
       this.stage(copyAt, roll, [this.rule, this.regret, this.rule, this.talk]);
       this.chores.set(restoreAt, (roll) => this.goBack(roll));
@@ -109,7 +118,13 @@ export class Host {
   private readonly rule: Scene = (roll) => {
     const admins = adminsIn(this.story).filter(({ device }) => !device.isAway);
     const admin = pick(roll, admins);
-    if (admin) return govern(this.story, { ...admin }, roll) || undefined;
+    if (admin)
+      return govern(this.story, { ...admin }, roll, roll(4) > 0) || undefined;
+  };
+
+  private readonly invite: Scene = (roll) => {
+    const admin = pick(roll, adminsIn(this.story));
+    if (admin) return request(this.story, { ...admin }, { type: "invite" });
   };
 
   private readonly talk: Scene = () =>

@@ -20,6 +20,15 @@ async function fateOf(story: Chronicle, message: Message, id: string) {
   if (deleted.has(id)) return "deleted";
   if (!players.some((it) => it.device === device)) return "on a lost device";
   if (device.erasures > erasures) {
+    // It was written while a join was under way, whose user was then told that it failed.
+    const isTurnedAway = story.joins.some(
+      (it) =>
+        it.device === device &&
+        it.outcome !== "done" &&
+        it.startedAt < message.startedAt &&
+        message.startedAt < it.endedAt,
+    );
+    if (isTurnedAway) return "erased with a failed join";
     assert(
       leaves.some((it) => it.owner === owner && it.outcome === "done"),
       `${owner}'s room was erased, though they never left.`,

@@ -3,6 +3,8 @@ import assert from "node:assert/strict";
 import { ends } from "./truth";
 import type { Request } from "./chronicle";
 import type { Ending } from "./ending";
+import type { Row } from "./exposedServer";
+import type { Member } from "@alcove/protocol";
 
 /** Whether a later hand-over came back, and undid what a former admin did without knowing of it. */
 const wasOutranked = ({ allTurns }: Ending, links: number) =>
@@ -13,6 +15,27 @@ const wasOutranked = ({ allTurns }: Ending, links: number) =>
       after.succession.length > links,
   );
 
+/** A server that has lost a join turns its leave down, and the leaver has erased the room by then. */
+function leftWhileLost(
+  { story, allTurns }: Ending,
+  owner: string,
+  member: Member,
+) {
+  const arrivals = allTurns.filter(
+    ({ before, after }) =>
+      before?.members[member.id]?.stay !== member.stay &&
+      after.members[member.id]?.stay === member.stay,
+  );
+  const back = arrivals.slice(1).at(-1);
+  return story.leaves.some(
+    (leave) =>
+      back &&
+      leave.owner === owner &&
+      leave.outcome === "done" &&
+      allTurns.indexOf(back) >= leave.turnsBefore,
+  );
+}
+
 /** Whether the roster has someone whose exit was lost, and seen by no device that remains. */
 export function isOutUnseen(ending: Ending, owner: string): boolean {
   const { roster, allTurns, story, survives } = ending;
@@ -20,6 +43,7 @@ export function isOutUnseen(ending: Ending, owner: string): boolean {
   const exits = allTurns.filter(
     (turn) => member && ends(turn, member.id, member.stay),
   );
+  if (member && leftWhileLost(ending, owner, member)) return true;
   if (!member || exits.length === 0) return false;
   return (
     exits.every(
@@ -38,9 +62,8 @@ async function checkAcks(ending: Ending): Promise<void> {
   assert.equal(ids.size, log.length, "A record was stored twice.");
   for (const ack of story.acks) {
     const { id, seq, device } = ack;
-    const isIt = (row: (typeof log)[number]) =>
-      row.id === id && row.place === seq;
-    const isBarred = (row: (typeof log)[number]) => row.id.startsWith(`${id} `);
+    const isIt = (row: Row) => row.id === id && row.place === seq;
+    const isBarred = (row: Row) => row.id.startsWith(`${id} `);
     assert(taken.some(isIt) || taken.some(isBarred), "An ack was false.");
     const wasLost = !archive.some((row) => row.seq === seq);
     const fate = async () => {
@@ -59,6 +82,9 @@ async function checkAcks(ending: Ending): Promise<void> {
       if (target && target.seq <= wipedThrough) return "wiped";
       if (body?.type === "reaction" && story.deleted.has(body.target.id))
         return "deleted";
+      // Devices keep the first delete of a message, which does the work of both.
+      const isTarget = (row: Row) => row.id === target?.id && row.bytes;
+      if (body?.type === "delete" && !log.some(isTarget)) return "deleted";
       assert.fail(`The acked ${body?.type} ${id} at ${seq} is lost.`);
     };
     const end = await fate();

@@ -29,18 +29,23 @@ export function recordIn({ bytes, roster }: Row): LogRecord | null {
     : record;
 }
 
-function fold(archive: Row[]): Turn[] {
+function turnOf(row: Row, before: Governance | null): Turn {
+  const record = recordIn(row) as LogRecord;
+  const at = { seq: row.seq, was: row.was ?? undefined };
+  const after =
+    record.type === "envelope"
+      ? afterSetting(nodePrimitives, before as Governance, record)
+      : advance(nodePrimitives, before, record, at);
+  return { ...row, record, before, after };
+}
+
+function fold({ turns: known }: Chronicle, archive: Row[]): Turn[] {
   const turns: Turn[] = [];
   for (const row of archive) {
-    const record = row.kind !== "content" && recordIn(row);
-    if (!record) continue;
-    const before = turns.at(-1)?.after ?? null;
-    const at = { seq: row.seq, was: row.was ?? undefined };
-    const after =
-      record.type === "envelope"
-        ? afterSetting(nodePrimitives, before as Governance, record)
-        : advance(nodePrimitives, before, record, at);
-    turns.push({ ...row, record, before, after });
+    if (row.kind === "content") continue;
+    const turn = known.get(row.seq) ?? turnOf(row, turns.at(-1)?.after ?? null);
+    known.set(row.seq, turn);
+    turns.push(turn);
   }
   return turns;
 }
@@ -50,10 +55,11 @@ const onceEach = <T extends Row>(lines: T[][]) => [
   ...new Map(lines.flat().map((row) => [row.seq, row])).values(),
 ];
 
-export function readTruth({ server }: Chronicle) {
+export function readTruth(story: Chronicle) {
+  const { server } = story;
   const archive = server.read("archive");
   const archives = [...server.abandoned, archive];
-  const lines = archives.map(fold);
+  const lines = archives.map((rows) => fold(story, rows));
   const turns = lines.at(-1) as Turn[];
   return {
     /** What it holds now. */

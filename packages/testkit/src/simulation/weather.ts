@@ -3,6 +3,7 @@ import { standardPorts } from "@alcove/client";
 import { readRecord } from "@alcove/protocol";
 import { Device } from "../device";
 import { Wire } from "../wire";
+import { primitivesFor } from "./primitives";
 import type { HttpRequest, Ports } from "@alcove/client";
 import type { LogRecord } from "@alcove/protocol";
 
@@ -33,7 +34,7 @@ export class ExposedDevice extends Device {
   private ambushes: { stepsLeft: number; spring(): void }[] = [];
   private hasRoom = false;
 
-  constructor(server: string, witness: Witness) {
+  constructor(server: string, owner: string, witness: Witness) {
     const dial = standardPorts().openSocket;
     const wire = new Wire((url, handlers) => {
       const delayed = () => {
@@ -60,6 +61,7 @@ export class ExposedDevice extends Device {
       };
     });
     super(server, wire);
+    this.ports.crypto = primitivesFor(owner);
     Object.assign(this.ports.pace, {
       heartbeatMs: 400,
       firstRetryMs: 10,

@@ -109,7 +109,15 @@ export class HostileMember {
     const anyPlace = () => {
       const { place = 1 } = pick(roll, truth.taken) ?? {};
       const ahead = oneOf(roll, 2, 1e6, DAY_MICROSECONDS, 2 ** 51);
-      return oneOf(roll, 1, place, place, place - 1, place + 1, head + ahead);
+      return oneOf(
+        roll,
+        1,
+        place,
+        place,
+        place - 1 || 1,
+        place + 1,
+        head + ahead,
+      );
     };
     return (
       epoch && {
