@@ -154,16 +154,17 @@ describe("a message whose sender's previous one is not here", () => {
   });
 });
 
-test("an app signs no epoch after one that asks for a newer, and goes on sending", async () => {
+test("an app signs no epoch after one that asks for a newer", async () => {
   const { me } = await ann.state(roomId);
   const { fields, annex } = await epochByHand(ann, roomId);
   const newer = { ...fields, nextVersion: 3, moderators: [me.id] };
   const { bytes } = withAnnex(writeRecord("epoch", newer, me), annex);
-  await sendByHand(ann, roomId, bytes);
+  // This server does not speak that version, so a newer one is stood in for.
+  await expect(sendByHand(ann, roomId, bytes)).rejects.toThrow("malformed");
+  const seq = ann.room(roomId).summary.value.cursor + 1;
+  ann.wire.inject({ type: "message", roomId, seq, record: bytes });
   await poll(() => ann.info(roomId).invite).toBe(null);
   await expect(ann.in(roomId).makeInvite()).rejects.toThrow("room-too-new");
-  await ann.say(roomId, "still here");
-  await sees(bo, ["still here"]);
 });
 
 test("a time in the future is stored as it was signed, and drawn as the next entry's", async () => {

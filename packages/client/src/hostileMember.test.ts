@@ -1,4 +1,4 @@
-import { isRefusal, LIMITS, writeRecord } from "@alcove/protocol";
+import { isRefusal, writeRecord } from "@alcove/protocol";
 import {
   nodePrimitives as crypto,
   poll,
@@ -186,7 +186,7 @@ describe("a member's settings", () => {
     const invite = ann.invite(roomId);
     for (const device of [ann, cy]) device.setOffline(true);
     bo.wire.incoming = (event) => (event.type === "message" ? [] : [event]);
-    for (let sent = 0; sent < LIMITS.unsettledRecords; sent += 64)
+    for (let sent = 0; sent < 4096; sent += 64)
       if ((await offerSettings(64)).some((it) => it !== "taken")) break;
 
     const dee = await world.person();

@@ -5,7 +5,7 @@ import { checkEpoch } from "./epochs";
 import { memberIdOf } from "./keys";
 import { LIMITS } from "./limits";
 import { isSignedBy, recordHash } from "./records";
-import { Refusal } from "./refusals";
+import { isRefusal, Refusal } from "./refusals";
 import { attachedRoster, changedRoster } from "./roster";
 import { adminKeyOf, continues } from "./succession";
 import type {
@@ -18,7 +18,7 @@ import type {
 } from "./epochFormats";
 import type { SigningKey } from "./keyTypes";
 import type { Primitives } from "./primitives";
-import type { ControlRecord, Signed } from "./records";
+import type { ControlRecord, LogRecord, Signed } from "./records";
 
 /** Where a record stands in the log. */
 export interface Logged {
@@ -113,6 +113,8 @@ function setBy(
   if (
     Object.keys(members).length !== roster.length ||
     !members[adminId] ||
+    // Two lines of epochs can each be full.
+    roster.length > 2 * LIMITS.members ||
     (kind === "direct" && roster.length + invites.length > 2)
   )
     throw new Refusal("malformed");
@@ -182,6 +184,7 @@ function afterEpoch(
   const isReturned = at.was !== undefined;
   if (before && (epoch.kind !== before.kind || !continues(epoch, before)))
     throw new Refusal("stale-epoch");
+  if ((epoch.after ?? 0) >= placeIn(at)) throw new Refusal("malformed");
   const members = Object.values(before?.members ?? {});
   const roster =
     attachedRoster(crypto, record) ?? changedRoster(crypto, epoch, members);
@@ -268,9 +271,12 @@ function afterLeave(
   if (id === adminId && Object.keys(others).length > 0)
     throw new Refusal("hand-over-first");
   // The link ended with the leave, also for those who used it while that was lost.
-  const members = Object.values(others).filter(
-    (it) => it.id === adminId || (joins[it.id]?.place ?? 0) <= place,
-  );
+  const members = Object.values(others).filter((member) => {
+    const join = joins[member.id];
+    const invite = governance.invites.find((it) => it.id === join?.inviteId);
+    const isLate = join && join.place > place && (invite?.after ?? 0) < place;
+    return !isLate || member.id === adminId;
+  });
   return {
     ...governance,
     unsettled: [...unsettled, hash],
@@ -315,6 +321,23 @@ export function afterSetting(
     unsettled: [...unsettled, hash],
     settings: { ...settings, [id]: (settings[id] ?? 0) + 1 },
   };
+}
+
+/** The room after a record that was checked before, or as it was if that has no place. */
+export function replay(
+  crypto: Primitives,
+  governance: Governance | null,
+  record: LogRecord,
+  at: Logged,
+): Governance | null {
+  if (record.type === "envelope")
+    return governance && afterSetting(crypto, governance, record);
+  try {
+    return advance(crypto, governance, record, at);
+  } catch (error) {
+    if (isRefusal(error)) return governance;
+    throw error;
+  }
 }
 
 /** Whoever is out may know a link, so none opens the room until the next epoch. */

@@ -48,17 +48,19 @@ export function attachedRoster(
   const { inline, roster } = annex;
   if (inline) return inline.roster.map(({ wrap: _wrap, ...member }) => member);
   if (!roster || !isRosterOf(crypto, fields, roster)) return null;
-  return (
-    tryParse(rosterSchema, roster)?.map(
-      ([signingKey, exchangeKey, joinedAt, stay]) => ({
-        id: memberIdOf(crypto, signingKey),
-        signingKey,
-        exchangeKey,
-        joinedAt,
-        stay: toHex(stay),
-      }),
-    ) ?? null
+  const members = tryParse(rosterSchema, roster)?.map(
+    ([signingKey, exchangeKey, joinedAt, stay]) => ({
+      id: memberIdOf(crypto, signingKey),
+      signingKey,
+      exchangeKey,
+      joinedAt,
+      stay: toHex(stay),
+    }),
   );
+  // Whoever keeps it must be able to write the same bytes again.
+  return members && equalBytes(packRoster(inRosterOrder(members)), roster)
+    ? members
+    : null;
 }
 
 /** The epoch's roster, if its changes to `members` give the one that was signed. */

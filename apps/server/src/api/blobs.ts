@@ -3,6 +3,7 @@ import {
   equalBytes,
   field,
   fromHex,
+  hash,
   LARGEST_BLOB,
   readRecord,
   Refusal,
@@ -44,9 +45,13 @@ async function* verified(
     throw new Refusal("malformed");
 }
 
+/** Half random and half a hash of the uploader, so that nobody else can claim it once it is lost. */
+const blobIdFor = (uploaderId: string, salt = toHex(crypto.random(8))) =>
+  salt + toHex(hash(crypto, "blob-id", uploaderId, salt).subarray(0, 8));
+
 /** The envelope's blob, if the uploader sent it and it is still there. */
 async function claimOf(
-  { tables }: Context,
+  { tables, log }: Context,
   roomId: string,
   envelopeId: string,
   uploaderId: string,
@@ -56,7 +61,15 @@ async function claimOf(
   const fields = record?.type === "envelope" ? record.fields : null;
   const [id] = fields?.blobIds ?? [];
   if (!fields || !id) throw new Refusal("unknown-blob");
-  if (fields.senderMemberId !== uploaderId) throw new Refusal("not-yours");
+  const { members } = (await log.states.load(roomId)).governance;
+  const owner = Object.keys(members).find(
+    (it) => blobIdFor(it, id.slice(0, 16)) === id,
+  );
+  if (
+    fields.senderMemberId !== uploaderId ||
+    (owner ?? uploaderId) !== uploaderId
+  )
+    throw new Refusal("not-yours");
   return { id, claim: tables.blobs.claim(id, envelopeId, fields.expiresAt) };
 }
 
@@ -85,7 +98,7 @@ export function blobRoutes(context: Context) {
       );
       const id = envelope
         ? (await claimOf(context, roomId, envelope, uploaderId)).id
-        : toHex(crypto.random(16));
+        : blobIdFor(uploaderId);
       // The sender's other device may be uploading it.
       if (envelope && (await tables.blobs.findLive(id, -1)))
         throw new Refusal("busy");

@@ -12,7 +12,12 @@ import {
   withAnnex,
 } from "@alcove/protocol";
 import { crypto } from "../crypto";
-import { replaceWraps, requireAccounted, unpackAnnex } from "./admitEpoch";
+import {
+  replaceWraps,
+  requireAccounted,
+  requireContinuable,
+  unpackAnnex,
+} from "./admitEpoch";
 import type { Admission, Batch, Offer, Return } from "./batch";
 import type { RoomState } from "./roomStates";
 import type {
@@ -21,6 +26,9 @@ import type {
   LiveInvite,
   Signed,
 } from "@alcove/protocol";
+
+/** Enough for the longest settings and succession. */
+const LARGEST_FREE_EPOCH = 128 * 1024;
 
 const endedName = (roomId: string) => toHex(hash(crypto, "ended", roomId));
 
@@ -52,7 +60,7 @@ async function requireFounding(
   record: ControlRecord,
   { roomId, returned, mayFound }: Offer,
 ): Promise<void> {
-  if (returned && (await batch.tables.rooms.hasEnded(endedName(roomId))))
+  if (await batch.tables.rooms.hasEnded(endedName(roomId)))
     throw new Refusal("unknown-room");
   const isStart =
     record.type === "epoch" &&
@@ -61,15 +69,38 @@ async function requireFounding(
   await mayFound?.();
 }
 
-/** Whether a wipe, rather than a restore, is why the log lacks the record. */
-function wasWiped(
+/** The answer if a wipe, rather than a restore, is why the log lacks the record. */
+function answerIfWiped(
   batch: Batch,
-  { roomId, wipe }: Governance,
+  { roomId, wipe, members, succession }: Governance,
   record: ControlRecord,
-  { was }: Return,
-): boolean {
-  if (batch.isLost(roomId, was)) return false;
-  return record.type !== "epoch" || record.fields.number <= (wipe?.number ?? 0);
+  { was, giverId = "" }: Return,
+): Admission | undefined {
+  const isOlder =
+    record.type !== "epoch" ||
+    (record.fields.number <= (wipe?.number ?? 0) &&
+      record.fields.succession.length <= succession.length);
+  if (!isOlder) return;
+  if (members[giverId])
+    return batch.isLost(roomId, was) ? undefined : { seq: was };
+  // An answer that hung on `was` would let an outsider search for the head.
+  return record.type === "epoch" ? { seq: 0 } : undefined;
+}
+
+/** A lost leave puts out later joiners, so another who was there then must bring it. */
+async function requireWitness(
+  { tables: { horizons, records } }: Batch,
+  { roomId, members, joins }: Governance,
+  leaverId: string,
+  { was, giverId = "" }: Return,
+): Promise<void> {
+  if (!members[giverId] || giverId === leaverId)
+    throw new Refusal("not-member");
+  const places = [(await records.epochAfter(roomId, 0)) ?? 0];
+  for (const id of [leaverId, giverId])
+    places.push((await horizons.find(roomId, id)).firstPlace);
+  if (was <= Math.max(...places, joins[leaverId]?.place ?? 0))
+    throw new Refusal("not-member");
 }
 
 function requireAncestors(
@@ -108,6 +139,10 @@ async function decide(
     !admittingInvite(before, record.fields.inviteKey)
   )
     throw new Refusal("invite-ended");
+  if (record.type === "leave" && returned) {
+    const leaverId = memberIdOf(crypto, record.fields.signingKey);
+    await requireWitness(batch, before, leaverId, returned);
+  }
   const isFork = record.type === "epoch" && after.hash === before.hash;
   if (isFork && !before.members[returned?.giverId ?? ""])
     throw new Refusal("behind");
@@ -116,14 +151,15 @@ async function decide(
   return after;
 }
 
-/** Whoever puts someone or something out is never stopped by a full room. */
-function putsOut(before: Governance, after: Governance): boolean {
+const idsIn = ({ members, invites }: Governance) =>
+  new Set([...Object.keys(members), ...invites.map(({ id }) => id)]);
+
+/** A full room stops nothing that only puts someone or something out. It all had to be let in once. */
+function onlyPutsOut(before: Governance, after: Governance): boolean {
+  const [old, now] = [idsIn(before), idsIn(after)];
   return (
-    after.wipe?.number !== before.wipe?.number ||
-    (before.rotationDue && !after.rotationDue) ||
-    before.forks.length !== after.forks.length ||
-    Object.keys(before.members).some((id) => !after.members[id]) ||
-    before.invites.some(({ id }) => !after.invites.some((it) => it.id === id))
+    now.isSubsetOf(old) &&
+    (now.size < old.size || (before.rotationDue && !after.rotationDue))
   );
 }
 
@@ -144,8 +180,10 @@ export async function admitControl(
       replaceWraps(batch, before, record, earlier.seq, returned.giverId);
     return { seq: earlier.seq };
   }
-  if (before && returned && wasWiped(batch, before, record, returned))
-    return { seq: returned.was };
+  const wiped =
+    before && returned && answerIfWiped(batch, before, record, returned);
+  if (wiped) return wiped;
+  if (record.type === "epoch") requireContinuable(before, record);
 
   const seq = batch.nextSeq(roomId, returned);
   const at = { seq, was: returned?.was };
@@ -157,7 +195,7 @@ export async function admitControl(
   const governance = state
     ? await decide(batch, state, record, returned, seq)
     : advance(crypto, null, record, at);
-  if (!governance) return { seq: state?.head ?? 0 };
+  if (!governance) return { seq: 0 };
 
   const isFresh = record.type === "epoch" && !returned;
   const isBlank = isFresh && isWipe(record.fields);
@@ -167,7 +205,13 @@ export async function admitControl(
       : null;
   const bare = record.type === "epoch" ? withAnnex(record) : record;
   const size = bare.bytes.length + (annex?.size ?? 0);
-  if (!before || !putsOut(before, governance))
+  const isFree =
+    before &&
+    (isBlank ||
+      (bare.bytes.length <= LARGEST_FREE_EPOCH &&
+        ((isFresh && before.forks.length > 0) ||
+          onlyPutsOut(before, governance))));
+  if (!isFree)
     await stores.guard.storage.take(
       state?.usedBytes ?? 0,
       size,

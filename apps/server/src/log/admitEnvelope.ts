@@ -32,7 +32,7 @@ async function findLostBlobs(batch: Batch, envelope: Envelope) {
       id,
       batch.stores.expiryNow(),
     );
-    if (!blob?.envelopeId) lost.push(id);
+    if (blob?.envelopeId !== envelope.id) lost.push(id);
   }
   return lost;
 }

@@ -5,15 +5,29 @@ import {
   inRosterOrder,
   isWipe,
   packRoster,
+  RECORD_VERSIONS,
   Refusal,
   splitWraps,
 } from "@alcove/protocol";
 import { crypto } from "../crypto";
-import { WHOLE_LOG } from "../db/repositories/horizons";
 import { contentOf } from "./admitEnvelope";
 import type { Batch } from "./batch";
 import type { RoomState } from "./roomStates";
 import type { Governance, Signed } from "@alcove/protocol";
+
+const MOST_SKIPPED_NUMBERS = 2 ** 16;
+/** A padded name of 250 bytes, and the least padding with its nonce and tag. */
+const [NICKNAME_BYTES, SEALING_BYTES] = [512, 296];
+
+/** Throws a `Refusal` for an epoch that would leave a later admin unable to sign. */
+export function requireContinuable(
+  before: Governance | undefined,
+  { fields }: Signed<"epoch">,
+): void {
+  const highest = before ? before.number + MOST_SKIPPED_NUMBERS : 2 ** 32;
+  if (fields.number > highest || fields.nextVersion > RECORD_VERSIONS.epoch)
+    throw new Refusal("malformed");
+}
 
 async function hasContentAfter(
   { tables, stores, spoken }: Batch,
@@ -30,7 +44,8 @@ async function hasContentAfter(
       from: "newest",
       limit: 1,
     },
-    WHOLE_LOG,
+    // What was given back to an earlier place goes with the wipe.
+    { firstPlace: after + 1, rosterSeq: after },
     stores.expiryNow(),
   );
   return entries.length > 0 || spoken.has(roomId);
@@ -75,6 +90,11 @@ export function unpackAnnex(record: Signed<"epoch">, fresh: Governance | null) {
   const nicknames = attachedNicknames(crypto, record);
   if (!members || !wraps || (fresh && !nicknames))
     throw new Refusal(fresh ? "malformed" : "unaccounted");
+  if (
+    (nicknames?.length ?? 0) >
+    SEALING_BYTES + members.length * NICKNAME_BYTES
+  )
+    throw new Refusal("too-large");
   const roster = packRoster(members);
   const size = [roster, nicknames, ...wraps.values()].reduce(
     (sum, bytes) => sum + (bytes?.length ?? 0),

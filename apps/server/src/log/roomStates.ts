@@ -1,4 +1,4 @@
-import { advance, afterSetting, readRecord, Refusal } from "@alcove/protocol";
+import { readRecord, Refusal, replay } from "@alcove/protocol";
 import { LRUCache } from "lru-cache";
 import { crypto } from "../crypto";
 import { forReader } from "./entries";
@@ -71,13 +71,10 @@ export class RoomStates {
       rosterSeq: epochSeq,
     });
     let governance: Governance | null = null;
+    if (entries[0]?.seq !== epochSeq) return null;
     for (const entry of entries) {
-      const record = readRecord(entry.record);
-      if (!governance && !record.annex?.roster && !record.annex?.inline) break;
-      governance =
-        record.type === "envelope"
-          ? governance && afterSetting(crypto, governance, record)
-          : advance(crypto, governance, record, entry);
+      governance = replay(crypto, governance, readRecord(entry.record), entry);
+      if (!governance) break;
     }
     if (!governance) return null;
     return { ...position, governance };

@@ -47,7 +47,11 @@ async function describeDevice({ roomId }: Chronicle, { device }: Player) {
   return JSON.stringify({
     ...{ link: room?.link, refusal, by: entrance?.by, cursor, lost, standing },
     ...{ epoch: short(governance?.hash), anchor: short(anchor?.hash) },
-    ...{ start: state?.ledger.start, wipedThrough, barred: debts?.barred },
+    ...{
+      start: state?.ledger.start,
+      wipedThrough,
+      bars: state?.ledger.value.bars,
+    },
     strays: Object.keys(debts?.strays ?? {}).map(short),
     reported: [...new Set(device.reported.map(String))],
   });

@@ -3,17 +3,18 @@ import {
   afterSetting,
   checkControl,
   checkEnvelope,
+  continues,
   equalBytes,
   holdsLink,
   inRosterOrder,
   isChildOf,
-  isRefusal,
   openJoinSecret,
   packRoster,
   placeIn,
   readRecord,
   recordHash,
   Refusal,
+  replay,
   withAnnex,
 } from "@alcove/protocol";
 import { foldRecord } from "./fold";
@@ -21,13 +22,7 @@ import { learnEpoch } from "./foldEpoch";
 import { takeOwn } from "./own";
 import { applyWipe } from "./wipe";
 import type { RoomState } from "../store/state";
-import type {
-  Governance,
-  LogEntry,
-  LogRecord,
-  Primitives,
-  Signed,
-} from "@alcove/protocol";
+import type { Governance, LogEntry, LogRecord, Signed } from "@alcove/protocol";
 
 export type ControlEntry = Omit<LogEntry, "record"> & { record: LogRecord };
 
@@ -46,23 +41,6 @@ export async function keptRecords({
   );
 }
 
-/** The room after a record that was verified before, or as it was if that has no place now. */
-export function replay(
-  crypto: Primitives,
-  governance: Governance | null,
-  { record, isKeyOnly, ...at }: ControlEntry,
-): Governance | null {
-  if (isKeyOnly) return governance;
-  if (record.type === "envelope")
-    return governance && afterSetting(crypto, governance, record);
-  try {
-    return advance(crypto, governance, record, at);
-  } catch (error) {
-    if (isRefusal(error)) return governance;
-    throw error;
-  }
-}
-
 /** Folds the first of the kept records again, and lets go of the others. */
 export async function refold(state: RoomState, entries: ControlEntry[]) {
   const { ledger, ports } = state;
@@ -70,10 +48,10 @@ export async function refold(state: RoomState, entries: ControlEntry[]) {
   await state.slices.each(entries, async (entry) => {
     const { record } = entry;
     const before = ledger.value.governance;
-    const after = replay(ports.crypto, before, entry);
     if (entry.isKeyOnly && record.type === "epoch")
-      await learnEpoch(state, record, entry);
-    else if (after && after !== before)
+      return void (await learnEpoch(state, record, entry));
+    const after = replay(ports.crypto, before, record, entry);
+    if (after && after !== before)
       await foldRecord(state, record, entry, after);
   });
 }
@@ -119,6 +97,8 @@ async function takeEpoch(
   if (ledger.isFolded(recordHash(crypto, record))) return;
   await checkControl(crypto, record);
   if (entry.isKeyOnly) {
+    if (before && !continues(record.fields, before))
+      throw new Refusal("bad-signature");
     await keep(state, entry);
     return void (await learnEpoch(state, record, entry));
   }

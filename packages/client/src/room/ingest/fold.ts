@@ -4,17 +4,22 @@ import {
   openEnvelope,
   openJoinNickname,
   placeIn,
+  recordHash,
   tryParse,
 } from "@alcove/protocol";
+import { shortened } from "../store/model";
 import { foldEpoch, putOut } from "./foldEpoch";
 import { addLine } from "./lines";
 import type { RoomState } from "../store/state";
+import type { Moment } from "./lines";
 import type { Governance, Logged, LogRecord, Signed } from "@alcove/protocol";
+
+type Source = Pick<Moment, "seq" | "was" | "of">;
 
 async function foldJoin(
   state: RoomState,
   { fields: join }: Signed<"join">,
-  at: Logged,
+  at: Source,
   after: Governance,
 ): Promise<void> {
   const { ledger } = state;
@@ -35,7 +40,7 @@ async function foldJoin(
 async function foldLeave(
   state: RoomState,
   { fields: leave }: Signed<"leave">,
-  at: Logged,
+  at: Source,
   exits: string[],
 ): Promise<void> {
   const by = memberIdOf(state.ports.crypto, leave.signingKey);
@@ -51,7 +56,7 @@ async function foldLeave(
 async function foldSetting(
   state: RoomState,
   { fields }: Signed<"envelope">,
-  at: Logged,
+  at: Source,
   { adminId, number }: Governance,
 ): Promise<void> {
   const { ledger, summary, ports } = state;
@@ -80,8 +85,13 @@ export async function foldRecord(
   { seq, was }: Logged,
   after: Governance,
 ): Promise<void> {
-  const at = { seq, was };
-  if (record.type === "epoch") return foldEpoch(state, record, at, after);
+  if (record.type === "epoch")
+    return foldEpoch(state, record, { seq, was }, after);
+  const at = {
+    seq,
+    was,
+    of: shortened(recordHash(state.ports.crypto, record)),
+  };
   const { members = {} } = state.ledger.value.governance ?? {};
   state.ledger.setGovernance(after);
   if (record.type === "join") return foldJoin(state, record, at, after);

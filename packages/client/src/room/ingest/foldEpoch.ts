@@ -13,6 +13,7 @@ import {
   unwrapAsMember,
 } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
+import { shortened } from "../store/model";
 import { noteActivity } from "../store/state";
 import { addLine } from "./lines";
 import type { RoomEvent } from "../store/model";
@@ -62,6 +63,7 @@ export async function learnEpoch(
   const key = state.ledger.keyOf(hash)?.key ?? (await findKey(state, record));
   state.ledger.addEpoch({
     ...{ number, hash, key, madeAt, merges, until, isKeyOnly: at.isKeyOnly },
+    hasFalseWrap: !key && !!record.annex?.wrap,
     ...{ seq: at.seq, place: placeIn(at), isWipe: isWipe(record.fields) },
   });
   return key;
@@ -78,9 +80,14 @@ function whyAbsent(
   if (fields.removed.includes(member.id))
     if (moment.was === undefined || member.joinedAt <= fields.madeAt)
       return "removed";
-  if (moment.was === undefined || from <= seen) return "gone";
+  // The place of an epoch of version 1 is only its giver's claim.
+  const wasKnown =
+    fields.after === null ? member.joinedAt <= fields.madeAt : from <= seen;
+  if (moment.was === undefined || wasKnown) return "gone";
   const isLive = fields.invites.some(({ id }) => id === inviteId);
-  return inviteId && readsFrom <= seen && !isLive ? "link-ended" : "unknown";
+  const hadEnded =
+    inviteId && fields.after !== null && readsFrom <= seen && !isLive;
+  return hadEnded ? "link-ended" : "unknown";
 }
 
 const lacking = (members: Governance["members"], others: Member[]) =>
@@ -91,12 +98,12 @@ function foldFork(state: RoomState, turn: Turn, hash: string): void {
   const { ledger, ports } = state;
   const { record, after } = turn;
   const { number, previous, wipe } = record.fields;
-  if (ledger.isMerged(hash)) return;
+  if (ledger.isMerged(hash)) return ledger.liftBars(({ by }) => by === hash);
   const roster = attachedRoster(ports.crypto, record) ?? [];
   const listed = Object.fromEntries(roster.map((it) => [it.id, it]));
   for (const member of lacking(listed, Object.values(after.members)))
-    if (member.id !== after.adminId)
-      if (whyAbsent(state, turn, member) !== "unknown") ledger.bar(member);
+    if (whyAbsent(state, turn, member) !== "unknown")
+      ledger.bar({ stay: member.stay, by: hash });
   ledger.dropStrays(({ listedBy }) => listedBy === previous);
   // Of an earlier time, this device cannot tell who has been put out since.
   if (number > ledger.value.rankedFrom && number > (after.wipe?.number ?? 0))
@@ -150,12 +157,9 @@ async function foldArrivals(state: RoomState, turn: Turn): Promise<void> {
   const arrivals = lacking(before?.members ?? {}, Object.values(after.members));
   for (const member of arrivals) {
     const { id: memberId } = member;
-    const isBarred =
-      after.forks.length > 0 &&
-      memberId !== after.adminId &&
-      ledger.hasEnded(member);
+    const isBarred = after.forks.length > 0 && ledger.hasEnded(member);
     ledger.beginStay(member, { from, readsFrom: from });
-    if (isBarred) ledger.bar(member);
+    if (before && isBarred) ledger.bar({ stay: member.stay, by: before.hash });
     else if (before)
       await addLine(state, moment, {
         type: isChild ? "added" : "arrived",
@@ -209,12 +213,14 @@ export async function foldEpoch(
   const before = ledger.value.governance;
   const hash = recordHash(crypto, record);
   const by = (before ?? after).adminId;
-  const moment = { seq: at.seq, was: at.was, by, time: fields.madeAt };
+  const of = shortened(hash);
+  const moment = { seq: at.seq, was: at.was, by, time: fields.madeAt, of };
   const isDirect =
     !!before && at.was === undefined && isChildOf(fields, before);
   const turn = { record, moment, before, after, isDirect };
-  const earlier = ledger.value.epochs.filter(({ seq }) => seq !== null);
-  const isFirstKey = earlier.length > 0 && earlier.every(({ key }) => !key);
+  const isFirstKey =
+    !before?.members[state.me.id] &&
+    ledger.value.epochs.every(({ key, seq }) => !key || seq === null);
   const isFork = after.hash !== hash;
   const key = await learnEpoch(state, record, at, isFork ? at.seq : null);
   const details = key && openDetails(crypto, fields, key);
@@ -222,13 +228,18 @@ export async function foldEpoch(
     ...details?.nicknames,
     ...(key && openNicknames(crypto, record, key)),
   };
+  const parents = [fields.previous ?? "", ...fields.merges];
   if (isFork) {
+    ledger.passBarsOn(parents, hash);
     ledger.setGovernance(after);
     return foldFork(state, turn, hash);
   }
 
   const hadInvites = !!before?.invites.length;
   ledger.beginEpoch(after, at);
+  ledger.liftBars(
+    ({ stay, by }) => parents.includes(by) || (!stay && by === hash),
+  );
   if (key) noteActivity(state, fields.madeAt);
   const hasExits = await foldExits(state, turn);
   await foldArrivals(state, turn);

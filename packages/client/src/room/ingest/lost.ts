@@ -3,19 +3,18 @@
 import { isInGap, placeIn } from "@alcove/protocol";
 import { forgetMessages } from "../store/expiry";
 import { storeMessage } from "./messages";
-import type { StoredMessage } from "../store/model";
+import type { KeptEnvelope, StoredMessage } from "../store/model";
 import type { RoomState } from "../store/state";
 import type { Span } from "../store/summary";
 import type { Arrival } from "./messages";
 import type { Gap, MessageRef } from "@alcove/protocol";
 
 /** Where the log has a message, or null while it is lost. */
-export const loggedAt = ({ seq, restored }: StoredMessage) =>
-  restored ? restored.loggedAt : seq;
+export const loggedAt = (message: StoredMessage) =>
+  message.loggedAt === undefined ? message.seq : message.loggedAt;
 
-/** Call it before the ledger is rewound, which says what each was sealed under. */
 export async function markLost(state: RoomState, gaps: Gap[]): Promise<void> {
-  const { history, ledger, summary } = state;
+  const { history, summary } = state;
   const isLost = (seq: number | null) => seq === null || isInGap(gaps, seq);
   const spans: Span[] = [];
   for (const [after, next] of gaps) {
@@ -24,10 +23,8 @@ export async function markLost(state: RoomState, gaps: Gap[]): Promise<void> {
       message(message) {
         if (message.body.type === "deleted" || !isLost(loggedAt(message)))
           return;
-        const epochHash =
-          message.restored?.epochHash ?? ledger.epochAt(message.seq)?.hash;
         lost.push(message.seq);
-        return { restored: { epochHash: epochHash ?? "", loggedAt: null } };
+        return { loggedAt: null };
       },
       envelope(kept) {
         if (!isLost(kept.loggedAt)) return;
@@ -63,31 +60,22 @@ export async function markFound(
   seq: number,
 ): Promise<boolean> {
   let isHeld = false;
-  const isIt = ({ id }: MessageRef) => id === ref.id && (isHeld = true);
-  await history.revise(ref.seq, ref.seq, {
-    message: (message) =>
-      isIt(message) && message.restored?.loggedAt === null
-        ? { restored: { ...message.restored, loggedAt: seq } }
-        : undefined,
-    envelope: (kept) =>
-      isIt(kept) && kept.loggedAt === null ? { loggedAt: seq } : undefined,
-  });
+  const find = (item: StoredMessage | KeptEnvelope) => {
+    isHeld ||= item.id === ref.id;
+    const isLost = item.id === ref.id && item.loggedAt === null;
+    return isLost ? { loggedAt: seq } : undefined;
+  };
+  await history.revise(ref.seq, ref.seq, { message: find, envelope: find });
   return isHeld;
 }
 
 /** Its sender never heard the ack, and has sent it anew: everyone is to have it in one place. */
 async function move(state: RoomState, from: StoredMessage, to: Arrival) {
   const { history, outbox, draft } = state;
-  const { restored, ...message } = from;
   const ref = { id: from.id, seq: placeIn(to) };
   await history.remove(from);
   await forgetMessages(state, [from], { keepFiles: true });
-  await storeMessage(state, {
-    ...message,
-    ...ref,
-    ...(restored &&
-      to.was !== undefined && { restored: { ...restored, loggedAt: to.seq } }),
-  });
+  await storeMessage(state, { ...from, ...ref, loggedAt: to.seq });
   outbox.follow(ref);
   draft.follow(ref.id, ref);
 }

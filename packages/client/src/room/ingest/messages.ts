@@ -1,6 +1,7 @@
 import { isMessage, placeIn } from "@alcove/protocol";
 import { scheduleExpiry } from "../store/expiry";
 import { attachmentIn } from "../store/fileNames";
+import { shortened } from "../store/model";
 import { isUnread, noteActivity } from "../store/state";
 import { addLine } from "./lines";
 import type { StoredMessage } from "../store/model";
@@ -63,7 +64,8 @@ async function announceIfLate(state: RoomState, { seq, was, record }: Arrival) {
       entry.senderId === by;
     return !isSaid;
   });
-  const moment = { seq: Math.max(seq, latest?.seq ?? 0), by, time };
+  const of = shortened(record.fields.id);
+  const moment = { seq: Math.max(seq, latest?.seq ?? 0), by, time, of };
   if (!isSaid) await addLine(state, moment, { type: "returned", from: time });
 }
 
@@ -88,14 +90,14 @@ export async function takeMessage(
     expiresAt,
     deadline,
     body: written,
+    sealedUnder: senderId === me.id ? shortened(epochHash) : undefined,
   };
   if (isMessage(written) && written.previous) {
     const { previous, ...body } = written;
     message.body = body;
     if (!(await history.seen.has(previous[0]))) message.previous = previous;
   }
-  if (arrival.was !== undefined)
-    message.restored = { epochHash, loggedAt: arrival.seq };
+  if (arrival.was !== undefined) message.loggedAt = arrival.seq;
   if (senderId === me.id) summary.noteOwnMessage([id, seq, expiresAt]);
   if (seq < (summary.value.read?.seq ?? 0))
     await announceIfLate(state, arrival);

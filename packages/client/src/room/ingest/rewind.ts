@@ -23,13 +23,12 @@ export interface Cut {
 
 /** What the device knew, and must not be made to forget. */
 function remember({ ledger }: RoomState, governance: Governance) {
-  const { people, settings, epochs } = ledger.value;
+  const { people, settings } = ledger.value;
   const stays = Object.values(people).flatMap((person) => person.stays);
   const ended = stays.filter((it) => it.until !== null && !it.isSuspended);
   return {
     governance,
     settings: { ...settings },
-    hashes: epochs.map(({ hash }) => hash),
     ended: new Set(ended.map(({ id }) => id)),
     joinedAt: new Map(stays.map(({ id, from }) => [id, from])),
   };
@@ -64,14 +63,18 @@ async function noteLosses(
   const { ledger, summary } = state;
   const { members, adminId, succession } = governance;
   const seq = summary.value.controlCursor;
-  const moment = { seq, by: adminId, time: state.serverNow() };
-  const isDecided =
-    succession.length > former.governance.succession.length ||
-    former.hashes.some((hash) => ledger.isMerged(hash));
+  const moment = { seq, by: adminId, time: state.serverNow(), of: "" };
+  const { hash } = former.governance;
+  const open = ledger.value.bars.find(({ stay }) => !stay);
+  const isNewAdmin = succession.length > former.governance.succession.length;
+  const isDecided = isNewAdmin || (!open && governance.hash !== hash);
+  // No merge will name an epoch that the log does not show.
+  if (isNewAdmin || !ledger.isFolded(hash))
+    ledger.liftBars(({ stay }) => isNewAdmin || !stay);
   for (const member of Object.values(members)) {
     if (!former.ended.has(member.stay) || member.id === adminId) continue;
     if (former.governance.members[member.id]?.stay === member.stay) continue;
-    if (!isDecided) ledger.bar(member);
+    if (!isDecided) ledger.bar({ stay: member.stay, by: open?.by ?? hash });
     else await addLine(state, moment, { type: "arrived", memberId: member.id });
   }
   for (const member of Object.values(former.governance.members)) {
@@ -104,6 +107,7 @@ export async function rewind(state: RoomState, cut: Cut): Promise<void> {
   const { governance } = ledger.value;
   if (!since || !governance) return;
   const former = remember(state, governance);
+  ledger.bar({ stay: null, by: governance.hash });
   await refold(state, shared);
   await takeEntries(state, since);
   await noteLosses(state, former, requireContinuation(state, governance), cut);

@@ -81,6 +81,6 @@ export function obstacleTo(
     return new ClientError("already-paired");
   if (request.type !== "hand-over") return null;
   const heir = governance.members[request.memberId];
-  const isIn = heir && !state.ledger.value.debts.barred.includes(heir.stay);
+  const isIn = heir && !state.ledger.bars(heir);
   return isIn ? null : new ClientError("member-gone");
 }

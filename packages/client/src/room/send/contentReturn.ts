@@ -43,8 +43,9 @@ async function findOwed({ history, summary, me }: RoomState): Promise<Item[]> {
         return undefined;
       },
       message(message) {
-        const { id, seq, senderId, body, restored, expiresAt } = message;
-        if (senderId !== me.id || !restored) return undefined;
+        const { id, seq, senderId, body, expiresAt } = message;
+        if (senderId !== me.id || message.loggedAt === undefined)
+          return undefined;
         // My other device may have given it back without its file.
         if (loggedAt(message) === null || attachmentIn(body))
           others.push({ ...message, previous });
@@ -58,8 +59,8 @@ async function findOwed({ history, summary, me }: RoomState): Promise<Item[]> {
 /** With the same salt, a message has the same id. */
 function sealAgain(state: RoomState, message: StoredMessage): Bytes | null {
   const { id: roomId, me, ledger, ports } = state;
-  const { seq, salt, sentAt, expiresAt, body, previous, restored } = message;
-  const epoch = ledger.keyOf(restored?.epochHash ?? "");
+  const { seq, salt, sentAt, expiresAt, body, previous } = message;
+  const epoch = ledger.keyThatSealed(message);
   const written =
     body.type === "unreadable"
       ? body.bytes && unpack<Body>(body.bytes)

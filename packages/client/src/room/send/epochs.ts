@@ -20,12 +20,12 @@ const [FEW_JOINS, MANY_JOINS] = [32, 384];
 /** Keeps the removals of every line of epochs, and the members that only another has. */
 function rosterAfter(
   { ledger }: RoomState,
-  { members, kind, adminId }: Governance,
+  { members, kind }: Governance,
   removedId: string | null,
 ): Member[] {
-  const { barred, strays } = ledger.value.debts;
-  const isKept = ({ id, stay }: Member) =>
-    id === adminId || (id !== removedId && !barred.includes(stay));
+  const { strays } = ledger.value.debts;
+  const isKept = (member: Member) =>
+    member.id !== removedId && !ledger.bars(member);
   const kept = Object.values(members).filter(isKept);
   const places = (kind === "direct" ? 2 : LIMITS.members) - kept.length;
   const added = Object.values(strays)
@@ -45,7 +45,8 @@ export async function signEpoch(
   const { unconfirmed, refused } = state.adminLog.value;
   const { roomId, kind, foundingKey } = now;
   const anchor = state.backupEntry()?.anchor?.number ?? 0;
-  const number = epochs.reduce((a, it) => Math.max(a, it.number), anchor) + 1;
+  const folded = epochs.filter(({ isKeyOnly }) => !isKeyOnly);
+  const number = folded.reduce((a, it) => Math.max(a, it.number), anchor) + 1;
   const madeAt = state.serverNow();
   const after = lastSeen(state.summary.value);
   const members = Object.values(now.members);
@@ -74,6 +75,7 @@ export async function signEpoch(
   const givenUp = [...unconfirmed, ...refused].flatMap(
     ({ hash }) => hash || [],
   );
+  const awaited = state.ledger.value.bars.map(({ by }) => by);
   const nicknames = Object.fromEntries(
     roster.map(({ id }) => [id, people[id]?.nickname ?? ""]),
   );
@@ -86,7 +88,10 @@ export async function signEpoch(
       ...{ roomId, number, foundingKey, succession, kind, after, madeAt },
       ...{ members, roster, invites },
       previous: now.hash,
-      merges: [...now.forks, ...givenUp.slice(-LIMITS.forks)],
+      merges: [...new Set([...now.forks, ...awaited, ...givenUp])].slice(
+        0,
+        2 * LIMITS.forks,
+      ),
       details: { ...settings, nicknames },
       wipe:
         request?.type === "wipe"
@@ -99,7 +104,7 @@ export async function signEpoch(
 
 /** Someone who is out may know the key. */
 export const mustRotate = ({ ledger }: RoomState, governance: Governance) =>
-  areInvitesEnded(governance) || ledger.value.debts.barred.length > 0;
+  areInvitesEnded(governance) || ledger.isBarred;
 
 /** The room is safe without a new epoch, and better with one. */
 export const shouldRotate = ({ ledger }: RoomState, governance: Governance) =>

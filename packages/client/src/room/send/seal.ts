@@ -22,15 +22,9 @@ export function isUpToDate(state: RoomState): boolean {
 
 /** Null while the room's key is missing, outdated, or known to someone who was put out. */
 export function sealingKey(state: RoomState) {
-  const { currentKey, value } = state.ledger;
-  return isUpToDate(state) && !hasBarredMember(value) ? currentKey : null;
+  const { ledger } = state;
+  return isUpToDate(state) && !ledger.isBarred ? ledger.currentKey : null;
 }
-
-const hasBarredMember = ({ governance, debts }: RoomState["ledger"]["value"]) =>
-  debts.barred.length > 0 &&
-  Object.values(governance?.members ?? {}).some(({ stay }) =>
-    debts.barred.includes(stay),
-  );
 
 export function sealNow(
   state: RoomState,

@@ -8,6 +8,7 @@ import type {
   Page,
   Reaction,
   StoredEntry,
+  StoredLine,
   StoredMessage,
 } from "./model";
 import type { LogEntry, MessageRef } from "@alcove/protocol";
@@ -82,9 +83,11 @@ export class History {
     };
   }
 
-  async has({ seq, id }: MessageRef): Promise<boolean> {
+  async findLine({ seq, id }: MessageRef): Promise<StoredLine | undefined> {
     const { entries } = (await this.page(pageOf(seq))).value;
-    return entries.some((entry) => entry.seq === seq && entry.id === id);
+    return entries.find(
+      (it): it is StoredLine => it.kind === "line" && it.id === id,
+    );
   }
 
   async findNewest(

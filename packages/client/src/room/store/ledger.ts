@@ -3,8 +3,14 @@ import { ledgerFormat } from "./ledgerFormat";
 import { displayNames } from "./names";
 import type { SealedStore } from "../../store/sealedStore";
 import type { StoredValue } from "../../store/storedValue";
-import type { KnownEpoch, LedgerFields, Stay, Stray } from "./ledgerFormat";
-import type { Rank } from "./model";
+import type {
+  Bar,
+  KnownEpoch,
+  LedgerFields,
+  Stay,
+  Stray,
+} from "./ledgerFormat";
+import type { Rank, StoredMessage } from "./model";
 import type { Names } from "./names";
 import type {
   EpochKey,
@@ -93,6 +99,30 @@ export class Ledger {
     return keyOf(this.epoch(hash));
   }
 
+  /** Never from a `seq` that a server gives now, which could pick a key that someone out knows. */
+  keyThatSealed({ seq, sealedUnder }: StoredMessage): EpochKey | null {
+    const { epochs, firstPlaces } = this.value;
+    const start = sealedUnder ?? firstPlaces.findLast(([it]) => it <= seq)?.[1];
+    return start
+      ? keyOf(epochs.find(({ hash }) => hash.startsWith(start)))
+      : null;
+  }
+
+  /** Whether the key in force may be known to someone whom another line has put out. */
+  get isBarred(): boolean {
+    const { bars, governance } = this.value;
+    if (bars.length === 0) return false;
+    const members = Object.values(governance?.members ?? {});
+    return (
+      bars.some(({ stay }) => !stay) || members.some((it) => this.bars(it))
+    );
+  }
+
+  bars({ id, stay }: Member): boolean {
+    const { bars, governance } = this.value;
+    return id !== governance?.adminId && bars.some((it) => it.stay === stay);
+  }
+
   /** Whether the room's governance has taken the epoch in, as its own or as a fork. */
   isFolded(hash: string): boolean {
     const epoch = this.epoch(hash);
@@ -132,12 +162,20 @@ export class Ledger {
 
   /** Forgets what the records said, to fold `controlCount` of them again. Keys and names stay. */
   rewind(controlCount: number): void {
-    const { epochs, people, settings, secrets, wipedThrough } =
-      this.stored.edit();
+    const {
+      epochs,
+      people,
+      settings,
+      secrets,
+      wipedThrough,
+      bars,
+      firstPlaces,
+    } = this.stored.edit();
     for (const person of Object.values(people)) person.stays = [];
     this.stored.set({
       ...blank(),
       ...{ people, settings, secrets, wipedThrough, controlCount },
+      ...{ bars, firstPlaces },
       epochs: epochs.map((epoch) => ({ ...epoch, seq: null, until: null })),
     });
   }
@@ -151,6 +189,7 @@ export class Ledger {
     Object.assign(fields, {
       people: Object.fromEntries(present),
       epochs: [],
+      firstPlaces: [],
       controlCount: 0,
     });
   }
@@ -202,14 +241,8 @@ export class Ledger {
       ]),
     );
     if (!fields.governance) fields.rankedFrom = governance.number;
-    if (at.was === undefined && governance.forks.length === 0) {
-      const stays = Object.values(governance.members).map(({ stay }) => stay);
-      // An admin who merged nothing has not heard why these are out.
-      const barred = epochs.at(-1)?.merges.length
-        ? []
-        : fields.debts.barred.filter((stay) => stays.includes(stay));
-      fields.debts = { ...blank().debts, barred };
-    }
+    if (at.was === undefined && governance.forks.length === 0)
+      fields.debts = blank().debts;
     fields.governance = governance;
   }
 
@@ -245,9 +278,19 @@ export class Ledger {
     return true;
   }
 
-  bar({ stay }: Member): void {
-    const { barred } = this.stored.edit().debts;
-    if (!barred.includes(stay)) barred.push(stay);
+  bar(bar: Bar): void {
+    this.stored.edit().bars.push(bar);
+  }
+
+  liftBars(isLifted: (bar: Bar) => boolean): void {
+    const fields = this.stored.edit();
+    fields.bars = fields.bars.filter((bar) => !isLifted(bar));
+  }
+
+  /** An epoch's author knew all that its parents decided. */
+  passBarsOn(parents: string[], heir: string): void {
+    for (const bar of this.stored.edit().bars)
+      if (parents.includes(bar.by)) bar.by = heir;
   }
 
   addStray(stray: Stray): void {

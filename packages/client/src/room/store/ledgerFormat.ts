@@ -42,12 +42,22 @@ export interface KnownEpoch extends Omit<EpochKey, "key"> {
   merges: string[];
   /** It came only for its key, and was never folded. */
   isKeyOnly?: boolean;
+  /** The server had a wrap for me, which did not open. */
+  hasFalseWrap?: boolean;
 }
 
 /** A member whom only a lost record, or another line of epochs, has in the room. */
 export interface Stray extends Member {
   /** The epoch that lists them, if any. */
   listedBy?: string;
+}
+
+/** Something that one line of epochs decided, and that the line in force has yet to hear of. */
+export interface Bar {
+  /** A stay that has ended there. Null if this device followed that line, and so keeps all of it. */
+  stay: string | null;
+  /** That line's last epoch. */
+  by: string;
 }
 
 const byId = <T>() => z.custom<Record<string, T>>().default(() => ({}));
@@ -72,11 +82,12 @@ const schema = z
     controlCount: z.number().default(0),
     /** Nothing up to this place is kept, whatever becomes of the wipe's record. */
     wipedThrough: z.number().default(0),
+    bars: z.array(z.custom<Bar>()).default([]),
+    /** Where each epoch began for version 1, whose messages do not name theirs. */
+    firstPlaces: z.array(z.tuple([z.number(), z.string()])).default([]),
     /** What the admin's next epoch owes to a server that went back. */
     debts: z
       .object({
-        /** Stays that another line of epochs has ended. */
-        barred: z.array(z.string()).default([]),
         strays: byId<Stray>(),
         wipe: z.custom<Wipe>().nullable().default(null),
         /** A setting came back under a key that newcomers may lack. */
@@ -90,7 +101,7 @@ export type LedgerFields = z.infer<typeof schema>;
 
 /** Version 1 had one line of epochs, and none that came back. */
 function allowForks(fields: LedgerFields): LedgerFields {
-  const { governance, epochs, inviteBirths } = fields;
+  const { governance, epochs } = fields;
   const [first] = epochs;
   const wipedThrough = first?.isWipe ? (first.seq ?? 1) - 1 : 0;
   return {
@@ -106,7 +117,7 @@ function allowForks(fields: LedgerFields): LedgerFields {
         ? { number: first.number, through: wipedThrough }
         : null,
     },
-    inviteBirths,
+    firstPlaces: epochs.map(({ seq, hash }) => [seq ?? 0, hash]),
     epochs: epochs.map(({ number, hash, key, seq, madeAt, isWipe }, at) => ({
       ...{ number, hash, key, seq, madeAt, isWipe, merges: [] },
       place: seq ?? 0,

@@ -17,6 +17,9 @@ export interface LocalRef {
 export const isInLog = (ref: LocalRef): ref is MessageRef =>
   ref.seq !== "queued";
 
+/** Enough of a hash to tell it from the others in one room. */
+export const shortened = (hash: string) => hash.slice(0, 16);
+
 /** It gets its blob when it has been uploaded. */
 export type LocalAttachment = Omit<Attachment, "blobId"> & { blobId?: string };
 
@@ -50,8 +53,10 @@ export interface StoredMessage extends MessageRef {
     | { type: "unreadable"; bytes: Bytes | null };
   /** The sender's message before it, if the device lacked that when this one came. */
   previous?: Previous;
-  /** Set once a server has lost it. `loggedAt` is null until it is back. */
-  restored?: { epochHash: string; loggedAt: number | null };
+  /** On my own: the start of the hash of the epoch whose key sealed it. */
+  sealedUnder?: string;
+  /** Set once a server has lost it: null, then the `seq` at which it came back. */
+  loggedAt?: number | null;
 }
 
 /** A signed envelope that has no row: a delete, my reaction, or a body of an unknown type. */
@@ -81,6 +86,8 @@ export interface StoredLine extends MessageRef {
   senderId: string;
   sentAt: number;
   event: RoomEvent;
+  /** The start of the hash of the record that it tells of. */
+  of?: string;
 }
 
 export type StoredEntry = StoredMessage | StoredLine;

@@ -13,7 +13,8 @@ type Row = [
   expiresAt: number | null,
   deadline: number | null,
   bodyOrText: StoredMessage["body"] | string,
-  rare?: Pick<StoredMessage, "previous" | "restored">,
+  sealedUnder?: string | null,
+  rare?: Pick<StoredMessage, "previous" | "loggedAt">,
 ];
 
 type FlatPage = [
@@ -31,8 +32,10 @@ function toRow(message: StoredMessage, senders: string[]): Row {
   const isBare = body.type === "text" && Object.keys(body).length === 2;
   const form = isBare ? body.text : body;
   const row: Row = [seq, id, sender, salt, sentAt, expiresAt, deadline, form];
-  const { previous, restored } = message;
-  if (previous ?? restored) row.push({ previous, restored });
+  const { sealedUnder = null, previous, loggedAt } = message;
+  if (previous || loggedAt !== undefined)
+    row.push(sealedUnder, { previous, loggedAt });
+  else if (sealedUnder) row.push(sealedUnder);
   return row;
 }
 
@@ -45,7 +48,18 @@ function fromForm(form: Row[7]): StoredMessage["body"] {
 }
 
 function fromRow(
-  [seq, id, sender, salt, sentAt, expiresAt, deadline, form, rare]: Row,
+  [
+    seq,
+    id,
+    sender,
+    salt,
+    sentAt,
+    expiresAt,
+    deadline,
+    form,
+    sealedUnder,
+    rare,
+  ]: Row,
   senders: string[],
 ): StoredMessage {
   const message: StoredMessage = {
@@ -58,6 +72,7 @@ function fromRow(
     expiresAt,
     deadline,
     body: fromForm(form),
+    sealedUnder: sealedUnder ?? undefined,
   };
   return rare ? Object.assign(message, rare) : message;
 }

@@ -6,10 +6,10 @@ import {
   packRoster,
   placeIn,
   recordHash,
+  replay,
   withAnnex,
   wrapForMembers,
 } from "@alcove/protocol";
-import { replay } from "../ingest/control";
 import type { SocketSession } from "../../net/socketSession";
 import type { ControlEntry } from "../ingest/control";
 import type { RoomState } from "../store/state";
@@ -56,6 +56,8 @@ export class ControlReturn {
         if (!isRefusal(error, "behind", ...LASTING)) throw error;
       });
       if (answer?.seq === entry.seq) return index + 1;
+      // The room has been wiped since, and this identity is not in it.
+      if (answer?.seq === 0 && record.type === "epoch") return this.kept.length;
     }
     return 0;
   }
@@ -72,8 +74,8 @@ export class ControlReturn {
           : this.offer(entry, record)
       ).catch((error: unknown) => {
         if (!isRefusal(error, ...LASTING)) throw error;
-        // A setting waits until this device has subscribed.
-        if (record.type !== "envelope") isWhole = false;
+        // Settings and leaves wait until this device has subscribed.
+        if (record.type === "epoch" || record.type === "join") isWhole = false;
       });
     }
     return isWhole;
@@ -106,7 +108,13 @@ export class ControlReturn {
     const { crypto } = this.state.ports;
     const { replayed } = this;
     for (const entry of this.kept.slice(replayed.count, index + 1))
-      replayed.governance = replay(crypto, replayed.governance, entry);
+      if (!entry.isKeyOnly)
+        replayed.governance = replay(
+          crypto,
+          replayed.governance,
+          entry.record,
+          entry,
+        );
     replayed.count = index + 1;
     const roster =
       attachedRoster(crypto, record) ??

@@ -1,25 +1,51 @@
-import { gapsOf, isInGap, isRefusal, Refusal } from "@alcove/protocol";
+import {
+  gapsOf,
+  isInGap,
+  isRefusal,
+  readRecord,
+  Refusal,
+  unwrapAsMember,
+} from "@alcove/protocol";
 import { keptRecords } from "../ingest/control";
 import { rewind } from "../ingest/rewind";
 import { lastSeen, reachOf } from "../store/summary";
 import { ControlReturn } from "./controlReturn";
 import { subscribe } from "./entry";
 import type { RoomStore } from "../store/roomStore";
+import type { RoomState } from "../store/state";
 import type { Channel } from "./entry";
 import type { Pager } from "./pager";
 import type { EventOf } from "@alcove/protocol";
 
 type Subscribed = EventOf<"subscribed">;
 
+/** The epochs that someone gave back with a false wrap for me. The admin's device puts those right. */
+export const spoiledEpochs = ({ ledger }: RoomState) =>
+  ledger.value.epochs.flatMap(({ hasFalseWrap, seq, place }) =>
+    hasFalseWrap && seq !== null && seq !== place ? seq : [],
+  );
+
+/** The `seq` of the first of those whose wrap opens now. */
+export async function findMended(state: RoomState, pager: Pager) {
+  for (const seq of spoiledEpochs(state)) {
+    const [entry] = await pager.fetchControl(seq - 1, seq);
+    const record = entry && readRecord(entry.record);
+    if (record?.type !== "epoch") continue;
+    if (await unwrapAsMember(state.ports.crypto, record, state.me)) return seq;
+  }
+}
+
 /**
  * Gives the server the records that govern the room and that it lacks, then goes
  * back to where their logs part. Until that is saved, the next session starts over.
+ * With `from`, it only reads the log again from that `seq` on.
  */
 export async function resync(
   store: RoomStore,
   channel: Channel,
   pager: Pager,
   found: Subscribed,
+  from?: number,
 ): Promise<Subscribed> {
   const state = await store.state();
   const { id: roomId, summary, ledger, me } = state;
@@ -28,10 +54,13 @@ export async function resync(
   const gaps = found.gaps && gapsOf(found.gaps, found.head);
   const was = Math.max(lastSeen(summary.value), reachOf(summary.value));
   if (was > found.head) await channel.ask({ type: "restore", roomId, was });
-  const count = gaps
-    ? kept.findLastIndex(({ seq }) => !isInGap(gaps, seq)) + 1
-    : await control.countShared();
-  await control.giveFrom(count);
+  const isShared = ({ seq }: { seq: number }) =>
+    gaps ? !isInGap(gaps, seq) : seq < (from ?? 0);
+  const count =
+    (gaps ?? from)
+      ? kept.findLastIndex(isShared) + 1
+      : await control.countShared();
+  if (!from) await control.giveFrom(count);
 
   const answer = await subscribe(state, channel);
   const shared = kept.slice(0, count);

@@ -6,7 +6,7 @@ import { readPassedOver, takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
 import { enterRoom } from "./entry";
 import { Pager } from "./pager";
-import { resync } from "./resync";
+import { findMended, resync, spoiledEpochs } from "./resync";
 import type { SocketSession } from "../../net/socketSession";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
@@ -101,6 +101,7 @@ export class RoomSession {
       // A receipt carries the `seq` of the record before it, so it may tie.
       const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
       const acked = this.acked.splice(0);
+      const wasRestored = ledger.value.governance?.isRestored;
       try {
         isInStep = await takeEntries(state, entries);
         for (const { seq, record } of acked) {
@@ -117,6 +118,8 @@ export class RoomSession {
       const hasUnread = summary.value.unread > unread;
       await then?.(state);
       const { governance, debts } = ledger.value;
+      const isSettled = wasRestored && !governance?.isRestored;
+      if (isSettled && spoiledEpochs(state).length > 0) isInStep = false;
       if (debts.strays[me.id]) isInStep = false;
       else if (governance && !governance.members[me.id])
         setRefusal(state, "not-member");
@@ -203,9 +206,9 @@ export class RoomSession {
     const { summary, ledger } = state;
     const channel = { ask, prove: socket.prove.bind(socket) };
     let answer = await enterRoom(store, channel, join);
-    const startOver = async () => {
+    const startOver = async (from?: number) => {
       this.isResyncing = true;
-      answer = await resync(store, channel, pager, answer);
+      answer = await resync(store, channel, pager, answer, from);
       this.isResyncing = false;
     };
     if (answer.gaps) await startOver();
@@ -213,6 +216,8 @@ export class RoomSession {
     await pager.catchUp("control", controlCursor, answer.controlHead);
     const known = ledger.value.governance;
     if (known && known.hash !== answer.epochHash) await startOver();
+    const mended = await findMended(state, pager);
+    if (mended) await startOver(mended);
     const { governance } = ledger.value;
     const pin = join?.by === "invite" ? join.pin : undefined;
     if (governance && !holdsPin(governance, pin))
