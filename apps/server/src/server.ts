@@ -65,7 +65,7 @@ export async function startServer(
     options.creationToken,
   );
   const expiryNow = () => clock.expiryNow();
-  const stores = { tables, guard, blobs, now, expiryNow };
+  const stores = { tables, guard, blobs, now: () => clock.now(), expiryNow };
   const hub = new Hub(backend.relay);
   const log = new RoomLog(stores, hub);
 

@@ -164,7 +164,13 @@ describe("a lying server", () => {
     const removal = await currentEpochInFull(bo);
     const seq = removal.seq + 10;
     const fork = withAnnex(refused, { roster: packRoster(members) }).bytes;
-    bo.wire.inject({ type: "message", roomId, seq, was: 1, record: fork });
+    bo.wire.inject({
+      type: "message",
+      roomId,
+      seq,
+      was: seq - 1,
+      record: fork,
+    });
     await until(async () => (await governanceOf(bo)).forks.length === 1);
 
     // Then it claims to have lost all from epoch 2 on, and shows the rest out of order.

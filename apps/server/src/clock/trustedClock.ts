@@ -49,11 +49,13 @@ export class TrustedClock {
 
   /** In doubt either clock may be the wrong one, so a thing must have expired by both. */
   expiryNow(): number {
-    const wall = this.clocks.now();
-    const elapsed = this.monotonic() - this.believedAt;
-    const { trusted } = reconsider(this.belief, elapsed, wall);
     // What a delete or a wipe condemned expires at 0.
-    return Math.max(0, Math.min(wall, trusted));
+    return Math.max(0, Math.min(...this.bothTimes()));
+  }
+
+  /** Clients set expiry by it, so in doubt it is the later of the two. */
+  now(): number {
+    return Math.max(...this.bothTimes());
   }
 
   /** Follows the clocks and the host's word, and saves. Resolves to whether a hold ended. */
@@ -67,6 +69,12 @@ export class TrustedClock {
       this.warn();
       return endsAt !== undefined && endsAt !== this.belief.hold?.endsAt;
     });
+  }
+
+  private bothTimes(): [wall: number, trusted: number] {
+    const wall = this.clocks.now();
+    const elapsed = this.monotonic() - this.believedAt;
+    return [wall, reconsider(this.belief, elapsed, wall).trusted];
   }
 
   private async update(): Promise<void> {

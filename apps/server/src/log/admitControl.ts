@@ -70,31 +70,37 @@ async function requireFounding(
 }
 
 /** The answer if a wipe, rather than a restore, is why the log lacks the record. */
-function answerIfWiped(
+async function answerIfWiped(
   batch: Batch,
   { roomId, wipe, members, succession }: Governance,
   record: ControlRecord,
   { was, giverId = "" }: Return,
-): Admission | undefined {
-  const isOlder =
-    record.type !== "epoch" ||
-    (record.fields.number <= (wipe?.number ?? 0) &&
-      record.fields.succession.length <= succession.length);
-  if (!isOlder) return;
-  if (members[giverId])
-    return batch.isLost(roomId, was) ? undefined : { seq: was };
+): Promise<Admission | undefined> {
+  if (!wipe) return;
+  const isLost = batch.isLost(roomId, was);
+  if (record.type !== "epoch")
+    return members[giverId] && !isLost && was <= wipe.through
+      ? { seq: was }
+      : undefined;
+  const { number, succession: chain } = record.fields;
+  if (number > wipe.number || chain.length > succession.length) return;
   // An answer that hung on `was` would let an outsider search for the head.
-  return record.type === "epoch" ? { seq: 0 } : undefined;
+  if (!members[giverId]) return { seq: 0 };
+  // Only a restart between that epoch and the wipe can have lost it.
+  const wipedAt = await batch.tables.records.epochAfter(roomId, wipe.through);
+  const mayBeFork = isLost && number > 1 && was < (wipedAt ?? Infinity);
+  return mayBeFork ? undefined : { seq: was };
 }
 
 /** A lost leave puts out later joiners, so another who was there then must bring it. */
 async function requireWitness(
-  { tables: { horizons, records } }: Batch,
+  batch: Batch,
   { roomId, members, joins }: Governance,
   leaverId: string,
   { was, giverId = "" }: Return,
 ): Promise<void> {
-  if (!members[giverId] || giverId === leaverId)
+  const { horizons, records } = batch.tables;
+  if (!members[giverId] || giverId === leaverId || !batch.isLost(roomId, was))
     throw new Refusal("not-member");
   const places = [(await records.epochAfter(roomId, 0)) ?? 0];
   for (const id of [leaverId, giverId])
@@ -181,7 +187,9 @@ export async function admitControl(
     return { seq: earlier.seq };
   }
   const wiped =
-    before && returned && answerIfWiped(batch, before, record, returned);
+    before &&
+    returned &&
+    (await answerIfWiped(batch, before, record, returned));
   if (wiped) return wiped;
   if (record.type === "epoch") requireContinuable(before, record);
 

@@ -63,7 +63,8 @@ export async function requireAccounted(
   const { hash, forks } = state.governance;
   if (epoch.previous !== hash) throw new Refusal("stale-epoch");
   // Readers work the roster out from the changes, so the server must too.
-  if (epoch.after === null || annex?.roster) throw new Refusal("malformed");
+  if (epoch.after === null || epoch.after > state.head || annex?.roster)
+    throw new Refusal("malformed");
   const through = isWipe(epoch) ? (epoch.wipe?.through ?? 0) : Infinity;
   if (
     epoch.after >= state.controlHead &&

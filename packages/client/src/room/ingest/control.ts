@@ -8,6 +8,7 @@ import {
   holdsLink,
   inRosterOrder,
   isChildOf,
+  isWipe,
   openJoinSecret,
   packRoster,
   placeIn,
@@ -15,16 +16,21 @@ import {
   recordHash,
   Refusal,
   replay,
+  seenBy,
   withAnnex,
 } from "@alcove/protocol";
 import { foldRecord } from "./fold";
-import { learnEpoch } from "./foldEpoch";
+import { foldEpoch, learnEpoch } from "./foldEpoch";
 import { takeOwn } from "./own";
 import { applyWipe } from "./wipe";
 import type { RoomState } from "../store/state";
 import type { Governance, LogEntry, LogRecord, Signed } from "@alcove/protocol";
 
-export type ControlEntry = Omit<LogEntry, "record"> & { record: LogRecord };
+export type ControlEntry = Omit<LogEntry, "record"> & {
+  record: LogRecord;
+  /** The last `seq` that the device had before it. */
+  reached?: number;
+};
 
 /** The records that this device has verified, in order. */
 export async function keptRecords({
@@ -116,7 +122,11 @@ async function takeEpoch(
       ? record
       : withAnnex(record, { ...record.annex, roster: roster() });
   await keep(state, { ...entry, record: kept });
-  await foldRecord(state, record, entry, after);
+  const { fields } = record;
+  // A wipe takes with it the records that a device which was away has yet to read.
+  const hasMissed =
+    isWipe(fields) && (entry.reached ?? 0) < seenBy(fields, entry);
+  await foldEpoch(state, record, entry, after, hasMissed);
 }
 
 async function checkSetting(

@@ -146,8 +146,8 @@ export const putOut = (state: RoomState, moment: Moment, memberId: string) =>
 
 async function foldArrivals(state: RoomState, turn: Turn): Promise<void> {
   const { ledger } = state;
-  const { before, after, moment, record } = turn;
-  const isChild = !!before && isChildOf(record.fields, before);
+  const { before, after, moment, record, isDirect } = turn;
+  const added = record.fields.added.map(({ id }) => id);
   // Epochs that came only for their keys had no members whom this one lacks.
   const from = ledger.value.epochs.reduce(
     (first, { isKeyOnly, place, until }) =>
@@ -162,7 +162,7 @@ async function foldArrivals(state: RoomState, turn: Turn): Promise<void> {
     if (before && isBarred) ledger.bar({ stay: member.stay, by: before.hash });
     else if (before)
       await addLine(state, moment, {
-        type: isChild ? "added" : "arrived",
+        type: isDirect || added.includes(memberId) ? "added" : "arrived",
         memberId,
       });
   }
@@ -206,6 +206,7 @@ export async function foldEpoch(
   record: Signed<"epoch">,
   at: Logged,
   after: Governance,
+  hasMissed = false,
 ): Promise<void> {
   const { ledger } = state;
   const { crypto } = state.ports;
@@ -216,7 +217,10 @@ export async function foldEpoch(
   const of = shortened(hash);
   const moment = { seq: at.seq, was: at.was, by, time: fields.madeAt, of };
   const isDirect =
-    !!before && at.was === undefined && isChildOf(fields, before);
+    !!before?.members[state.me.id] &&
+    !hasMissed &&
+    at.was === undefined &&
+    isChildOf(fields, before);
   const turn = { record, moment, before, after, isDirect };
   const isFirstKey =
     !before?.members[state.me.id] &&

@@ -1,12 +1,12 @@
 import { isMessage, placeIn } from "@alcove/protocol";
-import { scheduleExpiry } from "../store/expiry";
+import { forgetMessages, scheduleExpiry } from "../store/expiry";
 import { attachmentIn } from "../store/fileNames";
 import { shortened } from "../store/model";
 import { isUnread, noteActivity } from "../store/state";
 import { addLine } from "./lines";
 import type { StoredMessage } from "../store/model";
 import type { RoomState } from "../store/state";
-import type { Logged, Signed } from "@alcove/protocol";
+import type { Logged, MessageRef, Signed } from "@alcove/protocol";
 
 /** An envelope, and where the log has it. */
 export interface Arrival extends Logged {
@@ -30,6 +30,15 @@ export async function storeMessage(
       Number(!!earlier && isUnread(state, earlier)),
   );
   noteActivity(state, message.sentAt);
+}
+
+/** Takes out a message that no key had opened. False if there is none. */
+export async function dropPlaceholder(state: RoomState, ref: MessageRef) {
+  const { entry } = await state.history.find(ref);
+  if (entry?.body.type !== "unreadable" || entry.body.bytes) return false;
+  await state.history.remove(entry);
+  await forgetMessages(state, [entry]);
+  return true;
 }
 
 /** Keeps the signed record, to give it back to a server or to read it after an upgrade. */
@@ -95,7 +104,10 @@ export async function takeMessage(
   if (isMessage(written) && written.previous) {
     const { previous, ...body } = written;
     message.body = body;
-    if (!(await history.seen.has(previous[0]))) message.previous = previous;
+    const [previousId, , endsAt] = previous;
+    const isLive = endsAt === null || endsAt > state.serverNow();
+    if (isLive && !(await history.seen.has(previousId)))
+      message.previous = previous;
   }
   if (arrival.was !== undefined) message.loggedAt = arrival.seq;
   if (senderId === me.id) summary.noteOwnMessage([id, seq, expiresAt]);

@@ -58,11 +58,12 @@ async function noteLosses(
   state: RoomState,
   former: Former,
   governance: Governance,
-  { gaps = [], shared }: Cut,
+  { gaps, shared }: Cut,
 ): Promise<void> {
   const { ledger, summary } = state;
   const { members, adminId, succession } = governance;
   const seq = summary.value.controlCursor;
+  const sharedThrough = shared.at(-1)?.seq ?? 0;
   const moment = { seq, by: adminId, time: state.serverNow(), of: "" };
   const { hash } = former.governance;
   const open = ledger.value.bars.find(({ stay }) => !stay);
@@ -79,14 +80,16 @@ async function noteLosses(
   }
   for (const member of Object.values(former.governance.members)) {
     const from = former.joinedAt.get(member.stay) ?? 0;
-    const isLost = isInGap(gaps, from) && from > ledger.value.wipedThrough;
+    const isLost =
+      (gaps ? isInGap(gaps, from) : from > sharedThrough) &&
+      from > ledger.value.wipedThrough;
     if (isLost && !members[member.id] && !ledger.hasEnded(member))
       ledger.addStray(member);
   }
   for (const type of SHARED_SETTINGS) {
     const value = ledger.value.settings[type];
     const changedAt = ledger.value.ranks[type]?.[2] ?? 0;
-    const isNews = changedAt > (shared.at(-1)?.seq ?? 0);
+    const isNews = changedAt > sharedThrough;
     if (!isNews && !deepEqual(value, former.settings[type]))
       await addLine(state, moment, {
         type,

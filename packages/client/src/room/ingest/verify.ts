@@ -10,9 +10,10 @@ import {
   readRecord,
   tryParse,
 } from "@alcove/protocol";
+import { lastSeen } from "../store/summary";
 import { keptRecords, refold, takeControl } from "./control";
 import { meetAgain } from "./lost";
-import { keepEnvelope, takeMessage } from "./messages";
+import { dropPlaceholder, keepEnvelope, takeMessage } from "./messages";
 import { takeOwn } from "./own";
 import { takeReceipt } from "./receipts";
 import { takeRelation } from "./relations";
@@ -112,7 +113,9 @@ export async function takeEnvelope(
     // It may be under an epoch of the same number that was never for me.
     const isMine = opened.plain || arrival.was === undefined;
     if (isMine && place > state.ledger.value.wipedThrough)
-      await ((await state.history.seen.add(fields.id))
+      await ((await state.history.seen.add(fields.id)) ||
+      (opened.plain &&
+        (await dropPlaceholder(state, { id: fields.id, seq: place })))
         ? takeContent(state, arrival, opened)
         : meetAgain(state, arrival));
     return takeOwn(state, place, fields);
@@ -173,8 +176,11 @@ export async function takeEntries(
 ): Promise<boolean> {
   const arrivals: UnderCheck[] = [];
   let isInStep = true;
+  let last = lastSeen(state.summary.value);
   await state.slices.each(entries, (entry) => {
     const { seq, was, isKeyOnly } = entry;
+    const reached = last;
+    last = Math.max(last, seq);
     const record = tryRead(state, entry);
     if (!record) return;
     if (record.type === "envelope" && record.fields.class !== "setting") {
@@ -184,7 +190,7 @@ export async function takeEntries(
       arrivals.push({ seq, was, record, verdict });
     } else if (seq > state.summary.value.controlCursor)
       return takeEnvelopes(state, arrivals.splice(0)).then(async () => {
-        const control = { seq, was, isKeyOnly, record };
+        const control = { seq, was, isKeyOnly, record, reached };
         if (!(await takeGoverning(state, control))) isInStep = false;
       });
   });

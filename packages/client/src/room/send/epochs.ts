@@ -75,6 +75,9 @@ export async function signEpoch(
   const givenUp = [...unconfirmed, ...refused].flatMap(
     ({ hash }) => hash || [],
   );
+  // Devices may differ on where a wipe of version 1 stands, and have all applied it.
+  const lastWipe =
+    now.wipe && now.nextVersion === 1 ? { ...now.wipe, through: 0 } : now.wipe;
   const awaited = state.ledger.value.bars.map(({ by }) => by);
   const nicknames = Object.fromEntries(
     roster.map(({ id }) => [id, people[id]?.nickname ?? ""]),
@@ -96,7 +99,7 @@ export async function signEpoch(
       wipe:
         request?.type === "wipe"
           ? { number, through: after }
-          : laterWipe(now.wipe, debts.wipe),
+          : laterWipe(lastWipe, debts.wipe),
     },
     state.me,
   );
@@ -118,7 +121,9 @@ export const hasJoinsToSettle = ({ joins }: Governance) =>
 /** Any member can bring this about, so it is heeded only now and then. */
 export const hasSettingsToSettle = (
   { ledger }: RoomState,
-  { settings }: Governance,
+  { settings, unsettled, nextVersion }: Governance,
 ) =>
   ledger.value.debts.hasLateSetting ||
+  // Version 1 did not count them by member.
+  (nextVersion === 1 && unsettled.length >= LIMITS.settingsPerEpoch) ||
   Object.values(settings).some((count) => count >= LIMITS.settingsPerEpoch);

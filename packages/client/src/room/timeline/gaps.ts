@@ -6,10 +6,11 @@ export async function isWithheld(
   state: RoomState,
   [id, seq, expiresAt]: Previous,
 ): Promise<boolean> {
-  const { ledger, summary, history, ports } = state;
+  const { ledger, summary, history, ports, me } = state;
+  const { readsFrom = 0 } = ledger.value.people[me.id]?.stays.at(-1) ?? {};
   const now = Math.max(state.serverNow(), ports.clock.now());
   return (
-    seq > Math.max(ledger.start, summary.value.backfill) &&
+    seq > Math.max(ledger.start, readsFrom, summary.value.backfill) &&
     (expiresAt ?? Infinity) > now &&
     !!ledger.epochAt(seq)?.key &&
     !(await history.seen.has(id))
