@@ -127,6 +127,9 @@ async function takeEpoch(
   const hasMissed =
     isWipe(fields) && (entry.reached ?? 0) < seenBy(fields, entry);
   await foldEpoch(state, record, entry, after, hasMissed);
+  // Under version 1 both halves of a split wrote to the log, so it is read again.
+  if (record.version === 1 && after.hash === before?.hash)
+    state.summary.setBackfill(state.summary.value.cursor);
 }
 
 async function checkSetting(

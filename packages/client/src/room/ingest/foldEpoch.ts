@@ -241,6 +241,8 @@ export async function foldEpoch(
 
   const hadInvites = !!before?.invites.length;
   ledger.beginEpoch(after, at);
+  if (at.was === undefined && after.forks.length === 0)
+    ledger.settleDebts(after.adminId === state.me.id);
   ledger.liftBars(
     ({ stay, by }) => parents.includes(by) || (!stay && by === hash),
   );

@@ -84,7 +84,7 @@ async function noteLosses(
       (gaps ? isInGap(gaps, from) : from > sharedThrough) &&
       from > ledger.value.wipedThrough;
     if (isLost && !members[member.id] && !ledger.hasEnded(member))
-      ledger.addStray(member);
+      ledger.addStray({ ...member, isUnlogged: true });
   }
   for (const type of SHARED_SETTINGS) {
     const value = ledger.value.settings[type];

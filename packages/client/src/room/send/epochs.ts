@@ -29,9 +29,18 @@ function rosterAfter(
   const kept = Object.values(members).filter(isKept);
   const places = (kind === "direct" ? 2 : LIMITS.members) - kept.length;
   const added = Object.values(strays)
-    .map(({ listedBy: _listedBy, ...member }) => member)
+    .map(({ id, signingKey, exchangeKey, joinedAt, stay }) => ({
+      id,
+      signingKey,
+      exchangeKey,
+      joinedAt,
+      stay,
+    }))
     .filter((member) => !members[member.id] && isKept(member));
-  return [...kept, ...added.slice(0, Math.max(0, places))];
+  const roster = [...kept, ...added.slice(0, Math.max(0, places))];
+  // Those who find no place must not bring on one epoch after another.
+  ledger.dropStrays(({ id }) => !roster.some((member) => member.id === id));
+  return roster;
 }
 
 /** The epoch after `now`. Without a request, it changes the key and settles what a restore left. */

@@ -241,8 +241,6 @@ export class Ledger {
       ]),
     );
     if (!fields.governance) fields.rankedFrom = governance.number;
-    if (at.was === undefined && governance.forks.length === 0)
-      fields.debts = blank().debts;
     fields.governance = governance;
   }
 
@@ -304,9 +302,15 @@ export class Ledger {
   }
 
   dropStrays(isDropped: (stray: Stray) => boolean): void {
-    const { strays } = this.stored.edit().debts;
-    for (const stray of Object.values(strays))
-      if (isDropped(stray)) delete strays[stray.id];
+    for (const stray of Object.values(this.value.debts.strays))
+      if (isDropped(stray)) delete this.stored.edit().debts.strays[stray.id];
+  }
+
+  /** For an epoch that has settled all that the log shows. */
+  settleDebts(isAdmin: boolean): void {
+    this.dropStrays(({ isUnlogged }) => !(isAdmin && isUnlogged));
+    const fields = this.stored.edit();
+    fields.debts = { ...blank().debts, strays: fields.debts.strays };
   }
 
   oweWipe(wipe: Wipe): void {

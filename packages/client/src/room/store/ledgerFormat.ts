@@ -50,6 +50,8 @@ export interface KnownEpoch extends Omit<EpochKey, "key"> {
 export interface Stray extends Member {
   /** The epoch that lists them, if any. */
   listedBy?: string;
+  /** The log has no word of them, so my other devices may know nothing. */
+  isUnlogged?: boolean;
 }
 
 /** Something that one line of epochs decided, and that the line in force has yet to hear of. */
