@@ -109,6 +109,8 @@ export class Chronicle implements Witness {
   readonly breaches: string[] = [];
   /** For whoever looks into a failure, which may not repeat. */
   readonly diary: string[] = [];
+  /** By envelope, since an ack can come after its room has gone. */
+  private readonly sentAtErasures = new Map<string, number>();
   private time = 0;
 
   constructor(private readonly tally: Tally) {}
@@ -163,14 +165,22 @@ export class Chronicle implements Witness {
       const kind = isWipe(record.fields) ? "wipe" : "epoch";
       const name = `${record.fields.number} ${hash.slice(0, 6)}`;
       this.note(device, `sends ${kind} ${name}`);
-    } else if (record.type === "envelope" && this.failed.has(record.fields.id))
-      this.breaches.push("A failed entry posted itself.");
+    } else if (record.type === "envelope") {
+      this.sentAtErasures.set(record.fields.id, device.erasures);
+      if (this.failed.has(record.fields.id))
+        this.breaches.push("A failed entry posted itself.");
+    }
   }
 
   acked(device: ExposedDevice, record: LogRecord, seq: number): void {
-    const { erasures } = device;
-    if (record.type === "envelope" && record.fields.class === "content")
-      this.acks.push({ id: record.fields.id, seq, device, erasures });
+    if (record.type !== "envelope" || record.fields.class !== "content") return;
+    const { id } = record.fields;
+    this.acks.push({
+      id,
+      seq,
+      device,
+      erasures: this.sentAtErasures.get(id) ?? 0,
+    });
   }
 
   /** Looks into every device, for what a later wipe, leave or restore would hide. */

@@ -20,20 +20,23 @@ export type Ending = ReturnType<typeof readEnding>;
 function open({ keys }: Chronicle, row: Row) {
   const record = row.kind === "content" && recordIn(row);
   if (!record || record.type !== "envelope") return [];
-  const { senderMemberId: senderId } = record.fields;
+  const { senderMemberId: senderId, expiresAt } = record.fields;
+  // The hostile member's may expire at once, and reach only those who are connected.
+  const isFleeting = expiresAt !== null && expiresAt < Date.now();
   for (const key of keys.values()) {
     const plain =
       key.number === record.fields.epoch &&
       openEnvelope(crypto, record.fields, key);
     const body = plain && tryParse(bodySchemas.content, plain);
-    if (body) return [{ ...row, senderId, body, epochHash: key.hash }];
+    if (body)
+      return [{ ...row, senderId, isFleeting, body, epochHash: key.hash }];
   }
   return [];
 }
 
 /** Whether the member is shown the epoch, and its key was wrapped for them or for their link. */
 function isKeyFor(
-  { turns }: Truth,
+  { turns, log }: Truth,
   memberId: string,
   horizon: number,
   hash: string,
@@ -41,6 +44,8 @@ function isKeyFor(
   const { record: epoch, place = 0 } =
     turns.find(({ id }) => id === hash) ?? {};
   if (epoch?.type !== "epoch" || place < horizon) return false;
+  // A stale device's wipe takes the old keys, though it spares what it never saw.
+  if (!log.some(({ id }) => id === hash)) return false;
   if (attachedRoster(crypto, epoch)?.some(({ id }) => id === memberId))
     return true;
   const join = turns.findLast(

@@ -15,15 +15,19 @@ async function logged({ roomId }: Ending, device: ExposedDevice) {
 const hasMoved = ({ taken }: Ending, id: string) =>
   new Set(taken.flatMap((row) => (row.id === id ? row.place : []))).size > 1;
 
-/** Of the deleted messages at one place, one is drawn, and a member can claim any place for theirs. */
-const isPiled = ({ story, opened }: Ending, id: string, place: number) =>
-  story.deleted.has(id) &&
-  opened.some(
+/**
+ * The mark of a deleted message stays where each device had it. And of the marks
+ * at one place only one is drawn, while a member can claim any place for theirs.
+ */
+function isLooseMark(ending: Ending, id: string, place: number): boolean {
+  const isPiled = ending.opened.some(
     ({ body }) =>
       body.type === "delete" &&
       body.target.seq === place &&
       body.target.id !== id,
   );
+  return ending.story.deleted.has(id) && (isPiled || hasMoved(ending, id));
+}
 
 /** Whether every member can have the envelope, from the log and in one place. */
 function isForAll(ending: Ending, id: string): boolean {
@@ -45,12 +49,13 @@ async function sight(ending: Ending, device: ExposedDevice) {
         body.type !== "reaction" ||
         body.target.id !== id ||
         (isForAll(ending, row.id) &&
+          !row.isFleeting &&
           log.some((it) => it.id === row.id && it.bytes)),
     );
   return (await logged(ending, device))
     .filter(({ key }) => story.messages.some(({ id }) => id === key))
     .filter(
-      ({ key, seq }) => isForAll(ending, key) && !isPiled(ending, key, seq),
+      ({ key, seq }) => isForAll(ending, key) && !isLooseMark(ending, key, seq),
     )
     .map(({ ref, text, chips, quote }) => ({
       ref,
@@ -108,7 +113,7 @@ export async function checkTimeline(ending: Ending, { device, owner }: Player) {
   const due = log
     .filter(({ id }) => story.messages.some((it) => it.id === id))
     .filter(({ id, place }) => place > start && canRead(me.id, id))
-    .filter(({ id, place }) => !isPiled(ending, id, place))
+    .filter(({ id, place }) => !isLooseMark(ending, id, place))
     .sort((a, b) => a.place - b.place);
   const shown = rows.filter(({ key }) => due.some(({ id }) => id === key));
   const nameOf = (key: string, place: number) =>

@@ -91,7 +91,14 @@ export function checkRequests(ending: Ending): void {
     const effect = effectOf(ending, turn);
     if (!effect) continue;
     const left = epochs.findLast(({ hash }) => hash === turn.id);
-    const cause = [...unused].find(
+    // One that a restore took before its device had heard is made void, and called failed.
+    const wasVoided =
+      !ending.turns.includes(turn) &&
+      allTurns.some(
+        ({ record }) =>
+          record.type === "epoch" && record.fields.merges.includes(turn.id),
+      );
+    const cause = [...(wasVoided ? requests : unused)].find(
       (request) =>
         wishOf(request) === effect &&
         request.device === left?.device &&
