@@ -2,6 +2,7 @@ import {
   checkControl,
   isOversized,
   isWipe,
+  memberIdOf,
   readRecord,
   Refusal,
 } from "@alcove/protocol";
@@ -24,9 +25,10 @@ export const roomRoutes = (context: Context) =>
       throw new Refusal("malformed");
     if (isOversized(record)) throw new Refusal("too-large");
     await memberOf(context, roomId, key);
+    const bearerId = memberIdOf(crypto, key);
     await checkControl(crypto, record);
     const outcome = await new Promise<Admission | Refusal>((settle) =>
-      context.log.submit({ roomId, record, settle }),
+      context.log.submit({ roomId, record, bearerId, settle }),
     );
     if (outcome instanceof Refusal) throw outcome;
     response.json({ seq: outcome.seq });

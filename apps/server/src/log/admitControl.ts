@@ -89,13 +89,13 @@ async function decide(
   batch: Batch,
   state: RoomState,
   record: ControlRecord,
-  returned: Return | undefined,
+  { returned, bearerId }: Offer,
   seq: number,
 ): Promise<Governance | null> {
   const before = state.governance;
   if (record.type === "epoch")
     if (returned) requireAncestors(batch, before, record);
-    else await requireAccounted(batch, state, record);
+    else await requireAccounted(batch, state, record, bearerId);
   const after = advance(crypto, before, record, { seq, was: returned?.was });
   if (after === before) {
     if (record.type !== "leave") return null;
@@ -155,7 +155,7 @@ export async function admitControl(
       throw mayPass ? new Refusal("behind") : error;
     });
   const governance = state
-    ? await decide(batch, state, record, returned, seq)
+    ? await decide(batch, state, record, offer, seq)
     : advance(crypto, null, record, at);
   if (!governance) return { seq: state?.head ?? 0 };
 

@@ -44,9 +44,12 @@ export async function requireAccounted(
   batch: Batch,
   state: RoomState,
   { fields: epoch, annex }: Signed<"epoch">,
+  bearerId: string | undefined,
 ): Promise<void> {
-  const { hash, forks } = state.governance;
+  const { hash, forks, adminId } = state.governance;
   if (epoch.previous !== hash) throw new Refusal("stale-epoch");
+  // Wraps are unsigned, so whoever saw a lost epoch could bring it with false ones.
+  if (bearerId !== adminId) throw new Refusal("not-yours");
   // Readers work the roster out from the changes, so the server must too.
   if (epoch.after === null || annex?.roster) throw new Refusal("malformed");
   const through = isWipe(epoch) ? (epoch.wipe?.through ?? 0) : Infinity;

@@ -33,6 +33,8 @@ export interface Offer {
   /** Its signatures were checked. Absent if only the head is to move. */
   record?: LogRecord;
   returned?: Return;
+  /** Who hands it in, if they have proved to be a member. */
+  bearerId?: string;
   /** Throws a `Refusal` unless this sender may found a room. */
   mayFound?(): Promise<void>;
 }

@@ -128,6 +128,7 @@ export class Peer implements Requester {
         roomId,
         record,
         returned,
+        bearerId: giverId,
         mayFound: () => this.context.guard.newRoom(this.address, token),
         author: this,
         settle: (outcome) => {

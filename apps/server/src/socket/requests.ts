@@ -146,7 +146,11 @@ export async function answer(
       const { memberId } = peer.subscriptionTo(roomId);
       // Read afresh, since a wipe moves it.
       const horizon = await tables.horizons.find(roomId, memberId);
-      const page = await tables.records.page(event, horizon, context.expiryNow());
+      const page = await tables.records.page(
+        event,
+        horizon,
+        context.expiryNow(),
+      );
       const entries = await forReader(
         tables,
         roomId,
