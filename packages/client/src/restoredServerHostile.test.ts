@@ -1,4 +1,4 @@
-import { readRecord, withAnnex } from "@alcove/protocol";
+import { isRefusal, readRecord, withAnnex } from "@alcove/protocol";
 import {
   copyServer,
   nodePrimitives as crypto,
@@ -27,14 +27,18 @@ async function connect(...devices) {
   }
 }
 
+const lastSent = (device) =>
+  device.wire.sent.findLast(
+    ({ type, record }) =>
+      type === "send" && readRecord(record).fields.class !== "receipt",
+  ).record;
+
 test("a member cannot pass a lost epoch off as new, with wraps that open nothing", async () => {
   for (const device of [bo, cy]) device.setOffline(true);
   const copy = await copyServer(world.server);
   await connect(ann);
   await ann.in(roomId).revokeInvite();
-  const epoch = readRecord(
-    ann.wire.sent.findLast(({ type }) => type === "send").record,
-  );
+  const epoch = readRecord(lastSent(ann));
   ann.setOffline(true);
   await restoreServer(world.server, copy);
 
@@ -46,4 +50,52 @@ test("a member cannot pass a lost epoch off as new, with wraps that open nothing
   await ann.say(roomId, "can you read this?");
   await sees(cy, ["can you read this?"]);
   expect(answer).toBe("not-yours");
+});
+
+describe("a lost delete that a member brings back ahead of the others", () => {
+  let dee, regret;
+  beforeEach(async () => {
+    await ann.in(roomId).revokeInvite();
+    await ann.in(roomId).makeInvite();
+    dee = await world.person();
+    await dee.join(ann.invite(roomId), "Dee");
+    regret = await ann.say(roomId, "regret");
+    await sees(dee, ["regret"]);
+  });
+
+  /** Only Ann hears of her delete, which Bo then offers at the place that `claim` picks. */
+  async function loseDelete(before, claim) {
+    for (const device of [bo, cy, dee]) device.setOffline(true);
+    const copy = await copyServer(world.server);
+    await connect(ann);
+    await before();
+    await ann.in(roomId).deleteMessage(regret);
+    await ann.settled(roomId);
+    const { me, summary } = await ann.state(roomId);
+    const offer = {
+      ...{ type: "restore", roomId, senderKey: me.signingKey },
+      ...{ record: lastSent(ann), was: claim(summary.value.cursor) },
+    };
+    ann.setOffline(true);
+    await restoreServer(world.server, copy);
+    await connect(bo, dee);
+    await bo.room(roomId).session.socket.ask(offer).catch(isRefusal);
+    await connect(ann);
+  }
+
+  test("erases the message for a member who lacks the delete's key", async () => {
+    await loseDelete(
+      () => ann.in(roomId).revokeInvite(),
+      (place) => place,
+    );
+    await sees(dee, ["<deleted>"]);
+  });
+
+  test("cannot be hidden below where a member's history begins", async () => {
+    await loseDelete(
+      () => {},
+      () => 1,
+    );
+    await sees(dee, ["<deleted>"]);
+  });
 });

@@ -98,7 +98,9 @@ export async function admitEnvelope(
   }
 
   const seq = batch.nextSeq(roomId, returned);
-  if ((envelope.after ?? 0) >= seq) throw new Refusal("malformed");
+  // Whoever gives it back cannot move it below what its sender had seen.
+  if ((envelope.after ?? 0) >= (returned?.was ?? seq))
+    throw new Refusal("malformed");
   const { hash, settings } = governance;
   if (rules.isHeld(kind === "setting" ? hash : contentOf(hash)))
     throw new Refusal("busy");

@@ -107,6 +107,20 @@ export async function takeRelation(
   });
 }
 
+/** A delete that was given back under a key that this device lacks still names its target. */
+export async function takeSealedDelete(state: RoomState, arrival: Arrival) {
+  const { history } = state;
+  const { replaces, senderMemberId } = arrival.record.fields;
+  if (!replaces || !(await history.seen.has(replaces))) return;
+  const ref = await history.findNewest(({ id }) => id === replaces);
+  const message = ref && (await history.find(ref)).entry;
+  if (message?.senderId !== senderMemberId || message.body.type === "deleted")
+    return;
+  const { previous: _previous, restored: _restored, ...kept } = message;
+  await keepEnvelope(state, arrival);
+  await storeMessage(state, { ...kept, body: { type: "deleted" } });
+}
+
 /** A message as it is shown: from the log or the outbox, with my queued relations. */
 export interface LocalMessage
   extends LocalRef, Omit<StoredMessage, keyof LocalRef | "kind" | "salt"> {

@@ -15,7 +15,7 @@ import { meetAgain } from "./lost";
 import { keepEnvelope, takeMessage } from "./messages";
 import { takeOwn } from "./own";
 import { takeReceipt } from "./receipts";
-import { takeRelation } from "./relations";
+import { takeRelation, takeSealedDelete } from "./relations";
 import type { RoomState } from "../store/state";
 import type { ControlEntry } from "./control";
 import type { Arrival } from "./messages";
@@ -49,7 +49,9 @@ function tryRead(state: RoomState, entry: LogEntry): LogRecord | false {
 /** What is given back has its old epoch. Only a delete may outlast its sender. */
 function senderKey({ ledger }: RoomState, { seq, was, record }: Arrival) {
   const { senderMemberId: id, epoch, after, replaces } = record.fields;
-  if ((after ?? 0) >= seq || ledger.keysNumbered(epoch).length === 0) return;
+  const needsKey = was === undefined || !replaces;
+  if ((after ?? 0) >= seq) return;
+  if (needsKey && ledger.keysNumbered(epoch).length === 0) return;
   if (was === undefined)
     return ledger.wasInForce(epoch, seq) && ledger.memberAt(id, seq);
   if (record.fields.class !== "content") return;
@@ -115,6 +117,7 @@ export async function takeEnvelope(
       await ((await state.history.seen.add(fields.id))
         ? takeContent(state, arrival, opened)
         : meetAgain(state, arrival));
+    else if (!isMine) await takeSealedDelete(state, arrival);
     return takeOwn(state, place, fields);
   }
   const receipt = tryParse(bodySchemas.receipt, opened.plain);
