@@ -102,6 +102,9 @@ export class Chronicle implements Witness {
   readonly keys = new Map<string, EpochKey>();
   /** Those that were folded, by `seq`, which no two lines of the log share. */
   readonly turns = new Map<number, Turn>();
+  readonly restoredAt: number[] = [];
+  /** Epochs that the hostile member gave back first, with wraps that open nothing. */
+  readonly spoiled = new Set<string>();
   readonly memories: Memory[] = [];
   /** Each time that an epoch left a device. */
   readonly epochs: { hash: string; device: ExposedDevice; at: number }[] = [];
@@ -133,6 +136,11 @@ export class Chronicle implements Witness {
   hasKept({ device, erasures }: Pick<Deed, "device" | "erasures">): boolean {
     const isInUse = this.players.some((it) => it.device === device);
     return isInUse && device.erasures === erasures;
+  }
+
+  noteRestore(oldLink: Invite | undefined): void {
+    this.oldLink = oldLink;
+    this.restoredAt.push(++this.time);
   }
 
   begin({ owner, device }: Player): Deed {

@@ -77,6 +77,9 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
       return members[id] ? [[owner, { ...members[id], start }]] : [];
     }),
   );
+  const seqOf = (id: string) => truth.log.find((it) => it.id === id)?.seq ?? 0;
+  const isAhead = (seq: number, hash: string) =>
+    truth.log.some((it) => it.seq === seq) && seq < seqOf(hash);
   const opened = truth.taken.flatMap((row) => open(story, row));
   return {
     ...truth,
@@ -85,13 +88,17 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
     common: Math.max(...Array.from(roster.values(), ({ start }) => start)),
     /**
      * A stale device writes under a key that a later link never had, and an old
-     * key is never wrapped for someone new.
+     * key is never wrapped for someone new. The hostile member can also give a
+     * lost epoch back with false wraps, or an envelope ahead of its epoch.
      */
     canRead: (memberId: string, envelopeId: string) =>
       opened
         .filter(({ id }) => id === envelopeId)
-        .every(({ epochHash }) =>
-          isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
+        .every(
+          ({ epochHash, seq }) =>
+            !isAhead(seq, epochHash) &&
+            !story.spoiled.has(epochHash) &&
+            isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
         ),
     /** Only a device that still has the room, and is in it, can give anything back. */
     survives: (deed: Pick<Deed, "device" | "erasures">) =>

@@ -20,13 +20,23 @@ const hasMoved = ({ taken }: Ending, id: string) =>
  * at one place only one is drawn, while a member can claim any place for theirs.
  */
 function isLooseMark(ending: Ending, id: string, place: number): boolean {
+  // Without the delete's key, only a device that had the message gets a mark.
+  const isSealed = ending.opened.some(
+    ({ body, ...row }) =>
+      body.type === "delete" &&
+      body.target.id === id &&
+      !isForAll(ending, row.id),
+  );
   const isPiled = ending.opened.some(
     ({ body }) =>
       body.type === "delete" &&
       body.target.seq === place &&
       body.target.id !== id,
   );
-  return ending.story.deleted.has(id) && (isPiled || hasMoved(ending, id));
+  return (
+    ending.story.deleted.has(id) &&
+    (isPiled || isSealed || hasMoved(ending, id))
+  );
 }
 
 /** Whether every member can have the envelope, from the log and in one place. */
@@ -103,6 +113,13 @@ export async function checkTimeline(ending: Ending, { device, owner }: Player) {
   const { ledger, summary, me } = await device.state(roomId);
   assert.deepEqual(ledger.value.governance, governance);
   assert(ledger.currentKey, `${owner} lacks the key of the epoch in force.`);
+  for (const [name, { id }] of roster) {
+    const known = ledger.value.people[id]?.nickname;
+    // It may have been sealed under a key of another line of epochs.
+    if (known === "" && story.restoredAt.length > 0)
+      story.count("nickname unknown");
+    else assert.equal(known, name, `${owner} has a nickname wrong.`);
+  }
   const rows = await logged(ending, device);
   assert(
     rows.every(({ seq }) => seq > ending.wipedThrough),

@@ -91,13 +91,13 @@ export class Host {
     const clockMs = roll(4) === 0 ? clockJump(roll) : 0;
     const isStaged = roll(4) > 0;
     await story.server.goBack(copy.data, clockMs, () => {
+      story.noteRestore(copy.link);
       for (const { device } of story.players)
         device.setAway(
           isStaged ? !device.isAway && this.isIn({ device }) : roll(3) === 0,
         );
     });
     for (const { device } of this.present()) device.messenger.wake();
-    story.oldLink = copy.link;
     story.count("restore");
     if (clockMs) story.count("restore with a clock jump");
     this.noteAway(`restores copy ${copies.indexOf(copy)}, clock ${clockMs}`);

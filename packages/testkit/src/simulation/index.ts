@@ -48,6 +48,7 @@ class Simulation {
       const player = players[roll(players.length)] as Player;
       const pauseMs = roll(4);
       if (roll(3) === 0) await this.strike(player, roll);
+      const restores = story.restoredAt.length;
       await host.chores.get(step)?.(roll);
       if (server.isDead) await server.revive();
       const { device } = player;
@@ -66,6 +67,10 @@ class Simulation {
       ]);
       // Those who are in reach have time to connect.
       if (host.chores.has(step)) await sleep(40);
+      // It is among the first to give back, or to use a link that has ended.
+      if (story.restoredAt.length > restores && malice > 0)
+        for (const among of [/lost/, /lost|join/])
+          await hostile.act(spite, among).catch(device.ports.report);
       await story.inspect();
       await sleep(pauseMs);
     }

@@ -49,7 +49,7 @@ export class HostileMember {
   }
 
   /** Plays one trick. Whatever the server answers is fine. */
-  async act(roll: Dice): Promise<void> {
+  async act(roll: Dice, among = /./): Promise<void> {
     const { story } = this;
     const socket = await this.connect();
     if (!this.isIn()) await this.getIn().catch(ignoreRefusal);
@@ -57,7 +57,11 @@ export class HostileMember {
       .ask(socket.prove("subscribe", this.keys, story.roomId))
       .catch(ignoreRefusal);
     const scene = this.look(roll);
-    const [name, trick] = pick(roll, Object.entries(TRICKS)) ?? [];
+    const [name, trick] =
+      pick(
+        roll,
+        Object.entries(TRICKS).filter(([it]) => among.test(it)),
+      ) ?? [];
     const offers = (scene && (await trick?.(scene))) ?? [];
     const outcomes = await Promise.all(
       offers.map((offer) => this.offer(socket, offer)),
@@ -124,6 +128,9 @@ export class HostileMember {
         ...{ ...truth, roll, identities, salts, epoch, head, anyPlace },
         me: this.keys,
         keys: [...story.keys.values()],
+        spoil(hash) {
+          if (!truth.log.some(({ id }) => id === hash)) story.spoiled.add(hash);
+        },
         newIdentity: () => this.newIdentity(),
         joinAs: (keys) => this.joinAs(keys, roll),
       }

@@ -45,6 +45,8 @@ export interface Scene extends Truth {
   keys: EpochKey[];
   head: number;
   anyPlace(): number;
+  /** Notes that it offers false wraps for the epoch. */
+  spoil(hash: string): void;
   newIdentity(): Promise<MemberKeys>;
   joinAs(keys: MemberKeys): Bytes | undefined;
 }
@@ -102,6 +104,9 @@ const anySetting = ({ roll }: Scene) =>
 const say = (scene: Scene, body: unknown, changes?: object) =>
   anyWay(scene, envelope(scene, body, changes));
 
+const lost = ({ taken, archive }: Scene) =>
+  taken.filter(({ id }) => !archive.some((it) => it.id === id));
+
 async function replay(scene: Scene, rows: Row[]): Promise<Offer[]> {
   const { roll, allTurns, keys } = scene;
   const row = pick(roll, rows);
@@ -111,10 +116,13 @@ async function replay(scene: Scene, rows: Row[]): Promise<Offer[]> {
   const key = keys.find(({ hash }) => hash === row.id)?.key;
   if (record.type === "epoch" && key) {
     const roster = attachedRoster(crypto, record) ?? [];
+    const wraps = await wrapForMembers(crypto, record.fields, key, roster);
+    const isFalse = roll(2) === 0;
+    if (isFalse && was) scene.spoil(row.id);
     record = withAnnex(record, {
       ...(was && record.annex),
       nicknames: row.nicknames ?? undefined,
-      wraps: await wrapForMembers(crypto, record.fields, key, roster),
+      wraps: isFalse ? crypto.random(wraps.length) : wraps,
     });
   }
   const senderId = record.type === "envelope" && record.fields.senderMemberId;
@@ -222,10 +230,11 @@ export const TRICKS: Record<
       ),
     ),
   "replay of any record": (scene) => replay(scene, scene.taken),
-  "replay of a lost record": (scene) =>
+  "replay of a lost record": (scene) => replay(scene, lost(scene)),
+  "replay of a lost epoch": (scene) =>
     replay(
       scene,
-      scene.taken.filter(({ id }) => !scene.archive.some((it) => it.id === id)),
+      lost(scene).filter(({ kind }) => kind === "epoch"),
     ),
   "join of a throw-away key": async (scene) =>
     anyWay(scene, scene.joinAs(await scene.newIdentity())),
