@@ -13,6 +13,7 @@ import type { Chronicle, Deed } from "./chronicle";
 import type { Row } from "./exposedServer";
 import type { Truth } from "./truth";
 import type { ExposedDevice } from "./weather";
+import type { Signed } from "@alcove/protocol";
 
 export type Ending = ReturnType<typeof readEnding>;
 
@@ -34,6 +35,17 @@ function open({ keys }: Chronicle, row: Row) {
   return [];
 }
 
+const rosters = new WeakMap<Signed<"epoch">, string[]>();
+
+function rosterOf(epoch: Signed<"epoch">): string[] {
+  const ids =
+    rosters.get(epoch) ??
+    attachedRoster(crypto, epoch)?.map(({ id }) => id) ??
+    [];
+  rosters.set(epoch, ids);
+  return ids;
+}
+
 /** Whether the member is shown the epoch, and its key was wrapped for them or for their link. */
 function isKeyFor(
   { turns, log }: Truth,
@@ -46,8 +58,7 @@ function isKeyFor(
   if (epoch?.type !== "epoch" || place < horizon) return false;
   // A stale device's wipe takes the old keys, though it spares what it never saw.
   if (!log.some(({ id }) => id === hash)) return false;
-  if (attachedRoster(crypto, epoch)?.some(({ id }) => id === memberId))
-    return true;
+  if (rosterOf(epoch).includes(memberId)) return true;
   const join = turns.findLast(
     ({ record }) =>
       record.type === "join" &&

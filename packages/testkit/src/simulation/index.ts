@@ -125,7 +125,7 @@ class Simulation {
     else if (fault < 25) device.dateOffsetMs = (roll(2000) - 1000) * 3_600_000;
     else if (fault < 35) device.crashAfter(roll(5));
     else if (fault < 38) await this.replace(player);
-    else if (fault < 42) this.story.server.crashAfter(roll(8));
+    else if (fault < 41) this.story.server.crashAfter(roll(8));
     else if (fault < 60) device.failWrites(roll(5), 1 + roll(4));
     else await this.jumpClock(clockJump(roll));
   }

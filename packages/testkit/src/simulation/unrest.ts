@@ -27,6 +27,16 @@ async function workLeft(device: ExposedDevice, roomId: string) {
 }
 
 /** What has yet to come to rest. */
+async function workOfAll({ players, roomId }: Chronicle): Promise<string[]> {
+  const found: string[] = [];
+  for (const { device, owner } of players) {
+    const work = await workLeft(device, roomId);
+    if (work) found.push(`${owner} has ${work}`);
+  }
+  return found;
+}
+
+/** What has yet to come to rest. */
 export async function unrest(story: Chronicle): Promise<string[]> {
   const { roomId, players, deeds } = story;
   const standingOf = ({ device }: Player) =>
@@ -34,10 +44,12 @@ export async function unrest(story: Chronicle): Promise<string[]> {
   const found = deeds.flatMap(({ owner, outcome }) =>
     outcome === "pending" ? `${owner} waits for an answer` : [],
   );
+  // Backups are the dearest thing to ask for, so they wait for the rest.
+  found.push(...(await workOfAll(story)));
+  if (found.length > 0) return found;
   for (const { device } of players) await device.backedUp();
+  found.push(...(await workOfAll(story)));
   for (const player of players) {
-    const work = await workLeft(player.device, roomId);
-    if (work) found.push(`${player.owner} has ${work}`);
     // A twin's backup may bring a device, and its outbox, back into the room.
     const twin = players.find(({ owner }) => owner === player.owner);
     if (twin && !isDeepStrictEqual(standingOf(twin), standingOf(player)))
