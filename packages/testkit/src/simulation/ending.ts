@@ -13,6 +13,7 @@ import type { Chronicle, Deed } from "./chronicle";
 import type { Row } from "./exposedServer";
 import type { Truth } from "./truth";
 import type { ExposedDevice } from "./weather";
+import type { Signed } from "@alcove/protocol";
 
 export type Ending = ReturnType<typeof readEnding>;
 
@@ -20,20 +21,34 @@ export type Ending = ReturnType<typeof readEnding>;
 function open({ keys }: Chronicle, row: Row) {
   const record = row.kind === "content" && recordIn(row);
   if (!record || record.type !== "envelope") return [];
-  const { senderMemberId: senderId } = record.fields;
+  const { senderMemberId: senderId, expiresAt } = record.fields;
+  // The hostile member's may expire at once, and reach only those who are connected.
+  const isFleeting = expiresAt !== null && expiresAt < Date.now();
   for (const key of keys.values()) {
     const plain =
       key.number === record.fields.epoch &&
       openEnvelope(crypto, record.fields, key);
     const body = plain && tryParse(bodySchemas.content, plain);
-    if (body) return [{ ...row, senderId, body, epochHash: key.hash }];
+    if (body)
+      return [{ ...row, senderId, isFleeting, body, epochHash: key.hash }];
   }
   return [];
 }
 
+const rosters = new WeakMap<Signed<"epoch">, string[]>();
+
+function rosterOf(epoch: Signed<"epoch">): string[] {
+  const ids =
+    rosters.get(epoch) ??
+    attachedRoster(crypto, epoch)?.map(({ id }) => id) ??
+    [];
+  rosters.set(epoch, ids);
+  return ids;
+}
+
 /** Whether the member is shown the epoch, and its key was wrapped for them or for their link. */
 function isKeyFor(
-  { turns }: Truth,
+  { turns, log }: Truth,
   memberId: string,
   horizon: number,
   hash: string,
@@ -41,8 +56,9 @@ function isKeyFor(
   const { record: epoch, place = 0 } =
     turns.find(({ id }) => id === hash) ?? {};
   if (epoch?.type !== "epoch" || place < horizon) return false;
-  if (attachedRoster(crypto, epoch)?.some(({ id }) => id === memberId))
-    return true;
+  // A stale device's wipe takes the old keys, though it spares what it never saw.
+  if (!log.some(({ id }) => id === hash)) return false;
+  if (rosterOf(epoch).includes(memberId)) return true;
   const join = turns.findLast(
     ({ record }) =>
       record.type === "join" &&
@@ -72,6 +88,9 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
       return members[id] ? [[owner, { ...members[id], start }]] : [];
     }),
   );
+  const seqOf = (id: string) => truth.log.find((it) => it.id === id)?.seq ?? 0;
+  const isAhead = (seq: number, hash: string) =>
+    truth.log.some((it) => it.seq === seq) && seq < seqOf(hash);
   const opened = truth.taken.flatMap((row) => open(story, row));
   return {
     ...truth,
@@ -80,13 +99,17 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
     common: Math.max(...Array.from(roster.values(), ({ start }) => start)),
     /**
      * A stale device writes under a key that a later link never had, and an old
-     * key is never wrapped for someone new.
+     * key is never wrapped for someone new. The hostile member can also give a
+     * lost epoch back with false wraps, or an envelope ahead of its epoch.
      */
     canRead: (memberId: string, envelopeId: string) =>
       opened
         .filter(({ id }) => id === envelopeId)
-        .every(({ epochHash }) =>
-          isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
+        .every(
+          ({ epochHash, seq }) =>
+            !isAhead(seq, epochHash) &&
+            !story.spoiled.has(epochHash) &&
+            isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
         ),
     /** Only a device that still has the room, and is in it, can give anything back. */
     survives: (deed: Pick<Deed, "device" | "erasures">) =>

@@ -91,7 +91,13 @@ export function checkRequests(ending: Ending): void {
     const effect = effectOf(ending, turn);
     if (!effect) continue;
     const left = epochs.findLast(({ hash }) => hash === turn.id);
-    const cause = [...unused].find(
+    // One that a restore took before its device had heard is made void, and called failed.
+    const voided = requests.filter(
+      ({ endedAt }) =>
+        !ending.turns.includes(turn) &&
+        story.restoredAt.some((at) => left && left.at < at && at < endedAt),
+    );
+    const cause = [...unused, ...voided].find(
       (request) =>
         wishOf(request) === effect &&
         request.device === left?.device &&
