@@ -15,7 +15,7 @@ import { ExposedDevice } from "./weather";
 import type { Player, Tally } from "./chronicle";
 import type { Dice } from "./dice";
 
-const STEPS = 57;
+const STEPS = 54;
 /** The nickname on each device: the founder's phrase and one guest's are on two. */
 const OWNERS = [FOUNDER, FOUNDER, "Twin", "Twin", "Single"];
 

@@ -2,11 +2,12 @@
 import assert from "node:assert/strict";
 import { unwrapAsInvitee, unwrapAsMember, withAnnex } from "@alcove/protocol";
 import { poll, until } from "../until";
+import { countRestores } from "./coverage";
 import { readEnding } from "./ending";
 import { checkTexts, checkTimeline } from "./histories";
 import { checkOutcomes } from "./outcomes";
 import { checkRequests } from "./requests";
-import { checkSurvival, countRestores, isOutUnseen } from "./survival";
+import { checkSurvival, isOutUnseen } from "./survival";
 import type { Chronicle, Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
