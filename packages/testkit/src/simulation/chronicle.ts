@@ -103,8 +103,8 @@ export class Chronicle implements Witness {
   /** Those that were folded, by `seq`, which no two lines of the log share. */
   readonly turns = new Map<number, Turn>();
   readonly restoredAt: number[] = [];
-  /** Epochs that the hostile member gave back first, with wraps that open nothing. */
-  readonly spoiled = new Set<string>();
+  /** The one-time keys, in hex, of the hostile member's wraps that open nothing. */
+  readonly falseWraps = new Set<string>();
   readonly memories: Memory[] = [];
   /** Each time that an epoch left a device. */
   readonly epochs: { hash: string; device: ExposedDevice; at: number }[] = [];

@@ -91,6 +91,13 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
   const seqOf = (id: string) => truth.log.find((it) => it.id === id)?.seq ?? 0;
   const isAhead = (seq: number, hash: string) =>
     truth.log.some((it) => it.seq === seq) && seq < seqOf(hash);
+  const falseWraps = server
+    .rows<{ seq: number; id: string; key: string }>(
+      "SELECT seq, member_id AS id, lower(hex(substr(wrap, 1, 32))) AS key FROM wraps",
+    )
+    .filter(({ key }) => story.falseWraps.has(key));
+  const isSpoiled = (memberId: string, hash: string) =>
+    falseWraps.some(({ seq, id }) => id === memberId && seq === seqOf(hash));
   const opened = truth.taken.flatMap((row) => open(story, row));
   return {
     ...truth,
@@ -100,7 +107,8 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
     /**
      * A stale device writes under a key that a later link never had, and an old
      * key is never wrapped for someone new. The hostile member can also give a
-     * lost epoch back with false wraps, or an envelope ahead of its epoch.
+     * lost epoch back with false wraps, which no admin who has its key is left
+     * to replace, or an envelope ahead of its epoch.
      */
     canRead: (memberId: string, envelopeId: string) =>
       opened
@@ -108,7 +116,7 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
         .every(
           ({ epochHash, seq }) =>
             !isAhead(seq, epochHash) &&
-            !story.spoiled.has(epochHash) &&
+            !isSpoiled(memberId, epochHash) &&
             isKeyFor(truth, memberId, horizonOf(memberId), epochHash),
         ),
     /** Only a device that still has the room, and is in it, can give anything back. */

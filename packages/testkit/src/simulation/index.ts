@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 import { errorCode } from "@alcove/client";
-import { poll, until } from "../until";
+import { until } from "../until";
 import { act, request, say } from "./actions";
 import { Chronicle, FOUNDER, LATECOMER } from "./chronicle";
 import { diceFor } from "./dice";
@@ -9,7 +9,7 @@ import { clockJump, Host } from "./host";
 import { HostileMember } from "./hostile/member";
 import { postMortem } from "./postMortem";
 import { readTruth } from "./truth";
-import { unrest } from "./unrest";
+import { comeToRest } from "./unrest";
 import { judge } from "./verdict";
 import { ExposedDevice } from "./weather";
 import type { Player, Tally } from "./chronicle";
@@ -161,7 +161,7 @@ class Simulation {
       device.silence = "none";
     }
     this.host.callBack();
-    await poll(() => unrest(story)).toEqual([]);
+    await comeToRest(story);
     const { adminId } = readTruth(story).governance;
     const admin = story.players.find(
       ({ owner }) => story.ids.get(owner) === adminId,
@@ -178,7 +178,7 @@ class Simulation {
     await this.removeAll(admin, (id) => !honest.includes(id));
     // One more word, which nobody who is out may read.
     await say(story, admin);
-    await poll(() => unrest(story)).toEqual([]);
+    await comeToRest(story);
     return admin;
   }
 

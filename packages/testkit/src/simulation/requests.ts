@@ -74,8 +74,21 @@ export function checkRequests(ending: Ending): void {
   const { requests, epochs } = story;
   for (const request of requests) {
     if (request.outcome !== "done") continue;
+    // Its own epoch may have been lost before the answer, and be back as a fork.
+    const own = epochs.filter(
+      ({ device, at }) =>
+        device === request.device &&
+        request.startedAt < at &&
+        at < request.endedAt,
+    );
     assert(
-      lines.some((turns) => wasGranted(turns, request)),
+      lines.some((turns) => wasGranted(turns, request)) ||
+        allTurns.some(
+          (turn) =>
+            !ending.turns.includes(turn) &&
+            own.some(({ hash }) => hash === turn.id) &&
+            grants(turn, request),
+        ),
       `A ${request.wish.type} was called done, and is not in the log.`,
     );
   }

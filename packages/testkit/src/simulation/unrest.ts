@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { areInvitesEnded } from "@alcove/protocol";
+import { poll } from "../until";
 import { readTruth } from "./truth";
 import type { Chronicle, Player } from "./chronicle";
 import type { ExposedDevice } from "./weather";
@@ -37,7 +38,7 @@ async function workOfAll({ players, roomId }: Chronicle): Promise<string[]> {
 }
 
 /** What has yet to come to rest. */
-export async function unrest(story: Chronicle): Promise<string[]> {
+async function unrest(story: Chronicle): Promise<string[]> {
   const { roomId, players, deeds } = story;
   const standingOf = ({ device }: Player) =>
     device.parts.backup.document.rooms[roomId]?.standing;
@@ -59,4 +60,39 @@ export async function unrest(story: Chronicle): Promise<string[]> {
   if (areInvitesEnded(governance) || governance.isRestored)
     found.push("a key change is due");
   return found;
+}
+
+/** What a restore can leave that a device finds out only at its next connection. */
+async function staleNews(
+  story: Chronicle,
+  { device, owner }: Player,
+  isAtRest: boolean,
+) {
+  const room = device.parts.rooms.get(story.roomId);
+  if (!room || story.restoredAt.length === 0) return;
+  const { members } = readTruth(story).governance;
+  const isTurnedAway = room.summary.saved.refusal === "not-member";
+  if (isTurnedAway && members[story.ids.get(owner) ?? ""])
+    return "a stay that is back";
+  const { epochs } = (await room.store.state()).ledger.value;
+  if (isAtRest && epochs.some((it) => it.hasFalseWrap))
+    return "a wrap that was false";
+}
+
+export async function comeToRest(story: Chronicle): Promise<void> {
+  const renewed = new Set<Player>();
+  await poll(async () => {
+    const found = await unrest(story);
+    const isAtRest = found.length === 0;
+    for (const player of story.players) {
+      const news =
+        !renewed.has(player) && (await staleNews(story, player, isAtRest));
+      if (!news) continue;
+      renewed.add(player);
+      story.count(`reconnects for ${news}`);
+      found.push(news);
+      player.device.wire.cut();
+    }
+    return found;
+  }).toEqual([]);
 }

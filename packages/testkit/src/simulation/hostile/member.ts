@@ -128,9 +128,7 @@ export class HostileMember {
         ...{ ...truth, roll, identities, salts, epoch, head, anyPlace },
         me: this.keys,
         keys: [...story.keys.values()],
-        spoil(hash) {
-          if (!truth.log.some(({ id }) => id === hash)) story.spoiled.add(hash);
-        },
+        falseWraps: story.falseWraps,
         newIdentity: () => this.newIdentity(),
         joinAs: (keys) => this.joinAs(keys, roll),
       }

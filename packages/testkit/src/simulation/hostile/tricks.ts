@@ -6,6 +6,7 @@ import {
   LIMITS,
   memberIdOf,
   nameAdmin,
+  toHex,
   withAnnex,
   wrapForMembers,
   writeEpoch,
@@ -45,8 +46,7 @@ export interface Scene extends Truth {
   keys: EpochKey[];
   head: number;
   anyPlace(): number;
-  /** Notes that it offers false wraps for the epoch. */
-  spoil(hash: string): void;
+  falseWraps: Set<string>;
   newIdentity(): Promise<MemberKeys>;
   joinAs(keys: MemberKeys): Bytes | undefined;
 }
@@ -117,12 +117,14 @@ async function replay(scene: Scene, rows: Row[]): Promise<Offer[]> {
   if (record.type === "epoch" && key) {
     const roster = attachedRoster(crypto, record) ?? [];
     const wraps = await wrapForMembers(crypto, record.fields, key, roster);
-    const isFalse = roll(2) === 0;
-    if (isFalse && was) scene.spoil(row.id);
+    if (roll(2) === 0) {
+      wraps.set(crypto.random(wraps.length));
+      scene.falseWraps.add(toHex(wraps.subarray(0, 32)));
+    }
     record = withAnnex(record, {
       ...(was && record.annex),
       nicknames: row.nicknames ?? undefined,
-      wraps: isFalse ? crypto.random(wraps.length) : wraps,
+      wraps,
     });
   }
   const senderId = record.type === "envelope" && record.fields.senderMemberId;
