@@ -2,7 +2,6 @@ import {
   checkControl,
   isOversized,
   isWipe,
-  memberIdOf,
   readRecord,
   Refusal,
 } from "@alcove/protocol";
@@ -24,8 +23,7 @@ export const roomRoutes = (context: Context) =>
     )
       throw new Refusal("malformed");
     if (isOversized(record)) throw new Refusal("too-large");
-    await memberOf(context, roomId, key);
-    const bearerId = memberIdOf(crypto, key);
+    const bearerId = await memberOf(context, roomId, key);
     await checkControl(crypto, record);
     const outcome = await new Promise<Admission | Refusal>((settle) =>
       context.log.submit({ roomId, record, bearerId, settle }),

@@ -152,8 +152,10 @@ async function decide(
   const isFork = record.type === "epoch" && after.hash === before.hash;
   if (isFork && !before.members[returned?.giverId ?? ""])
     throw new Refusal("behind");
-  if ((returned || record.type !== "epoch") && batch.rules.isHeld(before.hash))
-    throw new Refusal("busy");
+  const isAdmins =
+    (record.type === "epoch" && !returned) ||
+    Object.keys(after.members).length === 0;
+  if (!isAdmins && batch.rules.isHeld(before.hash)) throw new Refusal("busy");
   return after;
 }
 

@@ -116,7 +116,7 @@ export async function takeSealedDelete(state: RoomState, arrival: Arrival) {
   const message = ref && (await history.find(ref)).entry;
   if (message?.senderId !== senderMemberId || message.body.type === "deleted")
     return;
-  const { previous: _previous, restored: _restored, ...kept } = message;
+  const { previous: _previous, loggedAt: _loggedAt, ...kept } = message;
   await keepEnvelope(state, arrival);
   await storeMessage(state, { ...kept, body: { type: "deleted" } });
 }
