@@ -1,4 +1,10 @@
-import { isRefusal, readRecord, withAnnex } from "@alcove/protocol";
+import {
+  inRosterOrder,
+  isRefusal,
+  packRoster,
+  readRecord,
+  withAnnex,
+} from "@alcove/protocol";
 import {
   copyServer,
   nodePrimitives as crypto,
@@ -98,4 +104,32 @@ describe("a lost delete that a member brings back ahead of the others", () => {
     );
     await sees(dee, ["<deleted>"]);
   });
+});
+
+test("a delete erases a message that a false place for its epoch has put before the reader's start", async () => {
+  await ann.in(roomId).revokeInvite();
+  for (const device of [bo, cy]) device.setOffline(true);
+  const copy = await copyServer(world.server);
+  await connect(ann);
+  await ann.in(roomId).makeInvite();
+  const epoch = readRecord(lastSent(ann));
+  const { members } = (await ann.state(roomId)).ledger.value.governance;
+  const roster = packRoster(inRosterOrder(Object.values(members)));
+  const dee = await world.person();
+  await dee.join(ann.invite(roomId), "Dee");
+  const regret = await ann.say(roomId, "regret");
+  await sees(dee, ["regret"]);
+  dee.setOffline(true);
+  await ann.in(roomId).deleteMessage(regret);
+  await ann.settled(roomId);
+  ann.setOffline(true);
+  await restoreServer(world.server, copy);
+
+  await connect(bo);
+  await bo.room(roomId).session.socket.ask({
+    ...{ type: "restore", roomId, was: regret.seq },
+    record: withAnnex(epoch, { ...epoch.annex, roster }).bytes,
+  });
+  await connect(ann, dee);
+  await sees(dee, ["<deleted>"]);
 });

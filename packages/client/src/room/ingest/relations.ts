@@ -68,8 +68,10 @@ export async function takeRelation(
   const envelope = arrival.record.fields;
   const { senderMemberId: senderId, epoch, after } = envelope;
   const place = placeIn(arrival);
-  if (target.seq >= arrival.seq || target.seq <= ledger.start) return;
+  if (target.seq >= arrival.seq) return;
   const { entry: message, reactions } = await history.find(target);
+  // Whoever gives an epoch back can move the start past messages that are here.
+  if (!message && target.seq <= ledger.start) return;
   const before = { body: message?.body, reactions };
   const now = apply(before, relation, senderId, [epoch, after ?? 0, place]);
   if (now === before) return;
