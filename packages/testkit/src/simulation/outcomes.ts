@@ -81,9 +81,17 @@ function endOf(ending: Ending, leave: Leave) {
     return "superseded by a join";
   if (isOutUnseen(ending, owner)) return "lost, and seen by nobody";
   // A server turns down the leave of someone who was made admin meanwhile.
+  // So does one that has lost their hand-over, and the room then comes back to them.
+  const wasAdminAgain = turns.some(
+    (turn) =>
+      turn.before?.adminId === id &&
+      turn.after.adminId !== id &&
+      !ending.turns.includes(turn),
+  );
   const knew = state.ledger.value.governance?.number ?? 0;
   assert(
-    turns.some(({ after }) => after.adminId === id && after.number > knew),
+    wasAdminAgain ||
+      turns.some(({ after }) => after.adminId === id && after.number > knew),
     `${owner}'s leave never reached the roster.`,
   );
   return "turned down for an heir";
