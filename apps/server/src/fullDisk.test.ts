@@ -17,6 +17,7 @@ import {
   startScratchServer,
 } from "../test/harness";
 import * as backend from "./backend";
+import { blobIdFor } from "./blobs/ids";
 import { crypto } from "./crypto";
 import type { ScratchServer, TestRoom } from "../test/harness";
 import type { Sql } from "./db/sql";
@@ -112,9 +113,10 @@ describe.skipIf(Boolean(process.env.ALCOVE_TEST_CLUSTER))("a full disk", () => {
       const usedBytes = () => server.sql.query("SELECT used_bytes FROM rooms");
       const before = await usedBytes();
       // The next blob's file is one where the kernel answers ENOSPC.
-      const id = crypto.random(16);
-      symlinkSync(ALWAYS_FULL, join(folder, toHex(id)));
-      spyOn(crypto, "random").mockReturnValueOnce(id);
+      const salt = crypto.random(8);
+      const id = blobIdFor(room.admin.id, toHex(salt));
+      symlinkSync(ALWAYS_FULL, join(folder, id));
+      spyOn(crypto, "random").mockReturnValueOnce(salt);
 
       const answer = await room.upload(room.admin, bytes);
       expect([answer.status, await answer.text()]).toEqual([

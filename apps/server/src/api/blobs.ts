@@ -3,14 +3,13 @@ import {
   equalBytes,
   field,
   fromHex,
-  hash,
   LARGEST_BLOB,
   readRecord,
   Refusal,
-  toHex,
 } from "@alcove/protocol";
 import { Router } from "express";
 import { z } from "zod";
+import { blobIdFor, isBlobOf } from "../blobs/ids";
 import { crypto } from "../crypto";
 import { collect } from "../log/purge";
 import { memberOf, signerOf } from "./signed";
@@ -45,10 +44,6 @@ async function* verified(
     throw new Refusal("malformed");
 }
 
-/** Half random and half a hash of the uploader, so that nobody else can claim it once it is lost. */
-const blobIdFor = (uploaderId: string, salt = toHex(crypto.random(8))) =>
-  salt + toHex(hash(crypto, "blob-id", uploaderId, salt).subarray(0, 8));
-
 /** The envelope's blob, if the uploader sent it and it is still there. */
 async function claimOf(
   { tables, log }: Context,
@@ -62,9 +57,7 @@ async function claimOf(
   const [id] = fields?.blobIds ?? [];
   if (!fields || !id) throw new Refusal("unknown-blob");
   const { members } = (await log.states.load(roomId)).governance;
-  const owner = Object.keys(members).find(
-    (it) => blobIdFor(it, id.slice(0, 16)) === id,
-  );
+  const owner = Object.keys(members).find((it) => isBlobOf(it, id));
   if (
     fields.senderMemberId !== uploaderId ||
     (owner ?? uploaderId) !== uploaderId

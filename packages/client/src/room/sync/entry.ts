@@ -1,5 +1,6 @@
-import { isRefusal, Refusal, writeJoin } from "@alcove/protocol";
-import { keptRecords } from "../ingest/control";
+import { holdsPin, isRefusal, Refusal, writeJoin } from "@alcove/protocol";
+import { ClientError } from "../../errors";
+import { fitsAnchor, keptRecords } from "../ingest/control";
 import { lastSeen } from "../store/summary";
 import { ControlReturn } from "./controlReturn";
 import { openInvite } from "./invitation";
@@ -21,17 +22,20 @@ export const subscribe = (state: RoomState, channel: Channel) =>
   );
 
 async function requestJoin(
-  { id: roomId, me, ports, serverNow }: RoomState,
+  { id: roomId, me, ports, serverNow, noteInBackup }: RoomState,
   channel: Channel,
   { secret, pin, nickname }: Extract<PendingJoin, { by: "invite" }>,
 ): Promise<void> {
   for (let tries = 1; ; tries++) {
     const invite = { roomId, secret, pin };
-    const { epoch } = await openInvite(ports.crypto, channel, invite);
+    const { epoch, fields } = await openInvite(ports.crypto, channel, invite);
     const arrival = { roomId, epoch, secret, nickname, now: serverNow() };
     const { bytes } = writeJoin(ports.crypto, me, arrival);
     try {
       await channel.ask({ type: "send", record: bytes });
+      // From here on the backup guards what the link's pin did.
+      const adminLink = fields.succession.at(-1)?.signature;
+      if (adminLink) noteInBackup({ anchor: { ...epoch, adminLink } });
       return;
     } catch (error) {
       if (!isRefusal(error, "stale-epoch") || tries === MOST_JOIN_TRIES)
@@ -77,4 +81,13 @@ export async function enterRoom(
       return restoreMembership(store, channel);
     throw debts.strays[state.me.id] ? new Refusal("behind") : error;
   }
+}
+
+/** Throws if the log leads where the link's pin or the backup says that the room never went. */
+export function requireTrueLine(state: RoomState, join: PendingJoin | null) {
+  const { governance } = state.ledger.value;
+  if (!governance) return;
+  if (!holdsPin(governance, join?.by === "invite" ? join.pin : undefined))
+    throw new ClientError("false-answer");
+  if (!fitsAnchor(state, governance)) throw new Refusal("behind");
 }

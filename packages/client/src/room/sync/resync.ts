@@ -19,6 +19,12 @@ import type { EventOf } from "@alcove/protocol";
 
 type Subscribed = EventOf<"subscribed">;
 
+interface Link {
+  store: RoomStore;
+  channel: Channel;
+  pager: Pager;
+}
+
 /** The epochs that someone gave back with a false wrap for me. The admin's device puts those right. */
 export const spoiledEpochs = ({ ledger }: RoomState) =>
   ledger.value.epochs.flatMap(({ hasFalseWrap, seq, place }) =>
@@ -26,7 +32,7 @@ export const spoiledEpochs = ({ ledger }: RoomState) =>
   );
 
 /** The `seq` of the first of those whose wrap opens now. */
-export async function findMended(state: RoomState, pager: Pager) {
+async function findMended(state: RoomState, pager: Pager) {
   for (const seq of spoiledEpochs(state)) {
     const [entry] = await pager.fetchControl(seq - 1, seq);
     const record = entry && readRecord(entry.record);
@@ -40,10 +46,8 @@ export async function findMended(state: RoomState, pager: Pager) {
  * back to where their logs part. Until that is saved, the next session starts over.
  * With `from`, it only reads the log again from that `seq` on.
  */
-export async function resync(
-  store: RoomStore,
-  channel: Channel,
-  pager: Pager,
+async function resync(
+  { store, channel, pager }: Link,
   found: Subscribed,
   from?: number,
 ): Promise<Subscribed> {
@@ -69,11 +73,29 @@ export async function resync(
       ? undefined
       : await pager.fetchControl(shared.at(-1)?.seq ?? 0, answer.controlHead);
   const wasMember = !!ledger.value.governance?.members[me.id];
-  await store
-    .transact(() => rewind(state, { gaps, shared, since }))
-    .catch((error: unknown) => {
+  await store.transact(() =>
+    rewind(state, { gaps, shared, since }).catch((error: unknown) => {
       // The server has lost only that this identity is out.
       throw isRefusal(error) && !wasMember ? new Refusal("not-member") : error;
-    });
+    }),
+  );
   return { ...answer, gaps: undefined };
+}
+
+/** Brings the ledger to where the server's log is, however the two differ. */
+export async function followControl(link: Link, found: Subscribed) {
+  const { store, pager } = link;
+  const state = await store.state();
+  const { summary, ledger } = state;
+  let answer = found.gaps ? await resync(link, found) : found;
+  await pager.catchUp(
+    "control",
+    summary.value.controlCursor,
+    answer.controlHead,
+  );
+  const { governance } = ledger.value;
+  if (governance && governance.hash !== answer.epochHash)
+    answer = await resync(link, answer);
+  const mended = await findMended(state, pager);
+  return mended ? resync(link, answer, mended) : answer;
 }

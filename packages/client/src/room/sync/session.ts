@@ -1,16 +1,14 @@
-import { holdsPin, isRefusal, Refusal } from "@alcove/protocol";
+import { isRefusal, Refusal } from "@alcove/protocol";
 import { ClientError, isWorthReporting } from "../../errors";
-import { fitsAnchor } from "../ingest/control";
 import { takeOwn } from "../ingest/own";
 import { readPassedOver, takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
-import { enterRoom } from "./entry";
+import { enterRoom, requireTrueLine } from "./entry";
 import { Pager } from "./pager";
-import { findMended, resync, spoiledEpochs } from "./resync";
+import { followControl, spoiledEpochs } from "./resync";
 import type { SocketSession } from "../../net/socketSession";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
-import type { PendingJoin } from "../store/summary";
 import type {
   Bytes,
   Caller,
@@ -43,7 +41,7 @@ export class RoomSession {
   /** Resolves once it is live, or has ended and saved why. */
   readonly established: Promise<void>;
   private isWatching = false;
-  private isResyncing = false;
+  private interruptedBy: unknown;
   private readonly inbox: LogEntry[] = [];
   private readonly acked: { seq: number; record: Signed<"envelope"> }[] = [];
 
@@ -167,8 +165,8 @@ export class RoomSession {
   async fail(cause: unknown): Promise<void> {
     if (!isRefusal(cause) || PASSING_REFUSALS.includes(cause.code))
       return this.interrupt(cause);
-    // Undoing a resync that was refused has ended the session already.
-    if (this.phase === "ended" && !this.isResyncing) return;
+    // If it undid a transaction, it has ended the session already.
+    if (this.phase === "ended" && this.interruptedBy !== cause) return;
     this.end();
     // Another device may yet give the server what it lacks.
     if (cause.code === "behind") this.askToRestart(cause);
@@ -187,6 +185,7 @@ export class RoomSession {
   interrupt(cause: unknown): void {
     if (this.phase === "ended") return;
     this.end();
+    this.interruptedBy = cause;
     this.askToRestart(cause);
     this.store.notify();
   }
@@ -200,40 +199,19 @@ export class RoomSession {
     this.events.interrupted(cause);
   }
 
-  /** Gets in, and folds what governs the room. */
-  private async govern(state: RoomState, join: PendingJoin | null) {
-    const { store, pager, ask, socket } = this;
-    const { summary, ledger } = state;
-    const channel = { ask, prove: socket.prove.bind(socket) };
-    let answer = await enterRoom(store, channel, join);
-    const startOver = async (from?: number) => {
-      this.isResyncing = true;
-      answer = await resync(store, channel, pager, answer, from);
-      this.isResyncing = false;
-    };
-    if (answer.gaps) await startOver();
-    const { controlCursor } = summary.value;
-    await pager.catchUp("control", controlCursor, answer.controlHead);
-    const known = ledger.value.governance;
-    if (known && known.hash !== answer.epochHash) await startOver();
-    const mended = await findMended(state, pager);
-    if (mended) await startOver(mended);
-    const { governance } = ledger.value;
-    const pin = join?.by === "invite" ? join.pin : undefined;
-    if (governance && !holdsPin(governance, pin))
-      throw new ClientError("false-answer");
-    if (governance && !fitsAnchor(state, governance))
-      throw new Refusal("behind");
-    return answer;
-  }
-
   private async establish(after: Promise<unknown>): Promise<void> {
     await after;
-    const { store, pager } = this;
+    const { store, pager, ask, socket } = this;
     const state = await store.context.slices.run(() => store.state());
     const { summary } = state;
     const join = summary.saved.entrance;
-    const { head, receipts } = await this.govern(state, join);
+    const channel = { ask, prove: socket.prove.bind(socket) };
+    const found = await enterRoom(store, channel, join);
+    const { head, receipts } = await followControl(
+      { store, channel, pager },
+      found,
+    );
+    requireTrueLine(state, join);
     await store.transact(async () => {
       // A rollback may have taken the control records just fetched, and a wipe with them.
       this.requireOpen();
