@@ -8,8 +8,7 @@ import {
   withAnnex,
 } from "@alcove/protocol";
 import { nodePrimitives } from "../nodePrimitives";
-import type { Chronicle } from "./chronicle";
-import type { Row } from "./exposedServer";
+import type { ExposedServer, Row } from "./exposedServer";
 import type { Governance, LogRecord, Signed } from "@alcove/protocol";
 
 /** A record that governs the room, and the room around it. */
@@ -17,6 +16,11 @@ export interface Turn extends Row {
   record: LogRecord;
   before: Governance | null;
   after: Governance;
+}
+
+interface Source {
+  server: ExposedServer;
+  turns: Map<number, Turn>;
 }
 
 export type Truth = ReturnType<typeof readTruth>;
@@ -39,7 +43,7 @@ function turnOf(row: Row, before: Governance | null): Turn {
   return { ...row, record, before, after };
 }
 
-function fold({ turns: known }: Chronicle, archive: Row[]): Turn[] {
+function fold({ turns: known }: Source, archive: Row[]): Turn[] {
   const turns: Turn[] = [];
   for (const row of archive) {
     if (row.kind === "content") continue;
@@ -55,7 +59,7 @@ const onceEach = <T extends Row>(lines: T[][]) => [
   ...new Map(lines.flat().map((row) => [row.seq, row])).values(),
 ];
 
-export function readTruth(story: Chronicle) {
+export function readTruth(story: Source) {
   const { server } = story;
   const archive = server.read("archive");
   const archives = [...server.abandoned, archive];
@@ -77,7 +81,7 @@ export function readTruth(story: Chronicle) {
 }
 
 /** The epochs that a restore took, and that are not back. */
-export function lostEpochs({ server }: Chronicle) {
+export function lostEpochs({ server }: Source) {
   const held = new Set(server.read("archive").map(({ id }) => id));
   return server.abandoned
     .flat()
