@@ -71,7 +71,8 @@ async function staleNews(
   const room = device.parts.rooms.get(story.roomId);
   if (!room || story.restoredAt.length === 0) return;
   const { members } = readTruth(story).governance;
-  const isTurnedAway = room.summary.saved.refusal === "not-member";
+  const { refusal } = room.summary.saved;
+  const isTurnedAway = refusal === "not-member" || refusal === "invite-ended";
   if (isTurnedAway && members[story.ids.get(owner) ?? ""])
     return "a stay that is back";
   const { epochs } = (await room.store.state()).ledger.value;
