@@ -243,8 +243,12 @@ export async function foldEpoch(
   ledger.beginEpoch(after, at);
   if (at.was === undefined && after.forks.length === 0)
     ledger.settleDebts(after.adminId === state.me.id);
+  // The epoch that merged a fork may be among those that this device never gets.
+  const isPastForks =
+    before && at.was === undefined && !isChildOf(fields, before);
+  const over = [hash, ...(isPastForks ? before.forks : [])];
   ledger.liftBars(
-    ({ stay, by }) => parents.includes(by) || (!stay && by === hash),
+    ({ stay, by }) => parents.includes(by) || (!stay && over.includes(by)),
   );
   if (key) noteActivity(state, fields.madeAt);
   const hasExits = await foldExits(state, turn);
