@@ -202,7 +202,7 @@ describe("a lying server", () => {
     await bo.in(roomId).sendText("said after Cy was removed");
     await bo.room(roomId).queue.flush();
     expect(readWith(oldKey, bo, "send")).toEqual([]);
-    expect(bo.info(roomId).isAwaitingKey).toBe(true);
+    await poll(() => bo.in(roomId).store.getState().holdup).toBe("key-change");
   });
 
   test("cannot, with a former admin, stop for good an admin who saw the hand-over", async () => {

@@ -20,6 +20,11 @@ export type {
 } from "./room/timeline/conversation";
 export type * from "./room/timeline/rows";
 export type { Layout } from "./room/timeline/viewport";
-export type { MemberInfo, PendingChange, RoomInfo } from "./room/view";
+export type {
+  MemberInfo,
+  PendingChange,
+  RoomInfo,
+  RoomView,
+} from "./room/view";
 export type { InvitePreview } from "./rooms/membership";
 export type { Participant } from "./voice/voice";

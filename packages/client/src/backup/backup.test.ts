@@ -1,5 +1,13 @@
 import { deriveBackupKeys } from "@alcove/protocol";
-import { Device, TestServer, poll, until, World } from "@alcove/testkit";
+import {
+  copyServer,
+  restoreServer,
+  Device,
+  TestServer,
+  poll,
+  until,
+  World,
+} from "@alcove/testkit";
 import * as fc from "fast-check";
 
 let world;
@@ -194,6 +202,41 @@ test("a restore does not send under an epoch older than its backup knows", async
   await restored.in(roomId).sendText("not under the old key");
   await restored.room(roomId).queue.flush();
   expect(restored.wire.sent.map((event) => event.type)).not.toContain("send");
+});
+
+test("if no device is left that has the backup's last epoch, its user can go on without it", async () => {
+  const { roomId, people } = await world.group("Ann", "Bo");
+  const [ann, bo] = people;
+  bo.setOffline(true);
+  const copy = await copyServer(world.server);
+  await ann.settled(roomId);
+  await ann.in(roomId).revokeInvite();
+  await poll(() => ann.parts.backup.document.rooms[roomId].anchor.number).toBe(
+    2,
+  );
+  // Only its backup reaches the server again.
+  ann.wire.outgoing = () => "drop";
+  await restoreServer(world.server, copy);
+  await ann.backedUp();
+  await ann.account.close();
+
+  const restored = await world.person(ann.words);
+  const room = restored.in(roomId);
+  await room.sendText("hello");
+  await poll(() => room.store.getState().holdup).toBe("lost-epoch");
+  await restored.backedUp();
+  bo.setOffline(false);
+  await bo.settled(roomId);
+  expect(await bo.texts(roomId)).toEqual([]);
+  jest
+    .spyOn(restored.storage, "write")
+    .mockRejectedValueOnce(new Error("Full."));
+  await expect(room.acceptLoss()).rejects.toThrow("device-storage");
+  await poll(() => room.store.getState().holdup).toBe("lost-epoch");
+  restored.reported.length = 0;
+  await room.acceptLoss();
+  await sees(bo, roomId, ["hello"]);
+  expect(room.store.getState().holdup).toBe(null);
 });
 
 test("changing the server keeps rooms where they are, moves the backup, and other devices follow", async () => {

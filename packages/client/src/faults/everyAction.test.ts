@@ -37,6 +37,9 @@ const NOT_ACTIONS = {
   PinProof: "phrase",
 };
 
+/** Until it is done no message can be sent, which every case needs. The backup's tests fail its write. */
+const TESTED_APART = "RoomHandle.acceptLoss";
+
 const server = new TestServer(NO_RATE_LIMITS);
 const otherServer = new TestServer({ ...NO_RATE_LIMITS, creationToken: TOKEN });
 let scene;
@@ -85,6 +88,7 @@ test("every public method is in the table, or is no action", async () => {
     PinProof: publicMethods(await account.verifyPin(PIN)),
   }).flatMap(([owner, names]) => names.map((name) => `${owner}.${name}`));
   const known = new Set([
+    TESTED_APART,
     ...ACTIONS.flatMap(({ covers }) => covers ?? []),
     ...Object.entries(NOT_ACTIONS).flatMap(([owner, names]) =>
       names.split(/\s+/).map((name) => `${owner}.${name}`),

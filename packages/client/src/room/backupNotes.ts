@@ -1,7 +1,7 @@
 // What a room and its entry in the backup tell each other.
-import { fitsAnchor } from "./ingest/control";
 import { moveMarker } from "./ingest/receipts";
 import { shownSettings } from "./ingest/settings";
+import { fitsAnchor } from "./store/anchor";
 import type { RoomStore } from "./store/roomStore";
 import type { RoomState } from "./store/state";
 

@@ -90,6 +90,11 @@ export class RoomHandle {
     });
   }
 
+  /** Goes on with the room as its server has it, while `holdup` is "lost-epoch". */
+  acceptLoss(): Promise<void> {
+    return this.room.acceptLoss();
+  }
+
   makeInvite(signal?: AbortSignal): Promise<void> {
     return this.request({ type: "invite" }, signal);
   }

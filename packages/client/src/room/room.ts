@@ -10,10 +10,11 @@ import { AdminQueue } from "./send/adminQueue";
 import { ContentReturn } from "./send/contentReturn";
 import { SendQueue } from "./send/queue";
 import { Uploads } from "./send/uploads";
+import { forgoAnchor } from "./store/anchor";
 import { RoomStore } from "./store/roomStore";
 import { Summary } from "./store/summary";
 import { RoomSession } from "./sync/session";
-import { describeRoom, pendingChanges, permissionsOf } from "./view";
+import { describeRoom, holdupOf, pendingChanges, permissionsOf } from "./view";
 import type { StorageCode } from "../errors";
 import type { SocketSession } from "../net/socketSession";
 import type { SealedStore } from "../store/sealedStore";
@@ -85,6 +86,7 @@ export class Room {
       info: null,
       can: this.permissions(null),
       pending: [],
+      holdup: null,
     }));
     store.listeners.add((state) => this.follow(state));
   }
@@ -182,10 +184,18 @@ export class Room {
     await this.livePager().fetchOne(seq);
   }
 
+  async acceptLoss(): Promise<void> {
+    await this.store.transact(forgoAnchor);
+    const { session, summary } = this;
+    if (summary.saved.refusal && session?.socket.isClosed === false)
+      this.connect(session.socket);
+  }
+
   /** Call when the backup has changed. */
   async adoptBackup(): Promise<void> {
     this.askAgainIfRejoined();
     await syncMarker(this.store);
+    if (this.isViewed) this.describe();
     this.sendDue();
   }
 
@@ -245,8 +255,9 @@ export class Room {
     this.describedRevision = state.ledger.revision;
     const info = isSame ? before.info : describeRoom(state);
     const can = this.permissions(info);
-    if (!isSame || !deepEqual(can, before.can))
-      this.view.setState({ info, can, pending });
+    const holdup = holdupOf(state, this.link === "live");
+    if (!isSame || holdup !== before.holdup || !deepEqual(can, before.can))
+      this.view.setState({ info, can, pending, holdup });
   }
 
   private removeDiscarded(): void {

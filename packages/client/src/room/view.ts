@@ -8,6 +8,7 @@ import { partnerOf, shownSettings, titleOf } from "./ingest/settings";
 import { obstacleTo } from "./send/adminRequests";
 import { sealingKey } from "./send/seal";
 import { memberIn } from "./store/adminLog";
+import { isUpToDate } from "./store/anchor";
 import type { ErrorCode } from "../errors";
 import type { AdminRequest } from "./store/adminLog";
 import type { RoomState } from "./store/state";
@@ -39,8 +40,6 @@ export interface RoomInfo extends Omit<Details, "nicknames"> {
   /** A one-to-one that has had its other person. */
   isPaired: boolean;
   isKeyChangePending: boolean;
-  /** Nothing can be sent until the admin has changed the key. */
-  isAwaitingKey: boolean;
 }
 
 /** What this identity may do in the room now. */
@@ -78,6 +77,20 @@ export interface RoomView {
   info: RoomInfo | null;
   can: Permissions;
   pending: PendingChange[];
+  /** Why nothing is sent: the admin has yet to change the key, or the log lacks the backup's last epoch. */
+  holdup: "key-change" | "lost-epoch" | null;
+}
+
+export function holdupOf(
+  state: RoomState,
+  isLive: boolean,
+): RoomView["holdup"] {
+  const { summary, ledger } = state;
+  const { refusal } = summary.value;
+  const isWaiting = refusal ? refusal === "behind" : isLive;
+  if (!isWaiting || !ledger.value.governance || sealingKey(state)) return null;
+  if (!isUpToDate(state)) return "lost-epoch";
+  return refusal ? null : "key-change";
 }
 
 export function describeRoom(state: RoomState): RoomInfo | null {
@@ -112,7 +125,6 @@ export function describeRoom(state: RoomState): RoomInfo | null {
         : null,
     isPaired: Boolean(partnerOf(state)),
     isKeyChangePending: isEnded,
-    isAwaitingKey: !!members[me.id] && !sealingKey(state),
   };
 }
 

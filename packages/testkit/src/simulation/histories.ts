@@ -39,6 +39,12 @@ function isLooseMark(ending: Ending, id: string, place: number): boolean {
   );
 }
 
+/** Once its envelope is lost, a sender can use the id again. Each device keeps the first that it had. */
+const isTwoFaced = ({ opened }: Ending, id: string) =>
+  new Set(
+    opened.flatMap((row) => (row.id === id ? JSON.stringify(row.body) : [])),
+  ).size > 1;
+
 /** Whether every member can have the envelope, from the log and in one place. */
 function isForAll(ending: Ending, id: string): boolean {
   const { log, common, roster, canRead } = ending;
@@ -60,6 +66,7 @@ async function sight(ending: Ending, device: ExposedDevice) {
         body.target.id !== id ||
         (isForAll(ending, row.id) &&
           !row.isFleeting &&
+          !isTwoFaced(ending, row.id) &&
           log.some((it) => it.id === row.id && it.bytes)),
     );
   return (await logged(ending, device))

@@ -80,9 +80,31 @@ async function staleNews(
     return "a wrap that was false";
 }
 
+/** Does what the screen offers, once no device is left that could give the backup's last epoch back. */
+async function acceptLosses(story: Chronicle): Promise<void> {
+  const { roomId, players } = story;
+  const states = await Promise.all(
+    players.flatMap(
+      ({ device }) => device.parts.rooms.get(roomId)?.store.state() ?? [],
+    ),
+  );
+  for (const { device } of players) {
+    const room = device.parts.rooms.get(roomId);
+    const hash = room?.context.backupEntry()?.anchor?.hash ?? "";
+    const isHeld = states.some(
+      ({ ledger, summary }) => ledger.isFolded(hash) && !summary.saved.refusal,
+    );
+    room?.describe();
+    if (isHeld || room?.view.getState().holdup !== "lost-epoch") continue;
+    story.count("goes on without the backup's last epoch");
+    await room.acceptLoss();
+  }
+}
+
 export async function comeToRest(story: Chronicle): Promise<void> {
   const renewed = new Set<Player>();
   await poll(async () => {
+    await acceptLosses(story);
     const found = await unrest(story);
     const isAtRest = found.length === 0;
     for (const player of story.players) {

@@ -24,6 +24,7 @@ import { MismatchNotice, NewBuildNotice } from "../rooms/VersionNotices";
 import { CallBar } from "../voice/CallBar";
 import { Chat, ChatContext, useChat } from "./chat";
 import { Composer } from "./Composer";
+import { HoldupNotice } from "./HoldupNotice";
 import { PendingChanges } from "./PendingChanges";
 import { Timeline } from "./Timeline";
 import type { RoomHandle } from "@alcove/client";
@@ -96,11 +97,8 @@ function Notices() {
   const changes = useStore(room.store, (view) => view.pending).filter(
     ({ state }) => state !== "queued",
   );
-  const isAwaitingKey = useStore(
-    room.store,
-    ({ info, can }) => can.send && !!info?.isAwaitingKey,
-  );
-  if (!showsStorage && !isHeldUp && !isAwaitingKey && changes.length === 0)
+  const holdup = useStore(room.store, (view) => view.holdup);
+  if (!showsStorage && !isHeldUp && !holdup && changes.length === 0)
     return null;
   return (
     <Column gap="sm" style={styles.notice}>
@@ -121,13 +119,7 @@ function Notices() {
           }
         />
       )}
-      {isAwaitingKey && !isHeldUp && (
-        <Banner
-          icon="key-outline"
-          text="Messages will send once the room has a new key."
-          detail="Its creator's device makes one when it connects."
-        />
-      )}
+      {holdup && !isHeldUp && <HoldupNotice room={room} holdup={holdup} />}
       <PendingChanges room={room} changes={changes} />
     </Column>
   );

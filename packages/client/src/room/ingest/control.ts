@@ -5,7 +5,6 @@ import {
   checkEnvelope,
   continues,
   equalBytes,
-  holdsLink,
   inRosterOrder,
   isChildOf,
   isWipe,
@@ -66,16 +65,6 @@ function keep({ history, ledger }: RoomState, entry: ControlEntry) {
   const { seq, was, isKeyOnly, record } = entry;
   const kept = { seq, was, isKeyOnly, record: record.bytes };
   return history.keepControlRecord(ledger.countControl(), kept);
-}
-
-/** A former admin must not lead a restore, or a joiner, down a line of their own. */
-export function fitsAnchor(state: RoomState, governance: Governance): boolean {
-  const anchor = state.backupEntry()?.anchor;
-  return (
-    !anchor ||
-    governance.number < anchor.number ||
-    holdsLink(governance.succession, anchor.adminLink)
-  );
 }
 
 /** An epoch that skips others may be of a line that never heard of a removal. */

@@ -246,7 +246,9 @@ export async function foldEpoch(
   // The epoch that merged a fork may be among those that this device never gets.
   const isPastForks =
     before && at.was === undefined && !isChildOf(fields, before);
-  const over = [hash, ...(isPastForks ? before.forks : [])];
+  const isOlder = (fork: string) =>
+    (ledger.epoch(fork)?.number ?? 0) < fields.number;
+  const over = [hash, ...(isPastForks ? before.forks.filter(isOlder) : [])];
   ledger.liftBars(
     ({ stay, by }) => parents.includes(by) || (!stay && over.includes(by)),
   );

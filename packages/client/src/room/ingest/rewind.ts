@@ -2,7 +2,8 @@
 // that they share, so that it ends where every other reader of that log does.
 import { holdsLink, isInGap, Refusal } from "@alcove/protocol";
 import { deepEqual } from "fast-equals";
-import { fitsAnchor, refold } from "./control";
+import { fitsAnchor } from "../store/anchor";
+import { refold } from "./control";
 import { SHARED_SETTINGS } from "./foldEpoch";
 import { addLine } from "./lines";
 import { lastShared, markLost } from "./lost";

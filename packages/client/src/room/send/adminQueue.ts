@@ -8,6 +8,7 @@
 // waiting is kept as missed, for the admin to be asked again.
 import { readRecord, recordHash, toHex } from "@alcove/protocol";
 import { ClientError, throwIfCancelled } from "../../errors";
+import { isUpToDate } from "../store/anchor";
 import { requireWritable } from "../store/state";
 import { isMet, maySign, obstacleTo, requestFor } from "./adminRequests";
 import {
@@ -17,7 +18,6 @@ import {
   shouldRotate,
   signEpoch,
 } from "./epochs";
-import { isUpToDate } from "./seal";
 import type { SocketSession } from "../../net/socketSession";
 import type { AdminRequest } from "../store/adminLog";
 import type { RoomStore } from "../store/roomStore";

@@ -4,21 +4,10 @@ import {
   RETENTION_MS,
   sealEnvelope,
 } from "@alcove/protocol";
-import { fitsAnchor } from "../ingest/control";
+import { isUpToDate } from "../store/anchor";
 import { isInLog } from "../store/model";
 import type { RoomState } from "../store/state";
 import type { Body, Bytes, Signed } from "@alcove/protocol";
-
-/** Whether this device has the newest epoch that its identity knows of. */
-export function isUpToDate(state: RoomState): boolean {
-  const { governance } = state.ledger.value;
-  const anchor = state.backupEntry()?.anchor;
-  if (!governance || !anchor) return !!governance;
-  return (
-    fitsAnchor(state, governance) &&
-    (governance.number > anchor.number || state.ledger.isFolded(anchor.hash))
-  );
-}
 
 /** Null while the room's key is missing, outdated, or known to someone who was put out. */
 export function sealingKey(state: RoomState) {

@@ -77,6 +77,8 @@ const schema = sinceWipe.extend({
   entrance: orNull(z.custom<PendingJoin>()),
   /** Why the room is read-only. */
   refusal: orNull(z.custom<RefusalCode>()),
+  /** The backup's last epoch, if the user has chosen to go on without it. */
+  forgoneEpoch: orNull(z.string()),
   title: orNull(z.string()),
   kind: z.custom<RoomKind>().default("group"),
   cursor: count,
@@ -143,6 +145,10 @@ export class Summary {
 
   setRefusal(refusal: RefusalCode | null): void {
     this.update({ refusal });
+  }
+
+  forgo(forgoneEpoch: string): void {
+    this.update({ forgoneEpoch });
   }
 
   setTitle(kind: RoomKind, title: string): void {

@@ -1,6 +1,7 @@
 import { holdsPin, isRefusal, Refusal, writeJoin } from "@alcove/protocol";
 import { ClientError } from "../../errors";
-import { fitsAnchor, keptRecords } from "../ingest/control";
+import { keptRecords } from "../ingest/control";
+import { fitsAnchor } from "../store/anchor";
 import { lastSeen } from "../store/summary";
 import { ControlReturn } from "./controlReturn";
 import { openInvite } from "./invitation";
