@@ -370,3 +370,24 @@ test.each(["its own leave", "the other device's"])(
     await bo.say(roomId, "still here");
   },
 );
+
+test("a leave holds although my other device, whose join changed nothing, has read further", async () => {
+  const { roomId, people } = await world.group("Ann");
+  const [ann] = people;
+  const bo = await world.person();
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  meddle(twin, () => Promise.reject(new Error("No way to the backup.")));
+  await bo.join(ann.invite(roomId), "Bo");
+  bo.setOffline(true);
+  await ann.say(roomId, "meanwhile");
+  await twin.join(ann.invite(roomId), "Bo");
+  meddle(twin, () => {});
+  await twin.backedUp();
+  await bo.messenger.membership.leave(roomId);
+  bo.wire.outgoing = () => "drop";
+  bo.setOffline(false);
+  await bo.backedUp();
+  await twin.backedUp();
+  await poll(() => ann.info(roomId).members).toHaveLength(1);
+});

@@ -27,7 +27,7 @@ import type { Bytes, RoomEntry } from "@alcove/protocol";
 export interface RoomEvents {
   /** Its row in the list may be new. */
   changed(): void;
-  /** The server has this identity in the room, whose log ends at `seq`. */
+  /** The server has this identity in the room, from `seq` on. */
   joined(seq: number): Promise<void>;
 }
 

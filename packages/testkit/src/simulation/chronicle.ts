@@ -90,6 +90,8 @@ export class Chronicle implements Witness {
   readonly joins: Deed[] = [];
   readonly leaves: Leave[] = [];
   readonly deleted = new Set<string>();
+  /** Those who have lost a device. */
+  readonly replaced = new Set<string>();
   /** Entries that were seen to have failed, and that nobody has retried since. */
   readonly failed = new Set<string>();
   readonly retries: string[] = [];

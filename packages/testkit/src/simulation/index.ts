@@ -145,6 +145,7 @@ class Simulation {
     lost.setAway(false);
     await lost.backedUp();
     await lost.account.close();
+    this.story.replaced.add(player.owner);
     player.device = await this.newDevice(player.owner, lost.words);
   }
 

@@ -37,6 +37,7 @@ async function main(
       const [{ counts, failure }] = (await once(child, "message")) as [Result];
       for (const [what, times] of counts)
         tally.set(what, (tally.get(what) ?? 0) + times);
+      if (seed % 100 === 0) console.error(`… seed ${seed}`);
       if (!failure) continue;
       failed.push(seed);
       console.error(`Seed ${seed}: ${failure}`);

@@ -36,7 +36,14 @@ async function misjudgedReaders(ending: Ending, viewer: Player) {
       reader.owner === viewer.owner ? told(viewer) : markers.value[id]?.seq;
     const isRight =
       Math.max(heard ?? 0, common) === Math.max(told(reader), common);
-    return isRight ? [] : `${reader.owner}: ${heard} for ${told(reader)}`;
+    // The server lost the receipt, and the device that had sent it is gone.
+    const isForgotten =
+      story.restoredAt.length > 0 &&
+      story.replaced.has(reader.owner) &&
+      (heard ?? 0) > told(reader);
+    return isRight || isForgotten
+      ? []
+      : `${reader.owner}: ${heard} for ${told(reader)}`;
   });
 }
 

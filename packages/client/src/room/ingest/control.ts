@@ -99,7 +99,10 @@ async function takeEpoch(
   }
   const after = advance(crypto, before, record, entry);
   const skips =
-    before && entry.was === undefined && !isChildOf(record.fields, before);
+    before &&
+    entry.was === undefined &&
+    !isChildOf(record.fields, before) &&
+    after.succession.length === before.succession.length;
   if (skips && revivesAnyone(state, after)) throw new Refusal("stale-epoch");
   const { through = 0 } = after.wipe ?? {};
   if (through > ledger.value.wipedThrough)

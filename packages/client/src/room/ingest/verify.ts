@@ -113,14 +113,17 @@ export async function takeEnvelope(
   const place = placeIn(arrival);
   if (fields.class === "content") {
     // It may be under an epoch of the same number that was never for me.
-    const isMine = opened.plain || arrival.was === undefined;
+    const isMine =
+      opened.plain ||
+      (arrival.was === undefined && state.ledger.hasEveryKey(fields.epoch));
     if (isMine && place > state.ledger.value.wipedThrough)
       await ((await state.history.seen.add(fields.id)) ||
       (opened.plain &&
         (await dropPlaceholder(state, { id: fields.id, seq: place })))
         ? takeContent(state, arrival, opened)
         : meetAgain(state, arrival));
-    else if (!isMine) await takeSealedDelete(state, arrival);
+    else if (!isMine && arrival.was !== undefined)
+      await takeSealedDelete(state, arrival);
     return takeOwn(state, place, fields);
   }
   const receipt = tryParse(bodySchemas.receipt, opened.plain);

@@ -91,6 +91,11 @@ export class Ledger {
     return this.numbered(number).flatMap((epoch) => keyOf(epoch) ?? []);
   }
 
+  hasEveryKey(number: number): boolean {
+    const epochs = this.numbered(number);
+    return epochs.length > 0 && epochs.every(({ key }) => key);
+  }
+
   epoch(hash: string): Readonly<KnownEpoch> | undefined {
     return this.value.epochs.findLast((it) => it.hash === hash);
   }
@@ -153,11 +158,10 @@ export class Ledger {
     return this.value.people[id]?.stays.findLast((it) => it.id === stay);
   }
 
-  /** Whether this device has seen the stay end, by a leave or an epoch. */
-  hasEnded({ id, stay }: Member): boolean {
-    return !!this.value.people[id]?.stays.some(
-      (it) => it.id === stay && it.until !== null && !it.isSuspended,
-    );
+  /** Whether this device has seen the stay end, by a leave or an epoch, and not come back. */
+  hasEnded(member: Member): boolean {
+    const stay = this.stayOf(member);
+    return !!stay && stay.until !== null && !stay.isSuspended;
   }
 
   /** Forgets what the records said, to fold `controlCount` of them again. Keys and names stay. */

@@ -21,7 +21,7 @@ import type {
 const PASSING_REFUSALS: RefusalCode[] = ["busy", "storage", "stale-epoch"];
 
 export interface SessionEvents {
-  /** The server has this identity in the room, whose log ends at `seq`. */
+  /** The server has this identity in the room, from `seq` on. */
   joined(seq: number): Promise<void>;
   signal(from: string, sealed: Bytes): void;
   /** An unread message has arrived live. */
@@ -224,7 +224,9 @@ export class RoomSession {
     });
     await pager.catchUp("content", summary.value.cursor, head);
     if (summary.value.backfill === head) await pager.fetchNewest();
-    if (join) await this.events.joined(head);
+    const stay = state.ledger.value.people[state.me.id]?.stays.at(-1);
+    // A later place would outrank a leave that my other device has made since.
+    if (join) await this.events.joined(stay?.until === null ? stay.from : head);
     this.requireOpen();
     this.phase = "live";
     await this.drain(() => {
