@@ -209,6 +209,20 @@ test("a deleted message is deleted again, by any device that knew", async () => 
   );
 });
 
+test("a delete reaches the lost copy of a message that was sent anew", async () => {
+  await takeCopy();
+  bo.wire.incoming = () => [];
+  await bo.in(roomId).sendText("regret");
+  await sees(ann, ["kept", "regret"]);
+  await restore();
+  bo.wire.incoming = (event) => [event];
+  await connect(bo);
+  await bo.in(roomId).deleteMessage((await bo.messages(roomId)).at(-1).ref);
+  await bo.settled(roomId);
+  await connect(ann);
+  await sees(ann, ["kept", "<deleted>"]);
+});
+
 test("a lost setting holds for everyone, while its author stays away", async () => {
   await takeCopy();
   await bo.in(roomId).changeSetting({ type: "retention", value: "7d" });
@@ -285,6 +299,41 @@ test("a lost hand-over holds, and the new admin runs the room", async () => {
   await allSee(["kept", "mine now", "meanwhile"]);
   await bo.in(roomId).removeMember(idOf("Ann"));
   await poll(() => names(cy)).toEqual(["Bo", "Cy"]);
+});
+
+describe("when a lost hand-over comes back", () => {
+  let twin;
+  /** Ann's stale device is the first to connect, and goes on as the admin. */
+  beforeEach(async () => {
+    await ann.backedUp();
+    twin = await world.person(ann.words);
+    devices.push(twin);
+    await twin.settled(roomId);
+    await takeCopy({ stale: [cy, twin] });
+    await ann.in(roomId).handOver(idOf("Bo"));
+    await poll(() => bo.info(roomId).isAdmin).toBe(true);
+    await restore();
+    await connect(twin);
+  });
+
+  test("someone whom it turned away can leave, once the admin has taken them back", async () => {
+    await twin.in(roomId).wipe();
+    const dee = await newcomer();
+    await connect(bo);
+    await poll(() => dee.messenger.membership.isMember(roomId)).toBe(false);
+    await poll(() => names(bo)).toHaveLength(4);
+
+    await dee.messenger.membership.leave(roomId);
+    await poll(() => names(bo)).toHaveLength(3);
+  });
+
+  test("the heir erases what was deleted under a key that was not for them", async () => {
+    await twin.in(roomId).removeMember(idOf("Bo"));
+    await twin.in(roomId).deleteMessage(kept);
+    await twin.settled(roomId);
+    bo.setOffline(false);
+    await sees(bo, ["<deleted>"]);
+  });
 });
 
 test("a lost wipe holds, and spares what was sent after the restore", async () => {

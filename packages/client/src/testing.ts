@@ -8,3 +8,4 @@ export const partsOf = (messenger: Messenger) => ({
   ...messenger["identity"],
   rooms: messenger["rooms"],
 });
+export { isExpired, isUnread } from "./room/store/state";

@@ -128,11 +128,12 @@ export class Membership {
         isOffline: state.reach() === "offline",
       });
       if (!leave) throw new Refusal("hand-over-first");
-      const me = state.ledger.value.governance?.members[state.me.id];
       const seq = Math.max(cursor, controlCursor);
       // My other device may have got back in, later than this one can see.
       const isCurrent = (state.backupEntry()?.standing.seq ?? 0) <= seq;
-      const stay = (isCurrent && !entrance && me?.stay) || null;
+      const stay =
+        (isCurrent && !entrance && state.ledger.openStayOf(state.me.id)) ||
+        null;
       const isOut =
         refusal !== null && refusal !== "bad-signature" && !stay && isCurrent;
       const intent = {

@@ -1,5 +1,6 @@
 // Every member's device shows the log's history, and all show it alike.
 import assert from "node:assert/strict";
+import { isExpired, isUnread } from "@alcove/client/testing";
 import type { Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
@@ -82,7 +83,11 @@ async function sight(ending: Ending, device: ExposedDevice) {
         chips.map(({ emoji, names }) => [emoji, names.length]),
       quote: quote && [
         quote.ref.id,
-        isSettled(quote.ref.id) && [quote.ref.seq, quote.state],
+        isSettled(quote.ref.id) &&
+          !isLooseMark(ending, quote.ref.id, Number(quote.ref.seq)) && [
+            quote.ref.seq,
+            quote.state,
+          ],
       ],
     }));
 }
@@ -117,7 +122,8 @@ function isUnreadable(ending: Ending, device: ExposedDevice, id: string) {
 
 export async function checkTimeline(ending: Ending, { device, owner }: Player) {
   const { roomId, log, story, roster, admin, governance, canRead } = ending;
-  const { ledger, summary, me } = await device.state(roomId);
+  const state = await device.state(roomId);
+  const { ledger, summary, history, me } = state;
   assert.deepEqual(ledger.value.governance, governance);
   assert(ledger.currentKey, `${owner} lacks the key of the epoch in force.`);
   for (const [name, { id }] of roster) {
@@ -152,5 +158,12 @@ export async function checkTimeline(ending: Ending, { device, owner }: Player) {
     ({ author, type, seq }) =>
       author !== null && type !== "deleted" && seq > (read?.seq ?? 0),
   );
-  assert.equal(unread, unseen.length, "The unread count has drifted.");
+  // The server's clock hides a message. It counts until the device's has erased it.
+  let hidden = 0;
+  await history.walk("newer", (read?.seq ?? 0) + 1, Infinity, ({ entry }) => {
+    if (entry.kind === "message" && isExpired(state, entry))
+      hidden += Number(isUnread(state, entry));
+    return true;
+  });
+  assert.equal(unread, unseen.length + hidden, "The unread count has drifted.");
 }

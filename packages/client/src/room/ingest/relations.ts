@@ -89,12 +89,9 @@ export async function takeRelation(
   const id = envelopeId(ports.crypto, state.id, senderId, salt);
   if (id !== target.id || !now.body) return;
   const isNew = await history.seen.add(id);
-  // While this delete was lost, the message may have been sent anew.
+  // A message that was lost and sent anew has had two places.
   const moved =
-    !isNew &&
-    !message &&
-    arrival.was !== undefined &&
-    (await history.findNewest((entry) => entry.id === id));
+    !isNew && !message && (await history.findNewest((it) => it.id === id));
   // Whoever holds it can keep a restored server from bringing the message back.
   if (envelope.replaces === id) await keepEnvelope(state, arrival);
   await storeMessage(state, {
@@ -109,7 +106,7 @@ export async function takeRelation(
   });
 }
 
-/** A delete that was given back under a key that this device lacks still names its target. */
+/** A delete under a key that this device lacks still names its target. */
 export async function takeSealedDelete(state: RoomState, arrival: Arrival) {
   const { history } = state;
   const { replaces, senderMemberId } = arrival.record.fields;

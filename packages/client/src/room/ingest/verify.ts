@@ -50,9 +50,8 @@ function tryRead(state: RoomState, entry: LogEntry): LogRecord | false {
 /** What is given back has its old epoch. Only a delete may outlast its sender. */
 function senderKey({ ledger }: RoomState, { seq, was, record }: Arrival) {
   const { senderMemberId: id, epoch, after, replaces } = record.fields;
-  const needsKey = was === undefined || !replaces;
   if ((after ?? 0) >= seq) return;
-  if (needsKey && ledger.keysNumbered(epoch).length === 0) return;
+  if (!replaces && ledger.keysNumbered(epoch).length === 0) return;
   if (was === undefined)
     return ledger.wasInForce(epoch, seq) && ledger.memberAt(id, seq);
   if (record.fields.class !== "content") return;
@@ -122,8 +121,7 @@ export async function takeEnvelope(
         (await dropPlaceholder(state, { id: fields.id, seq: place })))
         ? takeContent(state, arrival, opened)
         : meetAgain(state, arrival));
-    else if (!isMine && arrival.was !== undefined)
-      await takeSealedDelete(state, arrival);
+    else if (!isMine) await takeSealedDelete(state, arrival);
     return takeOwn(state, place, fields);
   }
   const receipt = tryParse(bodySchemas.receipt, opened.plain);

@@ -158,6 +158,13 @@ export class Ledger {
     return this.value.people[id]?.stays.findLast((it) => it.id === stay);
   }
 
+  /** The stay that a leave would end. One that a restore has dropped may be taken back. */
+  openStayOf(memberId: string): string | undefined {
+    const { governance, people } = this.value;
+    const last = people[memberId]?.stays.at(-1);
+    return last?.isSuspended ? last.id : governance?.members[memberId]?.stay;
+  }
+
   /** Whether this device has seen the stay end, by a leave or an epoch, and not come back. */
   hasEnded(member: Member): boolean {
     const stay = this.stayOf(member);
