@@ -348,6 +348,24 @@ test("a lost wipe holds, and spares what was sent after the restore", async () =
   await allSee(["after the wipe", "after the restore"]);
 });
 
+test("a lost wipe does not hide a message that its sender has tried again", async () => {
+  await takeCopy({ stale: [] });
+  bo.wire.incoming = () => [];
+  const id = await bo.in(roomId).sendText("again");
+  await sees(cy, ["kept", "again"]);
+  cy.setOffline(true);
+  await ann.in(roomId).wipe();
+  await restore();
+  bo.wire.incoming = (event) => [event];
+  await connect(ann);
+  bo.setOffline(false);
+  await bo.when(roomId, ({ outbox }) => !!outbox.find(id).failure);
+  await bo.in(roomId).retry(id);
+  await sees(ann, ["again"]);
+  await connect(cy);
+  await sees(cy, ["again"]);
+});
+
 test("a room made after the copy comes back, though a member connects before its creator", async () => {
   await takeCopy();
   const shedId = await ann.create("Shed", "Ann");

@@ -39,7 +39,11 @@ export async function applyWipe(
   ledger.markWiped(through);
   if (!leavesNothing) {
     if (summary.value.backfill <= through) summary.setBackfill(0);
-    return forgetMessages(state, await state.history.eraseThrough(through));
+    const erased = await state.history.eraseThrough(through);
+    // One that the log has lost may be sent anew, after the wipe.
+    for (const { id, loggedAt } of erased)
+      if (loggedAt === null) await state.history.seen.delete(id);
+    return forgetMessages(state, erased);
   }
   summary.startNewHistory(state.ports.crypto, at.seq);
   state.history = openHistory(state, summary);

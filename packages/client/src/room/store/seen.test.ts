@@ -5,7 +5,7 @@ import { z } from "zod";
 import { commit, SealedStore } from "../../store/sealedStore";
 import { SeenIds } from "./seen";
 
-test("an id is new exactly once, across saves, freed memory and restarts", async () => {
+test("an id is new once, until it is deleted, across saves, freed memory and restarts", async () => {
   const device = new Device("http://127.0.0.1");
   const { ports } = device;
   // One bucket and few byte values, so that fingerprints overlap at every offset.
@@ -14,6 +14,7 @@ test("an id is new exactly once, across saves, freed memory and restarts", async
     .map((tail) => formatUuid(Uint8Array.of(...new Uint8Array(8), ...tail)));
   const step = fc.oneof(
     { arbitrary: id, weight: 60 },
+    { arbitrary: fc.record({ deleted: id }), weight: 20 },
     { arbitrary: fc.constantFrom("restart", "shrink"), weight: 2 },
   );
   await fc.assert(
@@ -29,6 +30,9 @@ test("an id is new exactly once, across saves, freed memory and restarts", async
         } else if (next === "shrink") {
           await commit(ports, [shelf]);
           shelf.shrink(0);
+        } else if (next.deleted) {
+          await seen.delete(next.deleted);
+          known.delete(next.deleted);
         } else {
           expect(await seen.add(next)).toBe(!known.has(next));
           known.add(next);

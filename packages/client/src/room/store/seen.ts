@@ -22,8 +22,20 @@ class Bucket {
     return true;
   }
 
-  /** Leaves the id's fingerprint just past the end. */
   has(id: string): boolean {
+    return this.indexOf(id) >= 0;
+  }
+
+  delete(id: string): void {
+    const at = this.indexOf(id);
+    if (at < 0) return;
+    const length = this.stored.value.length - FINGERPRINT_BYTES;
+    this.words.copyWithin(at, length / 4, length / 4 + 2);
+    this.stored.set(new Uint8Array(this.view.buffer, 0, length));
+  }
+
+  /** In words. Leaves the id's fingerprint just past the end. */
+  private indexOf(id: string): number {
     const { length } = this.stored.value;
     if (this.view.byteLength <= length) this.grow();
     const { view, words } = this;
@@ -33,8 +45,8 @@ class Bucket {
     const end = length / 4;
     // `indexOf` is native, so without a JIT it beats a loop many times over.
     for (let at = -1; (at = words.indexOf(words[end] ?? 0, at + 1)) < end;)
-      if (at % 2 === 0 && words[at + 1] === words[end + 1]) return true;
-    return false;
+      if (at % 2 === 0 && words[at + 1] === words[end + 1]) return at;
+    return -1;
   }
 
   /** Copying the bucket for every id would make a catch-up grow with history. */
@@ -72,6 +84,10 @@ export class SeenIds {
   async has(id: string): Promise<boolean> {
     const prefix = id.slice(0, 2);
     return (this.buckets.get(prefix) ?? (await this.load(prefix))).has(id);
+  }
+
+  async delete(id: string): Promise<void> {
+    (await this.load(id.slice(0, 2))).delete(id);
   }
 
   private async load(prefix: string): Promise<Bucket> {
