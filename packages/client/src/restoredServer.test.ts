@@ -336,6 +336,21 @@ describe("when a lost hand-over comes back", () => {
   });
 });
 
+test("an heir who left while the hand-over was lost comes back by an old link, and the room goes on", async () => {
+  await takeCopy();
+  await ann.in(roomId).handOver(idOf("Cy"));
+  await restore();
+  await connect(cy);
+  await cy.messenger.membership.leave(roomId);
+  await poll(() => cy.view.pendingLeaves).toEqual([]);
+  await connect(ann, bo);
+  await cy.messenger.membership.reclaim(invite);
+  await poll(() => cy.info(roomId).isAdmin).toBe(true);
+  await bo.say(roomId, "welcome back");
+  await sees(ann, ["kept", "welcome back"]);
+  await sees(cy, ["welcome back"]);
+});
+
 test("a lost wipe holds, and spares what was sent after the restore", async () => {
   await takeCopy();
   await ann.in(roomId).wipe();

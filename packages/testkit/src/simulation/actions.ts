@@ -154,8 +154,6 @@ async function leave(story: Chronicle, player: Player) {
   const { roomId, players } = story;
   const { device, owner } = player;
   const state = await device.state(roomId);
-  // A lost hand-over would come back to a room whose admin has gone.
-  if (lostEpochs(story).some(({ adminId }) => adminId === state.me.id)) return;
   const { membership } = device.messenger;
   const isContested = players.some(
     (twin) =>

@@ -98,6 +98,7 @@ export class Chronicle implements Witness {
   readonly acks: (Omit<Memory, "endedStays" | "deleted"> & MessageRef)[] = [];
   /** Each owner's member id. */
   readonly ids = new Map<string, string>();
+  firstLink: Invite | undefined;
   /** The link that was live when the host took the copy that it last restored. */
   oldLink: Invite | undefined;
   /** Every key that a device was seen to have, by its epoch's hash. */

@@ -107,6 +107,7 @@ class Simulation {
       else if (!twin) await device.join(founder.invite(story.roomId), owner);
       await device.settled(story.roomId);
     }
+    story.firstLink = story.players[0]?.device.invite(story.roomId);
     story.players.push({
       owner: LATECOMER,
       device: await this.newDevice(LATECOMER),

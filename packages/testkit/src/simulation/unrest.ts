@@ -101,10 +101,29 @@ async function acceptLosses(story: Chronicle): Promise<void> {
   }
 }
 
+/** A lost hand-over can come back to someone who has left. They return by an old link. */
+async function recallHeir(story: Chronicle): Promise<void> {
+  const { roomId, players, firstLink } = story;
+  const { adminId } = readTruth(story).governance;
+  const heirs = players.filter(({ owner }) => story.ids.get(owner) === adminId);
+  const hasLeft = heirs.every(
+    ({ device }) =>
+      !device.parts.rooms.get(roomId) && device.view.pendingLeaves.length === 0,
+  );
+  const [heir] = heirs;
+  if (!hasLeft || !heir || !firstLink || story.restoredAt.length === 0) return;
+  story.count("an heir who had left comes back");
+  const join = story.begin(heir);
+  story.joins.push(join);
+  const { membership } = heir.device.messenger;
+  await story.follow("join", join, membership.reclaim(firstLink));
+}
+
 export async function comeToRest(story: Chronicle): Promise<void> {
   const renewed = new Set<Player>();
   await poll(async () => {
     await acceptLosses(story);
+    await recallHeir(story);
     const found = await unrest(story);
     const isAtRest = found.length === 0;
     for (const player of story.players) {
