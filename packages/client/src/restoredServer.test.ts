@@ -327,6 +327,16 @@ describe("when a lost hand-over comes back", () => {
     await poll(() => names(bo)).toHaveLength(3);
   });
 
+  test("the epochs that it outranked do not hold up a second restore", async () => {
+    await twin.in(roomId).revokeInvite();
+    await twin.in(roomId).makeInvite();
+    await connect(bo);
+    await bo.in(roomId).removeMember(idOf("Cy"));
+    await restore();
+    await connect(ann, bo);
+    await poll(() => names(ann)).toHaveLength(2);
+  });
+
   test("the heir erases what was deleted under a key that was not for them", async () => {
     await twin.in(roomId).removeMember(idOf("Bo"));
     await twin.in(roomId).deleteMessage(kept);

@@ -2,6 +2,7 @@
 import {
   admittingInvite,
   advance,
+  continues,
   hash,
   isRefusal,
   isWipe,
@@ -79,9 +80,12 @@ async function requireWitness(
 
 function requireAncestors(
   batch: Batch,
-  { roomId, wipe }: Governance,
+  before: Governance,
   { fields }: Signed<"epoch">,
 ): void {
+  const { roomId, wipe } = before;
+  // One that a hand-over outranks would wait for ancestors that never come.
+  if (!continues(fields, before)) throw new Refusal("stale-epoch");
   const isFollowed =
     batch.find(roomId, fields.previous ?? "") ||
     isWipe(fields) ||

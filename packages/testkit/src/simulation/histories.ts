@@ -68,7 +68,9 @@ async function sight(ending: Ending, device: ExposedDevice) {
         (isForAll(ending, row.id) &&
           !row.isFleeting &&
           !isTwoFaced(ending, row.id) &&
-          log.some((it) => it.id === row.id && it.bytes)),
+          log.some(
+            (it) => it.id === row.id && it.kind === "content" && it.bytes,
+          )),
     );
   return (await logged(ending, device))
     .filter(({ key }) => story.messages.some(({ id }) => id === key))
