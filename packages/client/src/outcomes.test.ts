@@ -492,6 +492,30 @@ test("a join goes ahead when my other device has already sent the leave before i
   await poll(() => names(ann)).toEqual(["Ann", "Bo", "Cyril"]);
 });
 
+test("a leave stops waiting, though my other device's took its place while it was on its way", async () => {
+  const twin = await twinOf(cy);
+  cy.setOffline(true);
+  await ann.say(roomId, "later");
+  await sees(twin, ["later"]);
+  twin.wire.outgoing = () => "drop";
+  await twin.messenger.membership.leave(roomId);
+  await twin.backedUp();
+  await twin.account.close();
+  await ann.in(roomId).removeMember(idOf(cy));
+  await cy.messenger.membership.leave(roomId);
+
+  const held = [];
+  cy.wire.incoming = (event) =>
+    event.type === "refused" && held.push(event) ? [] : [event];
+  cy.wire.request = (request, pass) =>
+    until(() => held.length > 0).then(() => pass(request));
+  cy.setOffline(false);
+  await cy.backedUp();
+  cy.wire.incoming = (event) => [event];
+  cy.wire.inject(...held);
+  await poll(() => cy.view.pendingLeaves).toEqual([]);
+});
+
 test("a leave counts on a device that has heard only from the backup of my return", async () => {
   const twin = await twinOf(cy);
   twin.wire.incoming = () => [];

@@ -109,15 +109,16 @@ export class PendingLeaves {
         throw error;
       },
     );
-    // The backup changed meanwhile, and may have nothing pending any more.
-    if (!answer) return this.deliver(roomId);
-    const { joined, seq = 0 } = answer;
-    await backupSync.change(() => {
-      if (seq > (backup.document.rooms[roomId]?.standing.seq ?? 0))
-        backup.confirm(roomId, entry.server, joined, seq);
-      else if (this.stands(roomId, entry))
-        backup.intend(roomId, entry.server, { joined });
-    });
+    if (answer)
+      await backupSync.change(() => {
+        const { joined, seq = 0 } = answer;
+        if (seq > (backup.document.rooms[roomId]?.standing.seq ?? 0))
+          backup.confirm(roomId, entry.server, joined, seq);
+        else if (this.stands(roomId, entry))
+          backup.intend(roomId, entry.server, { joined });
+      });
+    // The backup may have brought my other device's leave meanwhile.
+    return this.deliver(roomId);
   }
 
   private async ask(

@@ -74,7 +74,7 @@ export function checkRequests(ending: Ending): void {
   const { requests, epochs } = story;
   for (const request of requests) {
     if (request.outcome !== "done") continue;
-    // Its own epoch may have been lost before the answer, and be back as a fork.
+    // Its own epoch may have been undone before the answer, or lost and back as a fork.
     const own = epochs.filter(
       ({ device, at }) =>
         device === request.device &&
@@ -85,7 +85,8 @@ export function checkRequests(ending: Ending): void {
       lines.some((turns) => wasGranted(turns, request)) ||
         allTurns.some(
           (turn) =>
-            !ending.turns.includes(turn) &&
+            (!ending.turns.includes(turn) ||
+              turn.seq <= request.answeredAtSeq) &&
             own.some(({ hash }) => hash === turn.id) &&
             grants(turn, request),
         ),

@@ -21,10 +21,10 @@ export interface Keyring {
 
 /** Those whose read marker `viewer` has wrong. */
 async function misjudgedReaders(ending: Ending, viewer: Player) {
-  const { roomId, roster, common, story } = ending;
+  const { roomId, roster, common, story, log, canRead } = ending;
   const told = ({ device }: Player) =>
     device.room(roomId).summary.saved.receipt?.readUpTo.seq ?? 0;
-  const { markers } = await viewer.device.state(roomId);
+  const { markers, me } = await viewer.device.state(roomId);
   return story.players.flatMap((reader) => {
     const id = roster.get(reader.owner)?.id;
     // A leave gives up the read marker on all of an owner's devices.
@@ -41,7 +41,10 @@ async function misjudgedReaders(ending: Ending, viewer: Player) {
       story.restoredAt.length > 0 &&
       story.replaced.has(reader.owner) &&
       (heard ?? 0) > told(reader);
-    return isRight || isForgotten
+    // The receipt may be under the same key as its message.
+    const last = log.find(({ place }) => place === told(reader));
+    const isSealed = last && !canRead(me.id, last.id);
+    return isRight || isForgotten || isSealed
       ? []
       : `${reader.owner}: ${heard} for ${told(reader)}`;
   });
