@@ -131,6 +131,37 @@ test("check 8: a muted peer shows a badge and is silent; the call outlasts other
   ).toEqual(["ended"]);
 });
 
+test("sound that the browser holds back is said to be, and plays at the next tap", async ({
+  gather,
+}) => {
+  const [ann, bo] = (await gather(["Bo", PHONE])).people;
+  const notice = "Tap anywhere to hear the call.";
+  // Safari's rule: sound starts only from within the handling of a tap.
+  await bo.page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      window.player = this;
+      return /^(click|touchend)$/.test(window.event?.type)
+        ? play.call(this)
+        : Promise.reject(new DOMException("", "NotAllowedError"));
+    };
+  });
+  await joinVoice(ann);
+  await joinVoice(bo);
+  await bo.sees(notice);
+  await expectAccessible(bo);
+  await tiles(bo).first().tap();
+  await expect(bo.text(notice)).toBeHidden();
+  expect(await bo.page.evaluate(() => window.player.paused)).toBe(false);
+  await expectToHear(bo, 1);
+
+  // As an incoming phone call does.
+  await bo.page.evaluate(() => window.player.pause());
+  await bo.sees(notice);
+  await ann.press("Leave");
+  await expect(bo.text(notice)).toBeHidden();
+});
+
 test("without a microphone one can listen; without a path the app asks for a TURN server; a removal hangs up", async ({
   gather,
 }) => {

@@ -61,8 +61,10 @@ export class Device {
       files: folderFiles(join(folder, "files")),
       // Node has no WebRTC. Voice is tested in browsers.
       audio: {
+        canCall: false,
         openMicrophone: unavailable,
         closeMicrophone() {},
+        meter: null,
         createConnection: () => {
           throw new Error("No WebRTC here.");
         },

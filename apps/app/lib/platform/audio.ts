@@ -10,6 +10,7 @@ import type { MediaStream as NativeStream } from "react-native-webrtc";
 
 // The library follows the browser's API, with types of its own.
 export const audio: Audio = {
+  canCall: true,
   openMicrophone: () =>
     mediaDevices.getUserMedia({ audio: true }).then(
       (stream) => stream as unknown as MediaStream,
@@ -17,6 +18,7 @@ export const audio: Audio = {
     ),
   // `stop` only silences a track here.
   closeMicrophone: (stream) => (stream as unknown as NativeStream).release(),
+  meter: null,
   createConnection: ({ iceServers }) =>
     new NativeConnection({ iceServers }) as unknown as RTCPeerConnection,
   // A remote track plays by itself.

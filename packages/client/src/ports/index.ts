@@ -116,14 +116,27 @@ export interface Files {
 
 export type AudioOutput = "speaker" | "earpiece";
 
+export interface Meter {
+  /** The recent peak, from 0 to 1. */
+  level(): number;
+  stop(): void;
+}
+
 /** WebRTC, in the shape that browsers and react-native-webrtc share. */
 export interface Audio {
+  /** False in a browser that lacks WebRTC, or has it turned off. */
+  canCall: boolean;
   /** Null if the microphone is denied or absent. */
   openMicrophone(): Promise<MediaStream | null>;
   closeMicrophone(microphone: MediaStream): void;
+  /** Null where only a connection's statistics tell how loud the microphone is. */
+  meter: ((microphone: MediaStream) => Meter) | null;
   createConnection(configuration: RTCConfiguration): RTCPeerConnection;
-  /** Returns the way to stop it. */
-  play(track: MediaStreamTrack): () => void;
+  /** Returns the way to stop it. A browser may hold the sound back until the next tap. */
+  play(
+    track: MediaStreamTrack,
+    onHeldBack: (isHeldBack: boolean) => void,
+  ): () => void;
   /** Keeps the call going in the background. Returns the way to end that. */
   begin(hasMicrophone: boolean): Promise<() => void>;
   /** Null where the output cannot be chosen. */

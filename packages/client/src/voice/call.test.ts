@@ -13,7 +13,11 @@ const sees = (device, names) =>
 const idOf = (device) => device.info(roomId).members.find((it) => it.isMe).id;
 
 /** Returns the connections that the device makes. */
-async function join(device, connectionState = "connected") {
+async function join(
+  device,
+  connectionState = "connected",
+  isListenOnly = true,
+) {
   const made = [];
   device.ports.audio.createConnection = () => {
     made.push({
@@ -29,7 +33,7 @@ async function join(device, connectionState = "connected") {
     });
     return made.at(-1);
   };
-  await device.messenger.voice.join(roomId, { isListenOnly: true });
+  await device.messenger.voice.join(roomId, { isListenOnly });
   return made;
 }
 
@@ -129,6 +133,54 @@ test.each([
   await poll(
     () => made[0].setConfiguration.mock.lastCall[0].iceServers[0].urls,
   ).toEqual(["stun:127.0.0.1:9"]);
+});
+
+const speakers = (device) =>
+  callOf(device).participants.flatMap((it) => (it.isSpeaking ? it.name : []));
+
+/** Statistics with running totals and no `audioLevel`, as Safari on iOS gives them. */
+function sounding(connection, type) {
+  const sound = { level: 0 };
+  const entry = { id: "a", type, totalAudioEnergy: 9, totalSamplesDuration: 9 };
+  connection.getStats = jest.fn(async () => {
+    entry.totalAudioEnergy += sound.level ** 2 / 4;
+    entry.totalSamplesDuration += 1 / 4;
+    return new Map([[entry.id, entry]]);
+  });
+  return sound;
+}
+
+const microphone = { getAudioTracks: () => [] };
+
+test.each([
+  ["inbound-rtp", "Bo"],
+  ["media-source", "Ann"],
+])("the energy of %s rings %s, for as long as it grows", async (type, name) => {
+  ann.ports.audio.openMicrophone = async () => microphone;
+  bo.ports.audio.openMicrophone = async () => microphone;
+  const made = await join(ann, "connected", false);
+  await join(bo, "connected", false);
+  await sees(ann, ["Ann", "Bo"]);
+  const sound = sounding(made[0], type);
+  sound.level = 0.01;
+  await until(() => made[0].getStats.mock.calls.length === 2);
+  expect(speakers(ann)).toEqual([]);
+  sound.level = 0.05;
+  await poll(() => speakers(ann)).toEqual([name]);
+  sound.level = 0;
+  await poll(() => speakers(ann)).toEqual([]);
+});
+
+test("a meter on the microphone rings me with nobody else there, and stops with the call", async () => {
+  const meter = { level: () => 0.05, stop: jest.fn() };
+  ann.ports.audio.openMicrophone = async () => microphone;
+  ann.ports.audio.meter = () => meter;
+  await join(ann, "connected", false);
+  await poll(() => speakers(ann)).toEqual(["Ann"]);
+  meter.level = () => 0.01;
+  await poll(() => speakers(ann)).toEqual([]);
+  ann.messenger.voice.leave();
+  expect(meter.stop).toHaveBeenCalledTimes(1);
 });
 
 test("leaving the room ends its call", async () => {

@@ -1,5 +1,7 @@
 import { createMutex } from "@alcove/protocol";
+import { Loudness } from "./loudness";
 import type { Ports } from "../ports";
+import type { Levels } from "./loudness";
 import type { Caller, SignalBody, SignalContent } from "@alcove/protocol";
 
 // In ticks of the watchdog.
@@ -35,6 +37,7 @@ export interface PeerHost {
 export class Peer {
   isMuted = false;
   hasLeft = false;
+  isHeldBack = false;
   private ticksUnconnected = 0;
   /** Ticks since a description or a candidate was last made or taken. */
   private ticksIdle = 0;
@@ -47,9 +50,10 @@ export class Peer {
   private round = 0;
   private hasHeard = false;
   private track: MediaStreamTrack | undefined;
-  private stats: Promise<RTCStatsReport> | undefined;
+  private measuring: Promise<Levels> | undefined;
   private stopPlaying = () => {};
   private readonly connection: RTCPeerConnection;
+  private readonly loudness = new Loudness();
   private readonly mutex = createMutex();
   private readonly watchdog: ReturnType<typeof setInterval>;
 
@@ -82,7 +86,10 @@ export class Peer {
       // On a phone an earlier track would play on, beyond "Sound off".
       if (this.track) this.track.enabled = false;
       this.track = track;
-      this.stopPlaying = ports.audio.play(track);
+      this.stopPlaying = ports.audio.play(track, (isHeldBack) => {
+        this.isHeldBack = isHeldBack;
+        host.changed();
+      });
       this.applySound();
     };
     connection.onconnectionstatechange = () => {
@@ -138,21 +145,14 @@ export class Peer {
     if (this.track) this.track.enabled = !this.host.isSoundOff();
   }
 
-  /** How loud they are, and how loud we are, from 0 to 1. */
-  async levels(): Promise<{ theirs: number; ours: number }> {
-    const levels = { theirs: 0, ours: 0 };
-    if (!this.isConnected) return levels;
+  /** How loud they and we have been since the last call. */
+  async levels(): Promise<Levels> {
+    if (!this.isConnected) return { theirs: 0, ours: 0 };
     // On a busy device, requests would pile up in front of the negotiation.
-    this.stats ??= this.connection
+    return (this.measuring ??= this.connection
       .getStats()
-      .finally(() => (this.stats = undefined));
-    (await this.stats).forEach(
-      ({ type, audioLevel = 0 }: { type: string; audioLevel?: number }) => {
-        if (type === "inbound-rtp") levels.theirs = audioLevel;
-        if (type === "media-source") levels.ours = audioLevel;
-      },
-    );
-    return levels;
+      .then((report) => this.loudness.read(report))
+      .finally(() => (this.measuring = undefined)));
   }
 
   close(): void {

@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { ClientError } from "../errors";
 import { Call } from "./call";
 import { orderIceServers } from "./iceServers";
-import type { AudioOutput, Ports } from "../ports";
+import type { AudioOutput, Meter, Ports } from "../ports";
 import type { Room } from "../room/room";
 import type { CallEnd } from "./call";
 import type { IceServer } from "@alcove/protocol";
@@ -30,6 +30,8 @@ interface CallView {
   isListenOnly: boolean;
   isMuted: boolean;
   isSoundOff: boolean;
+  /** The browser plays someone's sound only after the next tap. */
+  isHeldBack: boolean;
   output: AudioOutput;
   /** Why the last call ended, unless the user left it. */
   ended: { roomId: string; cause: CallEnd } | null;
@@ -41,6 +43,7 @@ const IDLE: CallView = {
   isListenOnly: false,
   isMuted: false,
   isSoundOff: false,
+  isHeldBack: false,
   output: "speaker",
   ended: null,
 };
@@ -152,20 +155,29 @@ export class Voice {
   }
 
   private keepUp(call: Call, end: () => void): void {
+    this.cleanups.push(end);
+    const meter = call.microphone && this.ports.audio.meter?.(call.microphone);
     const listening = setInterval(
-      () => void this.listen(call),
+      () => void this.listen(call, meter),
       LEVELS_EVERY_MS,
     );
-    this.cleanups.push(end, () => clearInterval(listening));
+    this.cleanups.push(() => {
+      clearInterval(listening);
+      meter?.stop();
+    });
     this.setOutput("speaker");
   }
 
-  private async listen(call: Call): Promise<void> {
+  private async listen(call: Call, meter?: Meter | null): Promise<void> {
     const now = this.ports.clock.elapsed();
+    const note = (memberId: string, level = 0) => {
+      if (level > SPEAKING_LEVEL) this.spokeAt.set(memberId, now);
+    };
+    note(call.me.memberId, meter?.level());
     const measure = Array.from(call.peers, async ([memberId, peer]) => {
       const { theirs, ours } = await peer.levels();
-      if (theirs > SPEAKING_LEVEL) this.spokeAt.set(memberId, now);
-      if (ours > SPEAKING_LEVEL) this.spokeAt.set(call.me.memberId, now);
+      note(memberId, theirs);
+      note(call.me.memberId, ours);
     });
     await Promise.allSettled(measure);
     this.publish();
@@ -204,5 +216,7 @@ export class Voice {
     ];
     if (!deepEqual(participants, view.participants))
       this.store.setState({ roomId: call.room.id, participants });
+    const isHeldBack = [...call.peers.values()].some((it) => it.isHeldBack);
+    if (isHeldBack !== view.isHeldBack) this.store.setState({ isHeldBack });
   }
 }

@@ -58,9 +58,14 @@ function Control({ icon, isOn, isDanger, ...tap }: ControlProps) {
 function InCall() {
   const styles = useStyles();
   const { voice } = useMessenger();
-  const { participants, isMuted, isSoundOff, isListenOnly, output } = useStore(
-    voice.store,
-  );
+  const {
+    participants,
+    isMuted,
+    isSoundOff,
+    isListenOnly,
+    isHeldBack,
+    output,
+  } = useStore(voice.store);
   const isEarpiece = output === "earpiece";
   return (
     <>
@@ -78,6 +83,13 @@ function InCall() {
               onPress={() => router.push("/settings")}
             />
           </>
+        )}
+        {isHeldBack && (
+          <Banner
+            isWarning
+            icon="volume-mute-outline"
+            text="Tap anywhere to hear the call."
+          />
         )}
         {isListenOnly && (
           <Banner
@@ -199,8 +211,14 @@ function VoiceRoom({ room }: { room: RoomHandle }) {
       />
       {isInCall ? (
         <InCall />
-      ) : (
+      ) : ports.audio.canCall ? (
         <Lobby room={room} callers={listing?.callers ?? 0} />
+      ) : (
+        <EmptyState
+          icon="headset-outline"
+          title="This browser can't make calls"
+          detail="It has no WebRTC, or has it turned off. Messages and files still work. To talk, restore your identity in another browser or in the app."
+        />
       )}
     </Screen>
   );
