@@ -5,7 +5,7 @@ const EARLY = /5,000 messages|check 8:|without a microphone/;
 
 export default defineConfig({
   testDir: ".",
-  testIgnore: "hosting/**",
+  testIgnore: ["**/e2e/hosting/**", "**/e2e/browsers/**"],
   outputDir: "test-results",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

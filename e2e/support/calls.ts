@@ -81,8 +81,13 @@ export function watchCalls(): void {
     };
 }
 
+/** Anyone in whose page a function can be run. */
+interface Listener {
+  page: { evaluate<Result>(script: () => Promise<Result>): Promise<Result> };
+}
+
 /** For each open connection: the sound received so far, and the kind of path it takes. */
-export const heardBy = ({ page }: Person) =>
+export const heardBy = ({ page }: Listener) =>
   page.evaluate(() =>
     Promise.all(
       (window as unknown as Watched).connections
@@ -110,7 +115,7 @@ export const heardBy = ({ page }: Person) =>
 
 /** Waits until fresh sound has come in from `others` people. */
 export async function expectToHear(
-  person: Person,
+  person: Listener,
   others: number,
 ): Promise<void> {
   const before = await heardBy(person);
@@ -164,4 +169,10 @@ export async function addTurnServer(
   await person.field("Username").fill("alcove");
   await person.page.getByLabel("Password").fill(password);
   await person.press("Add");
+}
+
+/** Runs in a page: its user falls silent, and the app is not told. */
+export function silenceMicrophone(): void {
+  for (const microphone of (window as unknown as Watched).microphones)
+    for (const track of microphone.getTracks()) track.enabled = false;
 }

@@ -1,0 +1,12 @@
+import base from "../playwright.config";
+import { callLaunchOptions } from "../support/chromium";
+
+/** Tests that need Firefox and WebKit from the system. */
+export default {
+  ...base,
+  testIgnore: [],
+  outputDir: "../test-results",
+  projects: undefined,
+  timeout: 300_000,
+  use: { ...base.use, launchOptions: callLaunchOptions },
+};
