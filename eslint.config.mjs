@@ -106,7 +106,7 @@ export default defineConfig(
   },
   {
     files: ["apps/app/{app,lib}/**", "packages/{client,protocol}/src/**"],
-    ignores: [...TESTS, "**/*.web.{ts,tsx}", "**/webPrimitives.ts"],
+    ignores: [...TESTS, "**/*.web.{ts,tsx}", "**/web{Primitives,Curves}.ts"],
     rules: {
       "no-console": "error",
       "no-restricted-globals": [

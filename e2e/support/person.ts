@@ -212,17 +212,8 @@ export class Person {
     await expect(this.button("Remove attachment")).toBeHidden();
   }
 
-  /** The sizes of the attachments in the origin's file system. */
-  storedFiles(): Promise<number[]> {
-    return this.page.evaluate(async () => {
-      const sizes: number[] = [];
-      const folders = [await navigator.storage.getDirectory()];
-      for (const folder of folders)
-        for await (const entry of folder.values())
-          if (entry.kind === "directory") folders.push(entry);
-          else sizes.push((await entry.getFile()).size);
-      return sizes;
-    });
+  async storedFiles(): Promise<number[]> {
+    return Object.values(await this.sizesIn("files", 1));
   }
 
   /** With a mouse. */
@@ -252,22 +243,32 @@ export class Person {
 
   /** The values in IndexedDB, by shelf. */
   storedBytes(): Promise<Record<string, number>> {
-    return this.page.evaluate(async () => {
-      const done = <T>(request: IDBRequest<T>) =>
-        new Promise<T>(
-          (resolve) => (request.onsuccess = () => resolve(request.result)),
-        );
-      const database = await done(indexedDB.open("alcove"));
-      const cells = database.transaction("cells").objectStore("cells");
-      const [keys, values] = await Promise.all([
-        done(cells.getAllKeys()),
-        done(cells.getAll()),
-      ]);
-      const sizes: Record<string, number> = {};
-      for (const [index, [shelf = ""]] of (keys as string[][]).entries())
-        sizes[shelf] =
-          (sizes[shelf] ?? 0) + (values[index] as Uint8Array).length;
-      return sizes;
-    });
+    return this.sizesIn("cells", 0);
+  }
+
+  /** How much an object store holds under each value of one part of its keys. */
+  private sizesIn(name: string, part: number) {
+    return this.page.evaluate(
+      async ([name, part]) => {
+        const done = <T>(request: IDBRequest<T>) =>
+          new Promise<T>(
+            (resolve) => (request.onsuccess = () => resolve(request.result)),
+          );
+        const database = await done(indexedDB.open("alcove"));
+        const cells = database.transaction(name).objectStore(name);
+        const [keys, values] = await Promise.all([
+          done(cells.getAllKeys()),
+          done(cells.getAll()),
+        ]);
+        const sizes: Record<string, number> = {};
+        for (const [index, { [part]: group = "" }] of (
+          keys as string[][]
+        ).entries())
+          sizes[group] =
+            (sizes[group] ?? 0) + (values[index] as Uint8Array).length;
+        return sizes;
+      },
+      [name, part] as const,
+    );
   }
 }

@@ -5,6 +5,7 @@ import type { DBSchema, IDBPDatabase } from "idb";
 
 interface Schema extends DBSchema {
   cells: { key: [shelf: string, name: string]; value: Bytes };
+  files: { key: [folder: string, name: string, index: number]; value: Bytes };
   secrets: {
     key: string;
     value: { key: CryptoKey; iv: Uint8Array<ArrayBuffer>; cipher: ArrayBuffer };
@@ -18,15 +19,16 @@ let hasOpened = false;
 
 async function open(): Promise<Database> {
   let isErased = false;
-  const database = await openDB<Schema>("alcove", 1, {
+  const database = await openDB<Schema>("alcove", 2, {
     upgrade(created, _from, _to, transaction) {
       // Going on in an empty database would store scraps that nothing can open.
       if ((isErased = hasOpened)) {
         transaction.done.catch(() => undefined);
         return transaction.abort();
       }
-      created.createObjectStore("cells");
-      created.createObjectStore("secrets");
+      for (const name of ["cells", "files", "secrets"] as const)
+        if (!created.objectStoreNames.contains(name))
+          created.createObjectStore(name);
     },
   }).catch((error: unknown) => {
     throw isErased ? new ClientError("device-erased") : error;

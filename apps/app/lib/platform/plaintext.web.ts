@@ -1,7 +1,14 @@
-import { sourceOfBlob } from "./files.web";
 import type { Plaintext } from "./plaintext";
+import type { Source } from "@alcove/client";
 
 const DOWNLOAD_STARTS_MS = 10_000;
+
+const sourceOfBlob = (blob: Blob): Source => ({
+  size: blob.size,
+  read: async (start, length) =>
+    new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
+  close() {},
+});
 
 export const plaintext: Plaintext = {
   take: async (uri) => uri,
