@@ -344,7 +344,7 @@ for (const worker of ["runs", "does not load"])
 
     const isBlocked = worker !== "runs";
     const asked = [];
-    await ann.page.context().route("**/verifier.js", (route) => {
+    await ann.page.context().route("**/verifier*.js", (route) => {
       asked.push(route);
       return isBlocked ? route.abort() : route.continue();
     });

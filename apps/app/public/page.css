@@ -1,6 +1,39 @@
 html {
   color-scheme: light dark;
-  background: light-dark(#e2e8f0, #0f172a);
+  background: #e2e8f0;
+}
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #0f172a;
+  }
+}
+/* Shown instead of the app, in the first screen's colours. */
+.obstacle:not([hidden]) {
+  position: fixed;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  padding: 24px;
+  background: #000;
+  color: #94a3b8;
+  font:
+    16px/1.5 system-ui,
+    sans-serif;
+  text-align: center;
+}
+.obstacle > * {
+  max-width: 400px;
+  margin: 6px 0;
+}
+.obstacle h1 {
+  color: #f1f5f9;
+  font-size: 24px;
+  line-height: 1.25;
 }
 html,
 body,

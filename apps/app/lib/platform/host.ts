@@ -24,8 +24,6 @@ export interface Host {
   /** Null where the app cannot start itself again. */
   reload: (() => void) | null;
   ready(): void;
-  /** Asks the system not to clear the app's data when space runs low. */
-  keepStorage(): void;
   watchNetwork(changed: (isOnline: boolean) => void): void;
   /** `leaving` runs as the page is closed or reloaded, and can wait for nothing. */
   watchUnload(leaving: () => void): void;
@@ -43,7 +41,6 @@ export const host: Host = {
   takeOverStore() {},
   reload: null,
   ready: () => SplashScreen.hide(),
-  keepStorage() {},
   watchNetwork() {},
   watchUnload() {},
   paint: ({ page }) => void setBackgroundColorAsync(page),

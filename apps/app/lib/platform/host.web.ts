@@ -33,7 +33,6 @@ export const host: Host = {
         ?.register("/serviceWorker.js")
         .catch(() => undefined);
   },
-  keepStorage: () => void navigator.storage.persist(),
 
   watchNetwork(changed) {
     addEventListener("online", () => changed(true));

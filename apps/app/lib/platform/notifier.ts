@@ -1,6 +1,8 @@
 import notifee, { AuthorizationStatus } from "react-native-notify-kit";
 
 export const notifier = {
+  isAvailable: true,
+
   async askPermission(): Promise<boolean> {
     const { authorizationStatus } = await notifee.requestPermission();
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;

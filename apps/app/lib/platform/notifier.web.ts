@@ -1,8 +1,9 @@
 import type { notifier as phoneNotifier } from "./notifier";
 
 export const notifier: typeof phoneNotifier = {
+  isAvailable: "Notification" in window && "serviceWorker" in navigator,
+
   askPermission: async () =>
-    "Notification" in window &&
     (await Notification.requestPermission()) === "granted",
 
   async show(title, body) {

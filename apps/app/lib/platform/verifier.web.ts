@@ -18,7 +18,9 @@ const unanswered = new Set<(verdicts: null) => void>();
 let gathering: Batch | null = null;
 
 function startWorker(): Worker {
-  const started = new Worker("/verifier.js");
+  // scripts/finishWeb.ts writes its address into the page.
+  const meta = document.querySelector("meta[name=verifier]");
+  const started = new Worker(meta?.getAttribute("content") ?? "");
   started.addEventListener("error", () => {
     isBroken = true;
     for (const giveUp of unanswered) giveUp(null);

@@ -95,7 +95,7 @@ function Stage() {
           title="Alcove couldn't start"
           detail={
             host.isBrowser
-              ? "It needs https, a recent browser, and permission to store data for this site. Nothing has been erased."
+              ? "This browser won't let it store data. Allow cookies and site data for this site, free some space, or use another browser. Nothing has been erased."
               : "Its storage couldn't be opened. Nothing has been erased."
           }
         >

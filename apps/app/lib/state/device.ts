@@ -13,6 +13,7 @@ interface DeviceNotes {
   theme: string;
   notifications: boolean;
   knowsOfScreenshots: boolean;
+  knowsOfErasure: boolean;
   crashes: Crash[];
 }
 
@@ -22,6 +23,7 @@ export const useDevice = create(
       theme: "system",
       notifications: false,
       knowsOfScreenshots: false,
+      knowsOfErasure: false,
       crashes: [],
     }),
     { name: "device", version: 1, storage: createJSONStorage(() => notes) },

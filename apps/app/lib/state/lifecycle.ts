@@ -13,6 +13,7 @@ import { useDevice } from "./device";
 import { lookForNewBuildIfDue, watchForNewBuild } from "./newBuild";
 import { recallInvite } from "./pendingInvite";
 import { ports } from "./ports";
+import { requestDurableStorage } from "./storageRemedy";
 import type { Messenger } from "@alcove/client";
 import type { AppStateStatus } from "react-native";
 
@@ -34,7 +35,7 @@ function followMessenger(messenger: Messenger): void {
   };
   mirrorTheme();
   messenger.store.subscribe(mirrorTheme);
-  host.keepStorage();
+  void requestDurableStorage();
   watchForNewBuild(messenger);
 }
 
@@ -58,6 +59,13 @@ account.store.subscribe((now, before) => {
     followMessenger(now.messenger);
 });
 
+/** Some browsers open a database, and then cannot keep a key in it. */
+async function tryStorage(): Promise<void> {
+  await ports.secrets.set("trial", "");
+  await ports.secrets.get("trial");
+  await ports.secrets.remove("trial");
+}
+
 export async function startApp(): Promise<void> {
   const { stage } = useLifecycle.getState();
   if (stage === "running" || stage === "elsewhere") return;
@@ -69,6 +77,8 @@ export async function startApp(): Promise<void> {
     });
     plaintext.sweep();
     await Promise.all([account.load(), recallInvite()]);
+    if (host.isBrowser && account.store.getState().phase === "empty")
+      await tryStorage();
     followAppState(AppState.currentState as AppStateStatus);
     AppState.addEventListener("change", followAppState);
     host.watchNetwork((isOnline) => {

@@ -5,6 +5,7 @@ import { Column } from "../../components/layout";
 import { Mark } from "../../components/Mark";
 import { Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
+import { durability } from "../../platform/durability";
 import { usePendingInvite } from "../../state/pendingInvite";
 import {
   NIGHT,
@@ -84,7 +85,9 @@ export function Welcome() {
       <Text variant="caption" tone="secondary" centred>
         {isInvited
           ? "Your invite will be waiting when you're done."
-          : "No sign-up, phone number or e-mail."}
+          : durability.isApart
+            ? "Used Alcove in the browser? Restore brings your rooms here."
+            : "No sign-up, phone number or e-mail."}
       </Text>
     </Doorway>
   );

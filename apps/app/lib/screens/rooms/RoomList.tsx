@@ -5,13 +5,12 @@ import { Banner, Column, EmptyState } from "../../components/layout";
 import { Header, Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { openDialog } from "../../dialogs/stack";
-import { host } from "../../platform/host";
 import { useMessengerView } from "../../state/account";
-import { useDevice } from "../../state/device";
 import { radius, size, space, themedStyles } from "../../theme";
 import { isMismatch } from "../../versionWording";
 import { ERROR_TEXT } from "../../wording";
 import { CallBar } from "../voice/CallBar";
+import { BrowserTip } from "./BrowserTip";
 import { JoinDialog } from "./JoinDialog";
 import { openFromList } from "./navigation";
 import { NewRoomDialog, NewSheet } from "./NewRoom";
@@ -43,7 +42,6 @@ export function NoRooms() {
 
 function Notices() {
   const { rooms, reach, mismatches, backup } = useMessengerView((view) => view);
-  const knowsOfScreenshots = useDevice((state) => state.knowsOfScreenshots);
   const isOffline = Object.values(reach).every((state) => state === "offline");
   const mismatched = Object.keys(mismatches);
   const reachable = rooms.filter((room) => !room.isOffline);
@@ -84,20 +82,7 @@ function Notices() {
           text={`Restoring history: ${restored} of ${reachable.length} rooms done`}
         />
       )}
-      {host.isBrowser && !knowsOfScreenshots && (
-        <Banner
-          icon="eye-outline"
-          text="Browsers can't block screenshots. The phone app does."
-        >
-          <IconButton
-            icon="close"
-            tone="ink"
-            label="Dismiss"
-            onPress={() => useDevice.setState({ knowsOfScreenshots: true })}
-            style={{ marginRight: -space.md }}
-          />
-        </Banner>
-      )}
+      <BrowserTip />
     </Column>
   );
 }

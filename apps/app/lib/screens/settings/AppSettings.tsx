@@ -8,6 +8,7 @@ import { Text } from "../../components/Text";
 import { Dialog } from "../../dialogs/Dialog";
 import { askForText, askToConfirm } from "../../dialogs/prompts";
 import { openDialog } from "../../dialogs/stack";
+import { durability } from "../../platform/durability";
 import { notifier } from "../../platform/notifier";
 import { useMessenger, useMessengerView } from "../../state/account";
 import { useDevice } from "../../state/device";
@@ -18,6 +19,7 @@ import { SERVER_FIELD, serverIn } from "../onboarding/server";
 import { MismatchNotice } from "../rooms/VersionNotices";
 import { CallBar } from "../voice/CallBar";
 import { IceServersCard } from "./IceCards";
+import { KeepOnDevice, KeepOnDeviceCard } from "./KeepOnDevice";
 import { SecurityCard } from "./SecurityCard";
 
 const THEMES = THEME_NAMES.map((name): [string, string] => [
@@ -112,6 +114,10 @@ function PendingLeavesCard() {
 }
 
 async function setNotifications(on: boolean) {
+  if (on && durability.notifiesOnlyApart)
+    return void openDialog(<KeepOnDevice remedy="home-screen" />);
+  if (on && !notifier.isAvailable)
+    throw new UserFacingError("This browser or window has no notifications.");
   if (on && !(await notifier.askPermission()))
     throw new UserFacingError(
       "Notifications are blocked for Alcove. Allow them in the system's or browser's settings.",
@@ -171,6 +177,7 @@ export function AppSettings() {
           />
         </Card>
         <SecurityCard />
+        <KeepOnDeviceCard />
         <Card>
           <SwitchRow
             label="Read receipts"
@@ -182,7 +189,11 @@ export function AppSettings() {
           />
           <SwitchRow
             label="Notifications"
-            caption="They arrive only while the app is running, and never show a message, room or name."
+            caption={
+              durability.notifiesOnlyApart
+                ? "They need Alcove on the Home Screen."
+                : "They arrive only while the app is running, and never show a message, room or name."
+            }
             isOn={notifications}
             onChange={(on) => setNotifications(on).catch(toastFailure)}
           />
