@@ -12,6 +12,7 @@ allowBuilds:
   node: true
   unrs-resolver: false
 patchedDependencies:
+  "@scure/base": patches/@scure__base.patch
   "@shopify/flash-list": patches/@shopify__flash-list.patch
   expo-secure-store: patches/expo-secure-store.patch
   react-native-argon2: patches/react-native-argon2.patch

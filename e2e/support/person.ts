@@ -97,9 +97,10 @@ export class Person {
     await expect(this.page.getByTestId("phrase-word")).toHaveCount(24);
     this.words = await this.page.getByTestId("phrase-word").allTextContents();
     await this.press("I've written them down");
-    const labels = await this.page
-      .getByRole("textbox")
-      .evaluateAll((inputs) => inputs.map((input) => input.ariaLabel));
+    const fields = await this.page.getByRole("textbox").all();
+    const labels = await Promise.all(
+      fields.map((field) => field.getAttribute("aria-label")),
+    );
     return labels.map((label) => Number(label?.slice("Word ".length)));
   }
 
