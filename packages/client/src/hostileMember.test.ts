@@ -109,6 +109,22 @@ test("an id that was never sent is barred once, however often it is deleted", as
   expect(rows).toHaveLength(1);
 });
 
+test("deletes that name false places do not each cost a reader a pass over the history", async () => {
+  const body = await deletable();
+  await sees(cy, ["soon gone"]);
+  const { history } = await cy.state(roomId);
+  const walk = jest.spyOn(history, "walk");
+  const target = { ...body.target, seq: body.target.seq - 1 };
+  let last;
+  for (let times = 0; times < 20; times++) {
+    const { bytes } = await seal({ ...body, target });
+    last = await sendByHand(bo, roomId, bytes);
+  }
+  await cy.when(roomId, ({ summary }) => summary.value.cursor >= last);
+  expect(walk.mock.calls.length).toBeLessThan(5);
+  await sees(cy, ["<deleted>"]);
+});
+
 test("a padded delete, receipt or leave is refused as too large", async () => {
   const body = await deletable();
   const { me } = await bo.state(roomId);

@@ -223,6 +223,30 @@ test("a delete reaches the lost copy of a message that was sent anew", async () 
   await sees(ann, ["kept", "<deleted>"]);
 });
 
+test("a delete reaches a message that was sent anew, for a reader who came after its first place", async () => {
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  devices.push(twin);
+  await takeCopy();
+  bo.wire.incoming = () => [];
+  await bo.in(roomId).sendText("regret");
+  await sees(twin, ["kept", "regret"]);
+  bo.setOffline(true);
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  const dee = await newcomer("Dee", ann.invite(roomId));
+  await poll(() => names(twin)).toContain("Dee");
+  for (const device of [ann, dee]) device.setOffline(true);
+  await twin.in(roomId).deleteMessage((await twin.messages(roomId)).at(-1).ref);
+  await twin.settled(roomId);
+  await restore();
+  bo.wire.incoming = (event) => [event];
+  await connect(ann, dee, bo);
+  await sees(dee, ["regret"]);
+  await connect(twin);
+  await sees(dee, ["<deleted>"]);
+});
+
 test("a lost setting holds for everyone, while its author stays away", async () => {
   await takeCopy();
   await bo.in(roomId).changeSetting({ type: "retention", value: "7d" });

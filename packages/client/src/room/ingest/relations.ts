@@ -26,7 +26,7 @@ import type {
 import type { OutboxEntry } from "../store/outbox";
 import type { RoomState } from "../store/state";
 import type { Arrival } from "./messages";
-import type { ContentBody, OfKind } from "@alcove/protocol";
+import type { ContentBody, MessageRef, OfKind } from "@alcove/protocol";
 
 /** What relations can change. A target that has yet to arrive has no body. */
 interface Content<Body> {
@@ -57,6 +57,16 @@ function apply<Body extends StoredMessage["body"] | undefined>(
   }
 }
 
+/** A message that was lost and sent anew has had two places, and a delete may name either. */
+async function targetOf(
+  { history }: RoomState,
+  { type, target }: OfKind<ContentBody, "relation">,
+): Promise<MessageRef> {
+  if (type !== "delete" || (await history.find(target)).entry) return target;
+  const { id, seq } = (await history.findById(target.id)) ?? target;
+  return { id, seq };
+}
+
 /** Applies a verified relation from the log, which may come before its target. */
 export async function takeRelation(
   state: RoomState,
@@ -64,11 +74,11 @@ export async function takeRelation(
   relation: OfKind<ContentBody, "relation">,
 ): Promise<void> {
   const { history, ledger, summary, me, ports } = state;
-  const { target } = relation;
   const envelope = arrival.record.fields;
   const { senderMemberId: senderId, epoch, after } = envelope;
   const place = placeIn(arrival);
-  if (target.seq >= arrival.seq) return;
+  if (relation.target.seq >= arrival.seq) return;
+  const target = await targetOf(state, relation);
   const { entry: message, reactions } = await history.find(target);
   // Whoever gives an epoch back can move the start past messages that are here.
   if (!message && target.seq <= ledger.start) return;
@@ -88,15 +98,12 @@ export async function takeRelation(
   const { salt, sentAt } = relation;
   const id = envelopeId(ports.crypto, state.id, senderId, salt);
   if (id !== target.id || !now.body) return;
-  const isNew = await history.seen.add(id);
-  // A message that was lost and sent anew has had two places.
-  const moved =
-    !isNew && !message && (await history.findNewest((it) => it.id === id));
+  await history.seen.add(id);
   // Whoever holds it can keep a restored server from bringing the message back.
   if (envelope.replaces === id) await keepEnvelope(state, arrival);
   await storeMessage(state, {
     kind: "message",
-    ...(moved || target),
+    ...target,
     senderId,
     salt,
     sentAt,
@@ -108,11 +115,9 @@ export async function takeRelation(
 
 /** A delete under a key that this device lacks still names its target. */
 export async function takeSealedDelete(state: RoomState, arrival: Arrival) {
-  const { history } = state;
   const { replaces, senderMemberId } = arrival.record.fields;
-  if (!replaces || !(await history.seen.has(replaces))) return;
-  const ref = await history.findNewest(({ id }) => id === replaces);
-  const message = ref && (await history.find(ref)).entry;
+  if (!replaces) return;
+  const message = await state.history.findById(replaces);
   if (message?.senderId !== senderMemberId || message.body.type === "deleted")
     return;
   const { previous: _previous, loggedAt: _loggedAt, ...kept } = message;

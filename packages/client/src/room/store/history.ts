@@ -64,6 +64,8 @@ export class History {
   readonly seen: SeenIds;
   /** Set when content was removed, so that the next save leaves no copy. */
   hasErased = false;
+  /** Where each message was last put, by id. Built when it is first needed. */
+  private places: Map<string, number> | undefined;
 
   constructor(readonly values: SealedStore) {
     this.seen = new SeenIds(values);
@@ -81,6 +83,21 @@ export class History {
       entry: entry?.kind === "message" ? entry : undefined,
       reactions: reactionsTo(ref, page),
     };
+  }
+
+  /** Any member can bring this about, so the history is walked only once. */
+  async findById(id: string): Promise<StoredMessage | undefined> {
+    if (!(await this.seen.has(id))) return;
+    if (!this.places) {
+      const places = new Map<string, number>();
+      await this.walk("newer", 0, Infinity, ({ entry }) => {
+        if (entry.kind === "message") places.set(entry.id, entry.seq);
+        return true;
+      });
+      this.places = places;
+    }
+    const seq = this.places.get(id);
+    return seq === undefined ? undefined : (await this.find({ id, seq })).entry;
   }
 
   async findLine({ seq, id }: MessageRef): Promise<StoredLine | undefined> {
@@ -118,6 +135,7 @@ export class History {
     if (isEmpty(page)) await this.list(number);
     entries.splice(at, earlier ? 1 : 0, entry);
     if (entry.kind !== "message") return earlier;
+    this.places?.set(entry.id, entry.seq);
     if (earlier?.kind === "message") entry.deadline = earlier.deadline;
     if (entry.body.type === "deleted") {
       const { length } = page.envelopes;
