@@ -1,4 +1,5 @@
 import { copyServer, poll, restoreServer, World } from "@alcove/testkit";
+import { idOf, names } from "./test/roomSteps";
 
 let world;
 beforeEach(async () => (world = await new World().start()));
@@ -78,5 +79,81 @@ describe("an heir whom the creator's stale device had removed", () => {
     await bo.say(roomId, "after");
     cy.setOffline(false);
     await poll(() => cy.texts(roomId)).toEqual(["after"]);
+  });
+});
+
+describe("someone whose join was lost, and who was removed since", () => {
+  let roomId, ann, bo, dee, invite;
+  beforeEach(async () => {
+    ({
+      roomId,
+      people: [ann, bo],
+    } = await world.group("Ann", "Bo"));
+    invite = ann.invite(roomId);
+  });
+
+  function connect(device) {
+    device.setOffline(false);
+    return device.settled(roomId);
+  }
+
+  async function staleTwinOf(device) {
+    await device.backedUp();
+    const twin = await world.person(device.words);
+    await twin.settled(roomId);
+    twin.setOffline(true);
+    return twin;
+  }
+
+  async function loseJoin(andThen) {
+    const copy = await copyServer(world.server);
+    for (const device of [ann, bo]) await connect(device);
+    dee = await world.person();
+    await dee.join(invite, "Dee");
+    for (const device of [ann, bo])
+      await poll(() => names(device, roomId)).toContain("Dee");
+    await andThen?.();
+    for (const device of [ann, bo, dee]) device.setOffline(true);
+    await restoreServer(world.server, copy);
+  }
+
+  /** Its next epoch adds whoever it thinks that the log has lost. */
+  async function expectNoReturnBy(admin) {
+    await connect(admin);
+    await admin.in(roomId).makeInvite();
+    expect(names(admin, roomId)).toEqual(["Ann", "Bo"]);
+  }
+
+  test.each([
+    ["the join", undefined],
+    ["an epoch that lists them", () => ann.in(roomId).revokeInvite()],
+  ])(
+    "stays out, though they had joined anew and the admin's other device has %s",
+    async (_, andThen) => {
+      const twin = await staleTwinOf(ann);
+      await loseJoin(andThen);
+      await connect(twin);
+      const again = await world.person(dee.words);
+      await again.join(invite, "Dee");
+      await poll(() => names(twin, roomId)).toContain("Dee");
+      await twin.in(roomId).removeMember(await idOf(again, roomId));
+      await expectNoReturnBy(ann);
+    },
+  );
+
+  test("stays out, though the new admin was out of the room at the time", async () => {
+    await loseJoin();
+    await connect(ann);
+    const boId = await idOf(bo, roomId);
+    await ann.in(roomId).removeMember(await idOf(dee, roomId));
+    await ann.in(roomId).removeMember(boId);
+    await ann.in(roomId).makeInvite();
+    bo.setOffline(false);
+    await poll(() => bo.messenger.membership.isMember(roomId)).toBe(false);
+    await bo.join(ann.invite(roomId), "Bo");
+    await poll(() => names(ann, roomId)).toContain("Bo");
+    await ann.in(roomId).handOver(boId);
+    await poll(() => bo.info(roomId).isAdmin).toBe(true);
+    await expectNoReturnBy(bo);
   });
 });

@@ -105,10 +105,11 @@ function foldFork(state: RoomState, turn: Turn, hash: string): void {
     if (whyAbsent(state, turn, member) !== "unknown")
       ledger.bar({ stay: member.stay, by: hash });
   ledger.dropStrays(({ listedBy }) => listedBy === previous);
+  const seen = seenBy(record.fields, turn.moment);
   // Of an earlier time, this device cannot tell who has been put out since.
   if (number > ledger.value.rankedFrom && number > (after.wipe?.number ?? 0))
     for (const member of roster)
-      if (!after.members[member.id] && !ledger.hasEnded(member))
+      if (!after.members[member.id] && !ledger.isOver(member, seen))
         ledger.addStray({ ...member, listedBy: hash });
   if (wipe?.through) ledger.oweWipe({ ...wipe, through: wipe.through });
 }

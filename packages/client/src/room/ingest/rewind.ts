@@ -61,7 +61,7 @@ async function noteLosses(
   governance: Governance,
   { gaps, shared }: Cut,
 ): Promise<void> {
-  const { ledger, summary } = state;
+  const { ledger, summary, me } = state;
   const { members, adminId, succession } = governance;
   const seq = summary.value.controlCursor;
   const sharedThrough = shared.at(-1)?.seq ?? 0;
@@ -79,12 +79,15 @@ async function noteLosses(
     if (!isDecided) ledger.bar({ stay: member.stay, by: open?.by ?? hash });
     else await addLine(state, moment, { type: "arrived", memberId: member.id });
   }
+  // Before these, the log does not show this identity who was put out.
+  const { people, wipedThrough } = ledger.value;
+  const { readsFrom = 0 } = people[me.id]?.stays.at(-1) ?? {};
   for (const member of Object.values(former.governance.members)) {
     const from = former.joinedAt.get(member.stay) ?? 0;
     const isLost =
       (gaps ? isInGap(gaps, from) : from > sharedThrough) &&
-      from > ledger.value.wipedThrough;
-    if (isLost && !members[member.id] && !ledger.hasEnded(member))
+      from > Math.max(wipedThrough, readsFrom);
+    if (isLost && !members[member.id] && !ledger.isOver(member, from))
       ledger.addStray({ ...member, isUnlogged: true });
   }
   for (const type of SHARED_SETTINGS) {

@@ -171,6 +171,12 @@ export class Ledger {
     return !!stay && stay.until !== null && !stay.isSuspended;
   }
 
+  /** Whether a stay that held at `place` has ended, or a later one has superseded it. */
+  isOver(member: Member, place: number): boolean {
+    const { stays = [] } = this.value.people[member.id] ?? {};
+    return this.hasEnded(member) || stays.some(({ from }) => from > place);
+  }
+
   /** Forgets what the records said, to fold `controlCount` of them again. Keys and names stay. */
   rewind(controlCount: number): void {
     const {
