@@ -10,6 +10,7 @@ import {
   epochByHand,
   nodePrimitives as crypto,
   poll,
+  sealByHand,
   sendByHand,
   World,
 } from "@alcove/testkit";
@@ -74,6 +75,26 @@ describe("an epoch that adds a key under a member's name, renames them and chang
         device.info(roomId).members.find(({ id }) => id === boId).name,
       ).toMatch(/^Bo\b/);
   });
+});
+
+test("a wipe that claims a place which nobody was sent renames nobody who was following", async () => {
+  const [annId, boId] = ann.info(roomId).members.map(({ id }) => id);
+  // The delete of an id that was never sent takes up two places.
+  const { id, salt, sentAt } = (
+    await sealByHand(ann, roomId, { type: "text", text: "" })
+  ).fields;
+  const body = { type: "delete", target: { id, seq: 1 }, salt, sentAt };
+  const deletion = await sealByHand(ann, roomId, body);
+  const after = (await sendByHand(ann, roomId, deletion.bytes)) + 1;
+  const { governance, settings } = (await ann.state(roomId)).ledger.value;
+  const { bytes } = await epochByHand(ann, roomId, {
+    after,
+    wipe: { number: governance.number + 1, through: after },
+    details: { ...settings, nicknames: { [annId]: "Ann", [boId]: "Old Bo" } },
+  });
+  await sendByHand(ann, roomId, bytes);
+  await bo.when(roomId, ({ ledger }) => ledger.value.wipedThrough === after);
+  expect(bo.info(roomId).myNickname).toBe("Bo");
 });
 
 describe("a wipe that the host refused", () => {

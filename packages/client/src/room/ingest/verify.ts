@@ -177,10 +177,11 @@ async function takeGoverning(state: RoomState, entry: ControlEntry) {
 export async function takeEntries(
   state: RoomState,
   entries: LogEntry[],
+  hasMissedNothing = false,
 ): Promise<boolean> {
   const arrivals: UnderCheck[] = [];
   let isInStep = true;
-  let last = lastSeen(state.summary.value);
+  let last = hasMissedNothing ? Infinity : lastSeen(state.summary.value);
   await state.slices.each(entries, (entry) => {
     const { seq, was, isKeyOnly } = entry;
     const reached = last;

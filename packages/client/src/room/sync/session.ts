@@ -41,6 +41,8 @@ export class RoomSession {
   /** Resolves once it is live, or has ended and saved why. */
   readonly established: Promise<void>;
   private isWatching = false;
+  /** The control records after this one arrive live. */
+  private controlHead = Infinity;
   private interruptedBy: unknown;
   private readonly inbox: LogEntry[] = [];
   private readonly acked: { seq: number; record: Signed<"envelope"> }[] = [];
@@ -95,13 +97,14 @@ export class RoomSession {
       // What an ended session missed must not be stepped over.
       if (this.phase === "ended") return false;
       const { summary, ledger, me } = state;
-      const { cursor, unread } = summary.value;
+      const { cursor, controlCursor, unread } = summary.value;
       // A receipt carries the `seq` of the record before it, so it may tie.
       const entries = this.inbox.splice(0).filter(({ seq }) => seq >= cursor);
       const acked = this.acked.splice(0);
       const wasRestored = ledger.value.governance?.isRestored;
       try {
-        isInStep = await takeEntries(state, entries);
+        const hasMissedNothing = controlCursor >= this.controlHead;
+        isInStep = await takeEntries(state, entries, hasMissedNothing);
         for (const { seq, record } of acked) {
           if (record.fields.class === "content")
             await takeEnvelope(state, { seq, record });
@@ -207,11 +210,12 @@ export class RoomSession {
     const join = summary.saved.entrance;
     const channel = { ask, prove: socket.prove.bind(socket) };
     const found = await enterRoom(store, channel, join);
-    const { head, receipts } = await followControl(
+    const { head, controlHead, receipts } = await followControl(
       { store, channel, pager },
       found,
     );
     requireTrueLine(state, join);
+    this.controlHead = controlHead;
     await store.transact(async () => {
       // A rollback may have taken the control records just fetched, and a wipe with them.
       this.requireOpen();
