@@ -8,6 +8,8 @@ test("a notification says nothing of the message, and the screenshot notice show
 }) => {
   const [ann, bo] = (await gather(["Bo"])).people;
   await bo.page.context().grantPermissions(["notifications"]);
+  await bo.sees(/^This browser may erase Alcove/);
+  await bo.press("Dismiss");
   await bo.sees(/^Browsers can't block screenshots/);
   await bo.press("Dismiss");
   await bo.reload();

@@ -1,9 +1,8 @@
 import { randomBytes } from "node:crypto";
-import { globSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { readInvite } from "@alcove/protocol";
 import { REPOSITORY } from "@alcove/testkit";
-import { parse } from "acorn";
 import { expect, test } from "./support/fixtures";
 import { NEWER, without } from "./support/oldest";
 import { PHONE } from "./support/person";

@@ -103,3 +103,23 @@ test("a page whose server has a new build offers to reload, and keeps the draft"
   await expect(ann.button("Reload")).toHaveCount(0);
   rmSync(folder, { recursive: true });
 });
+
+test("the page names its code only by content, so no cache can mix two builds", async ({
+  visitor,
+}) => {
+  const { page, server } = await visitor();
+  const code = new Set();
+  page.on("request", (request) => {
+    if (["script", "stylesheet"].includes(request.resourceType()))
+      code.add(new URL(request.url()).pathname);
+  });
+  await page.goto(server);
+  await expect(page.getByText("Welcome to Alcove")).toBeVisible();
+  code.add(await page.locator("meta[name=verifier]").getAttribute("content"));
+  expect([...code].map((it) => it.replace(/-[0-9a-f]{32}\./, "-*."))).toEqual([
+    "/page-*.css",
+    "/_expo/static/js/web/index-*.js",
+    "/start-*.js",
+    "/verifier-*.js",
+  ]);
+});
