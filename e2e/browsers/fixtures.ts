@@ -1,10 +1,11 @@
+import { basename } from "node:path";
 import { poll } from "@alcove/testkit";
 import { test as base, expect } from "../support/fixtures";
 import { Guest } from "./guest";
 import { Tab } from "./tab";
 import { Workspace } from "./workspace";
-import type { Launch } from "./engine";
 import type { Person } from "../support/person";
+import type { Launch } from "./engine";
 
 /** Throws in the page and waits to hear of it: errors are being watched, and none is still on its way. */
 async function expectNoFaults({ tab }: Guest, { faults }: Workspace) {
@@ -34,8 +35,13 @@ export const test = base.extend<Fixtures>({
       return guest;
     });
     try {
-      for (const [guest, workspace] of guests)
+      for (const [guest, workspace] of guests) {
+        if (info.status !== "passed")
+          await guest.tab.keepPicture(
+            info.outputPath(`${basename(workspace.home)}.png`),
+          );
         await expectNoFaults(guest, workspace);
+      }
     } finally {
       await Promise.all(workspaces.map((workspace) => workspace.dispose()));
     }

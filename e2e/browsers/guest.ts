@@ -43,9 +43,8 @@ export class Guest {
   }
 
   async seesChip(text: string, chip: string): Promise<void> {
-    await this.tab.find(
-      holding("message", body(text)) + testId("chip") + saying(chip),
-    );
+    const nearest = `/ancestor::*[.${testId("chip")}][1]`;
+    await this.tab.find(body(text) + nearest + testId("chip") + saying(chip));
   }
 
   /** From the invite's page, with no identity yet, into the room. */

@@ -6,6 +6,7 @@ import { text } from "node:stream/consumers";
 import type { Workspace } from "./workspace";
 import type { IncomingMessage, ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
+import type { Duplex } from "node:stream";
 
 const WATCHER = "/test-watcher.js";
 
@@ -65,12 +66,23 @@ export async function startProxy(workspace: Workspace): Promise<string> {
       .writeHead(200, { "content-type": "text/javascript" })
       .end(`(${watchErrors})("${WATCHER}")`);
   });
-  // WebSockets come this way.
+  function tunnel(socket: Duplex) {
+    const onward = connect(Number(server.port), server.hostname);
+    pipeline(socket, onward, socket, () => {});
+    return onward;
+  }
+  // For a WebSocket, Firefox asks for a tunnel and WebKit for an upgrade.
   proxy.on("connect", (asked, socket) => {
     if (asked.url !== server.host) return refuse(asked);
     socket.write("HTTP/1.1 200 OK\r\n\r\n");
-    const onward = connect(Number(server.port), server.hostname);
-    pipeline(socket, onward, socket, () => {});
+    tunnel(socket);
+  });
+  proxy.on("upgrade", (asked, socket) => {
+    const url = URL.parse(asked.url ?? "");
+    if (url?.host !== server.host) return refuse(asked);
+    const headers = Object.entries(asked.headers).map((it) => it.join(": "));
+    const first = `GET ${url.pathname}${url.search} HTTP/1.1`;
+    tunnel(socket).write([first, ...headers, "", ""].join("\r\n"));
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
   workspace.atEnd(() => proxy.close());

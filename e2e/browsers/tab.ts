@@ -1,4 +1,10 @@
-import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { poll, until } from "@alcove/testkit";
 import { By } from "selenium-webdriver";
@@ -132,7 +138,7 @@ export class Tab {
     return bytes;
   }
 
-  async screenshot(): Promise<Buffer> {
-    return Buffer.from(await this.driver.takeScreenshot(), "base64");
+  async keepPicture(path: string): Promise<void> {
+    writeFileSync(path, await this.driver.takeScreenshot(), "base64");
   }
 }
