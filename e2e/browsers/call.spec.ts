@@ -13,7 +13,7 @@ import { webkit } from "./webkit";
 test("Firefox and Chromium hear each other, and ring whoever makes a sound", async ({
   meet,
 }) => {
-  const { ann, bo } = await meet(firefox());
+  const { ann, bo } = await meet(firefox({ hasSpeakers: true }));
   const { tab } = bo;
   const annSees = (name: string) =>
     ann.page

@@ -1,9 +1,13 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { until } from "@alcove/testkit";
 import { freePort } from "@alcove/testkit/programs";
 import BrowsingContext from "selenium-webdriver/bidi/browsingContext";
 import { PHONE } from "../support/person";
 import { openSession } from "./engine";
 import { findProgram } from "./workspace";
 import type { Launch } from "./engine";
+import type { Workspace } from "./workspace";
 
 // Beyond what geckodriver turns off.
 const NO_CALLING_HOME = {
@@ -35,9 +39,23 @@ const CALLS_ON_LOOPBACK = {
   "media.peerconnection.ice.obfuscate_host_addresses": false,
 };
 
+/** Without a device to play to, Firefox runs no Web Audio. */
+async function plugInSpeakers(workspace: Workspace): Promise<void> {
+  workspace.start("pulseaudio", [
+    "-n",
+    "--exit-idle-time=-1",
+    "--realtime=no",
+    "--high-priority=no",
+    "--load=module-null-sink",
+    "--load=module-native-protocol-unix",
+  ]);
+  await until(() => existsSync(join(workspace.home, "pulse/native")), 60_000);
+}
+
 export const firefox =
-  ({ isPrivate = false } = {}): Launch =>
+  ({ isPrivate = false, hasSpeakers = false } = {}): Launch =>
   async (workspace) => {
+    if (hasSpeakers) await plugInSpeakers(workspace);
     const socketPort = await freePort();
     const driver = await openSession(
       workspace,

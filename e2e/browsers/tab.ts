@@ -103,15 +103,9 @@ export class Tab {
 
   /** Answers the file picker that `open` brings up. */
   async pick(path: string, open: () => Promise<void>): Promise<void> {
-    // WebDriver fills the input itself, and cannot close a picker's window.
+    // A driven browser dismisses the picker at once, and WebDriver fills the input instead.
     await this.run(() =>
-      addEventListener(
-        "click",
-        (event) =>
-          (event.target as Element).matches("[type=file]") &&
-          event.preventDefault(),
-        true,
-      ),
+      addEventListener("cancel", (event) => event.stopPropagation(), true),
     );
     await open();
     const input = By.css("input[type=file]");
