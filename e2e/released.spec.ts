@@ -89,6 +89,13 @@ test("a browser profile from protocol 1 opens whole offline, and its room goes o
     300,
   );
   await ann.press("Back");
+  // Its files have left the private file system.
+  expect(await ann.storedFiles()).toHaveLength(3);
+  expect(
+    await ann.page.evaluate(async () =>
+      Array.fromAsync((await navigator.storage.getDirectory()).keys()),
+    ),
+  ).toEqual([]);
 
   const device = (words) =>
     world

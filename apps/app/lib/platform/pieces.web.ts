@@ -1,6 +1,7 @@
 // Files in IndexedDB, the one storage that every browser has. They are kept as
 // bytes, since Safari's private windows refuse a Blob.
 import { CHUNK_BYTES, concatBytes, TAG_BYTES } from "@alcove/protocol";
+import { collectBlob } from "./blobs.web";
 import { withDatabase } from "./database.web";
 import type { FilePlace, Sink, Source } from "@alcove/client";
 
@@ -27,7 +28,7 @@ export async function createFile(place: FilePlace): Promise<Sink> {
   const piece = new Uint8Array(PIECE_BYTES);
   let [index, filled] = [0, 0];
   async function save() {
-    const bytes = piece.slice(0, filled);
+    const bytes = filled === PIECE_BYTES ? piece : piece.slice(0, filled);
     await withDatabase((database) =>
       database.put("files", bytes, [place.folder, place.name, index]),
     );
@@ -70,17 +71,12 @@ export async function openFile(place: FilePlace): Promise<Source | null> {
   };
 }
 
-/** For a request's body. Built from a stream, a large one waits on disk. */
-export function blobOf({ size, read }: Source): Promise<Blob> {
-  let at = 0;
-  const stream = new ReadableStream<Uint8Array>({
-    async pull(controller) {
-      controller.enqueue(await read(at, PIECE_BYTES));
-      if ((at += PIECE_BYTES) >= size) controller.close();
-    },
+export const blobOf = ({ size, read }: Source) =>
+  collectBlob(async (sink) => {
+    for (let at = 0; at < size; at += PIECE_BYTES)
+      await sink.write(await read(at, PIECE_BYTES));
+    await sink.close();
   });
-  return new Response(stream).blob();
-}
 
 export const writableOf = (sink: Sink) =>
   new WritableStream(sink as UnderlyingSink<Uint8Array>);

@@ -1,14 +1,7 @@
+import { collectBlob, sourceOfBlob } from "./blobs.web";
 import type { Plaintext } from "./plaintext";
-import type { Source } from "@alcove/client";
 
 const DOWNLOAD_STARTS_MS = 10_000;
-
-const sourceOfBlob = (blob: Blob): Source => ({
-  size: blob.size,
-  read: async (start, length) =>
-    new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
-  close() {},
-});
 
 export const plaintext: Plaintext = {
   take: async (uri) => uri,
@@ -16,17 +9,8 @@ export const plaintext: Plaintext = {
   discard: (uri) => URL.revokeObjectURL(uri),
   sweep() {},
   async save(name, decrypt) {
-    const parts: Blob[] = [];
-    await decrypt(async () => ({
-      write: async (bytes) =>
-        parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
-      close: async () => {},
-      abort: async () => parts.splice(0),
-    }));
-    // Never the sender's type: an HTML or SVG blob would run in this origin.
-    const href = URL.createObjectURL(
-      new Blob(parts, { type: "application/octet-stream" }),
-    );
+    const blob = await collectBlob((sink) => decrypt(async () => sink));
+    const href = URL.createObjectURL(blob);
     Object.assign(document.createElement("a"), {
       href,
       download: name,

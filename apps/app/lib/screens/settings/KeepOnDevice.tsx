@@ -11,6 +11,7 @@ import {
   useStorageRemedy,
 } from "../../state/storageRemedy";
 import { useTask } from "../../state/useTask";
+import { space } from "../../theme";
 import { UserFacingError } from "../../wording";
 import { ShowPhrase } from "./securityDialogs";
 import type { Remedy } from "../../platform/durability";
@@ -90,8 +91,12 @@ export function KeepOnDevice({ remedy }: { remedy: Remedy }) {
         {risk}
       </Text>
       {steps.map((step, index) => (
-        <Line key={step} gap="md" style={{ alignItems: "baseline" }}>
-          <Text variant="label" tone="ink">{`${index + 1}.`}</Text>
+        <Line key={step} style={{ alignItems: "baseline" }}>
+          <Text
+            variant="label"
+            tone="ink"
+            style={{ minWidth: space.xl }}
+          >{`${index + 1}.`}</Text>
           <Text variant="small" style={{ flex: 1 }}>
             {step}
           </Text>
