@@ -40,6 +40,31 @@ test("a member who saw a fork, and missed the epoch that merged it, can send aga
   await poll(() => twin.texts(roomId)).toEqual(["still here"]);
 });
 
+test("two lost wipes of one number both come back", async () => {
+  const { roomId, people } = await world.group("Ann");
+  const [ann] = people;
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  await twin.settled(roomId);
+  twin.setOffline(true);
+  const copy = await copyServer(world.server);
+  for (const device of [ann, twin]) {
+    device.setOffline(false);
+    await device.say(roomId, "to be wiped");
+    await device.in(roomId).wipe();
+    await device.in(roomId).revokeInvite();
+    device.setOffline(true);
+    await restoreServer(world.server, copy);
+  }
+
+  for (const device of [ann, twin]) {
+    device.setOffline(false);
+    await device.settled(roomId);
+  }
+  await twin.say(roomId, "one room again");
+  await poll(() => ann.texts(roomId)).toEqual(["one room again"]);
+});
+
 describe("an heir whom the creator's stale device had removed", () => {
   let roomId, ann, bo, cy;
   beforeEach(async () => {

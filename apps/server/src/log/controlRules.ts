@@ -51,8 +51,10 @@ export async function answerIfWiped(
     return members[giverId] && !isLost && was <= wipe.through
       ? { seq: was }
       : undefined;
-  const { number, succession: chain } = record.fields;
+  const { number, succession: chain, after } = record.fields;
   if (number > wipe.number || chain.length > succession.length) return;
+  // Its author had seen as much as the wipe's, so it is on another line.
+  if (after !== null && after >= wipe.through) return;
   // An answer that hung on `was` would let an outsider search for the head.
   if (!members[giverId]) return { seq: 0 };
   // Only a restart between that epoch and the wipe can have lost it.

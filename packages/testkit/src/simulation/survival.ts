@@ -116,11 +116,17 @@ async function checkErasures(ending: Ending): Promise<void> {
       !log.some((row) => row.id === id && row.bytes),
       `The deleted ${id} is back on the server.`,
     );
+    const isWiped = ending.taken.some(
+      (row) => row.id === id && row.place <= ending.wipedThrough,
+    );
     for (const { device, owner } of story.players) {
       const start = ending.roster.get(owner)?.start ?? Infinity;
       const isTold = deletes.some((it) => it.place > start);
       if (!isTold || !device.messenger.membership.isMember(roomId)) continue;
-      const rows = await device.messages(roomId);
+      // After a wipe, a sender who missed the ack has it as not sent.
+      const rows = (await device.messages(roomId)).filter(
+        ({ ref }) => ref.seq !== "queued" || !isWiped,
+      );
       assert(
         !rows.some(({ key, text }) => key === id && text),
         `${owner} shows the deleted ${id}.`,
