@@ -1,4 +1,3 @@
-import { basename } from "node:path";
 import { poll } from "@alcove/testkit";
 import { test as base, expect } from "../support/fixtures";
 import { Guest } from "./guest";
@@ -16,6 +15,7 @@ async function expectNoFaults({ tab }: Guest, { faults }: Workspace) {
 }
 
 interface Fixtures {
+  workspace(): Workspace;
   /** A browser of its own, with an empty profile, at this address. */
   guest(launch: Launch, url: string): Promise<Guest>;
   /** Ann's room "Garden" in Chromium, and Bo, who was new and came by its link. */
@@ -23,29 +23,32 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  guest: async ({ world }, use, info) => {
-    const workspaces: Workspace[] = [];
-    const guests = new Map<Guest, Workspace>();
-    await use(async (launch, url) => {
+  // Apart from `guest`, so that the processes end even if a browser no longer answers.
+  workspace: async ({ world }, use) => {
+    const made: Workspace[] = [];
+    await use(() => {
       const workspace = new Workspace(world.server.url);
-      workspaces.push(workspace);
-      const guest = new Guest(new Tab(await launch(workspace), workspace));
-      guests.set(guest, workspace);
-      await guest.tab.driver.get(url);
-      return guest;
+      made.push(workspace);
+      return workspace;
     });
-    try {
-      for (const [guest, workspace] of guests) {
-        if (info.status !== "passed")
-          await guest.tab.keepPicture(
-            info.outputPath(`${basename(workspace.home)}.png`),
-          );
-        await expectNoFaults(guest, workspace);
-      }
-    } finally {
-      await Promise.all(workspaces.map((workspace) => workspace.dispose()));
-    }
+    await Promise.all(made.map((workspace) => workspace.dispose()));
   },
+
+  guest: [
+    async ({ workspace: newWorkspace }, use) => {
+      const guests = new Map<Guest, Workspace>();
+      await use(async (launch, url) => {
+        const workspace = newWorkspace();
+        const guest = new Guest(new Tab(await launch(workspace), workspace));
+        await guest.tab.driver.get(url);
+        guests.set(guest, workspace);
+        return guest;
+      });
+      for (const [guest, workspace] of guests)
+        await expectNoFaults(guest, workspace);
+    },
+    { timeout: 60_000 },
+  ],
 
   meet: ({ visitor, guest }, use) =>
     use(async (launch) => {

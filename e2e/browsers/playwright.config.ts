@@ -7,6 +7,6 @@ export default {
   testIgnore: [],
   outputDir: "../test-results",
   projects: undefined,
-  timeout: 300_000,
+  timeout: 240_000,
   use: { ...base.use, launchOptions: callLaunchOptions },
 };

@@ -1,10 +1,4 @@
-import {
-  existsSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { poll, until } from "@alcove/testkit";
 import { By } from "selenium-webdriver";
@@ -130,9 +124,5 @@ export class Tab {
     const bytes = readFileSync(path);
     rmSync(path);
     return bytes;
-  }
-
-  async keepPicture(path: string): Promise<void> {
-    writeFileSync(path, await this.driver.takeScreenshot(), "base64");
   }
 }

@@ -32,7 +32,7 @@ export class Workspace {
     const child = spawn(findProgram(name), args, {
       cwd: this.downloads,
       detached: true,
-      stdio: ["ignore", "pipe", process.env.ERR ? "inherit" : "ignore"],
+      stdio: ["ignore", "pipe", "ignore"],
       env: {
         PATH: process.env.PATH,
         LANG: "C.UTF-8",
