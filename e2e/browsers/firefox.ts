@@ -4,9 +4,9 @@ import { until } from "@alcove/testkit";
 import { freePort } from "@alcove/testkit/programs";
 import BrowsingContext from "selenium-webdriver/bidi/browsingContext";
 import { PHONE } from "../support/person";
-import { openSession } from "./engine";
+import { openSession } from "./session";
 import { findProgram } from "./workspace";
-import type { Launch } from "./engine";
+import type { Launch } from "./session";
 import type { Workspace } from "./workspace";
 
 // Beyond what geckodriver turns off.
@@ -93,5 +93,5 @@ export const firefox =
       browsingContextId: await driver.getWindowHandle(),
     });
     await tab.setViewport(PHONE.viewport.width, PHONE.viewport.height);
-    return { driver, acceptDownload: async () => {} };
+    return driver;
   };

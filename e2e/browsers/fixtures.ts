@@ -4,7 +4,7 @@ import { Guest } from "./guest";
 import { Tab } from "./tab";
 import { Workspace } from "./workspace";
 import type { Person } from "../support/person";
-import type { Launch } from "./engine";
+import type { Launch } from "./session";
 
 /** Throws in the page and waits to hear of it: errors are being watched, and none is still on its way. */
 async function expectNoFaults({ tab }: Guest, { faults }: Workspace) {

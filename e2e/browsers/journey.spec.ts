@@ -9,7 +9,7 @@ import type { Guest } from "./guest";
 import type { Photo } from "./photo";
 
 const ANNS_PHOTO: Photo = {
-  size: [1200, 800],
+  size: [1200, 400],
   halves: [
     [1, 0, 0],
     [0, 0, 1],
@@ -71,7 +71,12 @@ for (const [name, launch] of Object.entries(BROWSERS))
         "Photo",
         onDisk("lawn.jpg", await drawJpeg(ann, BOS_PHOTO)),
       );
-      await ann.message("the lawn").getByAltText("Photo").click();
+      const thumbnail = ann.message("the lawn").getByAltText("Photo");
+      expect(await thumbnail.evaluate(decode)).toEqual({
+        ...BOS_PHOTO,
+        size: [480, 240],
+      });
+      await thumbnail.click();
       expect(
         await ann.page.getByAltText("Photo, full size").evaluate(decode),
       ).toEqual(BOS_PHOTO);

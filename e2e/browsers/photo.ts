@@ -26,14 +26,18 @@ export async function drawJpeg({ page }: Person, photo: Photo) {
 export async function decode(element: Element): Promise<Photo> {
   const image = element as HTMLImageElement;
   await image.decode();
-  const pen = document
-    .createElement("canvas")
-    .getContext("2d") as CanvasRenderingContext2D;
-  pen.drawImage(image, 0, 0, 100, 100);
+  const { naturalWidth: width, naturalHeight: height } = image;
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width,
+    height,
+  });
+  const pen = canvas.getContext("2d") as CanvasRenderingContext2D;
+  pen.drawImage(image, 0, 0);
   return {
-    size: [image.naturalWidth, image.naturalHeight],
-    halves: [25, 75].map((x) =>
-      [...pen.getImageData(x, 50, 1, 1).data.slice(0, 3)].map((value) =>
+    size: [width, height],
+    // The bottom corners, which are the first to go wrong in decoding or scaling.
+    halves: [0, width - 1].map((x) =>
+      [...pen.getImageData(x, height - 1, 1, 1).data.slice(0, 3)].map((value) =>
         Math.round(value / 255),
       ),
     ),

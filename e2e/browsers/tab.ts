@@ -2,9 +2,8 @@ import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { poll, until } from "@alcove/testkit";
 import { By } from "selenium-webdriver";
-import type { Engine } from "./engine";
 import type { Workspace } from "./workspace";
-import type { WebElement } from "selenium-webdriver";
+import type { WebDriver, WebElement } from "selenium-webdriver";
 
 const PATIENCE_MS = 30_000;
 
@@ -30,14 +29,10 @@ async function isReady(node: Element): Promise<boolean> {
 
 /** A page under WebDriver, whose parts are named by XPath. Each action waits until it can be done, and is then done once. */
 export class Tab {
-  readonly driver;
-
   constructor(
-    private readonly engine: Engine,
+    readonly driver: WebDriver,
     private readonly workspace: Workspace,
-  ) {
-    this.driver = engine.driver;
-  }
+  ) {}
 
   run<Args extends unknown[], Result>(
     script: (...args: Args) => Result,
@@ -112,7 +107,6 @@ export class Tab {
     const { downloads } = this.workspace;
     const path = join(downloads, name);
     await start();
-    await this.engine.acceptDownload();
     // Until it is whole, the bytes are in a second file and this one is empty.
     await until(
       () =>

@@ -1,32 +1,43 @@
-import { execFile } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
-import { promisify } from "node:util";
 import { PHONE } from "../support/person";
-import { openSession } from "./engine";
-import { findProgram } from "./workspace";
-import type { Launch } from "./engine";
+import { openSession } from "./session";
+import type { Launch } from "./session";
+import type { Workspace } from "./workspace";
 
-/** WebKitGTK's MiniBrowser, which has no headless mode, on a display of its own. */
-export const webkit: Launch = async (workspace) => {
-  const settings = join(workspace.home, ".config/gtk-3.0");
-  mkdirSync(settings, { recursive: true });
-  // The page sees this as a wish for reduced motion.
-  writeFileSync(
-    join(settings, "settings.ini"),
-    "[Settings]\ngtk-enable-animations=false\n",
-  );
-  // Its toolbar would keep the window wider than a phone.
-  writeFileSync(join(settings, "gtk.css"), "* { min-width: 0; padding: 0 }");
-  const screen = workspace.start("Xvfb", [
+/** With room for the toolbar, and for a list of downloads that grows. */
+const WINDOW = { ...PHONE.viewport, height: PHONE.viewport.height + 300 };
+
+function configureDesktop({ home, downloads }: Workspace): void {
+  const files = {
+    "user-dirs.dirs": `XDG_DOWNLOAD_DIR="${downloads}"\n`,
+    // The page sees this as a wish for reduced motion.
+    "gtk-3.0/settings.ini": "[Settings]\ngtk-enable-animations=false\n",
+    // The toolbar would keep the window wider than a phone.
+    "gtk-3.0/gtk.css": "* { min-width: 0; padding: 0 }",
+  };
+  mkdirSync(join(home, ".config/gtk-3.0"), { recursive: true });
+  for (const [name, text] of Object.entries(files))
+    writeFileSync(join(home, ".config", name), text);
+}
+
+/** Returns its name. */
+async function startDisplay(workspace: Workspace): Promise<string> {
+  const output = workspace.start("Xvfb", [
     ...["-displayfd", "1", "-nolisten", "tcp"],
-    ...["-screen", "0", "1024x1024x24"],
+    ...["-screen", "0", `1024x${WINDOW.height}x24`],
   ]);
-  const [number] = await once(createInterface(screen), "line");
+  const [number] = await once(createInterface(output), "line");
+  return `:${number}`;
+}
+
+/** WebKitGTK's MiniBrowser, which has no headless mode. */
+export const webkit: Launch = async (workspace) => {
+  configureDesktop(workspace);
   const env = {
-    DISPLAY: `:${number}`,
+    DISPLAY: await startDisplay(workspace),
     DBUS_SESSION_BUS_ADDRESS: "disabled:",
     NO_AT_BRIDGE: "1",
     WEBKIT_DISABLE_COMPOSITING_MODE: "1",
@@ -39,18 +50,6 @@ export const webkit: Launch = async (workspace) => {
     (port) => workspace.start("WebKitWebDriver", [`--port=${port}`], env),
     { browserName: "MiniBrowser" },
   );
-  await driver.manage().window().setRect(PHONE.viewport);
-  return {
-    driver,
-    // The dialog is the browser's own, beyond WebDriver's reach.
-    async acceptDownload() {
-      await promisify(execFile)(
-        findProgram("xdotool"),
-        "search --sync --onlyvisible --name ^Save windowfocus --sync key Return".split(
-          " ",
-        ),
-        { env, timeout: 30_000 },
-      );
-    },
-  };
+  await driver.manage().window().setRect(WINDOW);
+  return driver;
 };

@@ -30,7 +30,7 @@ export class Workspace {
   /** Starts a program in a process group of its own, so that its children end with it. */
   start(name: string, args: string[], env: NodeJS.ProcessEnv = {}) {
     const child = spawn(findProgram(name), args, {
-      cwd: this.downloads,
+      cwd: this.home,
       detached: true,
       stdio: ["ignore", "pipe", "ignore"],
       env: {

@@ -5,14 +5,8 @@ import { startProxy } from "./proxy";
 import type { Workspace } from "./workspace";
 import type { WebDriver } from "selenium-webdriver";
 
-/** A running browser with an empty profile. */
-export interface Engine {
-  driver: WebDriver;
-  /** Answers whatever the browser asks before it saves a download. */
-  acceptDownload(): Promise<void>;
-}
-
-export type Launch = (workspace: Workspace) => Promise<Engine>;
+/** Starts a browser with an empty profile. */
+export type Launch = (workspace: Workspace) => Promise<WebDriver>;
 
 /** Starts a WebDriver server, and has it open a browser. Selenium is given its address, so it looks for no driver. */
 export async function openSession(
