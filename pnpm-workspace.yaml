@@ -14,6 +14,7 @@ allowBuilds:
 patchedDependencies:
   "@scure/base": patches/@scure__base.patch
   "@shopify/flash-list": patches/@shopify__flash-list.patch
+  expo-image-manipulator: patches/expo-image-manipulator.patch
   expo-secure-store: patches/expo-secure-store.patch
   react-native-argon2: patches/react-native-argon2.patch
   react-native-gesture-handler: patches/react-native-gesture-handler.patch
