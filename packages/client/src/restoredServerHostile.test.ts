@@ -133,3 +133,34 @@ test("a delete erases a message that a false place for its epoch has put before 
   await connect(ann, dee);
   await sees(dee, ["<deleted>"]);
 });
+
+test("an epoch that came back with false wraps does not hold up a second restore", async () => {
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  await twin.settled(roomId);
+  for (const device of [bo, cy, twin]) device.setOffline(true);
+  const copy = await copyServer(world.server);
+  await connect(ann);
+  await ann.in(roomId).revokeInvite();
+  const epoch = readRecord(lastSent(ann));
+  const { ledger, summary } = await ann.state(roomId);
+  const members = Object.values(ledger.value.governance.members);
+  const record = withAnnex(epoch, {
+    roster: packRoster(inRosterOrder(members)),
+    wraps: crypto.random(epoch.annex.wraps.length),
+  }).bytes;
+  const was = summary.value.controlCursor;
+  await ann.account.close();
+  await restoreServer(world.server, copy);
+  await connect(bo);
+  await bo
+    .room(roomId)
+    .session.socket.ask({ type: "restore", roomId, was, record });
+  await connect(twin);
+  await twin.say(roomId, "under the next key");
+  for (const device of [bo, twin]) device.setOffline(true);
+  await restoreServer(world.server, copy);
+
+  await connect(twin, cy);
+  await sees(cy, ["under the next key"]);
+});

@@ -5,6 +5,7 @@ import {
   isRefusal,
   packRoster,
   placeIn,
+  randomKey,
   recordHash,
   replay,
   withAnnex,
@@ -89,19 +90,24 @@ export class ControlReturn {
   ) {
     const { ledger, me, ports } = this.state;
     if (record.version === 1) return this.offer(entry, record);
-    const key = ledger.keyOf(recordHash(ports.crypto, record))?.key;
-    // Without the key, everyone would be left with no way to read under it.
-    if (!key) return;
-    if (ledger.value.governance?.adminId !== me.id)
+    const { crypto } = ports;
+    const hash = recordHash(crypto, record);
+    const key = ledger.keyOf(hash)?.key;
+    // Without its key nobody could read under it. One that was spoiled already
+    // goes back as it was, if later epochs rest on it.
+    const { hasFalseWrap, until = null } = ledger.epoch(hash) ?? {};
+    if (!key && (!hasFalseWrap || until === null)) return;
+    if (!key || ledger.value.governance?.adminId !== me.id)
       try {
-        const wrap = await wrapForMembers(ports.crypto, record.fields, key, [
-          me,
-        ]);
-        return await this.offer(entry, withAnnex(record, { wrap }));
+        const annex = key && {
+          wrap: await wrapForMembers(crypto, record.fields, key, [me]),
+        };
+        return await this.offer(entry, withAnnex(record, annex));
       } catch (error) {
         if (!isRefusal(error, "unaccounted")) throw error;
       }
-    return this.offer(entry, await this.inFull(record, index, key));
+    const full = await this.inFull(record, index, key ?? randomKey(crypto));
+    return this.offer(entry, full);
   }
 
   private async inFull(record: Signed<"epoch">, index: number, key: RoomKey) {
