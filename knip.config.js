@@ -3,9 +3,9 @@ const { join } = require("node:path");
 
 const app = join(__dirname, "apps/app");
 
-// Metro picks these in place of a phone's file. Other web files need an import.
-const webSiblings = globSync("lib/**/*.web.{ts,tsx}", { cwd: app }).filter(
-  (file) => existsSync(join(app, file.replace(".web.", "."))),
+// Metro picks these in place of the plain file. Other web files need an import.
+const siblings = globSync("lib/**/*.{web,ios}.{ts,tsx}", { cwd: app }).filter(
+  (file) => existsSync(join(app, file.replace(/\.(web|ios)\./, "."))),
 );
 
 /** @type {import("knip").KnipConfig} */
@@ -19,7 +19,7 @@ module.exports = {
     },
     "apps/app": {
       // scripts/finishWeb.ts bundles web/ by name.
-      entry: [...webSiblings, "web/*.ts"],
+      entry: [...siblings, "web/*.ts"],
       // A sibling's exports are imported under the name of the phone's file.
       includeEntryExports: false,
     },

@@ -13,6 +13,7 @@ allowBuilds:
   unrs-resolver: false
 patchedDependencies:
   "@shopify/flash-list": patches/@shopify__flash-list.patch
+  expo-intent-launcher: patches/expo-intent-launcher.patch
   expo-secure-store: patches/expo-secure-store.patch
   react-native-argon2: patches/react-native-argon2.patch
   react-native-gesture-handler: patches/react-native-gesture-handler.patch

@@ -3,6 +3,9 @@ import type { ExpoConfig } from "expo/config";
 const ID = "org.alcove.app";
 
 const MICROPHONE = "Alcove uses the microphone in voice rooms.";
+// The App Store wants this of any app that links WebRTC. Nobody is shown it.
+const CAMERA =
+  "Alcove never uses the camera. Its calls are voice only, but their library also has code for video.";
 
 const config: ExpoConfig = {
   name: "Alcove",
@@ -15,7 +18,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: ID,
     supportsTablet: true,
-    infoPlist: { UIBackgroundModes: ["audio"] },
+    infoPlist: {
+      UIBackgroundModes: ["audio"],
+      // Save Image, in the share sheet, runs in this app's process.
+      NSPhotoLibraryAddUsageDescription:
+        "Alcove adds a photo to your library when you choose Save Image.",
+    },
   },
   android: {
     package: ID,
@@ -70,7 +78,7 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         photosPermission: "Alcove sends the photos that you choose.",
-        cameraPermission: false,
+        cameraPermission: CAMERA,
         microphonePermission: MICROPHONE,
       },
     ],
@@ -79,17 +87,22 @@ const config: ExpoConfig = {
       {
         android: {
           foregroundService: { types: ["microphone", "mediaPlayback"] },
+          icons: [
+            {
+              name: "notification_mark",
+              path: "./assets/notification.png",
+              type: "small",
+            },
+          ],
         },
       },
     ],
     "./plugins/withoutIosBackup",
     "./plugins/withSecureWindow",
     "./plugins/withSharingSweeper",
-    // Plugins apply last to first, so this follows the one that asks for the camera.
-    "./plugins/withoutCamera",
     [
       "@config-plugins/react-native-webrtc",
-      { microphonePermission: MICROPHONE },
+      { cameraPermission: CAMERA, microphonePermission: MICROPHONE },
     ],
   ],
 };

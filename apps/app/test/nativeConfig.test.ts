@@ -1,9 +1,16 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, readFileSync, rmSync, symlinkSync } from "node:fs";
-import { join } from "node:path";
+import {
+  cpSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs";
+import { basename, join } from "node:path";
 import { REPOSITORY, scratchFolder } from "@alcove/testkit";
 import { Platform } from "react-native";
 import { SHARED_KEPT_MS, SHARING } from "../lib/platform/sharing";
+import { SMALL_ICON } from "../lib/platform/smallIcon";
 
 const project = scratchFolder();
 const generated = (path) =>
@@ -41,6 +48,23 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
+const autolinking = (command) =>
+  JSON.parse(
+    execFileSync(
+      "expo-modules-autolinking",
+      [command, "--platform", Platform.OS, "--json"],
+      { cwd: project, encoding: "utf8" },
+    ),
+  );
+
+test("react-native-argon2, whose header clashes with libsodium's on iOS, is linked on Android only", () => {
+  const linked = Object.keys(autolinking("react-native-config").dependencies);
+  expect(linked).toContain("react-native-quick-crypto");
+  expect(linked.includes("react-native-argon2")).toBe(
+    Platform.OS === "android",
+  );
+});
+
 if (Platform.OS === "android") {
   const kotlin = (name) =>
     generated(`app/src/main/java/org/alcove/app/${name}.kt`);
@@ -51,14 +75,23 @@ if (Platform.OS === "android") {
     );
   });
 
-  test("the secure store is built from its patched source", () => {
-    const linked = execFileSync(
-      "expo-modules-autolinking",
-      ["resolve", "--platform", "android", "--json"],
-      { cwd: project, encoding: "utf8" },
+  test("Expo's patched modules are built from their source", () => {
+    const patched = readdirSync(join(REPOSITORY, "patches"))
+      .filter((name) => name.startsWith("expo-"))
+      .map((name) => basename(name, ".patch"));
+    expect(autolinking("resolve").configuration.buildFromSource).toEqual(
+      patched,
     );
-    expect(JSON.parse(linked).configuration.buildFromSource).toContain(
-      "expo-secure-store",
+  });
+
+  test("the small icon of notifications is drawn, and kept in a release", () => {
+    const resource = (path) => generated(`app/src/main/res/${path}`);
+    for (const density of ["mdpi", "xxxhdpi"])
+      expect(resource(`drawable-${density}/${SMALL_ICON}.png`)).toMatch(
+        /^.PNG/,
+      );
+    expect(resource("raw/notifykit_keep.xml")).toContain(
+      `@drawable/${SMALL_ICON}"`,
     );
   });
 
@@ -101,6 +134,7 @@ if (Platform.OS === "android") {
       "USE_FINGERPRINT",
       "WAKE_LOCK",
     ]);
+    expect(manifest).toContain('permission.CAMERA" tools:node="remove"');
     expect(manifest).toContain(
       'android:foregroundServiceType="microphone|mediaPlayback"',
     );
@@ -115,10 +149,17 @@ if (Platform.OS === "android") {
   test("Info.plist asks only for what is used and has the scheme, and data stays out of backups", () => {
     const plist = generated("Alcove/Info.plist");
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
+      "NSCameraUsageDescription",
       "NSFaceIDUsageDescription",
       "NSMicrophoneUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
+    // A library's default text would claim a use that Alcove doesn't have.
+    expect(plist).not.toContain("Allow $(PRODUCT_NAME)");
+    expect(plist).toMatch(
+      /NSCameraUsageDescription<\/key>\s*<string>Alcove never uses the camera/,
+    );
     expect(plist).toMatch(
       /UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/,
     );

@@ -7,6 +7,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { SMALL_ICON } from "../lib/platform/smallIcon";
 import { account } from "../lib/state/account";
 import { enterPin, install, launch, press, setAppState, type } from "./phone";
 import notifee from "./standIns/notifyKit";
@@ -89,6 +90,9 @@ test("a long press reacts, a swipe replies, and a notification names nothing", a
   await waitFor(() =>
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1),
   );
+  expect(notifee.displayNotification.mock.calls).toMatchObject([
+    [{ android: { smallIcon: SMALL_ICON } }],
+  ]);
   expect(JSON.stringify(notifee.displayNotification.mock.calls)).not.toMatch(
     /private|Garden|Ann/,
   );

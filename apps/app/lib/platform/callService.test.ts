@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 import notifee from "../../test/standIns/notifyKit";
 import { startCallService } from "./callService";
+import { SMALL_ICON } from "./smallIcon";
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -16,7 +17,9 @@ test("the service waits for the app to be in front", async () => {
   const [[, listener]] = jest.mocked(AppState.addEventListener).mock.calls;
   listener("active");
   await starting;
-  expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  expect(notifee.displayNotification.mock.calls).toMatchObject([
+    [{ android: { asForegroundService: true, smallIcon: SMALL_ICON } }],
+  ]);
 });
 
 test("the service's task lasts as long as the call, and no longer", async () => {

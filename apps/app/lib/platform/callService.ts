@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import notifee, { AndroidForegroundServiceType } from "react-native-notify-kit";
+import { SMALL_ICON } from "./smallIcon";
 
 const {
   FOREGROUND_SERVICE_TYPE_MICROPHONE,
@@ -35,6 +36,7 @@ export async function startCallService(
     body: "In a voice room",
     android: {
       channelId,
+      smallIcon: SMALL_ICON,
       asForegroundService: true,
       foregroundServiceTypes: [
         hasMicrophone

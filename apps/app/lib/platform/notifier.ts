@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus } from "react-native-notify-kit";
+import { SMALL_ICON } from "./smallIcon";
 
 export const notifier = {
   async askPermission(): Promise<boolean> {
@@ -20,6 +21,7 @@ export const notifier = {
       ios: { sound: "default" },
       android: {
         channelId,
+        smallIcon: SMALL_ICON,
         onlyAlertOnce: true,
         pressAction: { id: "default" },
       },

@@ -1,6 +1,5 @@
-import { concatBytes, fromHex, TAG_BYTES } from "@alcove/protocol";
+import { concatBytes, TAG_BYTES } from "@alcove/protocol";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
-import argon2 from "react-native-argon2";
 import {
   Buffer,
   createCipheriv,
@@ -10,6 +9,7 @@ import {
   hkdfSync,
   randomBytes,
 } from "react-native-quick-crypto";
+import { argon2id } from "./argon2";
 import type { Bytes, Primitives } from "@alcove/protocol";
 
 const CIPHER = "xchacha20-poly1305";
@@ -57,15 +57,5 @@ export const primitives: Primitives = {
     ed25519.verify(signature, message, publicKey),
   x25519: async (secretKey, publicKey) =>
     new Uint8Array(curve25519.getSharedSecret(secretKey, publicKey)),
-  async argon2id(password, salt, { memoryKiB, iterations }) {
-    const { rawHash } = await argon2(password, salt, {
-      mode: "argon2id",
-      memory: memoryKiB,
-      iterations,
-      parallelism: 1,
-      hashLength: 32,
-      saltEncoding: "utf8",
-    });
-    return fromHex(rawHash);
-  },
+  argon2id,
 };

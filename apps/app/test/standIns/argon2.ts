@@ -1,5 +1,9 @@
 import { argon2Sync } from "node:crypto";
 
+// The library reads its native module as it loads, and iOS does not link that.
+if (process.env.EXPO_OS === "ios")
+  throw new TypeError("Cannot read property 'argon2' of null");
+
 /** With the native module's defaults, so that a missing option changes the hash. */
 export default async function argon2(message, salt, options) {
   const {

@@ -8,7 +8,7 @@ import {
 import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 
 export { Buffer } from "node:buffer";
-export { createHash, randomBytes } from "node:crypto";
+export { argon2, createHash, randomBytes } from "node:crypto";
 
 export const hkdfSync = (...args: Parameters<typeof hkdf>) =>
   Buffer.from(hkdf(...args));

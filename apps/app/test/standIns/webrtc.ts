@@ -5,7 +5,8 @@ export const microphone = {
 };
 
 export const mediaDevices = {
-  async getUserMedia() {
+  async getUserMedia({ video = false }) {
+    if (video) throw new Error("Alcove must never ask for the camera.");
     if (!microphone.isAllowed) throw new Error("Permission denied.");
     return {
       release: microphone.release,
