@@ -17,12 +17,14 @@ const under = (platform) => ({
   // Each of these needs a phone. Its stand-in follows the library's source.
   moduleNameMapper: {
     "^react-native-quick-crypto$": standIn("quickCrypto"),
+    "^react-native-quick-base64$": standIn("quickBase64"),
     "^react-native-argon2$": standIn("argon2"),
     "^react-native-mmkv$": standIn("mmkv"),
     "^react-native-notify-kit$": standIn("notifyKit"),
     "^expo-crypto$": standIn("expoCrypto"),
     "^expo-(secure-store|local-authentication)$": standIn("keychain"),
     "^expo-file-system$": standIn("fileSystem"),
+    "^expo-intent-launcher$": standIn("intentLauncher"),
     "^expo-(document-picker|image-picker|image-manipulator|sharing)$":
       standIn("pickers"),
     "^react-native-webrtc$": standIn("webrtc"),

@@ -22,7 +22,7 @@ export function sourceOf(file: File): Source {
 }
 
 export function sinkOf(file: File): Sink {
-  const handle = file.open(FileMode.WriteOnly);
+  const handle = file.open(FileMode.Truncate);
   return {
     write: (bytes) => handle.writeBytes(new Uint8Array(bytes)),
     close: async () => handle.close(),

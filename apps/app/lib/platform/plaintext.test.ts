@@ -4,6 +4,7 @@ import { LIMITS } from "@alcove/protocol";
 import { bytesUnder } from "@alcove/testkit";
 import { Platform } from "react-native";
 import { File, Paths } from "../../test/standIns/fileSystem";
+import { saveScreen } from "../../test/standIns/intentLauncher";
 import { library } from "../../test/standIns/pickers";
 import { pickFile } from "../screens/files/picking";
 import { plaintext } from "./plaintext";
@@ -26,6 +27,7 @@ const originals = () =>
 beforeEach(() => {
   jest.useFakeTimers();
   library.shared = [];
+  saveScreen.answer = "save";
 });
 afterEach(() => jest.useRealTimers());
 
@@ -66,6 +68,35 @@ test("saving under a name that is taken keeps both files, and adds no extension"
   ]);
   expect(readFileSync(join(path, "plan (1).pdf"), "utf8")).toBe("plan.pdf");
 });
+
+const saved = (name: string) => new File(Paths.chosen, name);
+const unreachable = () => Promise.reject(new Error("unreachable"));
+
+test("a save whose download fails leaves no empty file", async () => {
+  await expect(plaintext.save("lost.txt", unreachable)).rejects.toThrow(
+    "unreachable",
+  );
+  expect(saved("lost.txt").exists).toBe(false);
+});
+
+if (isAndroid) {
+  test("backing out of Save decrypts nothing", async () => {
+    saveScreen.answer = "back";
+    const decrypt = jest.fn();
+    await plaintext.save("a.txt", decrypt);
+    expect(decrypt).not.toHaveBeenCalled();
+  });
+
+  test("a file that is saved over outlasts a failed download, and then keeps no tail", async () => {
+    const text = () => readFileSync(saved("list.txt").path, "utf8");
+    await plaintext.save("list.txt", yielding("a long list"));
+    saveScreen.answer = "overwrite";
+    await expect(plaintext.save("list.txt", unreachable)).rejects.toThrow();
+    expect(text()).toBe("a long list");
+    await plaintext.save("list.txt", yielding("short"));
+    expect(text()).toBe("short");
+  });
+}
 
 test("a picked file, taken or refused, leaves no copy, and the user's own stays", async () => {
   library.next = Buffer.from("kumquat");

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
-import { removeIfThere, sinkOf, sourceOf } from "./files";
+import { removeIfThere, sourceOf } from "./files";
+import { save } from "./saving";
 import { share, SHARING } from "./sharing";
 import type { Decrypt } from "./sharing";
 import type { Source } from "@alcove/client";
@@ -14,8 +15,6 @@ const INBOX = "-Inbox";
 const isIos = Platform.OS === "ios";
 let taken = 0;
 
-/** Fills the sink that it asks for with a decrypted file. */
-
 /** The only places where a file is in the clear: on its way in, and on its way out. */
 export interface Plaintext {
   /** Makes what the document picker gave into a file that can be opened and discarded. */
@@ -26,14 +25,6 @@ export interface Plaintext {
   sweep(): void;
   save(name: string, decrypt: Decrypt): Promise<void>;
   share: ((name: string, decrypt: Decrypt) => Promise<void>) | null;
-}
-
-/** iOS refuses a name that is taken, where Android numbers it. */
-function freeName(folder: Directory, name: string): string {
-  let free = name;
-  for (let copy = 1; isIos && new File(folder, free).exists; copy++)
-    free = name.replace(/(\.[^.]*)?$/, ` (${copy})$1`);
-  return free;
 }
 
 export const plaintext: Plaintext = {
@@ -64,13 +55,6 @@ export const plaintext: Plaintext = {
   sweep() {
     for (const name of CACHES) removeIfThere(new Directory(Paths.cache, name));
   },
-  async save(name, decrypt) {
-    // It rejects when the user backs out.
-    const folder = await Directory.pickDirectoryAsync().catch(() => null);
-    // Never the sender's type, whose extension Android would add to the name.
-    const create = (into: Directory) =>
-      into.createFile(freeName(into, name), "application/octet-stream");
-    if (folder) await decrypt(async () => sinkOf(create(folder)));
-  },
+  save,
   share,
 };

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { removeIfThere, sinkOf } from "./files";
 import type { Sink } from "@alcove/client";
 
+/** Fills the sink that it asks for with a decrypted file. */
 export type Decrypt = (openSink: () => Promise<Sink>) => Promise<void>;
 
 export const SHARING = "Sharing";

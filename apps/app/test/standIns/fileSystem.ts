@@ -54,7 +54,11 @@ class Entry {
 const EXTENSIONS = { "text/plain": ".txt", "text/html": ".html" };
 
 export class Directory extends Entry {
-  static pickDirectoryAsync = async () => Paths.chosen;
+  /** The user wants Download, which Android 11 and later do not grant as a folder. */
+  static async pickDirectoryAsync() {
+    if (isAndroid) throw new Error("The picker was cancelled.");
+    return Paths.chosen;
+  }
 
   create({ intermediates = false, idempotent = false }) {
     if (this.exists && !idempotent) throw new Error("It already exists.");
@@ -118,6 +122,7 @@ export class File extends Entry {
       this.path,
       mode === FileMode.ReadOnly ? "r" : "r+",
     );
+    if (mode === FileMode.Truncate) fs.ftruncateSync(descriptor);
     return {
       offset: 0,
       async readBytes(length) {
@@ -141,7 +146,7 @@ export class File extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+export const FileMode = { ReadOnly: "r", WriteOnly: "w", Truncate: "wt" };
 
 function place(name: string, isUsers = false) {
   const path = join(root, name);

@@ -1,6 +1,6 @@
-import { base64 } from "@scure/base";
 import { Image } from "expo-image";
 import { useMemo } from "react";
+import { toBase64 } from "../../platform/base64";
 import type { RoomHandle, LocalAttachment } from "@alcove/client";
 import type { Bytes } from "@alcove/protocol";
 import type { ImageProps } from "expo-image";
@@ -16,7 +16,7 @@ function dataUriOf(bytes: Bytes): string | null {
     Object.entries(SIGNATURES).find(([, signature]) =>
       signature.every((byte, index) => bytes[index] === byte),
     ) ?? [];
-  return format ? `data:image/${format};base64,${base64.encode(bytes)}` : null;
+  return format ? `data:image/${format};base64,${toBase64(bytes)}` : null;
 }
 
 /** Drawn from memory, and only if it is a PNG or JPEG: a sender's SVG is never rendered. */
