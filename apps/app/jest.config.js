@@ -12,6 +12,8 @@ const under = (platform) => ({
       ["@swc/jest", { jsc: { target: "es2023" } }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
+  // It needs the export, and runs as test:bundle.
+  testPathIgnorePatterns: ["/node_modules/", "/test/bundle/"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   // Each of these needs a phone. Its stand-in follows the library's source.

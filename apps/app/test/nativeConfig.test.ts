@@ -1,12 +1,13 @@
 import { execFileSync } from "node:child_process";
 import {
   cpSync,
+  globSync,
   readdirSync,
   readFileSync,
   rmSync,
   symlinkSync,
 } from "node:fs";
-import { basename, join } from "node:path";
+import { basename, dirname, join } from "node:path";
 import { REPOSITORY, scratchFolder } from "@alcove/testkit";
 import { Platform } from "react-native";
 import { SHARED_KEPT_MS, SHARING } from "../lib/platform/sharing";
@@ -145,7 +146,26 @@ if (Platform.OS === "android") {
     expect(manifest).toContain('android:scheme="alcove"');
     expect(generated("gradle.properties")).toContain("sodiumEnabled=true");
   });
-} else
+} else {
+  // A mismatch installs and builds, and then the app dies at launch.
+  test("Expo's precompiled modules are the very versions that its release names", () => {
+    const modules = join(REPOSITORY, "node_modules");
+    const json = (path) =>
+      JSON.parse(readFileSync(join(modules, path), "utf8"));
+    const named = {
+      ...json("expo-modules-core/package.json").dependencies,
+      ...json("expo/bundledNativeModules.json"),
+    };
+    const precompiled = globSync("expo*/prebuilds", { cwd: modules }).map(
+      dirname,
+    );
+    expect(precompiled).toContain("expo-modules-core");
+    for (const name of [...precompiled, "react-native"])
+      expect(`${name} ${json(`${name}/package.json`).version}`).toBe(
+        `${name} ${named[name].replace("~", "")}`,
+      );
+  });
+
   test("Info.plist asks only for what is used and has the scheme, and data stays out of backups", () => {
     const plist = generated("Alcove/Info.plist");
     expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
@@ -175,3 +195,4 @@ if (Platform.OS === "android") {
     );
     expect(generated("Podfile")).toContain("SODIUM_ENABLED");
   });
+}

@@ -79,6 +79,19 @@ test("a save whose download fails leaves no empty file", async () => {
   expect(saved("lost.txt").exists).toBe(false);
 });
 
+test("Save writes each piece as it comes, and so never holds a whole file", async () => {
+  const sizes = [];
+  await plaintext.save("large.bin", async (openSink) => {
+    const sink = await openSink();
+    for (let piece = 0; piece < 3; piece++) {
+      await sink.write(new Uint8Array(1000));
+      sizes.push(saved("large.bin").size);
+    }
+    await sink.close();
+  });
+  expect(sizes).toEqual([1000, 2000, 3000]);
+});
+
 if (isAndroid) {
   test("backing out of Save decrypts nothing", async () => {
     saveScreen.answer = "back";
