@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import vectors from "@alcove/protocol/vectors.json";
 import type * as Protocol from "@alcove/protocol";
 
@@ -27,25 +28,23 @@ export async function computeVectors(
     { kind: "group", name: "Garden", nickname: "Ann" },
     time,
   );
-  const { roomId, invites } = first.fields;
+  const {
+    roomId,
+    invites: [link],
+    succession: [founder],
+  } = first.fields;
+  assert(link && founder);
   const ann = await protocol.deriveMemberKeys(crypto, master, roomId);
   const bo = await protocol.deriveMemberKeys(
     crypto,
     filled(32, 0xb0) as Protocol.MasterKey,
     roomId,
   );
-  const secret = protocol.deriveInviteSecret(
-    crypto,
-    master,
-    roomId,
-    invites[0].id,
-  );
+  const secret = protocol.deriveInviteSecret(crypto, master, roomId, link.id);
   const hash = protocol.recordHash(crypto, first);
-  const epoch = {
-    number: 1,
-    hash,
-    key: protocol.unwrapAsInvitee(crypto, first.fields, secret),
-  };
+  const key = protocol.unwrapAsInvitee(crypto, first.fields, secret);
+  assert(key);
+  const epoch = { number: 1, hash, key };
   const join = protocol.writeJoin(crypto, bo, {
     roomId,
     epoch,
@@ -63,7 +62,7 @@ export async function computeVectors(
     expiresAt: null,
   };
   const origin = "https://chat.example.org";
-  const pin = protocol.pinOf(first.fields.succession[0]);
+  const pin = protocol.pinOf(founder);
   const invite = { server: origin, roomId, secret, pin };
   const call = {
     method: "GET",
