@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus } from "react-native-notify-kit";
+import { SMALL_ICON } from "./smallIcon";
 
 export const notifier = {
   isAvailable: true,
@@ -22,6 +23,7 @@ export const notifier = {
       ios: { sound: "default" },
       android: {
         channelId,
+        smallIcon: SMALL_ICON,
         onlyAlertOnce: true,
         pressAction: { id: "default" },
       },
