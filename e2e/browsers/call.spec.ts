@@ -48,6 +48,6 @@ test("WebKit, which is built without WebRTC, says that it cannot call", async ({
   const { ann, bo } = await meet(webkit);
   await joinVoice(ann);
   await bo.press("Voice room");
-  await bo.sees("This browser can't make calls");
+  await bo.sees("This browser can't call");
   await bo.tab.lacks(button("Join"));
 });

@@ -216,7 +216,7 @@ function VoiceRoom({ room }: { room: RoomHandle }) {
       ) : (
         <EmptyState
           icon="headset-outline"
-          title="This browser can't make calls"
+          title="This browser can't call"
           detail="It has no WebRTC, or has it turned off. Messages and files still work. To talk, restore your identity in another browser or in the app."
         />
       )}
