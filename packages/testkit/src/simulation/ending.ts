@@ -82,9 +82,16 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
   );
   const horizonOf = (memberId: string) =>
     horizons.find(({ id }) => id === memberId)?.place ?? 0;
+  // Whoever joins again starts again, even if the server then loses that join.
+  const lastLinkOf = (memberId: string) => {
+    const { after } =
+      truth.allTurns.findLast(({ after }) => after.joins[memberId]) ?? {};
+    const inviteId = after?.joins[memberId]?.inviteId;
+    return after?.invites.find(({ id }) => id === inviteId)?.after ?? 0;
+  };
   const roster = new Map(
     [...ids].flatMap(([owner, id]) => {
-      const start = Math.max(horizonOf(id), wipedThrough);
+      const start = Math.max(horizonOf(id), lastLinkOf(id), wipedThrough);
       return members[id] ? [[owner, { ...members[id], start }]] : [];
     }),
   );
