@@ -3,11 +3,16 @@ html {
   background: light-dark(#e2e8f0, #0f172a);
 }
 html,
-body,
 #root {
   height: 100%;
 }
+/* The part of the page that a keyboard leaves in sight. Dialogs are placed within it. */
 body {
+  position: fixed;
+  top: var(--shown-top, 0);
+  width: 100%;
+  height: var(--shown-height, 100%);
+  contain: layout;
   overflow: hidden;
   overscroll-behavior: none;
 }

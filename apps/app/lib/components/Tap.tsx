@@ -1,8 +1,14 @@
 import { useState } from "react";
 import { Animated, Pressable } from "react-native";
 import { mayAnimate, springTo } from "../theme";
+import { notePress } from "./doubleTap";
 import type { ReactNode } from "react";
-import type { PressableProps, StyleProp, ViewStyle } from "react-native";
+import type {
+  GestureResponderEvent,
+  PressableProps,
+  StyleProp,
+  ViewStyle,
+} from "react-native";
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -16,12 +22,24 @@ export interface TapProps extends Omit<PressableProps, "style" | "children"> {
 }
 
 /** Everything that can be pressed is this, so that it has a label and answers the touch. */
-export function Tap({ label, style, isLarge, disabled, ...props }: TapProps) {
+export function Tap({
+  label,
+  style,
+  isLarge,
+  disabled,
+  onPress,
+  ...props
+}: TapProps) {
   const [scale] = useState(() => new Animated.Value(1));
   const [isPressed, setIsPressed] = useState(false);
   function press(isDown: boolean) {
     setIsPressed(isDown);
     if (mayAnimate()) springTo(scale, isDown ? (isLarge ? 0.99 : 0.96) : 1);
+  }
+  function act(event: GestureResponderEvent) {
+    // A switch opens nothing, and may be flipped back at once.
+    if (props["aria-checked"] === undefined) notePress(event);
+    onPress?.(event);
   }
   const opacity = disabled ? 0.5 : isPressed ? 0.75 : 1;
   return (
@@ -31,6 +49,7 @@ export function Tap({ label, style, isLarge, disabled, ...props }: TapProps) {
       disabled={disabled}
       onPressIn={() => press(true)}
       onPressOut={() => press(false)}
+      onPress={act}
       {...props}
       style={[style, { opacity, transform: [{ scale }] }]}
     />

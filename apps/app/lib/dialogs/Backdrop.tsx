@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { notePress } from "../components/doubleTap";
 import { space } from "../theme";
 import type { GestureResponderEvent } from "react-native";
 
@@ -11,11 +12,15 @@ export function Backdrop({ onTap }: { onTap?: () => void }) {
   const start = useRef({ x: 0, y: 0 });
 
   function release(event: GestureResponderEvent) {
+    // A browser has dropped this touch, as the second of a double tap.
+    if (event.defaultPrevented) return;
     // Or a browser would click whatever the dialog had covered.
     event.preventDefault();
     const { pageX, pageY } = event.nativeEvent;
     const { x, y } = start.current;
-    if (Math.hypot(pageX - x, pageY - y) < TAP_SLOP) onTap?.();
+    if (Math.hypot(pageX - x, pageY - y) >= TAP_SLOP) return;
+    notePress(event);
+    onTap?.();
   }
 
   return (

@@ -16,11 +16,14 @@ import {
   space,
   springTo,
   themedStyles,
+  useIsCramped,
   useIsWide,
   width,
 } from "../theme";
 import { Backdrop } from "./Backdrop";
-import { useCloseDialog } from "./DialogHost";
+import { useCloseDialog, useDialogId } from "./DialogHost";
+import { DiscardQuestion } from "./DiscardQuestion";
+import { handleBack } from "./stack";
 import type { ReactNode } from "react";
 
 export interface Point {
@@ -33,7 +36,7 @@ interface FrameProps {
   isSheet?: boolean;
   /** On a wide screen, opens beside this point. */
   anchor?: Point;
-  /** A tap outside would lose what was typed. */
+  /** A tap outside would lose too much, and does nothing. */
   isSticky?: boolean;
   children: ReactNode;
 }
@@ -44,6 +47,7 @@ export function Frame({ isSheet, anchor, isSticky, children }: FrameProps) {
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const margin = useIsCramped() ? space.xs : space.xl;
   const [arrival] = useState(() => new Animated.Value(0));
   useEffect(() => springTo(arrival, 1), [arrival]);
 
@@ -68,8 +72,8 @@ export function Frame({ isSheet, anchor, isSticky, children }: FrameProps) {
       <View
         style={[
           styles.stage,
-          rises ? styles.low : styles.middle,
-          { paddingTop: top + space.xl },
+          rises ? styles.low : [styles.middle, { paddingBottom: margin }],
+          { paddingTop: top + margin },
         ]}
       >
         <Animated.View
@@ -90,7 +94,7 @@ export function Frame({ isSheet, anchor, isSticky, children }: FrameProps) {
 export function TitleBar({ title }: { title: string }) {
   const styles = useStyles();
   return (
-    <Line style={styles.titleBar}>
+    <Line style={[styles.titleBar, useIsCramped() && styles.lowTitleBar]}>
       <Text
         variant="strong"
         role="heading"
@@ -115,12 +119,28 @@ interface DialogProps extends Omit<FrameProps, "anchor"> {
   title: string;
   /** Pinned below the content. */
   actions?: ReactNode;
+  /** Makes it sticky, and Back asks before it closes. */
+  hasTypedText?: boolean;
 }
 
-export function Dialog({ title, actions, children, ...frame }: DialogProps) {
+export function Dialog({
+  title,
+  actions,
+  hasTypedText,
+  isSheet,
+  isSticky,
+  children,
+}: DialogProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const id = useDialogId();
+  const [isAsking, setIsAsking] = useState(false);
+  if (isAsking && !hasTypedText) setIsAsking(false);
+  useEffect(() => {
+    if (hasTypedText) return handleBack(id, () => setIsAsking((was) => !was));
+  }, [id, hasTypedText]);
   return (
-    <Frame {...frame}>
+    <Frame isSheet={isSheet} isSticky={isSticky || hasTypedText}>
       <TitleBar title={title} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -132,8 +152,15 @@ export function Dialog({ title, actions, children, ...frame }: DialogProps) {
         {children}
       </ScrollView>
       {actions && (
-        <Column gap="sm" style={styles.actions}>
-          {actions}
+        <Column
+          gap="sm"
+          style={[styles.actions, isCramped && styles.lowActions]}
+        >
+          {isAsking ? (
+            <DiscardQuestion onKeep={() => setIsAsking(false)} />
+          ) : (
+            actions
+          )}
         </Column>
       )}
     </Frame>
@@ -148,7 +175,6 @@ const useStyles = themedStyles((palette) => ({
   middle: {
     justifyContent: "center",
     paddingHorizontal: space.lg,
-    paddingBottom: space.xl,
   },
   panel: {
     width: "100%",
@@ -177,7 +203,9 @@ const useStyles = themedStyles((palette) => ({
     paddingLeft: size.touch + space.xs,
     paddingRight: space.xs,
   },
+  lowTitleBar: { minHeight: size.touch },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   abutting: { paddingBottom: space.xs },
   actions: { padding: space.lg, paddingTop: space.md },
+  lowActions: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm },
 }));

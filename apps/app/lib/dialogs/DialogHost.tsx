@@ -2,11 +2,13 @@ import { createContext, useContext } from "react";
 import { Modal, View } from "react-native";
 import { Overlays } from "../components/overlays";
 import { TooltipLayer } from "../components/Tooltip";
-import { useDialogs } from "./stack";
+import { host } from "../platform/host";
+import { backOutOfDialog, useDialogs } from "./stack";
 
-const CloseContext = createContext(() => {});
+const DialogContext = createContext({ id: 0, close() {} });
 
-export const useCloseDialog = () => useContext(CloseContext);
+export const useDialogId = () => useContext(DialogContext).id;
+export const useCloseDialog = () => useContext(DialogContext).close;
 
 /** One native modal for all dialogs: iOS cannot present one while another closes. */
 export function DialogHost() {
@@ -22,14 +24,15 @@ export function DialogHost() {
       navigationBarTranslucent
       // Otherwise an iPhone on its side turns upright for every dialog.
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={top.close}
+      // Escape in a browser, and Back on Android.
+      onRequestClose={host.isBrowser ? top.close : backOutOfDialog}
     >
       {stack.map((dialog) => (
         <View
           key={dialog.id}
           style={{ flex: 1, display: dialog === top ? "flex" : "none" }}
         >
-          <CloseContext value={dialog.close}>{dialog.content}</CloseContext>
+          <DialogContext value={dialog}>{dialog.content}</DialogContext>
         </View>
       ))}
       <Overlays />

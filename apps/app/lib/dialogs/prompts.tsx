@@ -88,7 +88,7 @@ function TextPrompt({
   return (
     <Dialog
       title={title}
-      isSticky={text !== initial}
+      hasTypedText={text !== initial}
       actions={<Button label={label} isBusy={task.isBusy} onPress={submit} />}
     >
       <Field

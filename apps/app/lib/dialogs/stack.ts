@@ -30,4 +30,18 @@ export function openDialog(content: ReactNode, onClosed?: () => void): void {
   }));
 }
 
+const backHandlers = new Map<number, () => void>();
+
+/** Back then calls `handler`, and leaves the dialog open. Returns the way to stop. */
+export function handleBack(id: number, handler: () => void): () => void {
+  backHandlers.set(id, handler);
+  return () => void backHandlers.delete(id);
+}
+
+/** What the browser's or Android's Back does while a dialog is open. */
+export function backOutOfDialog(): void {
+  const top = useDialogs.getState().stack.at(-1);
+  if (top) (backHandlers.get(top.id) ?? top.close)();
+}
+
 export const closeAllDialogs = () => useDialogs.setState({ stack: [] });

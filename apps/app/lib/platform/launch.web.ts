@@ -1,7 +1,10 @@
 import { useDialogs } from "../dialogs/stack";
 import { recordCrash } from "../state/crashLog";
 import { holdInvite } from "../state/pendingInvite";
+import { keepDialogsInHistory } from "./dialogHistory.web";
+import { dropSecondTaps } from "./doubleTap.web";
 import { leaveKeysToInputMethods } from "./inputMethod.web";
+import { stayAboveKeyboard } from "./keyboard.web";
 
 function takeInviteFromAddress(): void {
   const { pathname, href, origin } = location;
@@ -16,6 +19,9 @@ addEventListener("popstate", takeInviteFromAddress);
 addEventListener("error", ({ error }) => error && recordCrash(error));
 addEventListener("unhandledrejection", ({ reason }) => recordCrash(reason));
 leaveKeysToInputMethods();
+keepDialogsInHistory();
+dropSecondTaps();
+stayAboveKeyboard();
 
 // Lifting the finger after a long press would click whatever that press opened.
 let dialogsAtTouch = 0;

@@ -4,6 +4,7 @@ import { useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Button } from "../components/Button";
+import { takesSecondTap } from "../components/doubleTap";
 import { EmptyState } from "../components/layout";
 import { Overlays } from "../components/overlays";
 import { Screen } from "../components/Screen";
@@ -110,7 +111,7 @@ export function RootShell() {
   const messenger = useAccount((view) => view.messenger);
   useEffect(() => void startApp(), []);
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onStartShouldSetResponderCapture={takesSecondTap}>
       <Themed>
         <MessengerContext value={messenger}>
           <Stage />

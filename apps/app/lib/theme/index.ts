@@ -13,6 +13,7 @@ export * from "./palettes";
 export * from "./tokens";
 
 const SHORT_WINDOW = 640;
+const CRAMPED_WINDOW = 360;
 
 export const PaletteContext = createContext<Palette>(PALETTES.light);
 export const usePalette = () => useContext(PaletteContext);
@@ -34,6 +35,8 @@ export function themedStyles<T extends Parameters<typeof StyleSheet.create>[0]>(
 export const useIsWide = () => useWindowDimensions().width >= width.wide;
 /** A small phone, where ornament gives way to content. */
 export const useIsShort = () => useWindowDimensions().height < SHORT_WINDOW;
+/** What a keyboard leaves of a small phone's browser, where margins give way too. */
+export const useIsCramped = () => useWindowDimensions().height < CRAMPED_WINDOW;
 
 let isMotionReduced = false;
 void AccessibilityInfo.isReduceMotionEnabled().then(

@@ -5,7 +5,14 @@ import { Icon } from "../../components/Icon";
 import { Column } from "../../components/layout";
 import { Screen, Scroller } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { size, space, themedStyles, useIsShort, width } from "../../theme";
+import {
+  size,
+  space,
+  themedStyles,
+  useIsCramped,
+  useIsShort,
+  width,
+} from "../../theme";
 import type { IconName } from "../../components/Icon";
 import type { ReactNode } from "react";
 
@@ -22,6 +29,7 @@ interface Props {
 export function Step({ icon, title, detail, onBack, footer, children }: Props) {
   const styles = useStyles();
   const isShort = useIsShort();
+  const isCramped = useIsCramped();
 
   // Steps share a route, so Android's Back would leave them all at once.
   useEffect(() => {
@@ -57,7 +65,10 @@ export function Step({ icon, title, detail, onBack, footer, children }: Props) {
       </Scroller>
       {footer && (
         <View style={styles.rule}>
-          <Column gap="sm" style={styles.footer}>
+          <Column
+            gap="sm"
+            style={[styles.footer, isCramped && styles.lowFooter]}
+          >
             {footer}
           </Column>
         </View>
@@ -82,4 +93,5 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  lowFooter: { gap: space.xs, paddingVertical: space.xs },
 }));

@@ -17,7 +17,14 @@ import { Text } from "../../components/Text";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { ports } from "../../state/ports";
-import { radius, size, space, themedStyles, width } from "../../theme";
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useIsCramped,
+  width,
+} from "../../theme";
 import { describeLength } from "../../wording";
 import { FileLabel } from "../files/AttachmentBlock";
 import { AttachSheet } from "../files/AttachSheet";
@@ -55,6 +62,7 @@ function Counter({ text, excess }: { text: string; excess: Excess | null }) {
 
 export function Composer() {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const chat = useChat();
   const { draft } = chat.room;
   const { text, replyTo } = useStore(draft.store);
@@ -94,7 +102,7 @@ export function Composer() {
   };
 
   return (
-    <Column gap="xs" style={styles.strip}>
+    <Column gap="xs" style={[styles.strip, isCramped && styles.lowStrip]}>
       {replyTo && (
         <Line style={styles.target}>
           <Column grows>
@@ -142,7 +150,7 @@ export function Composer() {
           value={text}
           onChangeText={(typed) => draft.edit(typed)}
           onKeyPress={host.isDesktop ? onKeyPress : undefined}
-          style={styles.field}
+          style={[styles.field, isCramped && styles.lowField]}
         />
         <Tap
           label="Send"
@@ -168,6 +176,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
+  lowStrip: { paddingBottom: space.xs },
   target: { paddingLeft: space.xs },
   attach: { marginLeft: -space.sm },
   counter: { textAlign: "right" },
@@ -180,6 +189,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.card,
     borderColor: palette.line,
   },
+  // Two lines.
+  lowField: { maxHeight: 66 },
   send: {
     position: "absolute",
     right: 0,

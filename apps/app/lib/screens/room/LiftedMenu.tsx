@@ -8,6 +8,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { notePress } from "../../components/doubleTap";
 import { useCloseDialog } from "../../dialogs/DialogHost";
 import {
   radius,
@@ -143,7 +144,10 @@ export function LiftedMenu({ chat, id, origin, onLifted }: Props) {
       <Pressable
         role="button"
         aria-label="Close"
-        onPress={close}
+        onPress={(event) => {
+          notePress(event);
+          close();
+        }}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
         <BlurView intensity={BLUR} tint="dark" style={styles.fill} />

@@ -1,6 +1,7 @@
 import { readInvite } from "@alcove/protocol";
 import { openURL } from "expo-linking";
 import { Text as Span, View } from "react-native";
+import { notePress } from "../../components/doubleTap";
 import { toastFailure } from "../../components/overlays";
 import { Text } from "../../components/Text";
 import { host } from "../../platform/host";
@@ -25,7 +26,13 @@ interface LinkProps {
 function Link({ text, href, direction, onLongPress }: LinkProps) {
   let behaviour: TextProps & { href?: string; hrefAttrs?: object };
   if (readInvite(href).ok)
-    behaviour = { role: "link", onPress: () => holdInvite(href) };
+    behaviour = {
+      role: "link",
+      onPress(event) {
+        notePress(event);
+        holdInvite(href);
+      },
+    };
   else if (host.isBrowser)
     behaviour = {
       href,

@@ -1,5 +1,6 @@
-import { Redirect, router, useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
+import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
 import { Banner, Column, Waiting } from "../../components/layout";
@@ -9,7 +10,7 @@ import { openDialog, useDialogs } from "../../dialogs/stack";
 import { useMessenger, useMessengerView } from "../../state/account";
 import { useLifecycle } from "../../state/lifecycle";
 import { useRoom, useRouteRoom } from "../../state/useRoom";
-import { space, themedStyles, useIsWide, width } from "../../theme";
+import { size, space, themedStyles, useIsWide, width } from "../../theme";
 import {
   count,
   cannotReach,
@@ -18,6 +19,7 @@ import {
   roomTitle,
 } from "../../wording";
 import { InviteSheet } from "../rooms/InviteSheet";
+import { ReturnToList } from "../rooms/navigation";
 import { RefusalNotice } from "../rooms/RefusalNotice";
 import { StorageNotice, useStorageFailure } from "../rooms/StorageNotice";
 import { MismatchNotice, NewBuildNotice } from "../rooms/VersionNotices";
@@ -101,7 +103,11 @@ function Notices() {
   if (!showsStorage && !isHeldUp && !holdup && changes.length === 0)
     return null;
   return (
-    <Column gap="sm" style={styles.notice}>
+    <ScrollView
+      style={styles.notices}
+      contentContainerStyle={styles.notice}
+      keyboardShouldPersistTaps="handled"
+    >
       {showsStorage && <StorageNotice />}
       <MismatchNotice server={room.server} />
       {mismatch === "app-outdated" && !isWide && <NewBuildNotice />}
@@ -121,11 +127,12 @@ function Notices() {
       )}
       {holdup && !isHeldUp && <HoldupNotice room={room} holdup={holdup} />}
       <PendingChanges room={room} changes={changes} />
-    </Column>
+    </ScrollView>
   );
 }
 
 function Body() {
+  const styles = useStyles();
   const { conversation } = useChat();
   const isReady = useStore(conversation.store, (view) => view.isReady);
   const isWide = useIsWide();
@@ -133,7 +140,7 @@ function Body() {
     <>
       {!isWide && <CallBar />}
       <Notices />
-      <Column grows>
+      <Column grows style={styles.messages}>
         {isReady ? <Timeline /> : <Waiting label="Opening the room…" />}
       </Column>
       <Footer isReady={isReady} />
@@ -171,11 +178,15 @@ function OpenRoom({ room }: { room: RoomHandle }) {
 
 export function RoomScreen() {
   const room = useRouteRoom();
-  return room ? <OpenRoom key={room.id} room={room} /> : <Redirect href="/" />;
+  return room ? <OpenRoom key={room.id} room={room} /> : <ReturnToList />;
 }
 
 const useStyles = themedStyles(() => ({
+  // Above a keyboard, notices give way to the newest message.
+  notices: { flexGrow: 0 },
+  messages: { minHeight: size.touch + space.xl },
   notice: {
+    gap: space.sm,
     width: "100%",
     maxWidth: width.chat,
     alignSelf: "center",

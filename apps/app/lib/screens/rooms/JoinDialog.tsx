@@ -26,7 +26,8 @@ export function JoinDialog({ link = "" }: { link?: string }) {
   const close = useCloseDialog();
   const task = useTask();
   const [text, setText] = useState(link);
-  const [nickname, setNickname] = useState(offerNickname);
+  const [offered] = useState(offerNickname);
+  const [nickname, setNickname] = useState(offered);
   const [stage, setStage] = useState<Stage>({ at: "link" });
 
   function arrive(roomId: string) {
@@ -89,6 +90,7 @@ export function JoinDialog({ link = "" }: { link?: string }) {
       <Dialog
         title="Join from link"
         isSticky={text !== ""}
+        hasTypedText={text !== link}
         actions={action("Continue", () => read(text))}
       >
         <Field
@@ -143,7 +145,12 @@ export function JoinDialog({ link = "" }: { link?: string }) {
     arrive(await membership.join(invite, nickname, signal));
   }
   return (
-    <Dialog title="Join this room?" isSticky actions={action("Join", join)}>
+    <Dialog
+      title="Join this room?"
+      isSticky
+      hasTypedText={nickname !== offered}
+      actions={action("Join", join)}
+    >
       <Line gap="md">
         <Avatar name={name || inviter} />
         <Column grows>

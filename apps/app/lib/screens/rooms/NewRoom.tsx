@@ -55,7 +55,8 @@ export function NewRoomDialog({ kind }: { kind: RoomKind }) {
   const close = useCloseDialog();
   const task = useTask();
   const [name, setName] = useState("");
-  const [nickname, setNickname] = useState(offerNickname);
+  const [offered] = useState(offerNickname);
+  const [nickname, setNickname] = useState(offered);
   const [hasTried, setHasTried] = useState(false);
   const isGroup = kind === "group";
   const problems = {
@@ -79,7 +80,7 @@ export function NewRoomDialog({ kind }: { kind: RoomKind }) {
   return (
     <Dialog
       title={isGroup ? "New group" : "New one-to-one"}
-      isSticky={name !== ""}
+      hasTypedText={name !== "" || nickname !== offered}
       actions={<Button label="Create" isBusy={task.isBusy} onPress={create} />}
     >
       {isGroup && (

@@ -90,7 +90,7 @@ function AddServer() {
   return (
     <Dialog
       title="Add an ICE server"
-      isSticky={typed.url !== ""}
+      hasTypedText={Object.values(typed).some(Boolean)}
       actions={<Button label="Add" isBusy={task.isBusy} onPress={add} />}
     >
       <Field

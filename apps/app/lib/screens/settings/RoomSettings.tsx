@@ -1,5 +1,4 @@
 import { hostOf, Refusal } from "@alcove/protocol";
-import { Redirect } from "expo-router";
 import { Banner, Card } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
 import { Choices, LinkRow, SwitchRow } from "../../components/rows";
@@ -23,6 +22,7 @@ import {
   nicknameProblem,
   roomNameProblem,
 } from "../rooms/nameFields";
+import { ReturnToList } from "../rooms/navigation";
 import { SharedIceCard } from "./IceCards";
 import { MembersCard } from "./MembersCard";
 import { askToWipe } from "./roomQuestions";
@@ -211,7 +211,7 @@ function Sections({ room }: { room: RoomHandle }) {
 
 export function RoomSettings() {
   const room = useRouteRoom();
-  if (!room) return <Redirect href="/" />;
+  if (!room) return <ReturnToList />;
   return (
     <Screen>
       <Header title="Room settings" onBack={() => goBack(`/room/${room.id}`)} />

@@ -112,7 +112,7 @@ export function CheckPhrase() {
   return (
     <Dialog
       title="Check my phrase"
-      isSticky
+      hasTypedText={phrase.slots.some(Boolean)}
       actions={
         <>
           <Suggestions phrase={phrase} />

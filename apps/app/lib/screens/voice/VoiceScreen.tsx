@@ -1,6 +1,6 @@
 import { LIMITS } from "@alcove/protocol";
 import { openSettings } from "expo-linking";
-import { Redirect, router } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -18,6 +18,7 @@ import { useRoom, useRouteRoom } from "../../state/useRoom";
 import { useTask } from "../../state/useTask";
 import { radius, size, space, themedStyles, width } from "../../theme";
 import { ERROR_TEXT, roomTitle } from "../../wording";
+import { ReturnToList } from "../rooms/navigation";
 import { ParticipantTile } from "./ParticipantTile";
 import type { IconName } from "../../components/Icon";
 import type { RoomHandle } from "@alcove/client";
@@ -208,7 +209,7 @@ function VoiceRoom({ room }: { room: RoomHandle }) {
 
 export function VoiceScreen() {
   const room = useRouteRoom();
-  return room ? <VoiceRoom room={room} /> : <Redirect href="/" />;
+  return room ? <VoiceRoom room={room} /> : <ReturnToList />;
 }
 
 const useStyles = themedStyles((palette) => ({
