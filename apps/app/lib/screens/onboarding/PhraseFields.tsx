@@ -10,7 +10,7 @@ import { Input, VERBATIM } from "../../components/Field";
 import { Line } from "../../components/layout";
 import { Tap } from "../../components/Tap";
 import { Text } from "../../components/Text";
-import { radius, size, space, themedStyles } from "../../theme";
+import { radius, size, space, themedStyles, useIsCramped } from "../../theme";
 import type { InputRef } from "../../components/Field";
 import type { PhraseProblem } from "@alcove/protocol";
 import type { TextInputKeyPressEvent } from "react-native";
@@ -154,7 +154,9 @@ export function PhraseFields({
 
 export function Suggestions({ phrase }: { phrase: Phrase }) {
   const styles = useStyles();
-  const { focused, slots } = phrase;
+  const { focused, slots, problem } = phrase;
+  // With both, a keyboard would leave no room for the field.
+  if (useIsCramped() && problem) return null;
   const letters = slots[focused ?? -1] ?? "";
   const words = wordsStartingWith(letters).slice(0, MOST_SUGGESTIONS);
   if (focused === null || words.join() === letters || words.length === 0)

@@ -19,14 +19,16 @@ export const DriverContext = createContext<ListDriver | null>(null);
 export function Scroller({ children }: ScrollViewProps) {
   const driver = useContext(DriverContext);
   if (!driver) throw new Error("This part belongs inside a timeline.");
-  const { lead, extent, shift } = useStore(driver.frame);
+  const { lead, extent, shift, viewportHeight } = useStore(driver.frame);
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // A phone scrolls by as much as the marker moves, in the same frame as the rows.
+  // A browser may also have pulled the offset back for a height that was never drawn,
+  // as when the keyboard goes and the composer then grows.
   useLayoutEffect(() => {
     const { offset } = driver.frame.getState();
     if (host.isBrowser) view.current?.scrollTo({ y: offset, animated: false });
-  }, [driver, shift]);
+  }, [driver, shift, viewportHeight]);
 
   return (
     <ScrollView

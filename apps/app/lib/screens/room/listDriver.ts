@@ -46,6 +46,7 @@ export class ListDriver {
     extent: 0,
     offset: 0,
     shift: 0,
+    viewportHeight: 0,
   }));
   private readonly scroller = new ScrollFrame();
   private motion: Parameters<ScrollFrame["fit"]>[1] = "unseen";
@@ -106,7 +107,8 @@ export class ListDriver {
     if (
       frame.lead !== before.lead ||
       frame.extent !== before.extent ||
-      frame.shift !== before.shift
+      frame.shift !== before.shift ||
+      frame.viewportHeight !== before.viewportHeight
     )
       this.frame.setState(frame);
     this.awaitPaint();

@@ -18,6 +18,7 @@ export interface Frame {
   offset: number;
   /** How far the offset has been set, in all, by anything but the reader. */
   shift: number;
+  viewportHeight: number;
 }
 
 /**
@@ -63,6 +64,7 @@ export class ScrollFrame {
       extent: this.extent,
       offset: this.offset,
       shift: this.shift,
+      viewportHeight,
     };
   }
 
