@@ -21,15 +21,21 @@ interface Drag {
 
 /** Long enough for the browser to see a finger that has stopped. */
 const REST_MS = 120;
+/** The app takes a quicker second tap on one spot for a double tap. */
+const TAP_GAP_MS = 400;
 
 /** Real touch events. Playwright's own actions scroll by script. */
 export class Finger {
   private session: CDPSession | undefined;
+  private tappedAt = 0;
 
   constructor(private readonly page: Page) {}
 
   async tap(target: Locator | Point, holdMs = 0): Promise<void> {
+    const pause = this.tappedAt + TAP_GAP_MS - Date.now();
+    if (pause > 0) await this.page.waitForTimeout(pause);
     await this.drag(target, { holdMs });
+    this.tappedAt = Date.now();
   }
 
   async drag(target: Locator | Point, drag: Drag): Promise<void> {

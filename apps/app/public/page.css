@@ -1,10 +1,9 @@
 html {
   color-scheme: light dark;
   background: light-dark(#e2e8f0, #0f172a);
-}
-html,
-#root {
   height: 100%;
+  overflow: hidden;
+  overscroll-behavior: none;
 }
 /* The part of the page that a keyboard leaves in sight. Dialogs are placed within it. */
 body {
@@ -12,12 +11,11 @@ body {
   top: var(--shown-top, 0);
   width: 100%;
   height: var(--shown-height, 100%);
-  contain: layout;
-  overflow: hidden;
-  overscroll-behavior: none;
+  contain: layout paint;
 }
 #root {
   display: flex;
+  height: 100%;
 }
 * {
   scrollbar-width: thin;

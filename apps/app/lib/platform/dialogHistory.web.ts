@@ -1,9 +1,6 @@
 // Each open dialog has a history entry above its screen's, with the same address,
 // so that Back stays on the screen. The router counts entries, and knows only
 // its own. So its calls pass through here, and wait until ours are out of the way.
-//
-// Chrome's Back skips a page that adds entries after a move through history with
-// no tap since. So an entry is reused wherever it can be.
 import { backOutOfDialog, useDialogs } from "../dialogs/stack";
 
 interface EntryState {
@@ -53,14 +50,11 @@ function carryOut(call: RouterCall): boolean {
   const isAsItIs =
     state?.id === screenId &&
     new URL(url ?? "", location.href).href === location.href;
-  if (depth > 0 && isAsItIs) return true;
-  // A new screen takes the first dialog's entry.
-  const wanted = kind === "push" ? Math.min(depth, 1) : 0;
-  if (depth > wanted) {
-    startMove(wanted - depth);
-    return false;
+  if (depth > 0) {
+    if (!isAsItIs) startMove(-depth);
+    return isAsItIs;
   }
-  (kind === "push" && depth === 0 ? push : replace)(state, "", url);
+  (kind === "push" ? push : replace)(state, "", url);
   screenId = state?.id;
   return true;
 }
@@ -90,7 +84,8 @@ function arrive(event: PopStateEvent): void {
   else if (!asked) {
     const kept = () => openDialogs().length - entryDepth();
     for (let steps = kept(); steps > 0; steps--) backOutOfDialog();
-    // A dialog that asks a question first gets its entry back.
+    // A dialog that asks a question first goes forward to its entry. Chrome's Back
+    // would skip the whole page if it added one now, with no tap in between.
     if (kept() > 0) startMove(kept());
   }
   settle();
