@@ -70,5 +70,6 @@ test("a viewport that grows at the end has not been scrolled", () => {
   expect(scroller.fit(taller, "resting")).toEqual({
     ...frame,
     offset: frame.offset - 300,
+    viewportHeight: 1000,
   });
 });
