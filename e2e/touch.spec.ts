@@ -6,6 +6,8 @@ import { SMALL_PHONE } from "./support/person";
 const UPRIGHT = SMALL_PHONE.viewport;
 /** Less the browser's own bars. Short screens overflow only here. */
 const ON_ITS_SIDE = { width: 568, height: 260 };
+/** Short dialogs still fit there. */
+const LOWER = { width: 568, height: 200 };
 const PHONE = { ...SMALL_PHONE, reducedMotion: "reduce" };
 const DRAG = 48;
 
@@ -110,8 +112,10 @@ test("a finger scrolls onboarding, restore, the lock and settings", async ({
   await bo.press("Continue");
   await bo.choosePin();
   await bo.sees("Join this room?");
+  await page.setViewportSize(LOWER);
   await dragFrom(bo, bo.text(/^Only this room's members/));
   await bo.press("Close");
+  await page.setViewportSize(ON_ITS_SIDE);
   await expect(page).toHaveURL(`${bo.server}/`);
   await dragFrom(bo, bo.button("Paste invite"));
 
@@ -150,7 +154,7 @@ test("a finger scrolls the room list, and every screen and sheet of a room", asy
 
   await expect(me.text(/^Restoring/)).toHaveCount(0);
   await dragFrom(me, page.getByTestId("room-row").nth(2));
-  await page.setViewportSize(ON_ITS_SIDE);
+  await page.setViewportSize(LOWER);
   await me.press("New room");
   await dragFrom(me, me.button("New one-to-one"));
   await me.press("Close");
