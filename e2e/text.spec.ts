@@ -208,3 +208,25 @@ test("limits count a joined emoji as one, and say when only the bytes are too ma
   await ann.press("Save");
   await ann.sees(/^Too long: 275 of 250 bytes/);
 });
+
+test("the composer is as tall as its text, up to a limit, also without field-sizing", async ({
+  gather,
+}) => {
+  const [ann] = (await gather()).people;
+  const field = ann.field("Message");
+  await field.evaluate((it) => (it.style.fieldSizing = "fixed"));
+  const fit = async (text) => {
+    await field.fill(text);
+    return field.evaluate((it) => [
+      it.offsetHeight,
+      it.scrollHeight > it.clientHeight,
+    ]);
+  };
+  const [line] = await fit("one");
+  const three = await fit("one\ntwo\n");
+  expect(three).toEqual([expect.any(Number), false]);
+  expect(three[0]).toBeGreaterThan(line + 30);
+  expect(await fit("word ".repeat(40))).toEqual(three);
+  expect(await fit("long\n".repeat(20))).toEqual([120, true]);
+  expect(await fit("")).toEqual([line, false]);
+});

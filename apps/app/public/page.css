@@ -36,9 +36,6 @@ textarea:focus-visible,
 [role="dialog"]:focus-visible {
   outline: none;
 }
-textarea {
-  field-sizing: content;
-}
 /* A screen under another keeps its layout, or its list would lose its place. */
 [inert][style*="display: none"] {
   display: flex !important;

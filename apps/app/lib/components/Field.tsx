@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { TextInput } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
+import { host } from "../platform/host";
 import {
   radius,
   size,
@@ -11,7 +12,7 @@ import {
 import { Column, ErrorText } from "./layout";
 import { Text } from "./Text";
 import type { ComponentRef, Ref } from "react";
-import type { TextInputProps } from "react-native";
+import type { TextInputProps, TextStyle } from "react-native";
 
 export type InputRef = ComponentRef<typeof TextInput>;
 
@@ -67,6 +68,32 @@ export function Input({
   );
 }
 
+/** Enough to fill the tallest field. */
+const MEASURED_CHARACTERS = 2000;
+// React Native's types lack what only a browser has.
+const UNSEEN = { visibility: "hidden" } as TextStyle;
+
+/** Takes the width that is left in its line, and the height of its text. */
+export function GrowingInput({
+  maxHeight,
+  style,
+  ...props
+}: InputProps & { maxHeight: number }) {
+  const styles = useStyles();
+  const frame = [styles.growing, { maxHeight }];
+  if (!host.isBrowser)
+    return <Input multiline {...props} style={[style, frame]} />;
+  // Most browsers keep a textarea's height, so it lies over an unseen copy of its text.
+  return (
+    <View style={[frame, styles.clipped]}>
+      <Text aria-hidden style={[styles.input, style, UNSEEN]}>
+        {`${props.value?.slice(0, MEASURED_CHARACTERS) ?? ""}\u200b`}
+      </Text>
+      <Input multiline {...props} style={[style, StyleSheet.absoluteFill]} />
+    </View>
+  );
+}
+
 export function Field({
   hint,
   error,
@@ -100,6 +127,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     color: palette.text,
   },
+  growing: { flex: 1, minWidth: 0 },
+  clipped: { overflow: "hidden" },
   focused: { borderColor: palette.action },
   wrong: { borderColor: palette.danger },
 }));

@@ -8,7 +8,7 @@ import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
-import { Input } from "../../components/Field";
+import { GrowingInput } from "../../components/Field";
 import { Icon } from "../../components/Icon";
 import { Column, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
@@ -36,6 +36,7 @@ import type { TextInputProps } from "react-native";
 
 const LIMIT = TEXT_LIMITS.message;
 const COUNT_FROM = LIMIT.characters - 200;
+const [TWO_LINES, TALLEST] = [66, 120];
 
 /** Shown near the limit, and past it. */
 function Counter({ text, excess }: { text: string; excess: Excess | null }) {
@@ -140,17 +141,16 @@ export function Composer() {
           }
           style={styles.attach}
         />
-        <Input
+        <GrowingInput
           ref={chat.composer}
           label="Message"
           placeholder="Message"
-          multiline
-          numberOfLines={host.isBrowser ? 1 : undefined}
+          maxHeight={isCramped ? TWO_LINES : TALLEST}
           autoFocus={host.isDesktop}
           value={text}
           onChangeText={(typed) => draft.edit(typed)}
           onKeyPress={host.isDesktop ? onKeyPress : undefined}
-          style={[styles.field, isCramped && styles.lowField]}
+          style={styles.field}
         />
         <Tap
           label="Send"
@@ -182,15 +182,10 @@ const useStyles = themedStyles((palette) => ({
   counter: { textAlign: "right" },
   line: { alignItems: "flex-end" },
   field: {
-    flex: 1,
-    minWidth: 0,
-    maxHeight: 120,
     paddingRight: size.touch,
     borderRadius: radius.card,
     borderColor: palette.line,
   },
-  // Two lines.
-  lowField: { maxHeight: 66 },
   send: {
     position: "absolute",
     right: 0,
