@@ -8,7 +8,7 @@ import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "../../components/Button";
-import { Input } from "../../components/Field";
+import { GrowingInput } from "../../components/Field";
 import { Icon } from "../../components/Icon";
 import { Column, Line } from "../../components/layout";
 import { toastFailure } from "../../components/overlays";
@@ -17,7 +17,14 @@ import { Text } from "../../components/Text";
 import { openDialog } from "../../dialogs/stack";
 import { host } from "../../platform/host";
 import { ports } from "../../state/ports";
-import { radius, size, space, themedStyles, width } from "../../theme";
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useIsCramped,
+  width,
+} from "../../theme";
 import { describeLength } from "../../wording";
 import { FileLabel } from "../files/AttachmentBlock";
 import { AttachSheet } from "../files/AttachSheet";
@@ -29,6 +36,7 @@ import type { TextInputProps } from "react-native";
 
 const LIMIT = TEXT_LIMITS.message;
 const COUNT_FROM = LIMIT.characters - 200;
+const [TWO_LINES, TALLEST] = [66, 120];
 
 /** Shown near the limit, and past it. */
 function Counter({ text, excess }: { text: string; excess: Excess | null }) {
@@ -55,6 +63,7 @@ function Counter({ text, excess }: { text: string; excess: Excess | null }) {
 
 export function Composer() {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const chat = useChat();
   const { draft } = chat.room;
   const { text, replyTo } = useStore(draft.store);
@@ -94,7 +103,7 @@ export function Composer() {
   };
 
   return (
-    <Column gap="xs" style={styles.strip}>
+    <Column gap="xs" style={[styles.strip, isCramped && styles.lowStrip]}>
       {replyTo && (
         <Line style={styles.target}>
           <Column grows>
@@ -132,12 +141,11 @@ export function Composer() {
           }
           style={styles.attach}
         />
-        <Input
+        <GrowingInput
           ref={chat.composer}
           label="Message"
           placeholder="Message"
-          multiline
-          numberOfLines={host.isBrowser ? 1 : undefined}
+          maxHeight={isCramped ? TWO_LINES : TALLEST}
           autoFocus={host.isDesktop}
           value={text}
           onChangeText={(typed) => draft.edit(typed)}
@@ -168,14 +176,12 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
+  lowStrip: { paddingBottom: space.xs },
   target: { paddingLeft: space.xs },
   attach: { marginLeft: -space.sm },
   counter: { textAlign: "right" },
   line: { alignItems: "flex-end" },
   field: {
-    flex: 1,
-    minWidth: 0,
-    maxHeight: 120,
     paddingRight: size.touch,
     borderRadius: radius.card,
     borderColor: palette.line,
