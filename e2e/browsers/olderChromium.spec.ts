@@ -3,9 +3,9 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { readInvite } from "@alcove/protocol";
 import { REPOSITORY } from "@alcove/testkit";
-import { expect, test } from "./support/fixtures";
-import { NEWER, without } from "./support/oldest";
-import { PHONE } from "./support/person";
+import { expect, test } from "../support/fixtures";
+import { NEWER, without } from "../support/oldest";
+import { PHONE } from "../support/person";
 
 const FILES = ["Navigator.storage"];
 const WRITING = ["FileSystemFileHandle.createWritable"];
