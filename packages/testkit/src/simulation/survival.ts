@@ -162,7 +162,17 @@ export async function checkSurvival(ending: Ending): Promise<void> {
   for (const request of ending.story.requests) {
     if (request.outcome !== "done" || stillHolds(ending, request)) continue;
     const links = request.known?.succession.length ?? 0;
-    const isVoid = !ending.survives(request) || wasOutranked(ending, links);
+    // They had left already, and were handed the room while that was lost.
+    const { wish } = request;
+    const isHeir = ending.allTurns.some(
+      ({ after, seq }) =>
+        wish.type === "remove" &&
+        after.adminId === wish.memberId &&
+        seq > request.answeredAtSeq &&
+        ending.story.leaves.some(({ state }) => state.me.id === after.adminId),
+    );
+    const isVoid =
+      !ending.survives(request) || wasOutranked(ending, links) || isHeir;
     assert(
       isVoid,
       `The ${request.wish.type} of ${request.startedAt} is undone.`,

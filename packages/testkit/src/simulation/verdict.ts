@@ -1,6 +1,12 @@
 // What must hold once a simulation's faults are over.
 import assert from "node:assert/strict";
-import { unwrapAsInvitee, unwrapAsMember, withAnnex } from "@alcove/protocol";
+import {
+  openEnvelope,
+  readRecord,
+  unwrapAsInvitee,
+  unwrapAsMember,
+  withAnnex,
+} from "@alcove/protocol";
 import { poll, until } from "../until";
 import { countRestores } from "./coverage";
 import { readEnding } from "./ending";
@@ -11,6 +17,7 @@ import { checkSurvival, isOutUnseen } from "./survival";
 import type { Chronicle, Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
+import type { RoomState } from "@alcove/client/testing";
 import type { Bytes, InviteSecret, MemberKeys } from "@alcove/protocol";
 
 /** Someone's keys, and the links that they know. */
@@ -19,12 +26,26 @@ export interface Keyring {
   secrets: readonly InviteSecret[];
 }
 
+/** Whether the member's receipt is under a key of another line of epochs. */
+function isReceiptSealed({ story }: Ending, state: RoomState, id: string) {
+  const [row] = story.server.rows<{ bytes: Bytes }>(
+    `SELECT bytes FROM receipts WHERE member_id = '${id}'`,
+  );
+  const record = row && readRecord(row.bytes);
+  if (record?.type !== "envelope" || story.restoredAt.length === 0)
+    return false;
+  return state.ledger
+    .keysNumbered(record.fields.epoch)
+    .every((key) => !openEnvelope(state.ports.crypto, record.fields, key));
+}
+
 /** Those whose read marker `viewer` has wrong. */
 async function misjudgedReaders(ending: Ending, viewer: Player) {
-  const { roomId, roster, common, story, log, canRead } = ending;
+  const { roomId, roster, common, story } = ending;
   const told = ({ device }: Player) =>
     device.room(roomId).summary.saved.receipt?.readUpTo.seq ?? 0;
-  const { markers, me } = await viewer.device.state(roomId);
+  const state = await viewer.device.state(roomId);
+  const { markers } = state;
   return story.players.flatMap((reader) => {
     const id = roster.get(reader.owner)?.id;
     // A leave gives up the read marker on all of an owner's devices.
@@ -41,10 +62,7 @@ async function misjudgedReaders(ending: Ending, viewer: Player) {
       story.restoredAt.length > 0 &&
       story.replaced.has(reader.owner) &&
       (heard ?? 0) > told(reader);
-    // The receipt may be under the same key as its message.
-    const last = log.find(({ place }) => place === told(reader));
-    const isSealed = last && !canRead(me.id, last.id);
-    return isRight || isForgotten || isSealed
+    return isRight || isForgotten || isReceiptSealed(ending, state, id)
       ? []
       : `${reader.owner}: ${heard} for ${told(reader)}`;
   });
