@@ -76,9 +76,13 @@ if (Platform.OS === "android") {
     );
   });
 
-  test("Expo's patched modules are built from their source", () => {
-    const patched = readdirSync(join(REPOSITORY, "patches"))
+  test("Expo's modules whose Android code is patched are built from their source", () => {
+    const patches = join(REPOSITORY, "patches");
+    const patched = readdirSync(patches)
       .filter((name) => name.startsWith("expo-"))
+      .filter((name) =>
+        readFileSync(join(patches, name), "utf8").includes("+++ b/android/"),
+      )
       .map((name) => basename(name, ".patch"));
     expect(autolinking("resolve").configuration.buildFromSource).toEqual(
       patched,
