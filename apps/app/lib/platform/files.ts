@@ -22,7 +22,8 @@ export function sourceOf(file: File): Source {
 }
 
 export function sinkOf(file: File): Sink {
-  const handle = file.open(FileMode.Truncate);
+  // Only a file that is saved over is truncated: Google Drive refuses that mode.
+  const handle = file.open(file.size ? FileMode.Truncate : FileMode.WriteOnly);
   return {
     write: (bytes) => handle.writeBytes(new Uint8Array(bytes)),
     close: async () => handle.close(),

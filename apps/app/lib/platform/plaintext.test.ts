@@ -28,6 +28,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   library.shared = [];
   saveScreen.answer = "save";
+  saveScreen.folder = Paths.chosen;
 });
 afterEach(() => jest.useRealTimers());
 
@@ -98,6 +99,14 @@ if (isAndroid) {
     const decrypt = jest.fn();
     await plaintext.save("a.txt", decrypt);
     expect(decrypt).not.toHaveBeenCalled();
+  });
+
+  test("Save reaches a drive that refuses to truncate", async () => {
+    saveScreen.folder = Paths.drive;
+    await plaintext.save("plan.txt", yielding("dig"));
+    expect(readFileSync(join(Paths.drive.path, "plan.txt"), "utf8")).toBe(
+      "dig",
+    );
   });
 
   test("a file that is saved over outlasts a failed download, and then keeps no tail", async () => {

@@ -118,6 +118,8 @@ export class File extends Entry {
     this.uri = to.uri;
   }
   open(mode: string) {
+    if (mode === FileMode.Truncate && this.path.startsWith(Paths.drive.path))
+      throw new Error(`Unsupported mode: ${mode}`);
     const descriptor = fs.openSync(
       this.path,
       mode === FileMode.ReadOnly ? "r" : "r+",
@@ -158,8 +160,10 @@ function place(name: string, isUsers = false) {
 export const Paths = {
   document: place("document"),
   cache: place("cache"),
-  // The rest are not the library's: iOS's temporary folder, and two of the user's.
+  // The rest are not the library's: iOS's temporary folder, and three of the user's.
   temporary: place("tmp"),
   originals: place("originals", true),
   chosen: place("chosen", true),
+  /** Google Drive's document provider, which refuses to truncate. */
+  drive: place("drive", true),
 };

@@ -3,8 +3,11 @@ import { File, Paths } from "./fileSystem";
 
 export const ResultCode = { Success: -1, Canceled: 0 };
 
-/** What the user does there. They are in Download. */
-export const saveScreen = { answer: "save" as "save" | "overwrite" | "back" };
+/** What the user does there. They start in Download. */
+export const saveScreen = {
+  answer: "save" as "save" | "overwrite" | "back",
+  folder: Paths.chosen,
+};
 
 export async function startActivityAsync(action, { type, category, extra }) {
   if (
@@ -18,7 +21,7 @@ export async function startActivityAsync(action, { type, category, extra }) {
   const name = extra["android.intent.extra.TITLE"];
   const { uri } =
     saveScreen.answer === "save"
-      ? Paths.chosen.createFile(name, type)
-      : new File(Paths.chosen, name);
+      ? saveScreen.folder.createFile(name, type)
+      : new File(saveScreen.folder, name);
   return { resultCode: ResultCode.Success, data: uri };
 }
