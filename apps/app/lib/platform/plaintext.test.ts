@@ -70,6 +70,14 @@ test("saving under a name that is taken keeps both files, and adds no extension"
   expect(readFileSync(join(path, "plan (1).pdf"), "utf8")).toBe("plan.pdf");
 });
 
+test("a second copy still ends in its extension, whatever else its name has", async () => {
+  for (const name of ["Grüße [1].PDF", "Grüße [1].PDF", "odd.a]b"])
+    await plaintext.save(name, yielding(name));
+  expect(readdirSync(Paths.chosen.path)).toEqual(
+    expect.arrayContaining(["Grüße [1] (1).PDF", "odd.a]b"]),
+  );
+});
+
 const saved = (name: string) => new File(Paths.chosen, name);
 const unreachable = () => Promise.reject(new Error("unreachable"));
 

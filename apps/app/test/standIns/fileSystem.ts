@@ -1,6 +1,6 @@
 // expo-file-system's calls, on a real folder and real HTTP.
 import * as fs from "node:fs";
-import { basename, dirname, join, parse } from "node:path";
+import { basename, dirname, extname, join, parse } from "node:path";
 import { folderFiles, scratchFolder } from "@alcove/testkit";
 
 const root = scratchFolder();
@@ -51,7 +51,16 @@ class Entry {
   }
 }
 
-const EXTENSIONS = { "text/plain": ".txt", "text/html": ".html" };
+/** Android's MimeTypeMap. */
+const TYPES = { ".txt": "text/plain", ".pdf": "application/pdf" };
+const typeOf = (name: string) => TYPES[extname(name).toLowerCase()] ?? null;
+
+/** A document provider takes a name's extension as one only if it fits the type. */
+function splitName(name: string, mime: string) {
+  if (typeOf(name) === mime) return parse(name);
+  const ext = Object.keys(TYPES).find((key) => TYPES[key] === mime) ?? "";
+  return { name, ext };
+}
 
 export class Directory extends Entry {
   /** The user wants Download, which Android 11 and later do not grant as a folder. */
@@ -74,10 +83,8 @@ export class Directory extends Entry {
     let file = named(name);
     // Android's document provider adds the type's extension, and numbers a taken name.
     if (this.uri.startsWith("content:")) {
-      const extension = EXTENSIONS[mime ?? "text/plain"] ?? "";
-      const whole = name.endsWith(extension) ? name : name + extension;
-      const { name: stem, ext } = parse(whole);
-      file = named(whole);
+      const { name: stem, ext } = splitName(name, mime ?? "text/plain");
+      file = named(stem + ext);
       for (let copy = 1; file.exists; copy++)
         file = named(`${stem} (${copy})${ext}`);
     }
@@ -104,6 +111,10 @@ export class File extends Entry {
   }
   get size() {
     return fs.statSync(this.path).size;
+  }
+  /** Android finds no extension in a name with unusual characters. */
+  get type() {
+    return /^[\w.()%-]+$/.test(this.name) ? typeOf(this.name) : null;
   }
   create({ intermediates = false, overwrite = false }) {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
