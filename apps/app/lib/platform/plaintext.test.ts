@@ -28,6 +28,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   library.shared = [];
   saveScreen.answer = "save";
+  saveScreen.folder = Paths.chosen;
 });
 afterEach(() => jest.useRealTimers());
 
@@ -69,6 +70,14 @@ test("saving under a name that is taken keeps both files, and adds no extension"
   expect(readFileSync(join(path, "plan (1).pdf"), "utf8")).toBe("plan.pdf");
 });
 
+test("a second copy still ends in its extension, whatever else its name has", async () => {
+  for (const name of ["Grüße [1].PDF", "Grüße [1].PDF", "odd.a]b"])
+    await plaintext.save(name, yielding(name));
+  expect(readdirSync(Paths.chosen.path)).toEqual(
+    expect.arrayContaining(["Grüße [1] (1).PDF", "odd.a]b"]),
+  );
+});
+
 const saved = (name: string) => new File(Paths.chosen, name);
 const unreachable = () => Promise.reject(new Error("unreachable"));
 
@@ -98,6 +107,14 @@ if (isAndroid) {
     const decrypt = jest.fn();
     await plaintext.save("a.txt", decrypt);
     expect(decrypt).not.toHaveBeenCalled();
+  });
+
+  test("Save reaches a drive that refuses to truncate", async () => {
+    saveScreen.folder = Paths.drive;
+    await plaintext.save("plan.txt", yielding("dig"));
+    expect(readFileSync(join(Paths.drive.path, "plan.txt"), "utf8")).toBe(
+      "dig",
+    );
   });
 
   test("a file that is saved over outlasts a failed download, and then keeps no tail", async () => {
