@@ -77,6 +77,10 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
   const { roomId, server, ids, players } = story;
   const { members, wipe } = truth.governance;
   const wipedThrough = wipe?.through ?? 0;
+  // With those that a restore undid, which stay done on the devices that saw them.
+  const wipes = truth.allTurns.flatMap(
+    ({ after }) => after.wipe?.through ?? [],
+  );
   const horizons = server.rows<{ id: string; place: number }>(
     "SELECT member_id AS id, first_place AS place FROM horizons",
   );
@@ -108,9 +112,12 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
   const opened = truth.taken.flatMap((row) => open(story, row));
   return {
     ...truth,
-    ...{ story, roomId, admin, roster, opened, wipedThrough },
+    ...{ story, roomId, admin, roster, opened, wipedThrough, wipes },
     /** Every member is shown what follows this place. */
-    common: Math.max(...Array.from(roster.values(), ({ start }) => start)),
+    common: Math.max(
+      ...Array.from(roster.values(), ({ start }) => start),
+      ...wipes,
+    ),
     /**
      * A stale device writes under a key that a later link never had, and an old
      * key is never wrapped for someone new. The hostile member can also give a

@@ -140,7 +140,10 @@ export async function checkTimeline(ending: Ending, { device, owner }: Player) {
     rows.every(({ seq }) => seq > ending.wipedThrough),
     `${owner} holds what was wiped.`,
   );
-  const start = roster.get(owner)?.start ?? 0;
+  const start = Math.max(
+    roster.get(owner)?.start ?? 0,
+    ending.wipes.find((it) => it === ledger.value.wipedThrough) ?? 0,
+  );
   // What the log lacks for good is judged with its author's acks.
   const due = log
     .filter(({ id }) => story.messages.some((it) => it.id === id))
