@@ -21,9 +21,10 @@ export type Ending = ReturnType<typeof readEnding>;
 function open({ keys }: Chronicle, row: Row) {
   const record = row.kind === "content" && recordIn(row);
   if (!record || record.type !== "envelope") return [];
-  const { senderMemberId: senderId, expiresAt } = record.fields;
+  const { senderMemberId: senderId, sentAt, expiresAt } = record.fields;
   // The hostile member's may expire at once, and reach only those who are connected.
-  const isFleeting = expiresAt !== null && expiresAt < Date.now();
+  const isFleeting =
+    expiresAt !== null && expiresAt <= Math.max(sentAt, Date.now());
   for (const key of keys.values()) {
     const plain =
       key.number === record.fields.epoch &&
