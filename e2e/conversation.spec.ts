@@ -268,6 +268,10 @@ test("reacting, replying and deleting work by keyboard alone", async ({
 
   await fromMenu("React");
   await expect(ann.field("Search emoji")).toBeFocused();
+  const nature = ann.page.getByRole("tab", { name: "Nature" });
+  await use(nature);
+  await expect(nature).toHaveAttribute("aria-selected", "true");
+  await ann.field("Search emoji").focus();
   await keyboard.type("rocket");
   await expect(ann.button("rocket")).toBeVisible();
   await keyboard.press("Enter");

@@ -27,7 +27,8 @@ const touchOf = ({
 });
 
 export function notePress(event: GestureResponderEvent): void {
-  lastPress = touchOf(event);
+  // A key on a control that is no button comes as the browser's bare event.
+  lastPress = event.nativeEvent ? touchOf(event) : null;
 }
 
 export const repeatsPress = ({ x, y, at }: Touch): boolean =>
