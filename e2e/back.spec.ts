@@ -221,6 +221,14 @@ test("a double tap is one press", async ({ visitor }) => {
   await me.press("Close");
   await doubleTap(me, me.button("Room settings"), 50);
   await expectHistory(me, "/", "/room", "/room/settings");
+  // These choices ask first, and the second tap must not answer.
+  for (const choice of await page
+    .getByRole("radio", { checked: false })
+    .all()) {
+    await doubleTap(me, choice, 150);
+    await me.press("Cancel");
+  }
+  await expectHistory(me, "/", "/room", "/room/settings");
   await doubleTap(me, me.button("Back"), 300);
   await expectHistory(me, "/", "/room");
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Animated, Pressable } from "react-native";
+import { useDialogs } from "../dialogs/stack";
 import { mayAnimate, springTo } from "../theme";
 import { notePress } from "./doubleTap";
 import type { ReactNode } from "react";
@@ -37,9 +38,14 @@ export function Tap({
     if (mayAnimate()) springTo(scale, isDown ? (isLarge ? 0.99 : 0.96) : 1);
   }
   function act(event: GestureResponderEvent) {
-    // A switch opens nothing, and may be flipped back at once.
-    if (props["aria-checked"] === undefined) notePress(event);
+    const dialogs = useDialogs.getState();
     onPress?.(event);
+    // A switch or a choice may be changed back at once, unless it asks a question.
+    if (
+      props["aria-checked"] === undefined ||
+      useDialogs.getState() !== dialogs
+    )
+      notePress(event);
   }
   const opacity = disabled ? 0.5 : isPressed ? 0.75 : 1;
   return (
