@@ -17,6 +17,10 @@ test("every script keeps to syntax that the oldest browsers have", () => {
     });
 });
 
+/** Or the fixture would fail the test for them. */
+const silenceErrors = () =>
+  addEventListener("error", (event) => event.preventDefault());
+
 test("a browser that cannot run Alcove is told why, and keeps the invite's address", async ({
   visitor,
 }) => {
@@ -35,6 +39,15 @@ test("a browser that cannot run Alcove is told why, and keeps the invite's addre
       (it) => it.route("**/index-*.js", (route) => route.abort()),
       /didn't load$/,
     ],
+    [
+      (it) =>
+        it
+          .route("**/index-*.js", (route) =>
+            route.fulfill({ contentType: "text/javascript", body: "null.x" }),
+          )
+          .then(() => it.addInitScript(silenceErrors)),
+      /didn't load$/,
+    ],
   ]) {
     const ann = await visitor(PHONE);
     await spoil(ann.page.context());
@@ -44,6 +57,21 @@ test("a browser that cannot run Alcove is told why, and keeps the invite's addre
     await expect(ann.page).toHaveURL(/#secret$/);
     await ann.page.close();
   }
+});
+
+test("an error in a script that the browser adds does not cover the app", async ({
+  visitor,
+}) => {
+  const ann = await visitor(PHONE);
+  await ann.page.addInitScript(silenceErrors);
+  await ann.page.addInitScript(() =>
+    addEventListener("DOMContentLoaded", () =>
+      setTimeout(() => reportError(new Error("From an extension"))),
+    ),
+  );
+  await ann.page.goto(ann.server);
+  await ann.sees("Welcome to Alcove");
+  await expect(ann.text("Alcove didn't load")).toHaveCount(0);
 });
 
 test("a browser that cannot keep a key says so before it shows any words", async ({

@@ -29,9 +29,11 @@ function explain(obstacle: string): void {
 
 function loadApp(): void {
   const script = document.createElement("script");
-  const crashed = () => explain("failed");
+  // Extensions and in-app browsers add scripts, whose errors do not stop the app.
+  const crashed = ({ filename }: ErrorEvent) =>
+    filename === script.src && explain("failed");
   addEventListener("error", crashed);
-  script.onerror = crashed;
+  script.onerror = () => explain("failed");
   script.onload = () => removeEventListener("error", crashed);
   script.src = APP;
   document.body.appendChild(script);
