@@ -138,3 +138,45 @@ test("a browser profile from protocol 1 opens whole offline, and its room goes o
   await poll(() => cy.texts(roomId)).toContain("two keys later");
   expect(await bo.texts(roomId)).not.toContain("two keys later");
 });
+
+/** Leaves room in the database for a file's full pieces, but not for its last. */
+function refuseLastPieces() {
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = function (value, key) {
+    if (this.name === "files" && value.length < 2 ** 18)
+      throw new DOMException("Full", "QuotaExceededError");
+    return put.call(this, value, key);
+  };
+}
+
+test("files that have no space to move still open, and a wipe removes them", async ({
+  profile,
+  visitor,
+}) => {
+  const ann = await visitor(profile);
+  const { page } = ann;
+  await page.addInitScript(refuseLastPieces);
+  await page.goto(PROFILE_ORIGIN);
+  const folder = await page.evaluateHandle(async () => {
+    const storage = await navigator.storage.getDirectory();
+    const root = await storage.getDirectoryHandle("attachments");
+    const [folder] = await Array.fromAsync(root.values());
+    const large = await folder.getFileHandle("large", { create: true });
+    await new Blob([new Uint8Array(600_000)])
+      .stream()
+      .pipeTo(await large.createWritable());
+    return folder;
+  });
+  await ann.enterPin(pin);
+  await ann.openRoom("Garden");
+  expect(await savedBytes(ann, /^seeds.txt/)).toEqual(RECORDED_FILES.sent);
+  await expect(ann.message("the tools").getByLabel(/^Sent/)).toBeVisible();
+  expect(await ann.storedFiles()).toEqual([]);
+
+  await ann.press("Room settings");
+  await ann.press("Wipe history");
+  await ann.press("Wipe");
+  await expect
+    .poll(() => folder.evaluate((it) => Array.fromAsync(it.keys())))
+    .toEqual([]);
+});

@@ -1,6 +1,12 @@
 import { ClientError } from "@alcove/client";
 import axios from "axios";
-import { eraseFormerFiles, moveFormerFiles } from "./formerFiles.web";
+import {
+  eraseFormerFiles,
+  listFormerFiles,
+  moveFormerFiles,
+  openFormerFile,
+  removeFormerFile,
+} from "./formerFiles.web";
 import {
   blobOf,
   createFile,
@@ -14,12 +20,18 @@ import type { Files } from "@alcove/client";
 
 export const files: Files = {
   create: createFile,
-  open: (place) => moveFormerFiles().then(() => openFile(place)),
-  list: (folder) => moveFormerFiles().then(() => listFiles(folder)),
-  remove: (place) => moveFormerFiles().then(() => removeFile(place)),
+  async open(place) {
+    await moveFormerFiles();
+    return (await openFile(place)) ?? openFormerFile(place);
+  },
+  async list(folder) {
+    const former = await listFormerFiles(folder);
+    return [...new Set([...former, ...(await listFiles(folder))])];
+  },
+  remove: (place) => removeFormerFile(place).then(() => removeFile(place)),
   async removeAll() {
-    await moveFormerFiles().catch(eraseFormerFiles);
-    await removeFiles();
+    await moveFormerFiles();
+    await Promise.all([eraseFormerFiles(), removeFiles()]);
   },
 
   async upload(place, { url, headers, signal, onProgress }) {
