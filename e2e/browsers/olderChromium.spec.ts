@@ -6,12 +6,13 @@ import { REPOSITORY } from "@alcove/testkit";
 import { expect, test } from "../support/fixtures";
 import { NEWER, without } from "../support/oldest";
 import { PHONE } from "../support/person";
+import type { Person } from "../support/person";
 
 const FILES = ["Navigator.storage"];
 const WRITING = ["FileSystemFileHandle.createWritable"];
 const CURVES = ["Ed25519", "X25519"];
 
-async function saved(person, name) {
+async function saved(person: Person, name: RegExp) {
   await person.press(name);
   const [download] = await Promise.all([
     person.page.waitForEvent("download"),
@@ -21,24 +22,25 @@ async function saved(person, name) {
   return readFileSync(await download.path());
 }
 
-async function photoWidth(person, caption) {
+async function photoWidth(person: Person, caption: string) {
   await person.message(caption).getByAltText("Photo").click();
   const photo = person.page.getByAltText("Photo, full size");
-  await photo.evaluate((image) => image.decode());
-  const width = await photo.evaluate((image) => image.naturalWidth);
+  await photo.evaluate((image: HTMLImageElement) => image.decode());
+  const width = await photo.evaluate(
+    (image: HTMLImageElement) => image.naturalWidth,
+  );
   await person.press("Back");
   return width;
 }
 
-for (const [what, names] of [
-  ["the private file system", FILES],
-  ["createWritable", WRITING],
-  ["the curves", CURVES],
-  ["all that is newer", [...FILES, ...WRITING, ...CURVES, ...NEWER]],
-])
+for (const [what, names] of Object.entries({
+  "the private file system": FILES,
+  createWritable: WRITING,
+  "the curves": CURVES,
+  "all that is newer": [...FILES, ...WRITING, ...CURVES, ...NEWER],
+}))
   test(`without ${what}, an invite leads to chat, files and a restore`, async ({
     world,
-    gather,
     visitor,
   }) => {
     const older = async () => {
@@ -46,8 +48,9 @@ for (const [what, names] of [
       await without(person.page.context(), names);
       return person;
     };
-    const { link, people } = await gather();
-    const [ann, bo] = [people[0], await older()];
+    const ann = await (await visitor()).signUp();
+    const link = await ann.createRoom("Garden", "Ann");
+    const bo = await older();
     await bo.page.goto(link);
     await bo.press("Continue in the browser");
     await bo.finishCreating();
@@ -62,7 +65,7 @@ for (const [what, names] of [
     for (const [from, to, name] of [
       [ann, bo, "hers"],
       [bo, ann, "his"],
-    ]) {
+    ] as const) {
       await from.field("Message").fill(name);
       await from.sendFile(
         "Photo",
@@ -82,6 +85,7 @@ for (const [what, names] of [
     // Enough for the restore to check signatures in its worker.
     const cy = await world.person();
     const invite = readInvite(link);
+    if (!invite.ok) throw new Error(invite.reason);
     await cy.join(invite, "Cy");
     for (let count = 1; count <= 40; count++)
       await cy.say(invite.roomId, `${count}`);
