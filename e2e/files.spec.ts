@@ -13,18 +13,6 @@ import { PHONE } from "./support/person";
 
 const blobs = (world) => readdirSync(join(world.server.dataDir, "blobs"));
 
-async function save(person) {
-  const [download] = await Promise.all([
-    person.page.waitForEvent("download"),
-    person.press("Save"),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    bytes: readFileSync(await download.path()),
-    url: download.url(),
-  };
-}
-
 /** A JPEG, 300 by 200 as stored, whose EXIF says to turn it and holds a GPS position. */
 async function taggedPhoto({ page }) {
   const url = await page.evaluate(() => {
@@ -116,7 +104,7 @@ test("photos arrive upright and without metadata through either picker, and can 
     expect(width / height).toBeCloseTo(2 / 3, 1);
     await thumbnail.click();
     expect(await naturalSize(bo)).toEqual(size);
-    const { bytes } = await save(bo);
+    const { bytes } = await bo.save();
     expect([bytes.includes("Exif"), bytes.includes("GPS-at-home")]).toEqual([
       false,
       false,
@@ -182,7 +170,7 @@ test("files arrive byte for byte, never run, and never open when changed", async
   await bo.press("Save");
   await bo.sees(/^This file was changed or cut short/);
   writeFileSync(path, stored);
-  const saved = await save(bo);
+  const saved = await bo.save();
   expect([saved.name, saved.bytes.equals(buffer)]).toEqual([
     "pagnp.html",
     true,

@@ -42,16 +42,6 @@ const test = base.extend({
 });
 test.use({ otherServers: [PROFILE_ORIGIN] });
 
-async function savedBytes(person, name) {
-  await person.press(name);
-  const [download] = await Promise.all([
-    person.page.waitForEvent("download"),
-    person.press("Save"),
-  ]);
-  await person.press("Close");
-  return readFileSync(await download.path());
-}
-
 async function newestFile(device, roomId) {
   const { attachment } = (await device.messages(roomId)).at(-1);
   const path = join(device.folder, "saved");
@@ -82,7 +72,7 @@ test("a browser profile from protocol 1 opens whole offline, and its room goes o
   await expect(ann.message("beans").getByTestId("quote")).toContainText(
     "what shall we sow?",
   );
-  expect(await savedBytes(ann, /^seeds.txt/)).toEqual(RECORDED_FILES.sent);
+  expect(await ann.saveFile(/^seeds.txt/)).toEqual(RECORDED_FILES.sent);
   await ann.message("the shed").getByAltText("Photo").click();
   await expect(ann.page.getByAltText("Photo, full size")).toHaveJSProperty(
     "naturalWidth",
@@ -169,7 +159,7 @@ test("files that have no space to move still open, and a wipe removes them", asy
   });
   await ann.enterPin(pin);
   await ann.openRoom("Garden");
-  expect(await savedBytes(ann, /^seeds.txt/)).toEqual(RECORDED_FILES.sent);
+  expect(await ann.saveFile(/^seeds.txt/)).toEqual(RECORDED_FILES.sent);
   await expect(ann.message("the tools").getByLabel(/^Sent/)).toBeVisible();
   expect(await ann.storedFiles()).toEqual([]);
 

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { readFileSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { expect } from "../support/fixtures";
 import { firefox } from "./firefox";
 import { test } from "./fixtures";
@@ -88,13 +88,7 @@ for (const [name, launch] of Object.entries(BROWSERS))
       expect((await bo.saveFile("seeds.bin")).equals(ANNS_FILE)).toBe(true);
 
       await bo.sendFile("File", onDisk("tools.bin", BOS_FILE));
-      await ann.press(/^tools.bin/);
-      const [download] = await Promise.all([
-        ann.page.waitForEvent("download"),
-        ann.press("Save"),
-      ]);
-      expect(readFileSync(await download.path()).equals(BOS_FILE)).toBe(true);
-      await ann.press("Close");
+      expect((await ann.saveFile(/^tools.bin/)).equals(BOS_FILE)).toBe(true);
     });
 
     /** The room is all there, and still goes both ways. */

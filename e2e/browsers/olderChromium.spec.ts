@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { readInvite } from "@alcove/protocol";
 import { REPOSITORY } from "@alcove/testkit";
@@ -11,16 +10,6 @@ import type { Person } from "../support/person";
 const FILES = ["Navigator.storage"];
 const WRITING = ["FileSystemFileHandle.createWritable"];
 const CURVES = ["Ed25519", "X25519"];
-
-async function saved(person: Person, name: RegExp) {
-  await person.press(name);
-  const [download] = await Promise.all([
-    person.page.waitForEvent("download"),
-    person.press("Save"),
-  ]);
-  await person.press("Close");
-  return readFileSync(await download.path());
-}
 
 async function photoWidth(person: Person, caption: string) {
   await person.message(caption).getByAltText("Photo").click();
@@ -73,12 +62,12 @@ for (const [what, names] of Object.entries({
       );
       expect(await photoWidth(to, name)).toBe(512);
       await from.sendFile("File", { name, mimeType: "", buffer });
-      expect((await saved(to, new RegExp(`^${name}`))).equals(buffer)).toBe(
+      expect((await to.saveFile(new RegExp(`^${name}`))).equals(buffer)).toBe(
         true,
       );
     }
     await bo.reload();
-    expect((await saved(bo, /^his/)).equals(buffer)).toBe(true);
+    expect((await bo.saveFile(/^his/)).equals(buffer)).toBe(true);
 
     await bo.page.close();
 

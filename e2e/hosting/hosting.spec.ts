@@ -78,12 +78,7 @@ test("the app works behind nginx, set up as the guide says", async ({
   await bo.join(await ann.createRoom("Garden", "Ann"), "Bo");
   const buffer = randomBytes(3_000_000);
   await ann.sendFile("File", { name: "big.bin", mimeType: "", buffer });
-  await bo.press(/^big.bin/);
-  const [download] = await Promise.all([
-    bo.page.waitForEvent("download"),
-    bo.press("Save"),
-  ]);
-  expect(readFileSync(await download.path()).equals(buffer)).toBe(true);
+  expect((await bo.saveFile(/^big.bin/)).equals(buffer)).toBe(true);
   await ann.press("Settings");
   await ann.sees("Backup is up to date");
 });

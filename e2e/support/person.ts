@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { PIN } from "@alcove/testkit";
 import { expect } from "@playwright/test";
 import { Finger } from "./finger";
@@ -211,6 +212,26 @@ export class Person {
     });
     await this.press("Send");
     await expect(this.button("Remove attachment")).toBeHidden();
+  }
+
+  /** Presses Save in the sheet or viewer that is open. */
+  async save() {
+    const [download] = await Promise.all([
+      this.page.waitForEvent("download"),
+      this.press("Save"),
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      bytes: readFileSync(await download.path()),
+      url: download.url(),
+    };
+  }
+
+  async saveFile(name: RegExp): Promise<Buffer> {
+    await this.press(name);
+    const { bytes } = await this.save();
+    await this.press("Close");
+    return bytes;
   }
 
   async storedFiles(): Promise<number[]> {
