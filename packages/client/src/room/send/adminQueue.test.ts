@@ -1,4 +1,5 @@
 import { poll, until, World } from "@alcove/testkit";
+import { change } from "../../test/roomSteps";
 
 let world, roomId, ann, bo, room;
 beforeEach(async () => {
@@ -121,4 +122,25 @@ test("a room that can no longer find out stops saying that it will", async () =>
   ann.setOffline(false);
   await poll(() => ann.listing(roomId).refusal).toBe("not-member");
   expect(pending()).toEqual([]);
+});
+
+test("a refusal that overtakes the news makes the admin skip none of it", async () => {
+  const late = [];
+  ann.wire.incoming = (event) => {
+    if (event.type !== "message") return [event];
+    late.push(event);
+    return [];
+  };
+  await change(bo, roomId, "nickname", "Bob");
+  await bo.say(roomId, "one");
+  await bo.say(roomId, "two");
+  const sends = () => ann.wire.sent.filter(({ type }) => type === "send");
+  const { length } = sends();
+  const revoked = room.revokeInvite();
+  await until(() => sends().length >= length + 2);
+  ann.wire.incoming = (event) => [event];
+  ann.wire.inject(...late.splice(0));
+  await revoked;
+  await sees(ann, ["before", "one", "two"]);
+  expect(ann.info(roomId).members.map(({ name }) => name)).toContain("Bob");
 });

@@ -29,7 +29,6 @@ interface Session {
   sendOwn(record: Signed<"envelope">): Promise<{ seq: number }>;
   /** Applies what has arrived, and `then`, in one transaction. */
   drain(then: (state: RoomState) => Promise<void> | void): Promise<void>;
-  reachHead(): Promise<void>;
   fail(error: unknown): unknown;
 }
 
@@ -102,7 +101,9 @@ export class SendQueue {
     }
     if (attempt) attempt.stage = "sent";
     const outcome = await this.transmit(() => this.deliverEpoch(state, turn));
-    if (isRefusal(outcome, "unaccounted")) await session.reachHead();
+    // The refusal may have overtaken the records that it is about.
+    if (isRefusal(outcome, "unaccounted"))
+      await session.socket.ask({ type: "ping" });
     if (outcome === "acked") this.ackedEpoch = record.fields.number;
     else if (outcome !== "unanswered")
       await session.drain(() => {

@@ -61,13 +61,6 @@ export class Pager {
     return all;
   }
 
-  /** The log's last message, if it lies past `after`. */
-  async fetchLast(after: number): Promise<LogEntry[]> {
-    const range = { after, through: Number.MAX_SAFE_INTEGER, limit: 1 };
-    return (await this.fetch({ stream: "content", from: "newest", ...range }))
-      .entries;
-  }
-
   /** Enough of a room that is new here to draw it. */
   fetchNewest(): Promise<void> {
     return this.backfill(FIRST_PAGE, 1);

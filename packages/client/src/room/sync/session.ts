@@ -131,12 +131,6 @@ export class RoomSession {
     if (!isInStep) this.interrupt(new Refusal("stale-epoch"));
   }
 
-  /** Once this resolves, the next drain has all that the log held when it was called. */
-  async reachHead(): Promise<void> {
-    const [last] = await this.pager.fetchLast(this.store.summary.value.cursor);
-    if (last && last.seq > (this.inbox.at(-1)?.seq ?? 0)) this.inbox.push(last);
-  }
-
   /** The server sends others' receipts only to a device that asks for them. */
   watchReceipts(on: boolean): void {
     if (on === this.isWatching || !this.isLive) return;
