@@ -37,8 +37,8 @@ export class SendQueue {
   private refusals = 0;
   private lostBlobs = 0;
   private receiptDueAt = 0;
-  /** A wipe's answer comes over HTTP, and can overtake the socket. */
-  private ackedEpoch = 0;
+  /** The epoch that my last one replaced. A wipe's answer can overtake the socket. */
+  private replacedEpoch: string | null = null;
   private readonly resume: Alarm;
   private readonly later: Alarm;
 
@@ -80,7 +80,7 @@ export class SendQueue {
       this.session.isLive &&
       !this.isPaused &&
       !summary.value.refusal &&
-      (ledger.value.governance?.number ?? 0) >= this.ackedEpoch
+      ledger.value.governance?.hash !== this.replacedEpoch
     );
   }
 
@@ -104,7 +104,7 @@ export class SendQueue {
     // The refusal may have overtaken the records that it is about.
     if (isRefusal(outcome, "unaccounted"))
       await session.socket.ask({ type: "ping" });
-    if (outcome === "acked") this.ackedEpoch = record.fields.number;
+    if (outcome === "acked") this.replacedEpoch = record.fields.previous;
     else if (outcome !== "unanswered")
       await session.drain(() => {
         const hasNews =
