@@ -361,6 +361,16 @@ describe("when a lost hand-over comes back", () => {
     await poll(() => names(ann)).toHaveLength(2);
   });
 
+  test("the former admin can send, though the room's epoch now has a lower number", async () => {
+    await twin.in(roomId).revokeInvite();
+    await twin.in(roomId).makeInvite();
+    await twin.in(roomId).revokeInvite();
+    await connect(ann);
+    await poll(() => twin.info(roomId).isAdmin).toBe(false);
+    await twin.in(roomId).sendText("still here");
+    await sees(ann, ["kept", "still here"]);
+  });
+
   test("the heir erases what was deleted under a key that was not for them", async () => {
     await twin.in(roomId).removeMember(idOf("Bo"));
     await twin.in(roomId).deleteMessage(kept);
@@ -397,23 +407,27 @@ test("a lost wipe holds, and spares what was sent after the restore", async () =
   await allSee(["after the wipe", "after the restore"]);
 });
 
-test("a lost wipe does not hide a message that its sender has tried again", async () => {
-  await takeCopy({ stale: [] });
-  bo.wire.incoming = () => [];
-  const id = await bo.in(roomId).sendText("again");
-  await sees(cy, ["kept", "again"]);
-  cy.setOffline(true);
-  await ann.in(roomId).wipe();
-  await restore();
-  bo.wire.incoming = (event) => [event];
-  await connect(ann);
-  bo.setOffline(false);
-  await bo.when(roomId, ({ outbox }) => !!outbox.find(id).failure);
-  await bo.in(roomId).retry(id);
-  await sees(ann, ["again"]);
-  await connect(cy);
-  await sees(cy, ["again"]);
-});
+test.each(["lacks", "has"])(
+  "a lost wipe does not hide a message that its sender has tried again, if the copy %s it",
+  async (holding) => {
+    if (holding === "lacks") await takeCopy({ stale: [] });
+    bo.wire.incoming = () => [];
+    const id = await bo.in(roomId).sendText("again");
+    await sees(cy, ["kept", "again"]);
+    if (holding === "has") await takeCopy({ stale: [bo] });
+    cy.setOffline(true);
+    await ann.in(roomId).wipe();
+    await restore();
+    bo.wire.incoming = (event) => [event];
+    await connect(ann);
+    bo.setOffline(false);
+    await bo.when(roomId, ({ outbox }) => !!outbox.find(id).failure);
+    await bo.in(roomId).retry(id);
+    await sees(ann, ["again"]);
+    await connect(cy);
+    await sees(cy, ["again"]);
+  },
+);
 
 test("a room made after the copy comes back, though a member connects before its creator", async () => {
   await takeCopy();

@@ -40,9 +40,8 @@ export async function applyWipe(
   if (!leavesNothing) {
     if (summary.value.backfill <= through) summary.setBackfill(0);
     const erased = await state.history.eraseThrough(through);
-    // One that the log has lost may be sent anew, after the wipe.
-    for (const { id, loggedAt } of erased)
-      if (loggedAt === null) await state.history.seen.delete(id);
+    // A sender who never heard the ack may send it anew, after the wipe.
+    for (const { id } of erased) await state.history.seen.delete(id);
     return forgetMessages(state, erased);
   }
   summary.startNewHistory(state.ports.crypto, at.seq);
