@@ -371,6 +371,19 @@ describe("when a lost hand-over comes back", () => {
     await sees(ann, ["kept", "still here"]);
   });
 
+  test("the heir's wipe is not taken for done by an earlier one with a higher number", async () => {
+    await twin.in(roomId).revokeInvite();
+    await twin.in(roomId).wipe();
+    await twin.say(roomId, "since");
+    bo.wire.outgoing = ({ type }) => (type === "send" ? "busy" : "pass");
+    bo.setOffline(false);
+    await sees(bo, ["since"]);
+    const wiped = bo.in(roomId).wipe();
+    bo.wire.outgoing = () => "pass";
+    await wiped;
+    expect(await bo.texts(roomId)).toEqual([]);
+  });
+
   test("the heir erases what was deleted under a key that was not for them", async () => {
     await twin.in(roomId).removeMember(idOf("Bo"));
     await twin.in(roomId).deleteMessage(kept);

@@ -25,7 +25,7 @@ export function requestFor(
   id: string,
   action: AdminAction,
 ): AdminRequest {
-  const { invites, members, number, adminId } = requireAdmin(state);
+  const { invites, members, number, adminId, wipe } = requireAdmin(state);
   switch (action.type) {
     case "invite":
       if (partnerOf(state)) throw new ClientError("already-paired");
@@ -33,7 +33,12 @@ export function requestFor(
     case "revoke":
       return { id, type: "revoke", inviteIds: invites.map((it) => it.id) };
     case "wipe":
-      return { id, type: "wipe", afterEpoch: number };
+      // The last wipe may be of a line that a hand-over has outranked.
+      return {
+        id,
+        type: "wipe",
+        afterEpoch: Math.max(number, wipe?.number ?? 0),
+      };
     default: {
       const { type, memberId } = action;
       const stay = memberId !== adminId && members[memberId]?.stay;
