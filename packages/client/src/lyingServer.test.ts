@@ -8,6 +8,7 @@ import {
 import {
   epochByHand,
   nodePrimitives as crypto,
+  poll,
   sealByHand,
   until,
   World,
@@ -124,6 +125,27 @@ test("a wipe signed by anyone but the admin erases nothing", async () => {
   const { bytes } = await epochByHand(bo, roomId, { after: through, wipe });
   expect(await lie(bytes)).toEqual(["keep me"]);
   expect((await stateOf(ann)).ledger.value.governance.number).toBe(1);
+});
+
+test("a wipe that is passed off as late does not let what it erased be replayed", async () => {
+  const records = [];
+  ann.wire.incoming = (event) => {
+    if (event.type === "message") records.push(event.record);
+    return [event.type === "wipe" ? { ...event, was: event.seq } : event];
+  };
+  await bo.say(roomId, "wiped");
+  await bo.in(roomId).deleteMessage(await bo.say(roomId, "deleted"));
+  await poll(() => ann.texts(roomId)).toEqual(["wiped", "<deleted>"]);
+  await ann.in(roomId).wipe();
+  await ann.settled(roomId);
+  expect(await ann.texts(roomId)).toEqual([]);
+
+  for (const record of records.slice(0, 2)) {
+    const seq = ann.room(roomId).summary.value.cursor + 1;
+    ann.wire.inject({ type: "message", roomId, seq, was: seq, record });
+    await ann.room(roomId).session.drain();
+  }
+  expect(await ann.texts(roomId)).toEqual([]);
 });
 
 test("a refusal makes the room read-only, erases nothing, and can pass", async () => {

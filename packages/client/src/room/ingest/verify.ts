@@ -102,6 +102,14 @@ function takeContent(
   return keepEnvelope(state, arrival, true);
 }
 
+/** The host chooses the place, but only the sender can sign a wiped message anew. */
+async function isWiped({ ledger, history }: RoomState, arrival: Arrival) {
+  const { id, after } = arrival.record.fields;
+  const { wipedThrough } = ledger.value;
+  if (placeIn(arrival) <= wipedThrough) return true;
+  return (after ?? 0) < wipedThrough && history.wiped.has(id);
+}
+
 /** Applies an envelope that was verified, or that this device has just sealed. */
 export async function takeEnvelope(
   state: RoomState,
@@ -115,7 +123,7 @@ export async function takeEnvelope(
     const isMine =
       opened.plain ||
       (arrival.was === undefined && state.ledger.hasEveryKey(fields.epoch));
-    if (isMine && place > state.ledger.value.wipedThrough)
+    if (isMine && !(await isWiped(state, arrival)))
       await ((await state.history.seen.add(fields.id)) ||
       (opened.plain &&
         (await dropPlaceholder(state, { id: fields.id, seq: place })))

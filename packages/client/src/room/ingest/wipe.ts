@@ -41,7 +41,11 @@ export async function applyWipe(
     if (summary.value.backfill <= through) summary.setBackfill(0);
     const erased = await state.history.eraseThrough(through);
     // A sender who never heard the ack may send it anew, after the wipe.
-    for (const { id } of erased) await state.history.seen.delete(id);
+    for (const { id, loggedAt } of erased) {
+      await state.history.seen.delete(id);
+      // One that the log had lost may be sent anew before the wipe is back.
+      if (loggedAt !== null) await state.history.wiped.add(id);
+    }
     return forgetMessages(state, erased);
   }
   summary.startNewHistory(state.ports.crypto, at.seq);

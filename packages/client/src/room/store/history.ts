@@ -61,7 +61,10 @@ const earliest = (deadlines: (number | null)[]) =>
 
 /** A room's messages, lines and reactions on the device. */
 export class History {
+  /** All envelopes taken so far, deleted and expired ones too. */
   readonly seen: SeenIds;
+  /** The messages that a late wipe took out of the log, and so out of `seen`. */
+  readonly wiped: SeenIds;
   /** Set when content was removed, so that the next save leaves no copy. */
   hasErased = false;
   /** Where each message was last put, by id. Built when it is first needed. */
@@ -69,6 +72,7 @@ export class History {
 
   constructor(readonly values: SealedStore) {
     this.seen = new SeenIds(values);
+    this.wiped = new SeenIds(values, "wiped");
   }
 
   /** There may be reactions to a message that is not here. */

@@ -59,14 +59,17 @@ class Bucket {
 }
 
 /**
- * The ids of all envelopes taken so far, erased ones too, so that none can be
- * replayed. Ids are hashes, so the first byte picks a bucket.
+ * A set of envelope ids, which guards against replays. Ids are hashes, so the
+ * first byte picks a bucket.
  */
 export class SeenIds {
   /** Never let go of, since a run of messages needs them all. */
   private readonly buckets = new Map<string, Bucket>();
 
-  constructor(private readonly values: SealedStore) {}
+  constructor(
+    private readonly values: SealedStore,
+    private readonly name = "seen",
+  ) {}
 
   /** Reads the buckets of many ids side by side. */
   async preload(ids: string[]): Promise<void> {
@@ -91,7 +94,7 @@ export class SeenIds {
   }
 
   private async load(prefix: string): Promise<Bucket> {
-    const stored = await this.values.load(`seen/${prefix}`, format);
+    const stored = await this.values.load(`${this.name}/${prefix}`, format);
     const bucket = this.buckets.get(prefix) ?? new Bucket(stored);
     this.buckets.set(prefix, bucket);
     return bucket;
