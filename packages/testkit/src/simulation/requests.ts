@@ -106,9 +106,12 @@ export function checkRequests(ending: Ending): void {
     if (!effect) continue;
     const left = epochs.findLast(({ hash }) => hash === turn.id);
     // One that a restore took before its device had heard is made void, and called failed.
+    const isOutranked = allTurns.some(({ after }) =>
+      after.forks.includes(turn.id),
+    );
     const voided = requests.filter(
       ({ endedAt }) =>
-        !ending.turns.includes(turn) &&
+        (isOutranked || !ending.turns.includes(turn)) &&
         story.restoredAt.some((at) => left && left.at < at && at < endedAt),
     );
     const cause = [...unused, ...voided].find(
