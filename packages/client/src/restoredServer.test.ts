@@ -371,6 +371,27 @@ describe("when a lost hand-over comes back", () => {
     await sees(ann, ["kept", "still here"]);
   });
 
+  test("a setting and a reaction can be changed, though they were made under a higher number", async () => {
+    const set = async (value, isOn) => {
+      await cy.in(roomId).changeSetting({ type: "nickname", value });
+      await cy.in(roomId).react(kept, "👍", isOn);
+      await cy.settled(roomId);
+    };
+    await twin.in(roomId).revokeInvite();
+    await twin.in(roomId).makeInvite();
+    await connect(cy);
+    await set("Cyril", true);
+    await connect(ann);
+    await poll(() => twin.info(roomId).isAdmin).toBe(false);
+    await set("Cyrus", false);
+    for (const device of [ann, cy]) {
+      await poll(() => names(device)).toContain("Cyrus");
+      await poll(async () => (await device.messages(roomId))[0].chips).toEqual(
+        [],
+      );
+    }
+  });
+
   test("the heir's wipe is not taken for done by an earlier one with a higher number", async () => {
     await twin.in(roomId).revokeInvite();
     await twin.in(roomId).wipe();

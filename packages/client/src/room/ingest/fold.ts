@@ -64,7 +64,7 @@ async function foldSetting(
   const { people, rankedFrom } = ledger.value;
   const before = people[by]?.nickname ?? "";
   // Without the ranks of that time, an old setting could be played again.
-  if (epoch < rankedFrom) return;
+  if (epoch < Math.min(rankedFrom, number)) return;
   const plain = ledger
     .keysNumbered(epoch)
     .map((key) => openEnvelope(ports.crypto, fields, key))

@@ -7,12 +7,11 @@ import {
   isMessage,
   isRelation,
   LIMITS,
-  outranks,
   placeIn,
   reactionKey,
 } from "@alcove/protocol";
 import { scheduleExpiry } from "../store/expiry";
-import { isInLog } from "../store/model";
+import { isInLog, isLater } from "../store/model";
 import { isRelatedTo } from "../store/outbox";
 import { noteActivity } from "../store/state";
 import { keepEnvelope, storeMessage } from "./messages";
@@ -49,7 +48,7 @@ function apply<Body extends StoredMessage["body"] | undefined>(
       const earlier = content.reactions.find(
         (it) => it.memberId === memberId && it.emoji === emoji,
       );
-      if (!emoji || (earlier && !outranks(rank, earlier.rank))) return content;
+      if (!emoji || (earlier && !isLater(rank, earlier.rank))) return content;
       const others = content.reactions.filter((it) => it !== earlier);
       const reaction = { memberId, emoji, on: relation.on, rank };
       return { ...content, reactions: [...others, reaction] };
@@ -134,10 +133,9 @@ export interface LocalMessage
 }
 
 /** Mine outrank all that the log holds, and each other in the outbox's order. */
-const QUEUED_EPOCH = Infinity;
+const QUEUED = Infinity;
 
-export const isQueuedReaction = ({ rank }: Reaction) =>
-  rank[0] === QUEUED_EPOCH;
+export const isQueuedReaction = ({ rank }: Reaction) => rank[0] === QUEUED;
 
 export function withUnsent(
   { outbox, me }: RoomState,
@@ -159,7 +157,7 @@ export function withUnsent(
   };
   for (const entry of outbox.value) {
     if (entry.id !== id && !isRelatedTo(id, entry)) continue;
-    const rank: Rank = [QUEUED_EPOCH, 0, shown.unsent.push(entry)];
+    const rank: Rank = [QUEUED, QUEUED, shown.unsent.push(entry)];
     if (isRelation(entry.body) && !entry.failure)
       Object.assign(shown, apply(shown, entry.body, me.id, rank));
   }
@@ -194,7 +192,7 @@ export function standingReactions({ reactions }: LocalMessage): Reaction[] {
   const counts = new Map<string, number>();
   return reactions
     .filter(({ on }) => on)
-    .sort((a, b) => (outranks(a.rank, b.rank) ? 1 : -1))
+    .sort((a, b) => (isLater(a.rank, b.rank) ? 1 : -1))
     .filter(({ memberId }) => {
       const count = (counts.get(memberId) ?? 0) + 1;
       counts.set(memberId, count);

@@ -1,5 +1,6 @@
-import { laterWipe, outranks, placeIn } from "@alcove/protocol";
+import { laterWipe, placeIn } from "@alcove/protocol";
 import { ledgerFormat } from "./ledgerFormat";
+import { isLater } from "./model";
 import { displayNames } from "./names";
 import type { SealedStore } from "../../store/sealedStore";
 import type { StoredValue } from "../../store/storedValue";
@@ -286,7 +287,7 @@ export class Ledger {
   applySetting(memberId: string, body: SettingBody, rank?: Rank): boolean {
     const { ranks, settings } = this.stored.edit();
     const topic = body.type === "nickname" ? memberId : body.type;
-    if (rank && !outranks(rank, ranks[topic] ?? [0, 0, 0])) return false;
+    if (rank && !isLater(rank, ranks[topic] ?? [0, 0, 0])) return false;
     if (rank) ranks[topic] = rank;
     if (body.type === "nickname") this.setNickname(memberId, body.value);
     else Object.assign(settings, { [body.type]: body.value });

@@ -1,3 +1,4 @@
+import { outranks } from "@alcove/protocol";
 import type {
   Attachment,
   Bytes,
@@ -92,8 +93,13 @@ export interface StoredLine extends MessageRef {
 
 export type StoredEntry = StoredMessage | StoredLine;
 
-/** (epoch, after, seq): of two conflicting statements, the higher one holds. */
-export type Rank = [number, number, number];
+/** Of two conflicting statements, the later one holds. */
+export type Rank = [epoch: number, after: number, place: number];
+
+// `after` decides first: a lost hand-over can bring a lower epoch back into force.
+const inOrder = ([epoch, after, place]: Rank) => [after, epoch, place];
+export const isLater = (rank: Rank, other: Rank) =>
+  outranks(inOrder(rank), inOrder(other));
 
 /** A member's last word on one emoji, which may be to take it back. */
 export interface Reaction {
