@@ -14,6 +14,7 @@ import { checkTexts, checkTimeline } from "./histories";
 import { checkOutcomes } from "./outcomes";
 import { checkRequests } from "./requests";
 import { checkSurvival, isOutUnseen } from "./survival";
+import { comeToRest } from "./unrest";
 import type { Chronicle, Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
@@ -68,17 +69,24 @@ async function misjudgedReaders(ending: Ending, viewer: Player) {
   });
 }
 
+async function checkStanding(ending: Ending, { device, owner }: Player) {
+  const { roomId, roster } = ending;
+  await device.messenger.syncBackup();
+  assert(
+    device.messenger.membership.isMember(roomId) === roster.has(owner) ||
+      isOutUnseen(ending, owner),
+    `A device of ${owner}'s is wrong about being in the room.`,
+  );
+  return true;
+}
+
 async function checkDevice(ending: Ending, player: Player): Promise<void> {
-  const { roomId, roster, story } = ending;
-  const { device, owner } = player;
+  const { roomId, story } = ending;
+  const { device } = player;
   const isMember = () => device.messenger.membership.isMember(roomId);
   story.note(device, "is judged");
   await until(async () => {
-    await device.messenger.syncBackup();
-    assert(
-      isMember() === roster.has(owner) || isOutUnseen(ending, owner),
-      `A device of ${owner}'s is wrong about being in the room.`,
-    );
+    await checkStanding(ending, player);
     const state = await device.parts.rooms.get(roomId)?.store.state();
     assert(
       !state?.adminLog.value.unconfirmed.length,
@@ -130,6 +138,11 @@ export async function judge(
   admin: ExposedDevice,
   others: Keyring[],
 ) {
+  // A device that gets back in late may still have records to give back.
+  await story.inspect();
+  for (const player of story.players)
+    await until(() => checkStanding(readEnding(story, admin), player));
+  await comeToRest(story);
   await story.inspect();
   const ending = readEnding(story, admin);
   assert.deepEqual(ending.governance.forks, [], "A fork was never merged.");
