@@ -67,6 +67,7 @@ async function sight(ending: Ending, device: ExposedDevice) {
         body.target.id !== id ||
         (isForAll(ending, row.id) &&
           !row.isFleeting &&
+          !hasMoved(ending, row.id) &&
           !isTwoFaced(ending, row.id) &&
           log.some(
             (it) => it.id === row.id && it.kind === "content" && it.bytes,

@@ -100,19 +100,20 @@ export function checkRequests(ending: Ending): void {
       .filter(({ outcome }) => outcome === "done" || outcome === "unconfirmed")
       .sort((a, b) => a.endedAt - b.endedAt),
   );
+  const wipedAt = allTurns
+    .filter((turn) => effectOf(ending, turn) === "wipe")
+    .flatMap(({ id }) => epochs.findLast(({ hash }) => hash === id)?.at ?? []);
   for (const turn of allTurns) {
     if (allTurns.find(({ id }) => id === turn.id) !== turn) continue;
     const effect = effectOf(ending, turn);
     if (!effect) continue;
     const left = epochs.findLast(({ hash }) => hash === turn.id);
-    // One that a restore took before its device had heard is made void, and called failed.
-    const isOutranked = allTurns.some(({ after }) =>
-      after.forks.includes(turn.id),
-    );
-    const voided = requests.filter(
-      ({ endedAt }) =>
-        (isOutranked || !ending.turns.includes(turn)) &&
-        story.restoredAt.some((at) => left && left.at < at && at < endedAt),
+    // One that a restore or a wipe took before its device had heard is called failed.
+    const takenAt = ending.turns.includes(turn)
+      ? wipedAt
+      : [...wipedAt, ...story.restoredAt];
+    const voided = requests.filter(({ endedAt }) =>
+      takenAt.some((at) => left && left.at < at && at < endedAt),
     );
     const cause = [...unused, ...voided].find(
       (request) =>
