@@ -1,3 +1,5 @@
+const { sandboxInjectedGlobals } = require("../../jest.base");
+
 const UNCOMPILED =
   "(jest-)?react-native|@react-native|expo|@expo|standard-navigation|@noble|@scure|@shopify/flash-list|emoji-regex|fast-check|pure-rand";
 
@@ -14,6 +16,7 @@ const under = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
   // It needs the export, and runs as test:bundle.
   testPathIgnorePatterns: ["/node_modules/", "/test/bundle/"],
+  sandboxInjectedGlobals,
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   // Each of these needs a phone. Its stand-in follows the library's source.

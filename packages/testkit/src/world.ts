@@ -1,6 +1,10 @@
 import { Device } from "./device";
+import { primitivesFor } from "./knownPeople";
 import { TestServer } from "./testServer";
 import { until } from "./until";
+
+/** The world that each known person is in. Nobody is in two at once. */
+const homes: (World | null)[] = [];
 
 /** A server and the devices around it, cleaned up together. */
 export class World {
@@ -19,7 +23,13 @@ export class World {
   }
 
   person(words?: string[]): Promise<Device> {
-    return this.adopt().setUp(words);
+    const device = this.adopt();
+    if (!words) {
+      const number = [...homes, null].indexOf(null);
+      homes[number] = this;
+      device.ports.crypto = primitivesFor(`Person ${number}`);
+    }
+    return device.setUp(words);
   }
 
   /** A group of new people. The first is its admin. */
@@ -43,6 +53,8 @@ export class World {
     const reported = this.devices.flatMap((device) => device.reported);
     await Promise.all(this.devices.map((device) => device.dispose()));
     await this.server.dispose();
+    for (const [number, home] of homes.entries())
+      if (home === this) homes[number] = null;
     if (reported.length > 0) throw reported[0];
   }
 }

@@ -1,7 +1,11 @@
 import "fake-indexeddb/auto";
 import { randomBytes } from "node:crypto";
+import { deserialize, serialize } from "node:v8";
 import { CHUNK_BYTES, TAG_BYTES } from "@alcove/protocol";
 import { createFile, listFiles, openFile, removeFile } from "./pieces.web";
+
+// Expo's own copies a typed array element by element.
+globalThis.structuredClone = (value) => deserialize(serialize(value));
 
 const PIECE = CHUNK_BYTES + TAG_BYTES;
 

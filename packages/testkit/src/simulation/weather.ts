@@ -2,8 +2,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { standardPorts } from "@alcove/client";
 import { readRecord } from "@alcove/protocol";
 import { Device } from "../device";
+import { primitivesFor } from "../knownPeople";
 import { Wire } from "../wire";
-import { primitivesFor } from "./primitives";
 import type { HttpRequest, Ports } from "@alcove/client";
 import type { LogRecord } from "@alcove/protocol";
 
