@@ -4,7 +4,6 @@ import { callLaunchOptions } from "../support/chromium";
 /** Tests that need Firefox and WebKit from the system. */
 export default {
   ...base,
-  testIgnore: [],
   outputDir: "../test-results",
   projects: undefined,
   timeout: 240_000,
