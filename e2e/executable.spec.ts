@@ -152,7 +152,11 @@ test("a server restored from an older backup is repaired by its members, and nob
       stdout: expect.stringMatching(/^Not running/),
     });
 
+    // Until an older member has given Cy's join back, Cy cannot send.
+    cy.setOffline(true);
     server = await start(port, { ALCOVE_DATA_DIR: "copy" });
+    await ann.settled(roomId);
+    cy.setOffline(false);
     for (const [index, device] of [cy, ann, bo].entries())
       await device.say(roomId, `new ${index}`);
     for (const device of [ann, bo, cy])

@@ -20,7 +20,20 @@ test("a notification says nothing of the message, and the screenshot notice show
     bo.page.getByRole("switch", { name: "Notifications" }),
   ).toBeChecked();
   await bo.setHidden(true);
+  // Chromium can drop a notification that is listed while it is being shown.
+  const showing = await bo.page.evaluateHandle(() => {
+    const { prototype } = ServiceWorkerRegistration;
+    const show = prototype.showNotification;
+    const { promise, resolve } = Promise.withResolvers();
+    prototype.showNotification = function (...args) {
+      const shown = show.apply(this, args);
+      resolve(shown);
+      return shown;
+    };
+    return { promise };
+  });
   await ann.say("private");
+  await showing.evaluate(({ promise }) => promise);
   const shown = () =>
     bo.page.evaluate(async () =>
       (await (await navigator.serviceWorker.ready).getNotifications()).map(
