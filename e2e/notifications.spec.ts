@@ -24,16 +24,15 @@ test("a notification says nothing of the message, and the screenshot notice show
   const showing = await bo.page.evaluateHandle(() => {
     const { prototype } = ServiceWorkerRegistration;
     const show = prototype.showNotification;
-    const { promise, resolve } = Promise.withResolvers();
-    prototype.showNotification = function (...args) {
-      const shown = show.apply(this, args);
-      resolve(shown);
-      return shown;
+    const progress = { isDone: false };
+    prototype.showNotification = async function (...args) {
+      await show.apply(this, args);
+      progress.isDone = true;
     };
-    return { promise };
+    return progress;
   });
   await ann.say("private");
-  await showing.evaluate(({ promise }) => promise);
+  await expect.poll(() => showing.evaluate(({ isDone }) => isDone)).toBe(true);
   const shown = () =>
     bo.page.evaluate(async () =>
       (await (await navigator.serviceWorker.ready).getNotifications()).map(
