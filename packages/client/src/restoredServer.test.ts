@@ -297,6 +297,26 @@ test("a member who joined after the copy is back, with what they said", async ()
   ]);
 });
 
+test("what a later joiner had queued waits for an older member, and then goes by itself", async () => {
+  await takeCopy({ stale: [] });
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  const dee = await world.person();
+  await dee.join(ann.invite(roomId), "Dee");
+  await poll(() => names(ann)).toContain("Dee");
+  devices.push(dee);
+  await restore();
+  await dee.in(roomId).sendText("queued");
+  dee.setOffline(false);
+  await poll(() => dee.listing(roomId).refusal).toBe("behind");
+  expect((await dee.messages(roomId)).at(-1)).toMatchObject({
+    tick: "queued",
+    failure: null,
+  });
+  await connect(ann);
+  await sees(ann, ["kept", "queued"]);
+});
+
 test("a member who left after the copy stays out", async () => {
   await takeCopy({ stale: [ann] });
   await cy.messenger.membership.leave(roomId);

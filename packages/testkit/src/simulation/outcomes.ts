@@ -14,7 +14,7 @@ function isHeldUp(row: MessageRow | undefined, rows: MessageRow[]): boolean {
 }
 
 /** Where a message is that its server never took. */
-async function fateOf(story: Chronicle, message: Message, id: string) {
+async function fateOf({ story, roster }: Ending, message: Message, id: string) {
   const { device, owner, erasures, text } = message;
   const { players, deleted, leaves, roomId } = story;
   if (deleted.has(id)) return "deleted";
@@ -37,11 +37,15 @@ async function fateOf(story: Chronicle, message: Message, id: string) {
   }
   const rows = await device.messages(roomId);
   const row = rows.find(({ key }) => key === id);
+  const isStranded =
+    !roster.has(owner) && device.listing(roomId)?.refusal === "behind";
+  if (isStranded && row?.tick === "queued") return "waiting for a lost join";
   assert(isHeldUp(row, rows), `${text} never arrived, and has not failed.`);
   return row?.failure ? `failed as ${row.failure}` : "behind a failed quote";
 }
 
-async function checkMessages({ story, archive, taken }: Ending) {
+async function checkMessages(ending: Ending) {
+  const { story, archive, taken } = ending;
   const { messages, retries } = story;
   const lastTurn = new Map<ExposedDevice, number>();
   // A message loses its turn by failing, and so does a reply that waits for it.
@@ -57,7 +61,7 @@ async function checkMessages({ story, archive, taken }: Ending) {
     );
     if (outOfTurn.has(quotedId)) outOfTurn.add(id);
     story.count(
-      `message ends ${first >= 0 ? "in the log" : await fateOf(story, message, id)}`,
+      `message ends ${first >= 0 ? "in the log" : await fateOf(ending, message, id)}`,
     );
     if (first < 0 || outOfTurn.has(id)) continue;
     assert(first > (lastTurn.get(device) ?? 0), `${text} is out of order.`);

@@ -55,13 +55,16 @@ export function enqueue(state: RoomState, body: LocalBody): string {
   return id;
 }
 
-/** Turns the room read-only, or back. What was queued at either moment waits for Retry. */
+/**
+ * Turns the room read-only, or back. What was queued at either moment waits for
+ * Retry, unless the server was only `behind`, which passes like a lost link.
+ */
 export function setRefusal(
   { summary, outbox }: RoomState,
   refusal: RefusalCode | null,
 ): void {
   const cause = refusal ?? summary.value.refusal;
-  if (cause) outbox.fail(cause, () => true);
+  if (cause && cause !== "behind") outbox.fail(cause, () => true);
   summary.setRefusal(refusal);
 }
 
