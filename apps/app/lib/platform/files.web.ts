@@ -29,10 +29,7 @@ export const files: Files = {
     return [...new Set([...former, ...(await listFiles(folder))])];
   },
   remove: (place) => removeFormerFile(place).then(() => removeFile(place)),
-  async removeAll() {
-    await moveFormerFiles();
-    await Promise.all([eraseFormerFiles(), removeFiles()]);
-  },
+  removeAll: () => eraseFormerFiles().finally(removeFiles),
 
   async upload(place, { url, headers, signal, onProgress }) {
     const source = await files.open(place);

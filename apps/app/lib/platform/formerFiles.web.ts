@@ -16,7 +16,7 @@ async function findFolders() {
   }
 }
 
-export async function eraseFormerFiles(): Promise<void> {
+async function removeRoot(): Promise<void> {
   await (await findFolders())?.storage.removeEntry(ROOT, { recursive: true });
 }
 
@@ -45,7 +45,7 @@ async function moveAll(root: FileSystemDirectoryHandle): Promise<void> {
       await copy(file, { folder: folder.name, name: file.name });
       await folder.removeEntry(file.name);
     }
-  await eraseFormerFiles();
+  await removeRoot();
 }
 
 let moving: Promise<FileSystemDirectoryHandle | null> | undefined;
@@ -60,6 +60,12 @@ export const moveFormerFiles = () =>
         () => found.root,
       ),
   ));
+
+/** A move that has begun ends first, and none begins afterwards. */
+export async function eraseFormerFiles(): Promise<void> {
+  await (moving ??= Promise.resolve(null));
+  await removeRoot();
+}
 
 function unlessMissing(error: unknown): undefined {
   if (Object(error).name !== "NotFoundError") throw error;
