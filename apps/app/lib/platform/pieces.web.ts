@@ -8,6 +8,12 @@ import type { FilePlace, Sink, Source } from "@alcove/client";
 /** A sealed chunk, so that reading one takes one piece. A shorter piece ends the file. */
 const PIECE_BYTES = CHUNK_BYTES + TAG_BYTES;
 
+/**
+ * Chromium lets 64 MB of spent buffers pile up before it collects them. One that
+ * is never touched counts towards that, but takes no memory.
+ */
+const hastenCollection = () => new ArrayBuffer(8 * PIECE_BYTES);
+
 const under = (...key: string[]) => IDBKeyRange.bound(key, [...key, []]);
 
 export const removeFile = ({ folder, name }: FilePlace) =>
@@ -33,6 +39,7 @@ export async function createFile(place: FilePlace): Promise<Sink> {
       database.put("files", bytes, [place.folder, place.name, index]),
     );
     [index, filled] = [index + 1, 0];
+    hastenCollection();
   }
   return {
     async write(bytes) {
@@ -64,6 +71,7 @@ export async function openFile(place: FilePlace): Promise<Source | null> {
       const [first = new Uint8Array(), ...rest] = await withDatabase(
         (database) => database.getAll("files", range),
       );
+      hastenCollection();
       const bytes = rest.length > 0 ? concatBytes(first, ...rest) : first;
       return bytes.subarray(start % PIECE_BYTES).subarray(0, length);
     },
