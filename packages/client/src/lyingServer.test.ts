@@ -73,6 +73,19 @@ test("a replayed envelope shows once, also after a restart", async () => {
   expect(ann.room(roomId).summary.value.unread).toBe(1);
 });
 
+test("a replayed reaction does not undo its taking back", async () => {
+  const target = await ann.say(roomId, "react to me");
+  await poll(() => bo.texts(roomId)).toEqual(["react to me"]);
+  const chips = async () => (await ann.messages(roomId))[0].chips;
+  await bo.in(roomId).react(target, "👍", true);
+  await poll(chips).toHaveLength(1);
+  const { record } = bo.wire.sent.findLast(({ type }) => type === "send");
+  await bo.in(roomId).react(target, "👍", false);
+  await poll(chips).toHaveLength(0);
+  await lie(record);
+  expect(await chips()).toEqual([]);
+});
+
 test("an envelope moved to another room, or past a key change, is refused", async () => {
   const otherId = await ann.create("Other", "Ann");
   await bo.join(ann.invite(otherId), "Bo");

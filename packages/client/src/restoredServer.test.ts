@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { readRecord } from "@alcove/protocol";
 import {
   bytesSource,
   copyServer,
@@ -245,6 +246,43 @@ test("a delete reaches a message that was sent anew, for a reader who came after
   await sees(dee, ["regret"]);
   await connect(twin);
   await sees(dee, ["<deleted>"]);
+});
+
+test("a delete that a reader passed over counts once an older link has shown them the message", async () => {
+  const dee = await world.person();
+  const [annToo, deeToo] = await Promise.all(
+    [ann, dee].map((it) => it.backedUp().then(() => world.person(it.words))),
+  );
+  devices.push(annToo, dee);
+  deeToo.setOffline(true);
+  await annToo.settled(roomId);
+  copy = await copyServer(world.server);
+  await connect(ann, annToo);
+  const regret = await ann.say(roomId, "regret");
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  await dee.join(ann.invite(roomId), "Dee");
+  await ann.in(roomId).revokeInvite();
+  await ann.say(roomId, "later");
+  await sees(annToo, ["kept", "regret", "later"]);
+  annToo.setOffline(true);
+  await ann.in(roomId).deleteMessage(regret);
+  await ann.say(roomId, "last");
+  await sees(dee, ["later", "last"]);
+
+  await restore();
+  deeToo.setOffline(false);
+  await deeToo.join(invite, "Dee");
+  // Without the lost join, an epoch brings Dee back, with the older link's start.
+  for (const { wire } of devices)
+    wire.outgoing = ({ type, record }) =>
+      type === "restore" && record && readRecord(record).type === "join"
+        ? "invite-ended"
+        : "pass";
+  await connect(annToo, dee);
+  await poll(() => dee.texts(roomId)).toContain("regret");
+  await connect(ann);
+  await poll(() => dee.texts(roomId)).toContain("<deleted>");
 });
 
 test("a lost setting holds for everyone, while its author stays away", async () => {

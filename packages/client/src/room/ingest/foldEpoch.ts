@@ -178,16 +178,19 @@ async function foldDetails(
 ): Promise<void> {
   const { ledger } = state;
   const { number } = record.fields;
+  const seen = seenBy(record.fields, moment);
   const isQuiet = isFirstKey || !before;
   const tell = (event: RoomEvent) =>
     addLine(state, moment, isDirect ? event : { ...event, isSummary: true });
   for (const type of SHARED_SETTINGS) {
     const { settings, ranks } = ledger.value;
     const body = { type, value: details[type] } as SettingBody;
-    const isKnown = (ranks[type]?.[2] ?? 0) <= seenBy(record.fields, moment);
+    const isKnown = (ranks[type]?.[2] ?? 0) <= seen;
     if (!isKnown || deepEqual(settings[type], body.value)) continue;
     if (isQuiet) ledger.applySetting(moment.by, body);
-    else if (ledger.applySetting(moment.by, body, [number, 0, placeIn(moment)]))
+    else if (
+      ledger.applySetting(moment.by, body, [number, seen, placeIn(moment)])
+    )
       await tell(body as RoomEvent);
   }
   // Only a reader who has missed records has to take the admin's word.

@@ -33,6 +33,13 @@ interface Content<Body> {
   reactions: readonly Reaction[];
 }
 
+/** A member can give back several at one rank, and devices meet them in any order. */
+function follows(a: Reaction, b: Reaction): boolean {
+  if (isLater(a.rank, b.rank)) return true;
+  if (isLater(b.rank, a.rank)) return false;
+  return a.on === b.on ? a.emoji > b.emoji : b.on;
+}
+
 function apply<Body extends StoredMessage["body"] | undefined>(
   content: Content<Body>,
   relation: RelationBody,
@@ -48,9 +55,10 @@ function apply<Body extends StoredMessage["body"] | undefined>(
       const earlier = content.reactions.find(
         (it) => it.memberId === memberId && it.emoji === emoji,
       );
-      if (!emoji || (earlier && !isLater(rank, earlier.rank))) return content;
-      const others = content.reactions.filter((it) => it !== earlier);
+      if (!emoji) return content;
       const reaction = { memberId, emoji, on: relation.on, rank };
+      if (earlier && !follows(reaction, earlier)) return content;
+      const others = content.reactions.filter((it) => it !== earlier);
       return { ...content, reactions: [...others, reaction] };
     }
   }
@@ -192,7 +200,7 @@ export function standingReactions({ reactions }: LocalMessage): Reaction[] {
   const counts = new Map<string, number>();
   return reactions
     .filter(({ on }) => on)
-    .sort((a, b) => (isLater(a.rank, b.rank) ? 1 : -1))
+    .sort((a, b) => (follows(a, b) ? 1 : -1))
     .filter(({ memberId }) => {
       const count = (counts.get(memberId) ?? 0) + 1;
       counts.set(memberId, count);

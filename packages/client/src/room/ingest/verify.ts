@@ -102,6 +102,13 @@ function takeContent(
   return keepEnvelope(state, arrival, true);
 }
 
+/** A relation may count now: it has a new rank, or its target has come since. */
+async function takeAgain(state: RoomState, arrival: Arrival, opened: Opened) {
+  await meetAgain(state, arrival);
+  const body = tryParse(bodySchemas.content, opened.plain);
+  if (body && isRelation(body)) await takeContent(state, arrival, opened);
+}
+
 /** The host chooses the place, but only the sender can sign a wiped message anew. */
 async function isWiped({ ledger, history }: RoomState, arrival: Arrival) {
   const { id, after } = arrival.record.fields;
@@ -128,7 +135,7 @@ export async function takeEnvelope(
       (opened.plain &&
         (await dropPlaceholder(state, { id: fields.id, seq: place })))
         ? takeContent(state, arrival, opened)
-        : meetAgain(state, arrival));
+        : takeAgain(state, arrival, opened));
     else if (!isMine) await takeSealedDelete(state, arrival);
     return takeOwn(state, place, fields);
   }

@@ -1,0 +1,139 @@
+// Of two words on one setting or one reaction, every device takes the same.
+import {
+  copyServer,
+  epochByHand,
+  flood,
+  poll,
+  restoreServer,
+  sealByHand,
+  sendByHand,
+  World,
+} from "@alcove/testkit";
+import { change, idOf, sees } from "./test/roomSteps";
+
+let world, roomId, ann, bo, cy, kept;
+beforeEach(async () => {
+  world = await new World().start();
+  ({
+    roomId,
+    people: [ann, bo, cy],
+  } = await world.group("Ann", "Bo", "Cy"));
+  kept = await ann.say(roomId, "kept");
+  for (const device of [bo, cy]) await sees(device, roomId, ["kept"]);
+});
+afterEach(() => world.dispose());
+
+const retention = (device) => device.info(roomId).retention;
+const chips = async (device) =>
+  (await device.messages(roomId))[0].chips.map(({ emoji }) => emoji);
+const cursorOf = async (device) =>
+  (await device.state(roomId)).summary.value.cursor;
+const giveBack = (device, { bytes: record }, was) =>
+  device
+    .room(roomId)
+    .session.socket.ask({ type: "restore", roomId, was, record });
+
+async function connect(...devices) {
+  for (const device of devices) {
+    device.setOffline(false);
+    await device.settled(roomId);
+  }
+}
+
+async function newcomer() {
+  const device = await world.person();
+  await device.join(ann.invite(roomId), "Dee");
+  return device;
+}
+
+describe("an epoch's details replace a setting", () => {
+  beforeEach(async () => {
+    await change(ann, roomId, "retention", "1y");
+    for (const device of [bo, cy])
+      await poll(() => retention(device)).toBe("1y");
+  });
+
+  test("for a member who was away for its change and a wipe", async () => {
+    cy.setOffline(true);
+    await change(ann, roomId, "retention", "1d");
+    await ann.in(roomId).wipe();
+    await connect(cy);
+    expect(retention(cy)).toBe("1d");
+  });
+
+  test("for a member who was out while it changed", async () => {
+    await ann.in(roomId).removeMember(await idOf(cy, roomId));
+    await poll(() => cy.listing(roomId).refusal).toBe("not-member");
+    await change(ann, roomId, "retention", "1d");
+    await ann.in(roomId).makeInvite();
+    await cy.join(ann.invite(roomId), "Cy");
+    await poll(() => retention(cy)).toBe("1d");
+  });
+
+  test("when the admin writes another value into them, which a newcomer would take", async () => {
+    const { settings } = (await ann.state(roomId)).ledger.value;
+    const details = { ...settings, retention: "off", nicknames: {} };
+    const { bytes } = await epochByHand(ann, roomId, { details });
+    await sendByHand(ann, roomId, bytes);
+    await poll(() => retention(bo)).toBe("off");
+  });
+});
+
+test("a setting given back under a key that a newcomer lacks does not split the room", async () => {
+  const epoch = (await cy.state(roomId)).ledger.currentKey;
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  const dee = await newcomer();
+  await change(ann, roomId, "retention", "1d");
+  for (const device of [cy, dee])
+    await poll(() => retention(device)).toBe("1d");
+  const body = { type: "retention", value: "off" };
+  const record = await sealByHand(cy, roomId, body, { epoch });
+  await giveBack(cy, record, (await cursorOf(cy)) + 1);
+  await poll(() => [ann, bo, dee].map(retention)).toEqual([
+    "off",
+    "off",
+    "off",
+  ]);
+});
+
+test("two reactions of one rank end alike, whichever a device meets first", async () => {
+  const after = await cursorOf(cy);
+  async function give(on) {
+    const body = { type: "reaction", target: kept, emoji: "👍", on };
+    const record = await sealByHand(cy, roomId, body, { after });
+    await giveBack(cy, record, after + 5);
+  }
+  await give(true);
+  // A newcomer gets the newest page first.
+  await flood(bo, roomId, 30);
+  await give(false);
+  await bo.say(roomId, "last");
+  await poll(() => ann.texts(roomId)).toContain("last");
+  expect([await chips(ann), await chips(await newcomer())]).toEqual([[], []]);
+});
+
+test("a reaction that is sent anew after a restore counts for those who had it before", async () => {
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  const devices = [ann, bo, twin, cy];
+  await twin.settled(roomId);
+  cy.setOffline(true);
+  const copy = await copyServer(world.server);
+  await connect(ann, bo, twin);
+  bo.wire.incoming = () => [];
+  await bo.in(roomId).react(kept, "👍", true);
+  for (const device of [twin, ann])
+    await poll(() => chips(device)).toEqual(["👍"]);
+  bo.setOffline(true);
+  await twin.in(roomId).react(kept, "👍", false);
+  await twin.settled(roomId);
+  await poll(() => chips(ann)).toEqual([]);
+  for (const device of devices) device.setOffline(true);
+  await restoreServer(world.server, copy);
+  await connect(ann);
+  await ann.say(roomId, "back");
+  bo.wire.incoming = (event) => [event];
+  await connect(bo, twin, cy);
+  for (const device of devices) await poll(() => chips(device)).toEqual(["👍"]);
+});
