@@ -13,7 +13,7 @@ import type {
 import type { Dice } from "./dice";
 import type { ExposedDevice } from "./weather";
 import type { LocalRef, RoomHandle } from "@alcove/client";
-import type { Invite } from "@alcove/protocol";
+import type { Invite, SettingBody } from "@alcove/protocol";
 
 export async function act(story: Chronicle, player: Player, roll: Dice) {
   const { roomId } = story;
@@ -25,7 +25,8 @@ export async function act(story: Chronicle, player: Player, roll: Dice) {
   const info = device.info(roomId);
   if (info?.isAdmin && roll(10) < 3) return govern(story, player, roll);
   const choice = roll(100);
-  if (choice < 40) return say(story, player);
+  if (choice < 38) return say(story, player);
+  if (choice < 46) return changeSetting(story, player, roll);
   if (choice < 93 || info?.isAdmin || owner === FOUNDER)
     return answer(story, player, roll);
   return leave(story, player);
@@ -69,6 +70,17 @@ export function say(story: Chronicle, player: Player, replyTo?: LocalRef) {
     message.id = id;
   });
   return story.follow("send", message, queued);
+}
+
+/** No retention that could run out, which would hide losses. */
+function changeSetting({ roomId }: Chronicle, { device }: Player, roll: Dice) {
+  const settings: SettingBody[] = [
+    { type: "retention", value: roll(2) ? "1y" : "off" },
+    { type: "ice", value: [{ urls: [`stun:127.0.0.1:${3000 + roll(99)}`] }] },
+    { type: "name", value: `Garden ${roll(99)}` },
+  ];
+  const setting = settings[roll(device.info(roomId)?.isAdmin ? 3 : 2)];
+  return setting && device.in(roomId).changeSetting(setting);
 }
 
 async function retry(story: Chronicle, { device }: Player, id: string) {

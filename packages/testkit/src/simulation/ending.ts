@@ -22,6 +22,7 @@ function open({ keys }: Chronicle, row: Row) {
   const record = row.kind === "content" && recordIn(row);
   if (!record || record.type !== "envelope") return [];
   const { senderMemberId: senderId, sentAt, expiresAt } = record.fields;
+  const rank = [record.fields.after ?? 0, record.fields.epoch, row.place];
   // The hostile member's may expire at once, and reach only those who are connected.
   const isFleeting =
     expiresAt !== null && expiresAt <= Math.max(sentAt, Date.now());
@@ -31,7 +32,9 @@ function open({ keys }: Chronicle, row: Row) {
       openEnvelope(crypto, record.fields, key);
     const body = plain && tryParse(bodySchemas.content, plain);
     if (body)
-      return [{ ...row, senderId, isFleeting, body, epochHash: key.hash }];
+      return [
+        { ...row, senderId, isFleeting, rank, body, epochHash: key.hash },
+      ];
   }
   return [];
 }
@@ -140,4 +143,17 @@ export function readEnding(story: Chronicle, admin: ExposedDevice) {
       players.some((it) => it.device === deed.device && roster.has(it.owner)) &&
       deed.device.messenger.membership.isMember(roomId),
   };
+}
+
+/** One whose ack was lost too is sent anew, and what names its old place misses it. */
+export const hasMoved = ({ taken }: Ending, id: string) =>
+  new Set(taken.flatMap((row) => (row.id === id ? row.place : []))).size > 1;
+
+/** Whether every member can have the envelope, from the log and in one place. */
+export function isForAll(ending: Ending, id: string): boolean {
+  const { log, common, roster, canRead } = ending;
+  return (
+    log.some((row) => row.id === id && row.place > common) &&
+    [...roster.values()].every((member) => canRead(member.id, id))
+  );
 }

@@ -55,6 +55,10 @@ function grants({ after }: Turn, { wish, known }: Request): boolean {
   }
 }
 
+/** The last record that the device had read when it answered. */
+export const answerTo = ({ allTurns }: Ending, { answeredAtSeq }: Request) =>
+  allTurns.find(({ seq }) => seq === answeredAtSeq);
+
 /** Whether the room was as asked at some point between the question and the answer. */
 function wasGranted(turns: Turn[], request: Request): boolean {
   const { known, answeredAtSeq } = request;
@@ -100,6 +104,12 @@ export function checkRequests(ending: Ending): void {
       .filter(({ outcome }) => outcome === "done" || outcome === "unconfirmed")
       .sort((a, b) => a.endedAt - b.endedAt),
   );
+  const undone = new Set(
+    requests.filter((request) => {
+      const answer = answerTo(ending, request);
+      return !unused.has(request) && !(answer && grants(answer, request));
+    }),
+  );
   const wipedAt = allTurns
     .filter((turn) => effectOf(ending, turn) === "wipe")
     .flatMap(({ id }) => epochs.findLast(({ hash }) => hash === id)?.at ?? []);
@@ -112,7 +122,7 @@ export function checkRequests(ending: Ending): void {
     const takenAt = ending.turns.includes(turn)
       ? wipedAt
       : [...wipedAt, ...story.restoredAt];
-    const voided = requests.filter(({ endedAt }) =>
+    const voided = [...undone].filter(({ endedAt }) =>
       takenAt.some((at) => left && left.at < at && at < endedAt),
     );
     const cause = [...unused, ...voided].find(
@@ -127,6 +137,7 @@ export function checkRequests(ending: Ending): void {
       `A ${effect} that failed, or was replayed, left at ${left?.at} and landed.`,
     );
     unused.delete(cause);
+    undone.delete(cause);
     if (cause.outcome === "unconfirmed") story.count("unconfirmed, and landed");
   }
 }

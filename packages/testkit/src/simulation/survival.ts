@@ -1,19 +1,29 @@
 // What a restore must not undo, as long as any device is left that can give it back.
 import assert from "node:assert/strict";
+import { answerTo } from "./requests";
 import { ends } from "./truth";
 import type { Request } from "./chronicle";
 import type { Ending } from "./ending";
 import type { Row } from "./exposedServer";
 import type { Member } from "@alcove/protocol";
 
-/** Whether a later hand-over came back, and undid what a former admin did without knowing of it. */
-const wasOutranked = ({ allTurns }: Ending, links: number) =>
-  allTurns.some(
-    ({ was, before, after }) =>
+/** Whether a hand-over came back that knew nothing of this epoch by the former admin. */
+function wasOutranked({ allTurns }: Ending, links: number, hash?: string) {
+  function leadsBackTo(id: string | null): boolean {
+    const { record } = allTurns.find((turn) => turn.id === id) ?? {};
+    return (
+      record?.type === "epoch" &&
+      (id === hash || leadsBackTo(record.fields.previous))
+    );
+  }
+  return allTurns.some(
+    ({ id, was, before, after }) =>
       was !== null &&
       before?.succession.length === links &&
-      after.succession.length > links,
+      after.succession.length > links &&
+      !leadsBackTo(id),
   );
+}
 
 /** A server that has lost a join turns its leave down, and the leaver has erased the room by then. */
 function leftWhileLost(
@@ -47,8 +57,8 @@ export function isOutUnseen(ending: Ending, owner: string): boolean {
   if (!member || exits.length === 0) return false;
   return (
     exits.every(
-      ({ kind, after }) =>
-        kind === "epoch" && wasOutranked(ending, after.succession.length),
+      ({ id, kind, after }) =>
+        kind === "epoch" && wasOutranked(ending, after.succession.length, id),
     ) ||
     !story.memories.some(
       (memory) => survives(memory) && memory.endedStays.has(member.stay),
@@ -129,7 +139,7 @@ async function checkErasures(ending: Ending): Promise<void> {
       );
       assert(
         !rows.some(({ key, text }) => key === id && text),
-        `${owner} shows the deleted ${id}.`,
+        `${owner}, on device ${story.players.findIndex((it) => it.device === device)}, shows the deleted ${id}.`,
       );
     }
   }
@@ -171,8 +181,12 @@ export async function checkSurvival(ending: Ending): Promise<void> {
         seq > request.answeredAtSeq &&
         ending.story.leaves.some(({ state }) => state.me.id === after.adminId),
     );
+    const answer = answerTo(ending, request);
+    const wasLost = !answer || !ending.turns.includes(answer);
     const isVoid =
-      !ending.survives(request) || wasOutranked(ending, links) || isHeir;
+      (wasLost && !ending.survives(request)) ||
+      wasOutranked(ending, links, answer?.after.hash) ||
+      isHeir;
     assert(
       isVoid,
       `The ${request.wish.type} of ${request.startedAt} is undone.`,
