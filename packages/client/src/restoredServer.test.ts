@@ -409,6 +409,23 @@ describe("when a lost hand-over comes back", () => {
     await poll(() => names(bo)).toHaveLength(3);
   });
 
+  test("a nickname that the admin never learnt is sent again by its owner", async () => {
+    await twin.in(roomId).removeMember(idOf("Bo"));
+    await twin.in(roomId).makeInvite();
+    const dee = await newcomer("Dee", twin.invite(roomId));
+    dee.setOffline(true);
+    await connect(ann);
+    await connect(bo);
+    await poll(() => names(bo)).toHaveLength(4);
+    await bo.say(roomId, "welcome back");
+    await connect(dee);
+    await poll(() => dee.texts(roomId)).toContain("welcome back");
+    for (const device of [dee, bo, ann])
+      await poll(() => names(device)).toEqual(["Ann", "Bo", "Cy", "Dee"]);
+    const types = (await lines(dee)).map(({ event }) => event.type);
+    expect(types).not.toContain("nickname");
+  });
+
   test("the epochs that it outranked do not hold up a second restore", async () => {
     await twin.in(roomId).revokeInvite();
     await twin.in(roomId).makeInvite();

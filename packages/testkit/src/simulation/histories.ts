@@ -7,7 +7,6 @@ import type { Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
 import type { RoomState } from "@alcove/client/testing";
-import type { Member } from "@alcove/protocol";
 
 /** The messages that a device shows from the log, without those it has yet to send. */
 async function logged({ roomId }: Ending, device: ExposedDevice) {
@@ -91,28 +90,12 @@ function isUnreadable(ending: Ending, device: ExposedDevice, id: string) {
   return !canRead(story.ids.get(owner) ?? "", id);
 }
 
-/** Whether the device lacks the key under which a member first gave their nickname. */
-function missedArrival({ allTurns }: Ending, state: RoomState, member: Member) {
-  const { id, stay } = member;
-  const turn = allTurns.find(({ after }) => after.members[id]?.stay === stay);
-  return !!turn && !state.ledger.keyOf(turn.after.hash);
-}
-
-async function checkSettings(ending: Ending, state: RoomState) {
-  const { roomId, story, roster, admin } = ending;
-  const { settings, people } = state.ledger.value;
-  const ofAdmin = await admin.state(roomId);
-  assert.deepEqual(settings, ofAdmin.ledger.value.settings);
-  for (const [name, member] of roster) {
-    const isUnknown = (to: RoomState) =>
-      to.ledger.value.people[member.id]?.nickname === "" &&
-      missedArrival(ending, to, member);
-    // Only the admin's epochs pass nicknames on, and one that is given back has none.
-    if (story.restoredAt.length > 0 && [state, ofAdmin].every(isUnknown))
-      story.count("nickname unknown");
-    else
-      assert.equal(people[member.id]?.nickname, name, "A nickname is wrong.");
-  }
+async function checkSettings(ending: Ending, { ledger }: RoomState) {
+  const { roomId, roster, admin } = ending;
+  const { settings, people } = ledger.value;
+  assert.deepEqual(settings, (await admin.state(roomId)).ledger.value.settings);
+  for (const [name, { id }] of roster)
+    assert.equal(people[id]?.nickname, name, "A nickname is wrong.");
 }
 
 export async function checkTimeline(ending: Ending, { device, owner }: Player) {

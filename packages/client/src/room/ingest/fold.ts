@@ -72,8 +72,10 @@ async function foldSetting(
   const body = tryParse(bodySchemas.setting, plain ?? null);
   if (plain && !body) summary.notePassedOver();
   if (!body || (body.type === "name" && by !== adminId)) return;
+  if (body.type === "nickname" && by === state.me.id) ledger.setUnnamed(false);
   if (!ledger.applySetting(by, body, [epoch, after ?? 0, placeIn(at)])) return;
   if (epoch !== number) ledger.noteLateSetting();
+  if (body.type === "nickname" && body.value === before) return;
   const event = body.type === "nickname" ? { ...body, before } : body;
   await addLine(state, { ...at, by, time }, event);
 }

@@ -197,8 +197,10 @@ async function foldDetails(
   const hasMissed = !!before && !isDirect && moment.was === undefined;
   for (const [memberId, value] of Object.entries(details.nicknames)) {
     const known = ledger.value.people[memberId]?.nickname;
-    if (!after.members[memberId] || known === value || (known && !hasMissed))
-      continue;
+    // The admin leaves blank a nickname that came under a key of another line.
+    if (memberId === state.me.id) ledger.setUnnamed(!value);
+    const isNews = value && value !== known && (!known || hasMissed);
+    if (!after.members[memberId] || !isNews) continue;
     ledger.setNickname(memberId, value);
     if (known) await tell({ type: "nickname", value, before: known, memberId });
   }

@@ -1,4 +1,5 @@
 import { isSetting, sanitizeLine } from "@alcove/protocol";
+import { enqueue } from "../store/state";
 import type { RoomState } from "../store/state";
 
 /** The room's settings as they are shown: the log's, with my queued changes on top. */
@@ -9,6 +10,14 @@ export function shownSettings({ ledger, outbox, me }: RoomState) {
     if (isSetting(body) && !failure)
       Object.assign(shown, { [body.type]: body.value });
   return shown;
+}
+
+/** For a device that has caught up, since an old epoch would bring back an old nickname. */
+export function repeatNickname(state: RoomState): void {
+  if (!state.ledger.value.isUnnamed) return;
+  state.ledger.setUnnamed(false);
+  const value = shownSettings(state).nickname;
+  if (value) enqueue(state, { type: "nickname", value });
 }
 
 /** The other person of a one-to-one, once there has been one. */

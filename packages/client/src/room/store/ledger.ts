@@ -283,6 +283,10 @@ export class Ledger {
     if (person) person.nickname = nickname;
   }
 
+  setUnnamed(isUnnamed: boolean): void {
+    this.stored.edit().isUnnamed = isUnnamed;
+  }
+
   /** False if a later word on the same subject holds. Without a rank, it is only where things stand. */
   applySetting(memberId: string, body: SettingBody, rank?: Rank): boolean {
     const { ranks, settings } = this.stored.edit();

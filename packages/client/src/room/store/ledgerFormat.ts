@@ -77,6 +77,8 @@ const schema = z
     /** Of the last word on each setting, from epoch number `rankedFrom` on. */
     ranks: byId<Rank>(),
     rankedFrom: z.number().default(0),
+    /** The admin's last epoch had no nickname for this identity, and none has been sent since. */
+    isUnnamed: z.boolean().default(false),
     /** The place at which each live invite was made. */
     inviteBirths: byId<number>(),
     /** Of the invites that this identity came in by. */

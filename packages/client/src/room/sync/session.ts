@@ -1,6 +1,7 @@
 import { isRefusal, Refusal } from "@alcove/protocol";
 import { ClientError, isWorthReporting } from "../../errors";
 import { takeOwn } from "../ingest/own";
+import { repeatNickname } from "../ingest/settings";
 import { readPassedOver, takeEntries, takeEnvelope } from "../ingest/verify";
 import { setRefusal } from "../store/state";
 import { enterRoom, requireTrueLine } from "./entry";
@@ -124,6 +125,7 @@ export class RoomSession {
       if (debts.strays[me.id]) isInStep = false;
       else if (governance && !governance.members[me.id])
         setRefusal(state, "not-member");
+      else if (this.isLive) repeatNickname(state);
       return hasUnread;
     });
     if (hasUnread) this.events.unread();
