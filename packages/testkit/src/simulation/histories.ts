@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { isExpired, isUnread } from "@alcove/client/testing";
 import { wrongChips } from "./chips";
 import { hasMoved, isForAll } from "./ending";
+import { isOutUnseen } from "./survival";
 import type { Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
@@ -94,8 +95,12 @@ async function checkSettings(ending: Ending, { ledger }: RoomState) {
   const { roomId, roster, admin } = ending;
   const { settings, people } = ledger.value;
   assert.deepEqual(settings, (await admin.state(roomId)).ledger.value.settings);
-  for (const [name, { id }] of roster)
-    assert.equal(people[id]?.nickname, name, "A nickname is wrong.");
+  for (const [name, { id }] of roster) {
+    const known = people[id]?.nickname;
+    // Someone who has left cannot send it again.
+    if (known === "" && isOutUnseen(ending, name)) continue;
+    assert.equal(known, name, "A nickname is wrong.");
+  }
 }
 
 export async function checkTimeline(ending: Ending, { device, owner }: Player) {
