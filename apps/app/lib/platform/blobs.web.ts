@@ -1,3 +1,4 @@
+import { isWebKit } from "./engine.web";
 import type { Sink, Source } from "@alcove/client";
 
 export const sourceOfBlob = (blob: Blob): Source => ({
@@ -7,13 +8,14 @@ export const sourceOfBlob = (blob: Blob): Source => ({
   close() {},
 });
 
-/** Collects what `fill` writes and closes. Built from a stream, a large Blob stays out of memory. */
-export async function collectBlob(
-  fill: (sink: Sink) => Promise<unknown>,
-): Promise<Blob> {
+type Fill = (sink: Sink) => Promise<unknown>;
+
+// Never the sender's type: an HTML or SVG blob would run in this origin.
+const TYPE = "application/octet-stream";
+
+async function collectStream(fill: Fill): Promise<Blob> {
   const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
-  // Never the sender's type: an HTML or SVG blob would run in this origin.
-  const headers = { "Content-Type": "application/octet-stream" };
+  const headers = { "Content-Type": TYPE };
   const blob = new Response(readable, { headers }).blob();
   // If `fill` fails, its error names the cause.
   blob.catch(() => undefined);
@@ -24,3 +26,19 @@ export async function collectBlob(
   });
   return blob;
 }
+
+async function collectParts(fill: Fill): Promise<Blob> {
+  const parts: Blob[] = [];
+  await fill({
+    write: async (bytes) => parts.push(new Blob([bytes as BlobPart])),
+    close: async () => undefined,
+    abort: async () => parts.splice(0),
+  });
+  return new Blob(parts, { type: TYPE });
+}
+
+/**
+ * Collects what `fill` writes and closes. Built from a stream, a large Blob stays
+ * out of memory, except in WebKit, where it then takes five times its size.
+ */
+export const collectBlob = isWebKit ? collectParts : collectStream;

@@ -1,9 +1,9 @@
+import { isWebKit } from "./engine.web";
 import type { Durability, Remedy } from "./durability";
 
 const isInstalled = matchMedia("(display-mode: standalone)").matches;
-// Every browser on an iPhone has Safari's engine and rules. An iPad claims to be a Mac.
-const isApple =
-  navigator.vendor.startsWith("Apple") && /Mac OS X/.test(navigator.userAgent);
+// An iPad claims to be a Mac.
+const isApple = isWebKit && /Mac OS X/.test(navigator.userAgent);
 const remedy: Remedy = !isApple
   ? "install"
   : navigator.maxTouchPoints > 0

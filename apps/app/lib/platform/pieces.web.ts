@@ -3,6 +3,7 @@
 import { CHUNK_BYTES, concatBytes, TAG_BYTES } from "@alcove/protocol";
 import { collectBlob } from "./blobs.web";
 import { withDatabase } from "./database.web";
+import { isWebKit } from "./engine.web";
 import type { FilePlace, Sink, Source } from "@alcove/client";
 
 /** A sealed chunk, so that reading one takes one piece. A shorter piece ends the file. */
@@ -10,9 +11,9 @@ const PIECE_BYTES = CHUNK_BYTES + TAG_BYTES;
 
 /**
  * Chromium lets 64 MB of spent buffers pile up before it collects them. One that
- * is never touched counts towards that, but takes no memory.
+ * is never touched counts towards that, but takes no memory, except in WebKit.
  */
-const hastenCollection = () => new ArrayBuffer(8 * PIECE_BYTES);
+const hastenCollection = () => isWebKit || new ArrayBuffer(8 * PIECE_BYTES);
 
 const under = (...key: string[]) => IDBKeyRange.bound(key, [...key, []]);
 

@@ -5,6 +5,7 @@ import { save } from "./saving";
 import { share, SHARING } from "./sharing";
 import type { Decrypt } from "./sharing";
 import type { Source } from "@alcove/client";
+import type { DocumentPickerAsset } from "expo-document-picker";
 
 const PICKED = "Picked";
 /** Where `take`, the photo picker, the image manipulator and `share` leave their copies. */
@@ -18,7 +19,7 @@ let taken = 0;
 /** The only places where a file is in the clear: on its way in, and on its way out. */
 export interface Plaintext {
   /** Makes what the document picker gave into a file that can be opened and discarded. */
-  take(uri: string): Promise<string>;
+  take(asset: DocumentPickerAsset): Promise<string>;
   open(uri: string): Promise<Source>;
   discard(uri: string): void;
   /** Removes every copy, such as those that a crash has left. */
@@ -28,7 +29,7 @@ export interface Plaintext {
 }
 
 export const plaintext: Plaintext = {
-  async take(uri) {
+  async take({ uri }) {
     const copy = new File(Paths.cache, PICKED, String(++taken));
     copy.parentDirectory.create({ intermediates: true, idempotent: true });
     try {

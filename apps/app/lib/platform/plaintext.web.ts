@@ -3,10 +3,20 @@ import type { Plaintext } from "./plaintext";
 
 const DOWNLOAD_STARTS_MS = 10_000;
 
+/** By URL. To fetch one from there, WebKit would read all of it into memory. */
+const picked = new Map<string, Blob>();
+
 export const plaintext: Plaintext = {
-  take: async (uri) => uri,
-  open: async (uri) => sourceOfBlob(await (await fetch(uri)).blob()),
-  discard: (uri) => URL.revokeObjectURL(uri),
+  async take({ uri, file }) {
+    if (file) picked.set(uri, file);
+    return uri;
+  },
+  open: async (uri) =>
+    sourceOfBlob(picked.get(uri) ?? (await (await fetch(uri)).blob())),
+  discard(uri) {
+    picked.delete(uri);
+    URL.revokeObjectURL(uri);
+  },
   sweep() {},
   async save(name, decrypt) {
     const blob = await collectBlob((sink) => decrypt(async () => sink));

@@ -45,7 +45,7 @@ export async function pickFile(): Promise<Picked | null> {
   const picked = { uri, name, mime: mimeType || UNKNOWN, size };
   try {
     checkSize(picked);
-    return { ...picked, uri: await plaintext.take(uri) };
+    return { ...picked, uri: await plaintext.take(asset) };
   } catch (error) {
     plaintext.discard(uri);
     throw error;
