@@ -70,7 +70,7 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   "too-many-settings":
     "You've changed many settings here. Try again once the room's creator has been online.",
   behind:
-    "The server has lost part of this room. It comes back when the creator or an earlier member connects. If it doesn't, leave and ask for a new invite.",
+    "The server has lost part of this room. It comes back when the creator or an earlier member connects, and waiting messages go then. If it doesn't, leave and ask for a new invite.",
   "room-storage-full":
     "This room has used all its storage on the server. Delete some files, or wipe its history.",
   "server-full": "The server has no storage left. Tell its host.",
