@@ -59,6 +59,28 @@ test("a browser that cannot run Alcove is told why, and keeps the invite's addre
   }
 });
 
+test("a first visit that is cut short offers Reload, and fonts that fail are fetched again", async ({
+  visitor,
+}) => {
+  const ann = await visitor(PHONE);
+  const { page } = ann;
+  const cut = (route) => route.abort();
+  await page.route("**/index-*.js", cut, { times: 1 });
+  await page.route("**/*.ttf", cut, { times: 4 });
+  await page.goto(ann.server);
+  expect(await page.getByRole("main").boundingBox()).toMatchObject({
+    x: 0,
+    y: 0,
+  });
+  await ann.press("Reload");
+  await ann.sees("Welcome to Alcove");
+  const fonts = () =>
+    [...document.fonts].map(({ status, display }) => `${status} ${display}`);
+  await expect
+    .poll(() => page.evaluate(fonts).then((all) => all.sort()))
+    .toEqual(["loaded block", ...Array(3).fill("loaded swap")]);
+});
+
 test("an error in a script that the browser adds does not cover the app", async ({
   visitor,
 }) => {

@@ -40,6 +40,7 @@
     <main id="failed" class="obstacle" hidden>
       <h1>Alcove didn't load</h1>
       <p>Check your connection, and reload. Nothing has been erased.</p>
+      <button id="reload" type="button">Reload</button>
     </main>
   </body>
 </html>

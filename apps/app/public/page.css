@@ -13,6 +13,7 @@ html {
 /* The part of the page that a keyboard leaves in sight. Dialogs are placed within it. */
 body {
   position: fixed;
+  margin: 0;
   top: var(--shown-top, 0);
   width: 100%;
   height: var(--shown-height, 100%);
@@ -73,4 +74,17 @@ textarea:focus-visible,
   color: #f1f5f9;
   font-size: 24px;
   line-height: 1.25;
+}
+.obstacle button {
+  margin-top: 18px;
+  padding: 12px 32px;
+  border: 0;
+  border-radius: 8px;
+  background: #f1f5f9;
+  color: #0f172a;
+  font: inherit;
+  font-weight: 600;
+}
+.obstacle button:active {
+  opacity: 0.7;
 }

@@ -29,6 +29,8 @@ function explain(obstacle: string): void {
 
 function loadApp(): void {
   const script = document.createElement("script");
+  const reload = document.getElementById("reload");
+  if (reload) reload.onclick = () => location.reload();
   // Extensions and in-app browsers add scripts, whose errors do not stop the app.
   const crashed = ({ filename }: ErrorEvent) =>
     filename === script.src && explain("failed");
