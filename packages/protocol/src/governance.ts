@@ -197,7 +197,8 @@ function afterEpoch(
     // A reader who has missed epochs goes on from a roster that comes with one.
     if (!mayLead || !isLater || !(roster || isChildOf(epoch, before)))
       throw new Refusal("stale-epoch");
-    const forks = isChildOf(epoch, before) ? before.forks : [];
+    // The epochs between, which a wipe may have taken, have settled the others.
+    const forks = epoch.previous === before.hash ? before.forks : [];
     return {
       ...setBy(crypto, record, roster, at),
       forks: forksAfter(forks, epoch),

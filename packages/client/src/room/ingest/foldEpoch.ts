@@ -251,7 +251,7 @@ export async function foldEpoch(
     ledger.settleDebts(after.adminId === state.me.id);
   // The epoch that merged a fork may be among those that this device never gets.
   const isPastForks =
-    before && at.was === undefined && !isChildOf(fields, before);
+    before && at.was === undefined && fields.previous !== before.hash;
   const isOlder = (fork: string) =>
     (ledger.epoch(fork)?.number ?? 0) < fields.number;
   const over = [hash, ...(isPastForks ? before.forks.filter(isOlder) : [])];
