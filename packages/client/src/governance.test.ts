@@ -92,6 +92,20 @@ test("a removed member keeps what they had, and reads nothing new", async () => 
   await expectLockedOut(removed);
 });
 
+test("a leave from a read-only room counts if the admin has taken that member back meanwhile", async () => {
+  const roster = () =>
+    ann.state(roomId).then(({ ledger }) => ledger.value.governance.members);
+  const everyone = Object.values(await roster());
+  const { id } = (await cy.state(roomId)).me;
+  await ann.in(roomId).removeMember(id);
+  await until(() => cy.listing(roomId).refusal === "not-member");
+  const { bytes } = await epochByHand(ann, roomId, { roster: everyone });
+  await sendByHand(ann, roomId, bytes);
+  await poll(async () => id in (await roster())).toBe(true);
+  await cy.messenger.membership.leave(roomId);
+  await poll(async () => id in (await roster())).toBe(false);
+});
+
 test("an invite opens what was sent since it was made, and no more", async () => {
   const old = ann.invite(roomId);
   await ann.say(roomId, "too early");

@@ -134,12 +134,8 @@ export class Membership {
       const stay =
         (isCurrent && !entrance && state.ledger.openStayOf(state.me.id)) ||
         null;
-      const isOut =
-        refusal !== null && refusal !== "bad-signature" && !stay && isCurrent;
-      const intent = {
-        joined: false,
-        ...(!isOut && { pendingLeave: { stay } }),
-      };
+      // Also from a room that is read-only, whose admin may have taken me back.
+      const intent = { joined: false, pendingLeave: { stay } };
       backup.intend(roomId, state.server, intent, seq);
     });
   }
