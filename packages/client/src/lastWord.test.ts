@@ -1,4 +1,5 @@
 // Of two words on one setting or one reaction, every device takes the same.
+import { readRecord } from "@alcove/protocol";
 import {
   copyServer,
   epochByHand,
@@ -9,7 +10,7 @@ import {
   sendByHand,
   World,
 } from "@alcove/testkit";
-import { change, idOf, sees } from "./test/roomSteps";
+import { change, idOf, names, sees } from "./test/roomSteps";
 
 let world, roomId, ann, bo, cy, kept;
 beforeEach(async () => {
@@ -95,6 +96,48 @@ test("a setting given back under a key that a newcomer lacks does not split the 
     "off",
     "off",
   ]);
+});
+
+test("a setting that claims to have seen nothing counts alike for a newcomer and the others", async () => {
+  await change(ann, roomId, "retention", "1d");
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  const dee = await newcomer();
+  await poll(() => names(cy, roomId)).toContain("Dee");
+  const body = { type: "retention", value: "off" };
+  const { bytes } = await sealByHand(cy, roomId, body, { after: 0 });
+  await sendByHand(cy, roomId, bytes);
+  await poll(() => [ann, dee].map(retention)).toEqual(["off", "off"]);
+});
+
+test("a repeat that is acked with the first copy's place counts as that copy", async () => {
+  await bo.backedUp();
+  const twin = await world.person(bo.words);
+  await twin.settled(roomId);
+  const isContent = ({ type, record }) =>
+    type === "send" && readRecord(record).fields.class === "content";
+  const copies = () => bo.wire.sent.filter(isContent);
+  bo.wire.outgoing = (event) => (isContent(event) ? "drop" : "pass");
+  await bo.in(roomId).react(kept, "👍", true);
+  await poll(copies).toHaveLength(1);
+  bo.setOffline(true);
+  for (const isOn of [true, false]) {
+    await twin.in(roomId).react(kept, "👍", isOn);
+    await twin.settled(roomId);
+  }
+  bo.setOffline(false);
+  await poll(copies).toHaveLength(2);
+  // The first copy was only slow, and lands just ahead of the repeat.
+  const [first, repeat] = copies();
+  const { socket } = twin.room(roomId).session;
+  await socket.ask({ type: "send", record: first.record });
+  const ack = await socket.ask({ type: "send", record: repeat.record });
+  await poll(() => cursorOf(bo)).toBe(ack.seq);
+  bo.wire.outgoing = () => "pass";
+  bo.wire.inject({ ...ack, ref: repeat.ref });
+  await bo.say(roomId, "last");
+  await sees(ann, roomId, ["kept", "last"]);
+  expect([await chips(ann), await chips(bo)]).toEqual([[], []]);
 });
 
 test("two reactions of one rank end alike, whichever a device meets first", async () => {

@@ -86,6 +86,28 @@ test("a replayed reaction does not undo its taking back", async () => {
   expect(await chips()).toEqual([]);
 });
 
+test("a replayed reaction is neither news nor kept again", async () => {
+  const target = await ann.say(roomId, "react to me");
+  await poll(() => bo.texts(roomId)).toEqual(["react to me"]);
+  const records = [];
+  for (const device of [ann, bo]) {
+    await device.in(roomId).react(target, "👍", true);
+    await device.settled(roomId);
+    const sent = device.wire.sent.findLast(({ type }) => type === "send");
+    records.push(sent.record);
+  }
+  await bo.say(roomId, "newest");
+  await poll(() => ann.listing(roomId).preview.text).toBe("newest");
+  for (const record of records) await lie(record);
+  const { history, summary } = await stateOf(ann);
+  const kept = [];
+  await history.revise(0, summary.value.cursor, {
+    envelope: ({ id }) => void kept.push(id),
+  });
+  expect(kept).toHaveLength(1);
+  expect(ann.listing(roomId).preview.text).toBe("newest");
+});
+
 test("an envelope moved to another room, or past a key change, is refused", async () => {
   const otherId = await ann.create("Other", "Ann");
   await bo.join(ann.invite(otherId), "Bo");

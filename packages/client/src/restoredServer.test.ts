@@ -401,11 +401,14 @@ describe("when a lost hand-over comes back", () => {
   test("someone whom it turned away can leave, once the admin has taken them back", async () => {
     await twin.in(roomId).wipe();
     const dee = await newcomer();
-    await connect(bo);
+    await connect(ann);
     await poll(() => dee.messenger.membership.isMember(roomId)).toBe(false);
+    dee.setOffline(true);
+    await connect(bo);
     await poll(() => names(bo)).toHaveLength(4);
 
     await dee.messenger.membership.leave(roomId);
+    dee.setOffline(false);
     await poll(() => names(bo)).toHaveLength(3);
   });
 
@@ -422,8 +425,8 @@ describe("when a lost hand-over comes back", () => {
     await poll(() => dee.texts(roomId)).toContain("welcome back");
     for (const device of [dee, bo, ann])
       await poll(() => names(device)).toEqual(["Ann", "Bo", "Cy", "Dee"]);
-    const types = (await lines(dee)).map(({ event }) => event.type);
-    expect(types).not.toContain("nickname");
+    const all = [...(await lines(dee)), ...(await lines(bo))];
+    expect(all.map(({ event }) => event.type)).not.toContain("nickname");
   });
 
   test("the epochs that it outranked do not hold up a second restore", async () => {
@@ -487,6 +490,43 @@ describe("when a lost hand-over comes back", () => {
     bo.setOffline(false);
     await sees(bo, ["<deleted>"]);
   });
+});
+
+test("a device that missed how a fork was settled can send after the wipe that follows", async () => {
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  devices.push(twin);
+  await twin.settled(roomId);
+  await takeCopy({ stale: [twin] });
+  await ann.in(roomId).revokeInvite();
+  await ann.say(roomId, "seen");
+  await sees(cy, ["kept", "seen"]);
+  cy.setOffline(true);
+  await ann.in(roomId).handOver(idOf("Bo"));
+  await poll(() => bo.info(roomId).isAdmin).toBe(true);
+  await restore();
+  await connect(twin);
+  await twin.in(roomId).revokeInvite();
+  await twin.in(roomId).makeInvite();
+  twin.setOffline(true);
+  cy.setOffline(false);
+  await cy.when(
+    roomId,
+    ({ ledger }) => ledger.value.governance.forks.length > 0,
+  );
+  cy.setOffline(true);
+  // Asked for before Bo has caught up, the wipe is the epoch that merges.
+  let wiping;
+  bo.wire.outgoing = ({ type }) => {
+    if (type === "subscribe") wiping ??= bo.in(roomId).wipe();
+    return "pass";
+  };
+  await connect(bo);
+  await wiping;
+  cy.setOffline(false);
+  await cy.in(roomId).sendText("still here");
+  await sees(bo, ["still here"]);
+  expect(cy.info(roomId).isKeyChangePending).toBe(false);
 });
 
 test("an heir who left while the hand-over was lost comes back by an old link, and the room goes on", async () => {

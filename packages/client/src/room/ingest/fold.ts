@@ -1,7 +1,6 @@
 import {
   bodySchemas,
   memberIdOf,
-  openEnvelope,
   openJoinNickname,
   placeIn,
   recordHash,
@@ -10,6 +9,7 @@ import {
 import { shortened } from "../store/model";
 import { foldEpoch, putOut } from "./foldEpoch";
 import { addLine } from "./lines";
+import { openWithAnyKey } from "./opening";
 import type { RoomState } from "../store/state";
 import type { Moment } from "./lines";
 import type { Governance, Logged, LogRecord, Signed } from "@alcove/protocol";
@@ -59,24 +59,25 @@ async function foldSetting(
   at: Source,
   { adminId, number }: Governance,
 ): Promise<void> {
-  const { ledger, summary, ports } = state;
+  const { ledger, summary } = state;
   const { senderMemberId: by, epoch, after, sentAt: time } = fields;
   const { people, rankedFrom } = ledger.value;
   const before = people[by]?.nickname ?? "";
   // Without the ranks of that time, an old setting could be played again.
   if (epoch < Math.min(rankedFrom, number)) return;
-  const plain = ledger
-    .keysNumbered(epoch)
-    .map((key) => openEnvelope(ports.crypto, fields, key))
-    .find(Boolean);
-  const body = tryParse(bodySchemas.setting, plain ?? null);
+  const { plain, epochHash } = openWithAnyKey(state, fields);
+  const body = tryParse(bodySchemas.setting, plain);
   if (plain && !body) summary.notePassedOver();
   if (!body || (body.type === "name" && by !== adminId)) return;
-  if (body.type === "nickname" && by === state.me.id) ledger.setUnnamed(false);
-  if (!ledger.applySetting(by, body, [epoch, after ?? 0, placeIn(at)])) return;
+  const isNickname = body.type === "nickname";
+  if (isNickname && !body.value) return;
+  if (isNickname && by === state.me.id) ledger.setUnnamed(false);
+  // Its sender had seen its epoch, and a newcomer knows no rank from before that.
+  const seen = Math.max(after ?? 0, ledger.epoch(epochHash)?.place ?? 0);
+  if (!ledger.applySetting(by, body, [epoch, seen, placeIn(at)])) return;
   if (epoch !== number) ledger.noteLateSetting();
-  if (body.type === "nickname" && body.value === before) return;
-  const event = body.type === "nickname" ? { ...body, before } : body;
+  if (isNickname && (!before || body.value === before)) return;
+  const event = isNickname ? { ...body, before } : body;
   await addLine(state, { ...at, by, time }, event);
 }
 

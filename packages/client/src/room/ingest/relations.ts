@@ -37,7 +37,7 @@ interface Content<Body> {
 function follows(a: Reaction, b: Reaction): boolean {
   if (isLater(a.rank, b.rank)) return true;
   if (isLater(b.rank, a.rank)) return false;
-  return a.on === b.on ? a.emoji > b.emoji : b.on;
+  return a.on === b.on ? a.memberId + a.emoji > b.memberId + b.emoji : b.on;
 }
 
 function apply<Body extends StoredMessage["body"] | undefined>(
@@ -72,6 +72,23 @@ async function targetOf(
   if (type !== "delete" || (await history.find(target)).entry) return target;
   const { id, seq } = (await history.findById(target.id)) ?? target;
   return { id, seq };
+}
+
+/** Whether this very reaction holds already. The host can play it again at any place. */
+export async function isCounted(
+  { history }: RoomState,
+  { record: { fields } }: Arrival,
+  relation: OfKind<ContentBody, "relation">,
+): Promise<boolean> {
+  if (relation.type !== "reaction") return false;
+  const { reactions } = await history.find(relation.target);
+  return reactions.some(
+    ({ memberId, emoji, rank: [epoch, after] }) =>
+      memberId === fields.senderMemberId &&
+      emoji === reactionKey(relation.emoji) &&
+      epoch === fields.epoch &&
+      after === (fields.after ?? 0),
+  );
 }
 
 /** Applies a verified relation from the log, which may come before its target. */

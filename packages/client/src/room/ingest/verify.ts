@@ -4,7 +4,6 @@ import {
   isRefusal,
   isRelation,
   KNOWN_BODY_TYPES,
-  openEnvelope,
   placeIn,
   quietBodySchema,
   readRecord,
@@ -14,22 +13,18 @@ import { lastSeen } from "../store/summary";
 import { keptRecords, refold, takeControl } from "./control";
 import { meetAgain } from "./lost";
 import { dropPlaceholder, keepEnvelope, takeMessage } from "./messages";
+import { openWithAnyKey } from "./opening";
 import { takeOwn } from "./own";
 import { takeReceipt } from "./receipts";
-import { takeRelation, takeSealedDelete } from "./relations";
+import { isCounted, takeRelation, takeSealedDelete } from "./relations";
 import type { RoomState } from "../store/state";
 import type { ControlEntry } from "./control";
 import type { Arrival } from "./messages";
-import type { Bytes, LogEntry, LogRecord } from "@alcove/protocol";
+import type { Opened } from "./opening";
+import type { LogEntry, LogRecord } from "@alcove/protocol";
 
 interface UnderCheck extends Arrival {
   verdict: Promise<boolean>;
-}
-
-interface Opened {
-  epochHash: string;
-  /** Null if no key of that number opens it. */
-  plain: Bytes | null;
 }
 
 function passOver(error: unknown): false {
@@ -69,14 +64,6 @@ async function holds(state: RoomState, arrival: Arrival) {
   );
 }
 
-function open({ ledger, ports }: RoomState, { record }: Arrival): Opened {
-  for (const key of ledger.keysNumbered(record.fields.epoch)) {
-    const plain = openEnvelope(ports.crypto, record.fields, key);
-    if (plain) return { epochHash: key.hash, plain };
-  }
-  return { epochHash: "", plain: null };
-}
-
 function takeContent(
   state: RoomState,
   arrival: Arrival,
@@ -106,7 +93,8 @@ function takeContent(
 async function takeAgain(state: RoomState, arrival: Arrival, opened: Opened) {
   await meetAgain(state, arrival);
   const body = tryParse(bodySchemas.content, opened.plain);
-  if (body && isRelation(body)) await takeContent(state, arrival, opened);
+  if (body && isRelation(body) && !(await isCounted(state, arrival, body)))
+    await takeContent(state, arrival, opened);
 }
 
 /** The host chooses the place, but only the sender can sign a wiped message anew. */
@@ -118,12 +106,13 @@ async function isWiped({ ledger, history }: RoomState, arrival: Arrival) {
 }
 
 /** Applies an envelope that was verified, or that this device has just sealed. */
-export async function takeEnvelope(
+async function takeEnvelope(
   state: RoomState,
   arrival: Arrival,
+  takeRepeat = takeAgain,
 ): Promise<void> {
   const { fields } = arrival.record;
-  const opened = open(state, arrival);
+  const opened = openWithAnyKey(state, fields);
   const place = placeIn(arrival);
   if (fields.class === "content") {
     // It may be under an epoch of the same number that was never for me.
@@ -135,7 +124,7 @@ export async function takeEnvelope(
       (opened.plain &&
         (await dropPlaceholder(state, { id: fields.id, seq: place })))
         ? takeContent(state, arrival, opened)
-        : takeAgain(state, arrival, opened));
+        : takeRepeat(state, arrival, opened));
     else if (!isMine) await takeSealedDelete(state, arrival);
     return takeOwn(state, place, fields);
   }
@@ -143,6 +132,10 @@ export async function takeEnvelope(
   if (receipt && receipt.readUpTo.seq <= place)
     await takeReceipt(state, fields, receipt);
 }
+
+/** The ack of a repeat names the first copy, which may have been sealed with another rank. */
+export const takeAcked = (state: RoomState, arrival: Arrival) =>
+  takeEnvelope(state, arrival, meetAgain);
 
 /** Reads what an earlier release kept without knowing its type. */
 export async function readPassedOver(state: RoomState): Promise<void> {
@@ -157,7 +150,7 @@ export async function readPassedOver(state: RoomState): Promise<void> {
     const seq = kept.loggedAt ?? kept.seq;
     const was = seq === kept.seq ? undefined : kept.seq;
     const arrival = { seq, was, record };
-    return takeContent(state, arrival, open(state, arrival));
+    return takeContent(state, arrival, openWithAnyKey(state, record.fields));
   });
 }
 

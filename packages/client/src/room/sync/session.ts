@@ -2,7 +2,7 @@ import { isRefusal, Refusal } from "@alcove/protocol";
 import { ClientError, isWorthReporting } from "../../errors";
 import { takeOwn } from "../ingest/own";
 import { repeatNickname } from "../ingest/settings";
-import { readPassedOver, takeEntries, takeEnvelope } from "../ingest/verify";
+import { readPassedOver, takeAcked, takeEntries } from "../ingest/verify";
 import { setRefusal } from "../store/state";
 import { enterRoom, requireTrueLine } from "./entry";
 import { Pager } from "./pager";
@@ -108,7 +108,7 @@ export class RoomSession {
         isInStep = await takeEntries(state, entries, hasMissedNothing);
         for (const { seq, record } of acked) {
           if (record.fields.class === "content")
-            await takeEnvelope(state, { seq, record });
+            await takeAcked(state, { seq, record });
           takeOwn(state, seq, record.fields);
           summary.advanceCursor(seq);
         }
