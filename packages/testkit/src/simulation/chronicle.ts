@@ -21,6 +21,9 @@ export const FOUNDER = "Founder";
 /** Stays outside until a restore, so that there is someone to use a link that has ended. */
 export const LATECOMER = "Late";
 
+/** What the admin calls the room after its last epoch. */
+export const LAST_NAME = "Orchard";
+
 export interface Player {
   /** The identity's nickname. */
   owner: string;

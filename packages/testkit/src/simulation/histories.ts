@@ -2,8 +2,8 @@
 import assert from "node:assert/strict";
 import { isExpired, isUnread } from "@alcove/client/testing";
 import { wrongChips } from "./chips";
+import { LAST_NAME } from "./chronicle";
 import { hasMoved, isForAll } from "./ending";
-import { isOutUnseen } from "./survival";
 import type { Player } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
@@ -91,14 +91,32 @@ function isUnreadable(ending: Ending, device: ExposedDevice, id: string) {
   return !canRead(story.ids.get(owner) ?? "", id);
 }
 
+/** Whether its owner has lost the room or a device, and has none that could send their nickname again. */
+async function isForgotten(
+  { story, roomId }: Ending,
+  owner: string,
+  id: string,
+) {
+  const own = story.players.filter((it) => it.owner === owner);
+  for (const { device } of own) {
+    if (!device.messenger.membership.isMember(roomId)) continue;
+    const { people } = (await device.state(roomId)).ledger.value;
+    if (people[id]?.nickname) return false;
+  }
+  const hasLost =
+    story.replaced.has(owner) || own.some(({ device }) => device.erasures > 0);
+  story.count("nickname forgotten");
+  return hasLost && story.restoredAt.length > 0;
+}
+
 async function checkSettings(ending: Ending, { ledger }: RoomState) {
   const { roomId, roster, admin } = ending;
   const { settings, people } = ledger.value;
   assert.deepEqual(settings, (await admin.state(roomId)).ledger.value.settings);
+  assert.equal(settings.name, LAST_NAME);
   for (const [name, { id }] of roster) {
     const known = people[id]?.nickname;
-    // Someone who has left cannot send it again.
-    if (known === "" && isOutUnseen(ending, name)) continue;
+    if (known === "" && (await isForgotten(ending, name, id))) continue;
     assert.equal(known, name, "A nickname is wrong.");
   }
 }

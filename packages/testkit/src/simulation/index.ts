@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { errorCode } from "@alcove/client";
 import { until } from "../until";
 import { act, request, say } from "./actions";
-import { Chronicle, FOUNDER, LATECOMER } from "./chronicle";
+import { Chronicle, FOUNDER, LAST_NAME, LATECOMER } from "./chronicle";
 import { diceFor } from "./dice";
 import { clockJump, Host } from "./host";
 import { HostileMember } from "./hostile/member";
@@ -180,6 +180,8 @@ class Simulation {
     await this.removeAll(admin, (id) => !honest.includes(id));
     // One more word, which nobody who is out may read.
     await say(story, admin);
+    const room = admin.device.in(story.roomId);
+    await room.changeSetting({ type: "name", value: LAST_NAME });
     await comeToRest(story);
     return admin;
   }

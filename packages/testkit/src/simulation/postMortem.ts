@@ -43,7 +43,7 @@ async function describeDevice({ roomId }: Chronicle, { device }: Player) {
   const state = await room?.store.state();
   const { refusal, entrance, cursor, lost } = room?.summary.saved ?? {};
   const { standing, anchor } = backup.document.rooms[roomId] ?? {};
-  const { governance, debts, wipedThrough } = state?.ledger.value ?? {};
+  const { governance, debts, people, wipedThrough } = state?.ledger.value ?? {};
   return JSON.stringify({
     ...{ link: room?.link, refusal, by: entrance?.by, cursor, lost, standing },
     ...{ epoch: short(governance?.hash), anchor: short(anchor?.hash) },
@@ -52,6 +52,7 @@ async function describeDevice({ roomId }: Chronicle, { device }: Player) {
       wipedThrough,
       bars: state?.ledger.value.bars,
     },
+    names: Object.values(people ?? {}).map(({ nickname }) => nickname),
     strays: Object.keys(debts?.strays ?? {}).map(short),
     reported: [...new Set(device.reported.map(String))],
   });
