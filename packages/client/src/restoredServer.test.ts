@@ -335,6 +335,16 @@ test("a member who joined after the copy is back, with what they said", async ()
   ]);
 });
 
+test("a member whose join comes back after a wipe is known by name", async () => {
+  await takeCopy({ stale: [ann, bo, cy] });
+  const dee = await newcomer();
+  await restore();
+  await connect(ann);
+  await ann.in(roomId).wipe();
+  await connect(dee);
+  await poll(() => names(ann)).toEqual(["Ann", "Bo", "Cy", "Dee"]);
+});
+
 test("what a later joiner had queued waits for an older member, and then goes by itself", async () => {
   await takeCopy({ stale: [] });
   await ann.in(roomId).revokeInvite();

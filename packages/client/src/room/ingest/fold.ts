@@ -34,6 +34,8 @@ async function foldJoin(
   const nickname = key && openJoinNickname(crypto, join, key);
   ledger.beginStay(member, { from, readsFrom, inviteId });
   if (nickname) ledger.setNickname(by, nickname);
+  // Given back under another epoch, it may be sealed with a key that the others lack.
+  if (by === state.me.id) ledger.setUnnamed(join.epochHash !== after.hash);
   await addLine(state, { ...at, by, time: join.joinedAt }, { type: "joined" });
 }
 

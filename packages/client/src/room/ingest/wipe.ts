@@ -51,6 +51,6 @@ export async function applyWipe(
   summary.startNewHistory(state.ports.crypto, at.seq);
   state.history = openHistory(state, summary);
   state.history.hasErased = true;
-  ledger.forgetPast();
+  ledger.forgetPast(state.me.id);
   markers.clear();
 }

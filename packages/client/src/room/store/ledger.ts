@@ -198,11 +198,13 @@ export class Ledger {
     });
   }
 
-  /** For a wipe that leaves nothing: only the present members are remembered. */
-  forgetPast(): void {
+  /** For a wipe that leaves nothing: only the present members and this identity are remembered. */
+  forgetPast(myId: string): void {
     const fields = this.stored.edit();
     const { members = {} } = fields.governance ?? {};
-    const present = Object.entries(fields.people).filter(([id]) => members[id]);
+    const present = Object.entries(fields.people).filter(
+      ([id]) => members[id] || id === myId,
+    );
     for (const [, person] of present) person.stays = person.stays.slice(-1);
     Object.assign(fields, {
       people: Object.fromEntries(present),

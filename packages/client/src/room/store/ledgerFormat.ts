@@ -77,7 +77,7 @@ const schema = z
     /** Of the last word on each setting, from epoch number `rankedFrom` on. */
     ranks: byId<Rank>(),
     rankedFrom: z.number().default(0),
-    /** The admin's last epoch had no nickname for this identity, and none has been sent since. */
+    /** Others may lack this identity's nickname, and it has not been sent since. */
     isUnnamed: z.boolean().default(false),
     /** The place at which each live invite was made. */
     inviteBirths: byId<number>(),
