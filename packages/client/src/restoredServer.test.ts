@@ -502,6 +502,32 @@ describe("when a lost hand-over comes back", () => {
   });
 });
 
+test("someone who is removed while the server lacks their join is not taken back", async () => {
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  devices.push(twin);
+  await twin.settled(roomId);
+  await takeCopy({ stale: [twin] });
+  await ann.in(roomId).revokeInvite();
+  await ann.in(roomId).makeInvite();
+  await newcomer("Dee", ann.invite(roomId));
+  await poll(() => names(ann)).toContain("Dee");
+  const deeId = idOf("Dee");
+  await restore();
+  await connect(twin);
+  await twin.in(roomId).revokeInvite();
+  twin.setOffline(true);
+  let removing;
+  ann.wire.outgoing = ({ type }) => {
+    if (type === "subscribe") removing ??= ann.in(roomId).removeMember(deeId);
+    return "pass";
+  };
+  await connect(ann);
+  await removing;
+  await ann.say(roomId, "after");
+  expect(names(ann)).toEqual(["Ann", "Bo", "Cy"]);
+});
+
 test("a device that missed how a fork was settled can send after the wipe that follows", async () => {
   await ann.backedUp();
   const twin = await world.person(ann.words);

@@ -55,7 +55,7 @@ export function isMet(
   { ledger, me }: RoomState,
   request: AdminRequest,
 ): boolean {
-  const { governance } = ledger.value;
+  const { governance, debts } = ledger.value;
   if (!governance) return false;
   const { invites, members, adminId } = governance;
   switch (request.type) {
@@ -66,7 +66,10 @@ export function isMet(
     case "revoke":
       return !invites.some(({ id }) => request.inviteIds.includes(id));
     case "remove":
-      return members[request.memberId]?.stay !== request.stay;
+      // The next epoch would take back someone whom a restore has dropped.
+      return [members, debts.strays].every(
+        (listed) => listed[request.memberId]?.stay !== request.stay,
+      );
     case "hand-over":
       return adminId === request.memberId;
     case "wipe":
