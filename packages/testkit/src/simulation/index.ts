@@ -76,6 +76,8 @@ class Simulation {
     }
     const admin = await this.calm();
     await judge(story, admin.device, hostile.keyrings);
+    // The verdict may have restarted it.
+    await until(() => admin.device.room(story.roomId).link === "live");
     await this.removeAll(admin, (id) => id !== story.ids.get(admin.owner));
     for (const { reported, failedWrites } of this.devices) {
       story.count("failed writes", failedWrites);

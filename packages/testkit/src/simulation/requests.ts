@@ -59,6 +59,14 @@ function grants({ after }: Turn, { wish, known }: Request): boolean {
 export const answerTo = ({ allTurns }: Ending, { answeredAtSeq }: Request) =>
   allTurns.find(({ seq }) => seq === answeredAtSeq);
 
+/** The epochs that left its device while it waited. */
+export const epochsOf = ({ story }: Ending, request: Request) =>
+  story.epochs.flatMap(({ hash, device, at }) =>
+    device === request.device && request.startedAt < at && at < request.endedAt
+      ? hash
+      : [],
+  );
+
 /** Whether the room was as asked at some point between the question and the answer. */
 function wasGranted(turns: Turn[], request: Request): boolean {
   const { known, answeredAtSeq } = request;
@@ -79,19 +87,14 @@ export function checkRequests(ending: Ending): void {
   for (const request of requests) {
     if (request.outcome !== "done") continue;
     // Its own epoch may have been undone before the answer, or lost and back as a fork.
-    const own = epochs.filter(
-      ({ device, at }) =>
-        device === request.device &&
-        request.startedAt < at &&
-        at < request.endedAt,
-    );
+    const own = epochsOf(ending, request);
     assert(
       lines.some((turns) => wasGranted(turns, request)) ||
         allTurns.some(
           (turn) =>
             (!ending.turns.includes(turn) ||
               turn.seq <= request.answeredAtSeq) &&
-            own.some(({ hash }) => hash === turn.id) &&
+            own.includes(turn.id) &&
             grants(turn, request),
         ),
       `A ${request.wish.type} was called done, and is not in the log.`,
@@ -107,7 +110,12 @@ export function checkRequests(ending: Ending): void {
   const undone = new Set(
     requests.filter((request) => {
       const answer = answerTo(ending, request);
-      return !unused.has(request) && !(answer && grants(answer, request));
+      const isDead =
+        request.wish.type === "invite" &&
+        answer &&
+        areInvitesEnded(answer.after);
+      const holds = answer && grants(answer, request) && !isDead;
+      return !unused.has(request) && !holds;
     }),
   );
   const wipedAt = allTurns

@@ -1,6 +1,6 @@
 // What a restore must not undo, as long as any device is left that can give it back.
 import assert from "node:assert/strict";
-import { answerTo } from "./requests";
+import { answerTo, epochsOf } from "./requests";
 import { ends } from "./truth";
 import type { Request } from "./chronicle";
 import type { Ending } from "./ending";
@@ -183,9 +183,12 @@ export async function checkSurvival(ending: Ending): Promise<void> {
     );
     const answer = answerTo(ending, request);
     const wasLost = !answer || !ending.turns.includes(answer);
+    const own = epochsOf(ending, request).find((hash) =>
+      ending.allTurns.some(({ id }) => id === hash),
+    );
     const isVoid =
       (wasLost && !ending.survives(request)) ||
-      wasOutranked(ending, links, answer?.after.hash) ||
+      wasOutranked(ending, links, own ?? answer?.after.hash) ||
       isHeir;
     assert(
       isVoid,
