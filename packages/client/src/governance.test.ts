@@ -106,6 +106,25 @@ test("a leave from a read-only room counts if the admin has taken that member ba
   await poll(async () => id in (await roster())).toBe(false);
 });
 
+test("a leave from a read-only room spares a later stay, also with the backup out of reach", async () => {
+  await cy.backedUp();
+  const twin = await world.person(cy.words);
+  await twin.settled(roomId);
+  const { id } = (await cy.state(roomId)).me;
+  await ann.in(roomId).removeMember(id);
+  for (const device of [cy, twin])
+    await until(() => device.listing(roomId).refusal === "not-member");
+  cy.setOffline(true);
+  await cy.messenger.membership.leave(roomId);
+  await ann.in(roomId).makeInvite();
+  await twin.join(ann.invite(roomId), "Cy");
+  cy.wire.request = () => Promise.reject(new Error("Down."));
+  cy.setOffline(false);
+  await poll(() => cy.view.pendingLeaves).toEqual([]);
+  await ann.say(roomId, "still in?");
+  expect(ann.info(roomId).members.map((it) => it.id)).toContain(id);
+});
+
 test("an invite opens what was sent since it was made, and no more", async () => {
   const old = ann.invite(roomId);
   await ann.say(roomId, "too early");

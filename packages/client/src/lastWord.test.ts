@@ -110,6 +110,32 @@ test("a setting that claims to have seen nothing counts alike for a newcomer and
   await poll(() => [ann, dee].map(retention)).toEqual(["off", "off"]);
 });
 
+test("a host that shifts an epoch's place cannot play an old setting again", async () => {
+  const records = [];
+  bo.wire.incoming = (event) => {
+    if (event.type !== "message") return [event];
+    records.push(event.record);
+    return [{ ...event, seq: event.seq + 1000 }];
+  };
+  await ann.in(roomId).revokeInvite();
+  for (const value of ["1y", "1d"])
+    await change(ann, roomId, "retention", value);
+  await ann.in(roomId).makeInvite();
+  await poll(() => records).toHaveLength(4);
+  const { session, summary } = bo.room(roomId);
+  await session.drain();
+  const seq = summary.value.cursor + 1;
+  bo.wire.inject({
+    type: "message",
+    roomId,
+    seq,
+    was: seq,
+    record: records[1],
+  });
+  await session.drain();
+  expect([summary.value.cursor, retention(bo)]).toEqual([seq, "1d"]);
+});
+
 test("a repeat that is acked with the first copy's place counts as that copy", async () => {
   await bo.backedUp();
   const twin = await world.person(bo.words);

@@ -1,11 +1,19 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { readRecord } from "@alcove/protocol";
+import {
+  inRosterOrder,
+  packRoster,
+  planInvite,
+  readRecord,
+  withAnnex,
+} from "@alcove/protocol";
 import {
   bytesSource,
   copyServer,
+  epochByHand,
   fileSink,
   joinByHand,
+  nodePrimitives as crypto,
   poll,
   restoreServer,
   World,
@@ -53,10 +61,27 @@ async function takeCopy({ stale = [cy], clockMs } = {}) {
   await connect(...devices.filter((device) => !stale.includes(device)));
 }
 
+/** Returns a second device of Ann's, which knows no more than the copy. */
+async function copyWithStaleAdmin() {
+  await ann.backedUp();
+  const twin = await world.person(ann.words);
+  devices.push(twin);
+  await twin.settled(roomId);
+  await takeCopy({ stale: [twin] });
+  return twin;
+}
+
 /** Leaves every device offline. */
 async function restore(options) {
   for (const device of devices) device.setOffline(true);
   await restoreServer(world.server, copy, options);
+}
+
+function refuseLostJoins({ wire }) {
+  wire.outgoing = ({ type, record }) =>
+    type === "restore" && record && readRecord(record).type === "join"
+      ? "invite-ended"
+      : "pass";
 }
 
 /** Has only what the server can give. */
@@ -274,11 +299,7 @@ test("a delete that a reader passed over counts once an older link has shown the
   deeToo.setOffline(false);
   await deeToo.join(invite, "Dee");
   // Without the lost join, an epoch brings Dee back, with the older link's start.
-  for (const { wire } of devices)
-    wire.outgoing = ({ type, record }) =>
-      type === "restore" && record && readRecord(record).type === "join"
-        ? "invite-ended"
-        : "pass";
+  devices.forEach(refuseLostJoins);
   await connect(annToo, dee);
   await poll(() => dee.texts(roomId)).toContain("regret");
   await connect(ann);
@@ -503,11 +524,7 @@ describe("when a lost hand-over comes back", () => {
 });
 
 test("someone who is removed while the server lacks their join is not taken back", async () => {
-  await ann.backedUp();
-  const twin = await world.person(ann.words);
-  devices.push(twin);
-  await twin.settled(roomId);
-  await takeCopy({ stale: [twin] });
+  const twin = await copyWithStaleAdmin();
   await ann.in(roomId).revokeInvite();
   await ann.in(roomId).makeInvite();
   await newcomer("Dee", ann.invite(roomId));
@@ -528,12 +545,43 @@ test("someone who is removed while the server lacks their join is not taken back
   expect(names(ann)).toEqual(["Ann", "Bo", "Cy"]);
 });
 
+test("a host cannot pass a later epoch of the stale line off as the merge", async () => {
+  const twin = await copyWithStaleAdmin();
+  await newcomer();
+  await poll(() => names(ann)).toContain("Dee");
+  await ann.in(roomId).removeMember(idOf("Dee"));
+  await ann.say(roomId, "Dee is out");
+  await sees(bo, ["kept", "Dee is out"]);
+  await restore();
+  await connect(twin);
+  await twin.in(roomId).wipe();
+  twin.setOffline(true);
+  refuseLostJoins(bo);
+  await connect(bo);
+  const { ledger } = await bo.state(roomId);
+  expect(ledger.isBarred).toBe(true);
+
+  // It skips an epoch, and keeps the link that Dee knows.
+  const { master, ledger: stale } = await twin.state(roomId);
+  const { invites, members, number } = stale.value.governance;
+  const epoch = await epochByHand(twin, roomId, {
+    number: number + 2,
+    previous: "0".repeat(64),
+    invites: invites.map(({ id, createdAt, after }) =>
+      planInvite(crypto, master, roomId, { createdAt, after }, id),
+    ),
+  });
+  const roster = packRoster(inRosterOrder(Object.values(members)));
+  const { bytes: record } = withAnnex(epoch, { ...epoch.annex, roster });
+  const seq = bo.room(roomId).summary.value.cursor + 1;
+  bo.wire.inject({ type: "message", roomId, seq, record });
+  await poll(() => ledger.value.governance.number).toBe(number + 2);
+  await bo.room(roomId).session.drain();
+  expect(ledger.isBarred).toBe(true);
+});
+
 test("a device that missed how a fork was settled can send after the wipe that follows", async () => {
-  await ann.backedUp();
-  const twin = await world.person(ann.words);
-  devices.push(twin);
-  await twin.settled(roomId);
-  await takeCopy({ stale: [twin] });
+  const twin = await copyWithStaleAdmin();
   await ann.in(roomId).revokeInvite();
   await ann.say(roomId, "seen");
   await sees(cy, ["kept", "seen"]);

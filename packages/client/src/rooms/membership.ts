@@ -132,10 +132,14 @@ export class Membership {
       // My other device may have got back in, later than this one can see.
       const isCurrent = (state.backupEntry()?.standing.seq ?? 0) <= seq;
       const stay =
-        (isCurrent && !entrance && state.ledger.openStayOf(state.me.id)) ||
+        (isCurrent && !entrance && state.ledger.lastStayOf(state.me.id)) ||
         null;
-      // Also from a room that is read-only, whose admin may have taken me back.
-      const intent = { joined: false, pendingLeave: { stay } };
+      const isOut =
+        refusal !== null && refusal !== "bad-signature" && !stay && isCurrent;
+      const intent = {
+        joined: false,
+        ...(!isOut && { pendingLeave: { stay } }),
+      };
       backup.intend(roomId, state.server, intent, seq);
     });
   }

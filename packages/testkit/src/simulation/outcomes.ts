@@ -1,7 +1,7 @@
 // Each action ended done, failed with nothing left behind, or visibly pending.
 import assert from "node:assert/strict";
 import { isOutUnseen } from "./survival";
-import type { Chronicle, Leave, Message } from "./chronicle";
+import type { Leave, Message } from "./chronicle";
 import type { Ending } from "./ending";
 import type { ExposedDevice } from "./weather";
 import type { MessageRow } from "@alcove/client";

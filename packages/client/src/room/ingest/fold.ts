@@ -75,7 +75,7 @@ async function foldSetting(
   if (isNickname && !body.value) return;
   if (isNickname && by === state.me.id) ledger.setUnnamed(false);
   // Its sender had seen its epoch, and a newcomer knows no rank from before that.
-  const seen = Math.max(after ?? 0, ledger.epoch(epochHash)?.place ?? 0);
+  const seen = Math.max(after ?? 0, (ledger.epoch(epochHash)?.after ?? 0) + 1);
   if (!ledger.applySetting(by, body, [epoch, seen, placeIn(at)])) return;
   if (epoch !== number) ledger.noteLateSetting();
   if (isNickname && (!before || body.value === before)) return;

@@ -58,11 +58,12 @@ export async function learnEpoch(
   at: Logged & { isKeyOnly?: boolean },
   until: number | null = null,
 ): Promise<RoomKey | null> {
-  const { number, madeAt, merges } = record.fields;
+  const { number, madeAt, after, merges } = record.fields;
   const hash = recordHash(state.ports.crypto, record);
   const key = state.ledger.keyOf(hash)?.key ?? (await findKey(state, record));
   state.ledger.addEpoch({
-    ...{ number, hash, key, madeAt, merges, until, isKeyOnly: at.isKeyOnly },
+    ...{ number, hash, key, madeAt, after, merges, until },
+    isKeyOnly: at.isKeyOnly,
     hasFalseWrap: !key && !!record.annex?.wrap,
     ...{ seq: at.seq, place: placeIn(at), isWipe: isWipe(record.fields) },
   });
@@ -250,8 +251,12 @@ export async function foldEpoch(
   if (at.was === undefined && after.forks.length === 0)
     ledger.settleDebts(after.adminId === state.me.id);
   // The epoch that merged a fork may be among those that this device never gets.
+  // It would have ended every link.
   const isPastForks =
-    before && at.was === undefined && fields.previous !== before.hash;
+    before &&
+    at.was === undefined &&
+    fields.previous !== before.hash &&
+    !after.invites.some(({ id }) => before.invites.some((it) => it.id === id));
   const isOlder = (fork: string) =>
     (ledger.epoch(fork)?.number ?? 0) < fields.number;
   const over = [hash, ...(isPastForks ? before.forks.filter(isOlder) : [])];

@@ -159,11 +159,12 @@ export class Ledger {
     return this.value.people[id]?.stays.findLast((it) => it.id === stay);
   }
 
-  /** The stay that a leave would end. One that a restore has dropped may be taken back. */
-  openStayOf(memberId: string): string | undefined {
+  /** The stay that a leave names. One that has ended may be taken back after a restore. */
+  lastStayOf(memberId: string): string | undefined {
     const { governance, people } = this.value;
-    const last = people[memberId]?.stays.at(-1);
-    return last?.isSuspended ? last.id : governance?.members[memberId]?.stay;
+    return (
+      governance?.members[memberId]?.stay ?? people[memberId]?.stays.at(-1)?.id
+    );
   }
 
   /** Whether this device has seen the stay end, by a leave or an epoch, and not come back. */

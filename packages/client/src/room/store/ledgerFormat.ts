@@ -38,6 +38,8 @@ export interface KnownEpoch extends Omit<EpochKey, "key"> {
   seq: number | null;
   until: number | null;
   madeAt: number;
+  /** What its author had seen, which version 1 did not sign. */
+  after?: number | null;
   isWipe: boolean;
   merges: string[];
   /** It came only for its key, and was never folded. */
