@@ -16,6 +16,7 @@ import {
   nodePrimitives as crypto,
   poll,
   restoreServer,
+  sendByHand,
   World,
 } from "@alcove/testkit";
 
@@ -75,6 +76,14 @@ async function copyWithStaleAdmin() {
 async function restore(options) {
   for (const device of devices) device.setOffline(true);
   await restoreServer(world.server, copy, options);
+}
+
+/** For an epoch, made by hand, that keeps the room's links. */
+async function keptInvites(admin) {
+  const { master, ledger } = await admin.state(roomId);
+  return ledger.value.governance.invites.map(({ id, createdAt, after }) =>
+    planInvite(crypto, master, roomId, { createdAt, after }, id),
+  );
 }
 
 function refuseLostJoins({ wire }) {
@@ -356,6 +365,23 @@ test("a member who joined after the copy is back, with what they said", async ()
   ]);
 });
 
+test("a member whose first epoch is lost reads those who joined after the restore", async () => {
+  await takeCopy({ stale: [] });
+  const invites = await keptInvites(ann);
+  await sendByHand(
+    ann,
+    roomId,
+    (await epochByHand(ann, roomId, { invites })).bytes,
+  );
+  const dee = await newcomer();
+  await restore();
+  const eve = await newcomer("Eve");
+  await eve.say(roomId, "hello");
+  dee.setOffline(false);
+  await connect(ann, dee);
+  await sees(dee, ["kept", "hello"]);
+});
+
 test("a member whose join comes back after a wipe is known by name", async () => {
   await takeCopy({ stale: [ann, bo, cy] });
   const dee = await newcomer();
@@ -562,14 +588,12 @@ test("a host cannot pass a later epoch of the stale line off as the merge", asyn
   expect(ledger.isBarred).toBe(true);
 
   // It skips an epoch, and keeps the link that Dee knows.
-  const { master, ledger: stale } = await twin.state(roomId);
-  const { invites, members, number } = stale.value.governance;
+  const { members, number } = (await twin.state(roomId)).ledger.value
+    .governance;
   const epoch = await epochByHand(twin, roomId, {
     number: number + 2,
     previous: "0".repeat(64),
-    invites: invites.map(({ id, createdAt, after }) =>
-      planInvite(crypto, master, roomId, { createdAt, after }, id),
-    ),
+    invites: await keptInvites(twin),
   });
   const roster = packRoster(inRosterOrder(Object.values(members)));
   const { bytes: record } = withAnnex(epoch, { ...epoch.annex, roster });

@@ -11,6 +11,7 @@ import { rewind } from "../ingest/rewind";
 import { lastSeen, reachOf } from "../store/summary";
 import { ControlReturn } from "./controlReturn";
 import { subscribe } from "./entry";
+import type { ControlEntry } from "../ingest/control";
 import type { RoomStore } from "../store/roomStore";
 import type { RoomState } from "../store/state";
 import type { Channel } from "./entry";
@@ -58,8 +59,9 @@ async function resync(
   const gaps = found.gaps && gapsOf(found.gaps, found.head);
   const was = Math.max(lastSeen(summary.value), reachOf(summary.value));
   if (was > found.head) await channel.ask({ type: "restore", roomId, was });
-  const isShared = ({ seq }: { seq: number }) =>
-    gaps ? !isInGap(gaps, seq) : seq < (from ?? 0);
+  // What follows an epoch that came only for its key may now rest on its roster.
+  const isShared = ({ seq, isKeyOnly }: ControlEntry) =>
+    !isKeyOnly && (gaps ? !isInGap(gaps, seq) : seq < (from ?? 0));
   const count =
     (gaps ?? from)
       ? kept.findLastIndex(isShared) + 1
