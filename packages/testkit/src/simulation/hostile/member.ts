@@ -5,7 +5,7 @@ import { deriveMemberKeys, randomKey, writeJoin } from "@alcove/protocol";
 import { nodePrimitives as crypto } from "../../nodePrimitives";
 import { liveLink } from "../actions";
 import { oneOf, pick } from "../dice";
-import { readTruth } from "../truth";
+import { lostEpochs, readTruth } from "../truth";
 import { TRICKS } from "./tricks";
 import type { Chronicle } from "../chronicle";
 import type { Dice } from "../dice";
@@ -75,10 +75,16 @@ export class HostileMember {
 
   /** Plays tricks without a pause for as long as `work` lasts. */
   async pester(roll: Dice, work: () => Promise<void>): Promise<void> {
-    await this.act(roll);
+    // A lost hand-over would leave `work` to another admin.
+    const links = readTruth(this.story).governance.succession.length;
+    const hasHeir = lostEpochs(this.story).some(
+      (it) => it.succession.length > links,
+    );
+    const among = hasHeir ? /^(?!replay)/ : /./;
+    await this.act(roll, among);
     let isOver = false;
     const tricks = async () => {
-      while (!isOver && this.isIn()) await this.act(roll);
+      while (!isOver && this.isIn()) await this.act(roll, among);
     };
     await Promise.all([work().finally(() => (isOver = true)), tricks()]);
   }
