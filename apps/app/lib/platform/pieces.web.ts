@@ -13,7 +13,7 @@ const PIECE_BYTES = CHUNK_BYTES + TAG_BYTES;
  * Chromium lets 64 MB of spent buffers pile up before it collects them. One that
  * is never touched counts towards that, but takes no memory, except in WebKit.
  */
-const hastenCollection = () => isWebKit || new ArrayBuffer(8 * PIECE_BYTES);
+const hastenCollection = () => isWebKit || new ArrayBuffer(32 * PIECE_BYTES);
 
 const under = (...key: string[]) => IDBKeyRange.bound(key, [...key, []]);
 
