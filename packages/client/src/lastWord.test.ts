@@ -98,6 +98,24 @@ test("a setting given back under a key that a newcomer lacks does not split the 
   ]);
 });
 
+test("an epoch that settles a late setting is signed again if it missed a record", async () => {
+  const epoch = (await cy.state(roomId)).ledger.currentKey;
+  await ann.in(roomId).revokeInvite();
+  const numberOf = async () =>
+    (await ann.state(roomId)).ledger.currentKey.number;
+  const before = await numberOf();
+  await poll(() => cursorOf(cy)).toBe(await cursorOf(ann));
+  // Until it lands, the server holds up whatever else governs the room.
+  const verdicts = ["unaccounted"];
+  ann.wire.outgoing = ({ type }) =>
+    (type === "send" && verdicts.pop()) || "pass";
+  const body = { type: "retention", value: "1d" };
+  const record = await sealByHand(cy, roomId, body, { epoch });
+  await giveBack(cy, record, (await cursorOf(cy)) + 1);
+  await poll(numberOf).toBe(before + 1);
+  expect(verdicts).toEqual([]);
+});
+
 test("a setting that claims to have seen nothing counts alike for a newcomer and the others", async () => {
   await change(ann, roomId, "retention", "1d");
   await ann.in(roomId).revokeInvite();

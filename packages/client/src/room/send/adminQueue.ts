@@ -192,7 +192,8 @@ export class AdminQueue {
       return;
     }
     adminLog.setRotation(null);
-    if (!error) return;
+    // The server holds the room up until the epoch is signed again.
+    if (!error) return void (this.settingsSettledAt = -Infinity);
     // A server that takes no key change must not hold up messages for ever.
     this.declinedAt = ledger.value.governance?.hash ?? "";
     this.settle(state, record.fields.number);
