@@ -25,6 +25,9 @@ export async function drawJpeg({ page }: Person, photo: Photo) {
 /** Runs in the page. What the browser makes of the image, from its pixels. */
 export async function decode(element: Element): Promise<Photo> {
   const image = element as HTMLImageElement;
+  // Firefox can reject `decode` for an image that has yet to load.
+  while (!image.complete)
+    await new Promise((resolve) => setTimeout(resolve, 10));
   await image.decode();
   const { naturalWidth: width, naturalHeight: height } = image;
   const canvas = Object.assign(document.createElement("canvas"), {
