@@ -102,9 +102,9 @@ export class Guest {
     return photo;
   }
 
-  async saveFile(name: string): Promise<Buffer> {
+  async saveFile(name: string, size: number): Promise<Buffer> {
     await this.tab.click(testId("message") + words(name));
-    const bytes = await this.tab.download(name, () => this.press("Save"));
+    const bytes = await this.tab.download(name, size, () => this.press("Save"));
     await this.press("Close");
     return bytes;
   }

@@ -85,7 +85,9 @@ for (const [name, launch] of Object.entries(BROWSERS))
 
     await test.step("files", async () => {
       await ann.sendFile("File", onDisk("seeds.bin", ANNS_FILE));
-      expect((await bo.saveFile("seeds.bin")).equals(ANNS_FILE)).toBe(true);
+      expect(
+        (await bo.saveFile("seeds.bin", ANNS_FILE.length)).equals(ANNS_FILE),
+      ).toBe(true);
 
       await bo.sendFile("File", onDisk("tools.bin", BOS_FILE));
       expect((await ann.saveFile(/^tools.bin/)).equals(BOS_FILE)).toBe(true);
@@ -93,7 +95,9 @@ for (const [name, launch] of Object.entries(BROWSERS))
 
     /** The room is all there, and still goes both ways. */
     async function carryOn(device: Guest, news: string) {
-      expect((await device.saveFile("tools.bin")).equals(BOS_FILE)).toBe(true);
+      expect(
+        (await device.saveFile("tools.bin", BOS_FILE.length)).equals(BOS_FILE),
+      ).toBe(true);
       expect(await device.viewPhoto("the lawn")).toEqual(BOS_PHOTO);
       await device.seesChip("Hello from Chromium", "❤️1");
       await device.say(news);

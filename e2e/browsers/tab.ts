@@ -103,15 +103,19 @@ export class Tab {
   }
 
   /** The bytes that the browser writes to its downloads folder, as `name`, after `start`. */
-  async download(name: string, start: () => Promise<void>): Promise<Buffer> {
+  async download(
+    name: string,
+    size: number,
+    start: () => Promise<void>,
+  ): Promise<Buffer> {
     const { downloads } = this.workspace;
     const path = join(downloads, name);
     await start();
-    // Until it is whole, the bytes are in a second file and this one is empty.
+    // Until it is whole, Firefox has the bytes in a second file, and WebKit in this one.
     await until(
       () =>
         existsSync(path) &&
-        readFileSync(path).length > 0 &&
+        readFileSync(path).length >= size &&
         readdirSync(downloads).length === 1,
       PATIENCE_MS,
     );
